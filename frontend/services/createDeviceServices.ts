@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+
+import { disconnectedBilling } from './billing';
+import type { Services } from './types';
+
+export function createDeviceServices(apiUrl: string): Services {
+  // NetInfo's reachability probe requests a third-party address. The API's own responses serve instead.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    apiUrl,
+    keyValueStorage: AsyncStorage,
+    secureStorage: {
+      getItem: SecureStore.getItemAsync,
+      setItem: SecureStore.setItemAsync,
+      removeItem: SecureStore.deleteItemAsync,
+    },
+    connectivity: {
+      subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    },
+    appActivity: {
+      subscribe(listener) {
+        const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+        return () => subscription.remove();
+      },
+    },
+    haptics: {
+      playTick: () => void Haptics.selectionAsync(),
+      playWarning: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+    },
+    billing: disconnectedBilling,
+    getLocaleUnits: () => (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),
+    createUuid: randomUUID,
+    getTimeMs: Date.now,
+  };
+}

@@ -1,0 +1,47 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { Units } from '@/types/plan';
+
+import type { Billing } from './billing';
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** Storage for tokens: the keychain or keystore. Keys hold only letters, digits, ".", "-" and "_". */
+export type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;
+
+/** Calls `listener` on every change and returns a function that unsubscribes it. */
+export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
+
+export interface Haptics {
+  /** A light tick, for a press or a snap. */
+  playTick(): void;
+  /** For an edit that was refused or stopped at a limit. */
+  playWarning(): void;
+}
+
+/** Everything outside the app's own code. An entry point creates it and passes it to `registerApp`. */
+export interface Services {
+  apiUrl: string;
+  /** Replaces axios's network transport. Absent on a device. */
+  httpAdapter?: AxiosAdapter;
+  keyValueStorage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  /** Reports whether the device has a network connection, starting with the current state. */
+  connectivity: { subscribe: Subscribe<boolean> };
+  /** Reports whether the app is in the foreground. */
+  appActivity: { subscribe: Subscribe<boolean> };
+  haptics: Haptics;
+  billing: Billing;
+  getLocaleUnits(): Units;
+  createUuid(): string;
+  /** The device clock in epoch milliseconds. It may be wrong. */
+  getTimeMs(): number;
+}

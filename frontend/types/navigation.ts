@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+/** What the user tried to do before the Paywall opened. It selects the headline. */
+export type PaywallReason = 'plan_limit' | 'read_only_plan' | 'offline_limit' | 'credits' | 'ads' | 'browse';
+
+export type TabParamList = {
+  Plans: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  Intro: undefined;
+  Welcome: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { token: string };
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  NewPlan: undefined;
+  RecentlyDeleted: undefined;
+  Editor: { planId: string };
+  Paywall: { reason: PaywallReason };
+  CreditHistory: undefined;
+  ChangePassword: undefined;
+  Help: undefined;
+  Legal: { document: 'terms' | 'privacy' };
+};
+
+declare global {
+  // React Navigation types `useNavigation` through this global interface.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
