@@ -1,0 +1,11 @@
+export { convertHexToHsv, convertHsvToHex, parseHexColor, type HsvColor } from './conversion';
+export type { NamedColor, Palette } from './palette';
+export { getContrastRatio, getReadableInk, isDarkColor, mixColors, shadeColor } from './shading';
+export {
+  addRecentColor,
+  findPaletteOfColor,
+  getColorName,
+  getPalettes,
+  getQuickColors,
+  type Surface,
+} from './surfaces';
