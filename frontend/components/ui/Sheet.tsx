@@ -1,0 +1,144 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { useTheme } from './theme';
+import { contentColumn, radii, shadows, spacing } from './tokens';
+
+const HANDLE_HEIGHT = 16;
+
+export interface SheetProps {
+  /** Adds the header row, with a close button. */
+  title?: string;
+  subtitle?: string;
+  /** Adds a back button before the title. */
+  onBack?: () => void;
+  onClose: () => void;
+  /** Reports how much of the screen's height the sheet covers. */
+  onHeightChange?: (height: number) => void;
+  /** The share of the window's height past which the content scrolls. */
+  maxHeightRatio?: number;
+  /** `false` leaves drags to the content, such as a colour picker. The handle still drags. */
+  isContentDraggable?: boolean;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. It is open while mounted, and the screen behind it stays live. */
+export function Sheet({
+  title,
+  subtitle,
+  onBack,
+  onClose,
+  onHeightChange,
+  maxHeightRatio = 0.85,
+  isContentDraggable = true,
+  testID,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * maxHeightRatio;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      <Animated.View exiting={SlideOutDown.duration(260)} style={[styles.column, styles.passThrough]}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableOverDrag={false}
+          enableContentPanningGesture={isContentDraggable}
+          maxDynamicContentSize={maxHeight}
+          topInset={insets.top}
+          onClose={onClose}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              testID={testID}
+              onLayout={(event) =>
+                onHeightChange?.(Math.min(event.nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight))
+              }
+              style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+            >
+              {title !== undefined && (
+                <View style={styles.header}>
+                  {onBack && (
+                    <IconButton
+                      icon="chevron-back"
+                      label="Back"
+                      variant="filled"
+                      onPress={onBack}
+                      style={styles.backButton}
+                    />
+                  )}
+                  <View style={styles.titles}>
+                    <AppText role="heading" variant="title" numberOfLines={2}>
+                      {title}
+                    </AppText>
+                    {subtitle && (
+                      <AppText variant="caption" color="secondaryText">
+                        {subtitle}
+                      </AppText>
+                    )}
+                  </View>
+                  <IconButton
+                    icon="close"
+                    label="Close"
+                    variant="filled"
+                    onPress={onClose}
+                    style={styles.closeButton}
+                  />
+                </View>
+              )}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A sheet that dims and blocks the rest of the app, tab bar included. */
+export function ModalSheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay onDismiss={props.onClose}>
+      <Sheet {...props} />
+    </Overlay>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[StyleSheet.absoluteFill, styles.background, { backgroundColor: colors.card }]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleBar, { backgroundColor: colors.outline }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  column: { ...contentColumn, flex: 1 },
+  background: { ...shadows.sheet, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
+  handleBar: { width: 36, height: 5, borderRadius: radii.pill },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+  backButton: { marginLeft: -spacing.xs },
+  closeButton: { marginRight: -spacing.xs },
+});

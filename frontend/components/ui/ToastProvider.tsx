@@ -1,0 +1,97 @@
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { useTheme } from './theme';
+import { contentColumn, radii, shadows, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+const DEFAULT_DURATION_MS = 4000;
+/** Clears the tab bar and the editor's tool dock. */
+const BOTTOM_OFFSET = 84;
+
+export interface ToastOptions {
+  message: string;
+  action?: { label: string; onPress: () => void };
+  durationMs?: number;
+}
+
+type ShowToast = (options: ToastOptions) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a function that shows a short message, replacing the one on screen. */
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider.');
+  return showToast;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.durationMs ?? DEFAULT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () => void }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      exiting={FadeOut.duration(180)}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <View
+        role="status"
+        style={[styles.toast, !action && styles.passThrough, { backgroundColor: colors.inverse }]}
+      >
+        <AppText variant="label" color="onInverse" numberOfLines={4} style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="label" color="accentOnInverse">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'none' },
+  toast: {
+    ...contentColumn,
+    ...shadows.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.md,
+  },
+  message: { flex: 1, padding: spacing.lg },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
+});
