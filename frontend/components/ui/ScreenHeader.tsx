@@ -21,7 +21,7 @@ export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): Re
         variant={onBack ? 'title' : 'display'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
-        style={styles.title}
+        style={onBack ? styles.title : styles.largeTitle}
       >
         {title}
       </AppText>
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
+  largeTitle: { flexGrow: 1, flexShrink: 0 },
 });

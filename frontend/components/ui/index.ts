@@ -1,4 +1,5 @@
 export { AppText, type AppTextProps } from './AppText';
+export { BarItem } from './BarItem';
 export { Button, type ButtonProps, type ButtonVariant } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
@@ -21,3 +22,5 @@ export * from './theme';
 export { ToastProvider, useToast, type ToastOptions } from './ToastProvider';
 export * from './tokens';
 export { Touchable, type TouchableProps } from './Touchable';
+export { SearchField } from './SearchField';
+export { GRID_GAP, useGridLayout } from './useGridLayout';

@@ -34,10 +34,14 @@ export const lightColors = {
   onInverse: '#FFFFFF',
   accentOnInverse: '#93C5FD',
   backdrop: 'rgba(15, 23, 42, 0.42)',
+  /** Behind the picture on a card. */
+  thumbnail: '#F8FAFC',
   canvas: '#F8FAFC',
   gridMinor: '#EDF1F6',
   gridMajor: '#DEE4ED',
   wall: '#1E293B',
+  glazing: '#60A5FA',
+  handle: '#FFFFFF',
   guide: '#DB2777',
 };
 
@@ -73,10 +77,13 @@ export const darkColors: ThemeColors = {
   onInverse: '#0F172A',
   accentOnInverse: '#1D4ED8',
   backdrop: 'rgba(0, 0, 0, 0.62)',
+  thumbnail: '#242428',
   canvas: '#111113',
   gridMinor: '#19191C',
   gridMajor: '#26262B',
   wall: '#7C8AA0',
+  glazing: '#6CB6FF',
+  handle: '#FFFFFF',
   guide: '#F472B6',
 };
 

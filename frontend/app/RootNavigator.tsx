@@ -1,0 +1,58 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { usePreference } from '@/hooks/app/usePreference';
+import { ChangePasswordScreen } from '@/screens/ChangePasswordScreen';
+import { CreditHistoryScreen } from '@/screens/CreditHistoryScreen';
+import { EditorScreen } from '@/screens/EditorScreen';
+import { ForgotPasswordScreen } from '@/screens/ForgotPasswordScreen';
+import { HelpScreen } from '@/screens/HelpScreen';
+import { IntroScreen } from '@/screens/IntroScreen';
+import { LegalScreen } from '@/screens/LegalScreen';
+import { NewPlanScreen } from '@/screens/NewPlanScreen';
+import { PaywallScreen } from '@/screens/PaywallScreen';
+import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
+import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
+import { WelcomeScreen } from '@/screens/WelcomeScreen';
+import type { RootStackParamList } from '@/types/navigation';
+
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  const [hasSeenIntro] = usePreference('hasSeenIntro');
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSignedIn ? (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+          {/* The iOS back swipe would take drawing gestures from the canvas. */}
+          <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+          {/* A natively presented modal would cover the root's dialogs and toasts on iOS. */}
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          {!hasSeenIntro && <Stack.Screen name="Intro" component={IntroScreen} />}
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        </Stack.Group>
+      )}
+      {/* The key closes these routes when a session starts or ends. */}
+      <Stack.Group navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}>
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

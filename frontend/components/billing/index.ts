@@ -1,0 +1,3 @@
+export { AdBanner } from './AdBanner';
+export { SubscriptionCard } from './SubscriptionCard';
+export { TierPill } from './TierPill';

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { AdBanner, TierPill } from '@/components/billing';
+import { Button, Screen, ScreenHeader } from '@/components/ui';
+import { useBillingStatus, useOpenPaywall } from '@/hooks/billing';
+import { usePlanLimitGuard } from '@/hooks/plans/usePlanLimitGuard';
+import { usePlanList } from '@/hooks/sync';
+import type { PlanListItem } from '@/store/plans';
+
+import { NewPlanTile } from './NewPlanTile';
+import { PlanGrid } from './PlanGrid';
+import { NoPlans, PlanGridSkeleton, PlanListError } from './PlanListStates';
+import { PlanMenuSheet, type PlanMenuChoice } from './PlanMenuSheet';
+import { RenamePlanDialog } from './RenamePlanDialog';
+import { usePlanCommands } from './usePlanCommands';
+
+export function MyPlans(): ReactElement {
+  const navigation = useNavigation();
+  const { status, plans, isRefreshing, refresh } = usePlanList();
+  const commands = usePlanCommands();
+  const openPaywall = useOpenPaywall();
+  const runWithinPlanLimit = usePlanLimitGuard(plans.length);
+  const [menuPlan, setMenuPlan] = useState<PlanListItem | null>(null);
+  const [renamedPlan, setRenamedPlan] = useState<PlanListItem | null>(null);
+  const showsAds = useBillingStatus()?.capabilities.showsAds;
+  const showsGrid = status === 'ready' && plans.length > 0;
+
+  const openNewPlan = (): void => runWithinPlanLimit(() => navigation.navigate('NewPlan'));
+
+  function runMenuChoice(plan: PlanListItem, choice: PlanMenuChoice): void {
+    setMenuPlan(null);
+    if (choice === 'unlock')
+      openPaywall('read_only_plan', () => navigation.navigate('Editor', { planId: plan.id }));
+    if (choice === 'rename') setRenamedPlan(plan);
+    if (choice === 'duplicate') runWithinPlanLimit(() => void commands.duplicatePlan(plan));
+    if (choice === 'delete') void commands.deletePlan(plan);
+  }
+
+  const recentlyDeletedButton = (
+    <Button
+      label="Recently deleted"
+      icon="trash-outline"
+      variant="plain"
+      size="compact"
+      onPress={() => navigation.navigate('RecentlyDeleted')}
+    />
+  );
+
+  return (
+    <Screen
+      isInTab
+      isScrollable={!showsGrid && status !== 'loading'}
+      header={<ScreenHeader title="My Plans" trailing={<TierPill />} />}
+      footer={showsAds && <AdBanner />}
+    >
+      {status === 'loading' && <PlanGridSkeleton />}
+      {(status === 'offline' || status === 'error') && (
+        <PlanListError isOffline={status === 'offline'} onRetry={refresh} />
+      )}
+      {status === 'ready' && plans.length === 0 && (
+        <NoPlans>
+          <Button label="Draw your first room" icon="pencil" onPress={openNewPlan} />
+          {recentlyDeletedButton}
+        </NoPlans>
+      )}
+      {showsGrid && (
+        <PlanGrid
+          plans={plans}
+          header={<NewPlanTile onPress={openNewPlan} />}
+          footer={recentlyDeletedButton}
+          isRefreshing={isRefreshing}
+          onRefresh={refresh}
+          onOpenMenu={setMenuPlan}
+        />
+      )}
+      {menuPlan && (
+        <PlanMenuSheet
+          plan={menuPlan}
+          onChoose={(choice) => runMenuChoice(menuPlan, choice)}
+          onClose={() => setMenuPlan(null)}
+        />
+      )}
+      {renamedPlan && (
+        <RenamePlanDialog
+          name={renamedPlan.name}
+          onRename={(name) => commands.renamePlan(renamedPlan.id, name)}
+          onDismiss={() => setRenamedPlan(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
+import { Button, GRID_GAP, radii, Skeleton, spacing, StateView, useGridLayout } from '@/components/ui';
+
+import { THUMBNAIL_ASPECT_RATIO } from './PlanCard';
+
+export function PlanGridSkeleton(): ReactElement {
+  const { columnCount, cardWidth } = useGridLayout();
+  return (
+    <View accessible aria-label="Loading plans" style={styles.skeletonGrid}>
+      <Skeleton style={styles.skeletonTile} />
+      {Array.from({ length: 2 * columnCount }, (_, index) => (
+        <Skeleton
+          key={index}
+          style={{
+            width: cardWidth,
+            height: cardWidth / THUMBNAIL_ASPECT_RATIO + 64,
+            borderRadius: radii.lg,
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function PlanListError({
+  isOffline,
+  onRetry,
+}: {
+  isOffline: boolean;
+  onRetry: () => void;
+}): ReactElement {
+  return (
+    <StateView
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone="warning"
+      title={isOffline ? 'You’re offline' : 'We couldn’t load your plans'}
+      message={
+        isOffline
+          ? 'Your plans will appear as soon as Roomwright can connect.'
+          : 'They’re safe. Please try again in a moment.'
+      }
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </StateView>
+  );
+}
+
+export function NoPlans({ children }: { children: ReactNode }): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <StateView
+      illustration={<HomeIllustration height={Math.min(280, Math.max(96, (height - 400) * 0.48))} />}
+      title="Every home starts with a wall"
+      message="Drag a finger to draw it, type its length, and the room appears."
+    >
+      {children}
+    </StateView>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonGrid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: GRID_GAP,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+  skeletonTile: { width: '100%', height: 76, borderRadius: radii.lg },
+});

@@ -1,0 +1,25 @@
+import type { Services } from '@/services/types';
+
+/** Stand-ins for the native modules that a browser lacks. */
+export function createPreviewServices(deviceServices: Services): Services {
+  return {
+    ...deviceServices,
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(`secure/${key}`),
+      setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
+      removeItem: async (key) => localStorage.removeItem(`secure/${key}`),
+    },
+    connectivity: {
+      subscribe(listener) {
+        const reportState = (): void => listener(navigator.onLine);
+        const controller = new AbortController();
+        window.addEventListener('online', reportState, { signal: controller.signal });
+        window.addEventListener('offline', reportState, { signal: controller.signal });
+        reportState();
+        return () => controller.abort();
+      },
+    },
+    haptics: { playTick: () => undefined, playWarning: () => undefined },
+    getLocaleUnits: () => (navigator.language === 'en-US' ? 'imperial' : 'metric'),
+  };
+}

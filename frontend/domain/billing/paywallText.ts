@@ -1,0 +1,50 @@
+import type { BillingStatus, Capabilities } from '@/types/billing';
+import type { PaywallReason } from '@/types/navigation';
+
+import { formatCount, TIER_NAMES } from './tierText';
+
+interface PaywallContent {
+  headline: string;
+  getMessage(status: BillingStatus): string;
+  /** Whether a tier with `offered` capabilities does what the user tried to do. */
+  isSolvedBy(offered: Capabilities, current: Capabilities): boolean;
+}
+
+function describePlanLimit({ tier, capabilities: { planLimit } }: BillingStatus): string {
+  if (planLimit === null) return `${TIER_NAMES[tier]} holds as many plans as you like.`;
+  const tierName = tier === 'free' ? 'The free tier' : TIER_NAMES[tier];
+  return `${tierName} holds ${planLimit === 1 ? 'one plan' : formatCount(planLimit, 'plan')}.`;
+}
+
+function hasMorePlans(offered: Capabilities, current: Capabilities): boolean {
+  return (offered.planLimit ?? Infinity) > (current.planLimit ?? Infinity);
+}
+
+export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
+  plan_limit: { headline: 'Room for more plans', getMessage: describePlanLimit, isSolvedBy: hasMorePlans },
+  read_only_plan: {
+    headline: 'Edit all your plans',
+    getMessage: (status) => `${describePlanLimit(status)} The others are safe, and read-only for now.`,
+    isSolvedBy: hasMorePlans,
+  },
+  offline_limit: {
+    headline: 'Work anywhere',
+    getMessage: () => 'Keep every plan on your phone, and edit for as long as you like with no signal.',
+    isSolvedBy: (offered) => offered.hasOfflineAccess,
+  },
+  credits: {
+    headline: 'More AI credits',
+    getMessage: ({ credits }) => `You have ${formatCount(credits.balance, 'credit')}.`,
+    isSolvedBy: (offered, current) => offered.monthlyCredits > current.monthlyCredits,
+  },
+  ads: {
+    headline: 'Plan without ads',
+    getMessage: () => 'Every subscription removes them.',
+    isSolvedBy: (offered) => !offered.showsAds,
+  },
+  browse: {
+    headline: 'Get more from Roomwright',
+    getMessage: ({ tier }) => `You’re on ${tier === 'free' ? 'the free tier' : TIER_NAMES[tier]}.`,
+    isSolvedBy: (offered, current) => offered.monthlyCredits > current.monthlyCredits,
+  },
+};

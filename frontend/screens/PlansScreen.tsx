@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { MyPlans } from '@/components/plans/MyPlans';
+
+export function PlansScreen(): ReactElement {
+  return <MyPlans />;
+}
