@@ -16,6 +16,7 @@ const transformedPackages = [
   'polylabel',
   'tinyqueue',
   'culori',
+  'clipper2-ts',
   'standard-navigation',
 ];
 

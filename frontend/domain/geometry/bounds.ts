@@ -56,3 +56,13 @@ export function doBoundsIntersect(a: Bounds, b: Bounds): boolean {
 export function isPointInBounds(point: Point, bounds: Bounds): boolean {
   return point.x >= bounds.minX && point.x <= bounds.maxX && point.y >= bounds.minY && point.y <= bounds.maxY;
 }
+
+/** The bounds of the segment from (x1, y1) to (x2, y2), expanded by `margin`. */
+export function getSegmentBounds(x1: number, y1: number, x2: number, y2: number, margin: number): Bounds {
+  return {
+    minX: (x1 < x2 ? x1 : x2) - margin,
+    minY: (y1 < y2 ? y1 : y2) - margin,
+    maxX: (x1 < x2 ? x2 : x1) + margin,
+    maxY: (y1 < y2 ? y2 : y1) + margin,
+  };
+}

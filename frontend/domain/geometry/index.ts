@@ -1,6 +1,9 @@
 export * from './angle';
 export * from './bounds';
+export * from './clipping';
+export * from './GridIndex';
 export * from './number';
+export * from './PointMap';
 export * from './polygon';
 export * from './segment';
 export type * from './types';

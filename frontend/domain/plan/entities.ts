@@ -8,8 +8,8 @@ export const EMPTY_PLAN: Plan = { walls: {}, openings: {}, rooms: {} };
 
 export const DEFAULT_WALL_THICKNESS_CM = 10;
 export const DEFAULT_WALL_HEIGHT_CM = 250;
-export const DEFAULT_WALL_COLOR = '#F5F2EB';
-export const DEFAULT_FLOOR_COLOR = '#E9DFCE';
+export const DEFAULT_WALL_COLOR = '#F5F3EE';
+export const DEFAULT_FLOOR_COLOR = '#E3DBD0';
 
 /** Ids only need to be unique within one plan, so they need no cryptographic source. */
 export function createEntityId(): string {

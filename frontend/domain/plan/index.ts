@@ -1,5 +1,13 @@
 export { applyChangeSet, createChangeSet, diffPlans, isChangeSetEmpty } from './changeSet';
+export { commitEdit } from './commitEdit';
+export { getMeasuredFaces } from './derived/measuredFaces';
+export { getPlanGeometry, getRoomAreas } from './derived/planGeometry';
+export { getWallGeometries, getWallOutlines } from './derived/wallGeometry';
 export * from './entities';
 export { areOpeningsEqual, areRoomsEqual, areWallsEqual } from './entityEquality';
+export { keepOpeningPosition, relocateOpening } from './openingPosition';
+export { findJunctionAt, findRoomAt, findWallsInBounds, getOpeningsOfWall } from './queries';
+export { createPlanFromWalls, repairPlan } from './repairPlan';
 export type * from './types';
+export { findPlanViolation, type PlanViolation } from './validation';
 export * from './wall';

@@ -1,0 +1,77 @@
+import type { Plan, Wall } from '@/types/plan';
+
+import { updateCollection } from '../changeSet';
+import { getBodyThickness, getWallEnd, getWallStart } from '../wall';
+import type { IdFactory } from './repairIds';
+import { dropExcessEdges, settleGraph } from './settleGraph';
+import { getWallChanges } from './wallChanges';
+import { WallGraph, type SourceWall } from './WallGraph';
+
+type Walls = Plan['walls'];
+
+function hasSameShape(a: Wall, b: Wall): boolean {
+  return (
+    a.x1 === b.x1 &&
+    a.y1 === b.y1 &&
+    a.x2 === b.x2 &&
+    a.y2 === b.y2 &&
+    getBodyThickness(a) === getBodyThickness(b)
+  );
+}
+
+function applyGraph(walls: Walls, graph: WallGraph, sources: SourceWall[], createId: IdFactory): Walls {
+  const changes = getWallChanges(graph, sources, createId);
+  return updateCollection(walls, changes.walls, changes.deletedIds);
+}
+
+/**
+ * Joins every wall of `walls`, within the wall limit. Among equals, an earlier entry of `orderedWalls` takes
+ * precedence. With the status `added`, a wall may shift parallel to itself to stay square.
+ */
+export function joinAllWalls(
+  walls: Walls,
+  orderedWalls: readonly Wall[],
+  status: SourceWall['status'],
+  createId: IdFactory,
+): Walls {
+  const sources = orderedWalls.map((wall, order) => ({ wall, status, order, isModified: false }));
+  const graph = new WallGraph(sources);
+  for (let index = 0; index < graph.edges.length; index++) graph.enqueue(graph.edges[index]);
+  settleGraph(graph);
+  dropExcessEdges(graph);
+  return applyGraph(walls, graph, sources, createId);
+}
+
+/**
+ * Joins the walls that an edit touched. `before` is repaired, `after` is the same walls with the edit applied,
+ * and `editedIds` includes every id in which they differ. The result may exceed the wall limit.
+ */
+export function joinEditedWalls(
+  before: Walls,
+  after: Walls,
+  editedIds: readonly string[],
+  createId: IdFactory,
+): Walls {
+  const reshapedIds = new Set(
+    editedIds.filter((id) =>
+      id in before && id in after ? !hasSameShape(before[id], after[id]) : id in before || id in after,
+    ),
+  );
+  if (reshapedIds.size === 0) return after;
+
+  const sources = Object.values(after).map((wall, order): SourceWall => {
+    const status = !reshapedIds.has(wall.id) ? 'fixed' : wall.id in before ? 'changed' : 'added';
+    return { wall, status, order, isModified: false };
+  });
+  const graph = new WallGraph(sources);
+  for (const edge of graph.edges) if (edge.source.status !== 'fixed') graph.enqueue(edge);
+  for (const id of reshapedIds) {
+    if (!(id in before)) continue;
+    for (const point of [getWallStart(before[id]), getWallEnd(before[id])]) {
+      graph.getNode(point).isPinned = true;
+      graph.enqueueAround(point);
+    }
+  }
+  settleGraph(graph);
+  return applyGraph(after, graph, sources, createId);
+}

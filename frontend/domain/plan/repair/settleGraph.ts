@@ -1,0 +1,99 @@
+import { LIMITS } from '@/types/limits.generated';
+
+import { compareEdges } from './edgeMeasures';
+import { resolveIntersection } from './intersections';
+import {
+  absorbRemnant,
+  MAX_EDGE_LENGTH_CM,
+  MIN_EDGE_LENGTH_CM,
+  splitLongEdge,
+  trimOvershoot,
+} from './lengthLimits';
+import { isLooseIn, joinLooseEnd } from './looseEnds';
+import { alignOverlap, dissolveNode } from './parallelOverlaps';
+import type { GraphEdge, WallGraph } from './WallGraph';
+
+/** Whether two edges share one node and leave it at about 90° or more, so that no rule applies to them. */
+function areCleanlyJoined(a: GraphEdge, b: GraphEdge): boolean {
+  const cosine = a.directionX * b.directionX + a.directionY * b.directionY;
+  if (a.start === b.start || a.end === b.end) return cosine < 0.5;
+  return (a.start === b.end || a.end === b.start) && cosine > -0.5;
+}
+
+/** Checks `edge` against its neighbours. Returns whether it is still there and needs the join rules. */
+function resolveIntersections(graph: WallGraph, edge: GraphEdge): boolean {
+  let needsJoinRules =
+    edge.length < MIN_EDGE_LENGTH_CM || edge.length > MAX_EDGE_LENGTH_CM || edge.role !== 'whole';
+  const neighbors = graph.search(edge.bounds);
+  for (let index = 0; index < neighbors.length; index++) {
+    const other = neighbors[index];
+    // A queued neighbour checks this pair when its turn comes.
+    if (other === edge || other.isQueued || other.isRemoved || areCleanlyJoined(edge, other)) continue;
+    if (resolveIntersection(graph, edge, other)) {
+      graph.enqueue(edge);
+      return false;
+    }
+    needsJoinRules = true;
+  }
+  return needsJoinRules;
+}
+
+function joinFirstLooseEnd(graph: WallGraph, edge: GraphEdge, host: GraphEdge): boolean {
+  const node = isLooseIn(edge.start, host) ? edge.start : isLooseIn(edge.end, host) ? edge.end : null;
+  if (node !== null) joinLooseEnd(graph, node, host);
+  return node !== null;
+}
+
+/** Applies the first rule that changes the graph, and returns whether there was one. */
+function applyJoinRule(graph: WallGraph, edge: GraphEdge): boolean {
+  if (absorbRemnant(graph, edge) || trimOvershoot(graph, edge)) return true;
+  const neighbors = graph
+    .search(edge.bounds)
+    .filter((other) => other !== edge && !other.isRemoved && !areCleanlyJoined(edge, other));
+  return (
+    neighbors.some((other) => alignOverlap(graph, edge, other)) ||
+    neighbors.some(
+      (other) => joinFirstLooseEnd(graph, edge, other) || joinFirstLooseEnd(graph, other, edge),
+    ) ||
+    splitLongEdge(graph, edge)
+  );
+}
+
+/** The join rules run only on a planar graph, so the queue is drained before each of them. */
+function applyRules(graph: WallGraph): void {
+  const candidates: GraphEdge[] = [];
+  for (let position = 0; ; position++) {
+    for (let edge = graph.dequeue(); edge !== undefined; edge = graph.dequeue()) {
+      if (resolveIntersections(graph, edge)) candidates.push(edge);
+    }
+    if (position === candidates.length) return;
+    const candidate = candidates[position];
+    if (!candidate.isRemoved && applyJoinRule(graph, candidate)) graph.enqueue(candidate);
+  }
+}
+
+function dissolveNodes(graph: WallGraph, firstEdgeIndex: number): boolean {
+  let hasChanged = false;
+  for (let index = firstEdgeIndex; index < graph.edges.length; index++) {
+    const edge = graph.edges[index];
+    if (!edge.isRemoved && (dissolveNode(graph, edge.start) || dissolveNode(graph, edge.end)))
+      hasChanged = true;
+  }
+  return hasChanged;
+}
+
+/** Applies the rules to the queued edges, and to whatever they disturb, until none applies. */
+export function settleGraph(graph: WallGraph): void {
+  const originalEdgeCount = graph.edges.length;
+  do applyRules(graph);
+  while (dissolveNodes(graph, originalEdgeCount));
+}
+
+/** Removes the edges of lowest precedence until the settled graph is within the wall limit. */
+export function dropExcessEdges(graph: WallGraph): void {
+  while (graph.edgeCount > LIMITS.maxWallCount) {
+    const edges = graph.edges.filter((edge) => !edge.isRemoved).sort(compareEdges);
+    for (const edge of edges.slice(LIMITS.maxWallCount)) graph.removeEdge(edge);
+    settleGraph(graph);
+  }
+}
