@@ -1,0 +1,66 @@
+"""Assembles the API."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from typing import Any
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from roomwright import health, limits
+from roomwright.accounts.router import router as accounts_router
+from roomwright.billing.router import router as billing_router
+from roomwright.database import create_database_engine
+from roomwright.error_handlers import add_error_handlers
+from roomwright.errors import ErrorResponse
+from roomwright.plans.router import router as plans_router
+from roomwright.rate_limits import RateLimiter
+from roomwright.redis_client import create_redis_client
+from roomwright.services import Services
+from roomwright.settings import Settings
+
+ROUTERS = (health.router, accounts_router, plans_router, billing_router)
+
+
+@asynccontextmanager
+async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()
+    app.state.redis.close()
+
+
+def create_api() -> FastAPI:
+    """Return the routes and error handlers, without settings or connections."""
+    app = FastAPI(
+        title="Roomwright API",
+        version=version("roomwright"),
+        lifespan=close_connections_on_shutdown,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        # The documentation page loads its scripts from a third party.
+        docs=None,
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router, max_body_size=limits.MAX_BODY_BYTES)
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.services = services
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.redis = create_redis_client(settings.redis_url)
+    app.state.rate_limiter = RateLimiter(app.state.redis, settings.redis_key_prefix)
+    return app
+
+
+def create_openapi_document() -> dict[str, Any]:
+    document = create_api().openapi()
+    document["info"]["x-limits"] = {
+        to_camel(name.lower()): value for name, value in vars(limits).items() if name.isupper()
+    }
+    return document

@@ -1,0 +1,106 @@
+"""The `roomwright` command. Each subcommand reads only the settings that it uses."""
+
+import json
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Annotated, NoReturn
+from uuid import UUID
+
+import typer
+import uvicorn
+from pydantic import ValidationError
+from sqlmodel import Session
+
+from roomwright.accounts.service import find_user_by_email
+from roomwright.app import create_openapi_document
+from roomwright.billing import grants
+from roomwright.billing.service import get_billing_status
+from roomwright.billing.tiers import Tier
+from roomwright.database import create_database_engine, create_session
+from roomwright.main import create_production_app, create_production_worker
+from roomwright.settings import DatabaseSettings
+
+cli = typer.Typer(
+    help="Operate a Roomwright server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(1)
+
+
+@contextmanager
+def report_invalid_settings() -> Iterator[None]:
+    try:
+        yield
+    except ValidationError as error:
+        lines = [
+            ": ".join([*(str(name).upper() for name in item["loc"]), item["msg"]])
+            for item in error.errors()
+        ]
+        exit_with_error("\n  ".join(["The settings are invalid:", *lines]))
+
+
+@contextmanager
+def change_account(email: str) -> Iterator[tuple[Session, UUID]]:
+    """Yield a transaction and the id of the user with `email`, then print the resulting status."""
+    with report_invalid_settings():
+        engine = create_database_engine(DatabaseSettings().database_url)
+    try:
+        with create_session(engine) as session:
+            user = find_user_by_email(session, email)
+            if user is None:
+                exit_with_error(f"No account has the e-mail address {email}.")
+            yield session, user.id
+            status = get_billing_status(session, user.id)
+            session.commit()
+    finally:
+        engine.dispose()
+    typer.echo(f"{user.email}: tier {status.tier}, {status.credits.balance} credits")
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Run the API."""
+    # Checked here because Uvicorn restarts a worker process that fails to start.
+    with report_invalid_settings():
+        create_production_app()
+    uvicorn.run(
+        "roomwright.main:create_production_app", factory=True, host=host, port=port, workers=workers
+    )
+
+
+@cli.command()
+def run_worker(concurrency: int = 2) -> None:
+    """Run the maintenance tasks and their scheduler."""
+    with report_invalid_settings():
+        worker = create_production_worker()
+    worker.worker_main(["worker", "--beat", f"--concurrency={concurrency}", "--loglevel=INFO"])
+
+
+@cli.command()
+def grant_tier(
+    email: str,
+    tier: Tier,
+    days: Annotated[int, typer.Option(min=1, max=3650)] = grants.PERIOD_DAYS,
+) -> None:
+    """Grant TIER in place of earlier grants. `free` ends them. Store purchases stay in force."""
+    with change_account(email) as (session, user_id):
+        grants.grant_tier(session, user_id, tier, days)
+
+
+@cli.command()
+def grant_credits(email: str, count: Annotated[int, typer.Argument(min=1, max=100_000)]) -> None:
+    """Grant COUNT pack credits."""
+    with change_account(email) as (session, user_id):
+        grants.grant_pack_credits(session, user_id, count)
+
+
+@cli.command()
+def export_openapi() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(create_openapi_document(), indent=2))

@@ -1,0 +1,41 @@
+"""FastAPI dependencies that every router can use."""
+
+from collections.abc import Iterator
+from typing import Annotated, cast
+
+from fastapi import Depends, Request
+from redis import Redis
+from sqlmodel import Session
+
+from roomwright.database import POOL_SIZE, create_session
+from roomwright.services import Services
+from roomwright.settings import Settings
+
+
+async def get_settings(request: Request) -> Settings:
+    return cast(Settings, request.app.state.settings)
+
+
+async def get_services(request: Request) -> Services:
+    return cast(Services, request.app.state.services)
+
+
+async def get_redis(request: Request) -> Redis:
+    return cast(Redis, request.app.state.redis)
+
+
+def get_session(request: Request) -> Iterator[Session]:
+    """Yield the request's transaction, which commits unless the handler raises."""
+    with create_session(request.app.state.engine) as session:
+        yield session
+        session.commit()
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+AppServices = Annotated[Services, Depends(get_services)]
+RedisClient = Annotated[Redis, Depends(get_redis)]
+# The function scope commits before the response is sent. `max_concurrency` keeps requests that
+# wait for a connection from occupying the threads that the connections' holders need.
+DatabaseSession = Annotated[
+    Session, Depends(get_session, scope="function", max_concurrency=POOL_SIZE)
+]

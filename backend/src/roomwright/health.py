@@ -1,0 +1,48 @@
+from typing import Literal
+
+from fastapi import APIRouter, Request
+from redis import Redis, RedisError
+from sqlalchemy import Engine, text
+from sqlalchemy.exc import SQLAlchemyError
+
+from roomwright.dependencies import RedisClient
+from roomwright.errors import ApiError, ErrorCode
+from roomwright.schemas import ApiModel
+
+router = APIRouter(tags=["health"])
+
+
+class Health(ApiModel):
+    status: Literal["ok"]
+
+
+def is_database_reachable(engine: Engine) -> bool:
+    try:
+        with engine.connect() as connection:
+            connection.execute(text("SELECT 1"))
+    except SQLAlchemyError:
+        return False
+    return True
+
+
+def is_redis_reachable(redis: Redis) -> bool:
+    try:
+        redis.ping()
+    except RedisError:
+        return False
+    return True
+
+
+@router.get("/health")
+def check_health(request: Request, redis: RedisClient) -> Health:
+    """Answer 503 with the names of the unreachable dependencies in `fields`, if there are any."""
+    results = {
+        "postgresql": is_database_reachable(request.app.state.engine),
+        "redis": is_redis_reachable(redis),
+    }
+    failures = {name: "unreachable" for name, is_reachable in results.items() if not is_reachable}
+    if failures:
+        raise ApiError(
+            ErrorCode.SERVICE_UNAVAILABLE, "A dependency is unreachable.", fields=failures
+        )
+    return Health(status="ok")

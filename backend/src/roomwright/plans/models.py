@@ -1,0 +1,120 @@
+"""Tables of plans and their content."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKeyConstraint, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field, SQLModel
+
+from roomwright.database import create_enum_type
+from roomwright.plans.entities import (
+    FloorMaterial,
+    OpeningStyle,
+    OpeningType,
+    RoomKind,
+    WallEnd,
+    WallKind,
+    WallSide,
+)
+
+
+class Plan(SQLModel, table=True):
+    __tablename__ = "plans"
+
+    id: UUID = Field(primary_key=True)
+    owner_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    name: str
+    version: int
+    # The plan that this one is a copy of, which identifies a repeated duplicate request.
+    source_plan_id: UUID | None = None
+    # Counters, so that a save checks the limits without reading the content.
+    wall_count: int = 0
+    opening_count: int = 0
+    room_count: int = 0
+    polygon_point_count: int = 0
+    created_at: datetime
+    updated_at: datetime
+    deleted_at: datetime | None = Field(default=None, index=True)
+    # True if the owner had more plans than the tier's limit when this one was deleted.
+    is_restorable_over_limit: bool = False
+
+
+class PlanWriter(SQLModel, table=True):
+    """What one device has written to one plan."""
+
+    __tablename__ = "plan_writers"
+
+    plan_id: UUID = Field(foreign_key="plans.id", ondelete="CASCADE", primary_key=True)
+    device_id: UUID = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    last_applied_sequence_number: int = Field(default=0, sa_type=BigInteger)
+    last_written_version: int = 0
+
+
+class ContentRow(SQLModel):
+    plan_id: UUID = Field(foreign_key="plans.id", ondelete="CASCADE", primary_key=True)
+    id: str = Field(primary_key=True)
+    # The plan version that last wrote this row.
+    version: int
+
+
+class TombstoneRow(ContentRow, table=True):
+    __tablename__ = "tombstones"
+    __table_args__ = (Index("ix_tombstones_plan_id_version", "plan_id", "version"),)
+
+
+class WallRow(ContentRow, table=True):
+    __tablename__ = "walls"
+    __table_args__ = (Index("ix_walls_plan_id_version", "plan_id", "version"),)
+
+    updated_at: int = Field(sa_type=BigInteger)
+    kind: WallKind = Field(sa_type=create_enum_type(WallKind))
+    x1: float
+    y1: float
+    x2: float
+    y2: float
+    thickness_cm: float
+    height_cm: float
+    color_left: str
+    color_right: str
+    locked_length: dict[str, Any] | None = Field(sa_type=JSONB(none_as_null=True))
+
+
+class OpeningRow(ContentRow, table=True):
+    __tablename__ = "openings"
+    __table_args__ = (
+        Index("ix_openings_plan_id_version", "plan_id", "version"),
+        Index("ix_openings_plan_id_wall_id", "plan_id", "wall_id"),
+        ForeignKeyConstraint(
+            ["plan_id", "wall_id"],
+            ["walls.plan_id", "walls.id"],
+            deferrable=True,
+            initially="DEFERRED",
+        ),
+    )
+
+    updated_at: int = Field(sa_type=BigInteger)
+    wall_id: str
+    type: OpeningType = Field(sa_type=create_enum_type(OpeningType))
+    style: OpeningStyle = Field(sa_type=create_enum_type(OpeningStyle))
+    offset_cm: float
+    width_cm: float
+    height_cm: float
+    sill_cm: float
+    hinge_side: WallEnd = Field(sa_type=create_enum_type(WallEnd))
+    swing_direction: WallSide = Field(sa_type=create_enum_type(WallSide))
+
+
+class RoomRow(ContentRow, table=True):
+    __tablename__ = "rooms"
+    __table_args__ = (Index("ix_rooms_plan_id_version", "plan_id", "version"),)
+
+    updated_at: int = Field(sa_type=BigInteger)
+    kind: RoomKind = Field(sa_type=create_enum_type(RoomKind))
+    is_enclosed: bool
+    polygon: list[list[float]] = Field(sa_type=JSONB)
+    label: str | None
+    floor_color: str
+    floor_material: FloorMaterial = Field(sa_type=create_enum_type(FloorMaterial))

@@ -1,0 +1,85 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, Depends, Query
+
+from roomwright.accounts.dependencies import CurrentUser
+from roomwright.billing.dependencies import CurrentCapabilities
+from roomwright.dependencies import DatabaseSession
+from roomwright.plans import service, sync
+from roomwright.plans.access import Caller
+from roomwright.plans.schemas import (
+    MAX_VERSION,
+    DuplicatePlanRequest,
+    PlanSummary,
+    PlanSyncResponse,
+    RenamePlanRequest,
+    SavePlanRequest,
+    VersionConflictResponse,
+)
+
+router = APIRouter(prefix="/plans", tags=["plans"])
+
+
+async def get_caller(user: CurrentUser, capabilities: CurrentCapabilities) -> Caller:
+    return Caller(user_id=user.id, plan_limit=capabilities.plan_limit)
+
+
+CurrentCaller = Annotated[Caller, Depends(get_caller)]
+
+
+@router.get("")
+def list_plans(
+    session: DatabaseSession, caller: CurrentCaller, deleted: bool = False
+) -> list[PlanSummary]:
+    """List the live plans, last edited first, or the restorable ones, last deleted first."""
+    if deleted:
+        return service.list_deleted_plans(session, caller)
+    return service.list_live_plans(session, caller)
+
+
+@router.get("/{plan_id}")
+def get_plan(
+    session: DatabaseSession,
+    caller: CurrentCaller,
+    plan_id: UUID,
+    since_version: Annotated[int, Query(alias="sinceVersion", ge=0, le=MAX_VERSION)] = 0,
+    device_id: Annotated[UUID | None, Query(alias="deviceId")] = None,
+) -> PlanSyncResponse:
+    """Return the changes after `sinceVersion`. Version 0 gives a snapshot without tombstones."""
+    return sync.get_plan_changes(session, caller, plan_id, since_version, device_id or uuid4())
+
+
+@router.put("/{plan_id}", responses={HTTPStatus.CONFLICT.value: {"model": VersionConflictResponse}})
+def save_plan(
+    session: DatabaseSession, caller: CurrentCaller, plan_id: UUID, body: SavePlanRequest
+) -> PlanSyncResponse:
+    """Apply the operations that are new for the device. `baseVersion` 0 creates the plan."""
+    return sync.save_plan(session, caller, plan_id, body)
+
+
+@router.patch("/{plan_id}")
+def rename_plan(
+    session: DatabaseSession, caller: CurrentCaller, plan_id: UUID, body: RenamePlanRequest
+) -> PlanSummary:
+    return service.rename_plan(session, caller, plan_id, body.name)
+
+
+@router.post("/{plan_id}/duplicate")
+def duplicate_plan(
+    session: DatabaseSession, caller: CurrentCaller, plan_id: UUID, body: DuplicatePlanRequest
+) -> PlanSummary:
+    """Copy the plan. A repeated request returns the same copy."""
+    return service.duplicate_plan(session, caller, plan_id, body)
+
+
+@router.delete("/{plan_id}")
+def delete_plan(session: DatabaseSession, caller: CurrentCaller, plan_id: UUID) -> PlanSummary:
+    """Move the plan to the recently deleted ones."""
+    return service.delete_plan(session, caller, plan_id)
+
+
+@router.post("/{plan_id}/restore")
+def restore_plan(session: DatabaseSession, caller: CurrentCaller, plan_id: UUID) -> PlanSummary:
+    return service.restore_plan(session, caller, plan_id)

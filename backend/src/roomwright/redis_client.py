@@ -1,0 +1,15 @@
+from redis import Redis
+from redis.backoff import NoBackoff
+from redis.retry import Retry
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+def create_redis_client(redis_url: str) -> Redis:
+    """Return a client that fails quickly and retries once, which replaces a stale connection."""
+    return Redis.from_url(
+        redis_url,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        retry=Retry(NoBackoff(), retries=1),
+    )

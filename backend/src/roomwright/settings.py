@@ -1,0 +1,45 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from typing import Annotated
+
+import limits
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def validate_rate_limit(value: str) -> str:
+    limits.parse(value)
+    return value
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings of a command that uses only PostgreSQL."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(repr=False)
+
+
+class Settings(DatabaseSettings):
+    """The settings of the API and the worker."""
+
+    redis_url: str = Field(repr=False)
+    # Lets several deployments share one Redis database.
+    redis_key_prefix: str = "roomwright"
+    secret_key: SecretStr = Field(min_length=32)
+    # Where browsers reach the API, for links in mail and for the sign-in providers' callback.
+    public_url: HttpUrl
+
+    access_token_lifetime_seconds: int = Field(default=900, gt=0)
+    refresh_token_lifetime_days: int = Field(default=90, gt=0)
+    sign_in_limit_per_account: RateLimit = "10/15 minutes"
+    sign_in_limit_per_address: RateLimit = "60/15 minutes"
+    registration_limit_per_address: RateLimit = "20/hour"
+    password_reset_limit_per_account: RateLimit = "3/15 minutes"
+    password_reset_limit_per_address: RateLimit = "20/hour"
+
+    def get_public_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path

@@ -1,0 +1,9 @@
+"""The metadata of every table, for Alembic."""
+
+from sqlmodel import SQLModel
+
+import roomwright.accounts.models
+import roomwright.billing.models
+import roomwright.plans.models  # noqa: F401
+
+metadata = SQLModel.metadata
