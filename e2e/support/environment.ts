@@ -7,7 +7,7 @@ export const APP_URL = process.env.E2E_APP_URL ?? `http://localhost:${APP_PORT}`
 export const API_URL = process.env.E2E_API_URL ?? `http://localhost:${API_PORT}`;
 
 function getDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://postgres@localhost:5432/roomwright_dev');
+  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost:5432/roomwright_dev');
   if (!usesRunningServers) url.pathname = '/roomwright_e2e';
   return url.toString();
 }

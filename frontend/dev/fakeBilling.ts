@@ -7,6 +7,9 @@ export type FakeOutcome = 'success' | 'cancel' | 'failure';
 
 const STORAGE_KEY = 'dev/fakeBilling';
 
+/** While this key is set, the store sells nothing, as in a build with no store bridge. */
+const DISCONNECT_KEY = 'dev/disconnectStore';
+
 const PRODUCTS: StoreProduct[] = [
   { productId: 'roomwright.starter.monthly', displayPrice: '€4.99' },
   { productId: 'roomwright.plus.monthly', displayPrice: '€9.99' },
@@ -44,7 +47,7 @@ export function createFakeBilling(
   }
 
   return {
-    getProducts: async () => PRODUCTS,
+    getProducts: async () => ((await keyValueStorage.getItem(DISCONNECT_KEY)) ? [] : PRODUCTS),
     async purchase(productId, accountId) {
       const outcome = await chooseOutcome(productId);
       if (outcome !== 'success') return { status: outcome === 'cancel' ? 'cancelled' : 'failed' };
