@@ -12,6 +12,7 @@ export type EditLimitReason =
   | 'opening_blocks_edit'
   | 'opening_does_not_fit'
   | 'opening_overlaps'
+  | 'rooms_overlap'
   | 'locked_length_conflict';
 
 /** An edit before repair. It is cheap enough to compute on every frame of a drag. */
