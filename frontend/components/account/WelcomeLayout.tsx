@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
+import { brandGradient, contentColumn, spacing, useTheme } from '@/components/ui';
+
+const MIN_ILLUSTRATION_HEIGHT = 64;
+const MAX_ILLUSTRATION_HEIGHT = 420;
+const PANEL_RADIUS = 32;
+
+/** A panel under the brand picture. The picture takes the space that the panel and the keyboard leave. */
+export function WelcomeLayout({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [heroHeight, setHeroHeight] = useState(0);
+  const illustrationHeight = Math.min(heroHeight * 0.8, MAX_ILLUSTRATION_HEIGHT);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.card }]}>
+      {isFocused && <StatusBar style="light" />}
+      <LinearGradient
+        colors={brandGradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 0.5, y: 0.6 }}
+        style={[styles.fill, { paddingTop: insets.top }]}
+      >
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.hero} onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}>
+            <View style={styles.illustration}>
+              {illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
+                <HomeIllustration height={illustrationHeight} />
+              )}
+            </View>
+          </View>
+          <View
+            style={[
+              styles.panel,
+              { backgroundColor: colors.card, paddingBottom: Math.max(insets.bottom, spacing.sm) },
+            ]}
+          >
+            <View style={styles.column}>{children}</View>
+          </View>
+        </ScrollView>
+      </LinearGradient>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, minHeight: spacing.sm },
+  // Out of the flow, so that the picture's size never feeds back into the hero's.
+  illustration: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  panel: { paddingTop: spacing.xl, borderTopLeftRadius: PANEL_RADIUS, borderTopRightRadius: PANEL_RADIUS },
+  column: { ...contentColumn, gap: spacing.md, paddingHorizontal: spacing.xl },
+});

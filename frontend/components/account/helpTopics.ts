@@ -1,0 +1,85 @@
+import type { IconName } from '@/components/ui';
+import { LIMITS } from '@/types/limits.generated';
+
+export interface HelpTopic {
+  icon: IconName;
+  title: string;
+  answer: string;
+}
+
+export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic[] }[] = [
+  {
+    title: 'Drawing',
+    topics: [
+      {
+        icon: 'glyph-wall',
+        title: 'Draw walls and rooms',
+        answer:
+          'Choose Wall and drag a finger from one end to the other, or choose Room and drag from corner to corner. When walls enclose a space it becomes a room, with its area. Use two fingers at any time to move around and zoom.',
+      },
+      {
+        icon: 'glyph-tape',
+        title: 'Type an exact length',
+        answer:
+          'Tap a length on the plan and type what your tape shows, such as 400, 3.5 m or 12′ 6″. Lengths are measured along the face of the wall, from corner to corner inside the room. A typed length holds until you drag that wall.',
+      },
+      {
+        icon: 'magnet-outline',
+        title: 'Turn snapping off',
+        answer:
+          'Walls snap to other walls and to steps of 15°. While you drag, rest a second finger on the screen: snapping is off until you lift it.',
+      },
+      {
+        icon: 'glyph-door',
+        title: 'Add doors and windows',
+        answer:
+          'Choose Door or Window and tap a wall. Drag it to slide it along, or tap it to set its size, its style and the way it opens.',
+      },
+      {
+        icon: 'color-palette-outline',
+        title: 'Colour walls and floors',
+        answer:
+          'With Select, tap one side of a wall to paint that side. Tap inside a room to name it and choose its floor.',
+      },
+    ],
+  },
+  {
+    title: 'Your plans',
+    topics: [
+      {
+        icon: 'cloud-done-outline',
+        title: 'Saving and working offline',
+        answer:
+          'Every edit is saved on your phone at once, then synced. “Pending” means that edits are waiting for a connection. Without one you can make a limited number of edits, or as many as you like on Professional.',
+      },
+      {
+        icon: 'git-merge-outline',
+        title: 'When a plan says “Conflict”',
+        answer:
+          'The plan was changed on two devices, and the changes were combined. Where both changed the same thing, the later edit was kept, and anything deleted stays deleted. Open the plan to see what changed.',
+      },
+      {
+        icon: 'trash-outline',
+        title: 'Get a deleted plan back',
+        answer: `Open Recently deleted from My Plans. A plan waits there for ${LIMITS.deletedPlanRetentionDays} days.`,
+      },
+    ],
+  },
+  {
+    title: 'Subscriptions',
+    topics: [
+      {
+        icon: 'lock-closed-outline',
+        title: 'Why a plan is read-only',
+        answer:
+          'You have more plans than your tier holds. Nothing is deleted: the ones you edited last stay editable, and you can still open the rest. Upgrade, or delete plans, to edit them again.',
+      },
+      {
+        icon: 'card-outline',
+        title: 'Change or cancel',
+        answer:
+          'Subscriptions are managed in the App Store or Google Play, under Subscriptions. After you cancel, you keep your tier until the end of the period that you paid for.',
+      },
+    ],
+  },
+];

@@ -1,0 +1,85 @@
+import { LIMITS } from '@/types/limits.generated';
+import type { RootStackParamList } from '@/types/navigation';
+
+export interface LegalDocument {
+  title: string;
+  summary: string;
+  sections: readonly { heading: string; text: string }[];
+}
+
+export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], LegalDocument> = {
+  terms: {
+    title: 'Terms of use',
+    summary:
+      'Your plans are yours. Check the measurements before you build or buy, and cancel whenever you like.',
+    sections: [
+      {
+        heading: 'Who these terms are with',
+        text: 'They are between you and the publisher of Roomwright, who is named on its page in the store where you got it. That page also says how to get in touch.',
+      },
+      {
+        heading: 'Your account',
+        text: 'Use an e-mail address that is yours, and keep your password to yourself. You can delete your account at any time from the Account tab.',
+      },
+      {
+        heading: 'Your plans',
+        text: 'You own what you draw. You allow us to store it and copy it between your devices, which is all that we do with it. Commercial use needs the Professional tier.',
+      },
+      {
+        heading: 'Measurements',
+        text: 'A plan is only as accurate as the lengths that go into it. It is not a survey or a construction drawing. Measure on site before you order, cut or build anything.',
+      },
+      {
+        heading: 'Subscriptions',
+        text: 'The App Store or Google Play takes the payment, and renews it each month until you cancel there. Refunds follow the store’s rules. When a subscription ends nothing is deleted: plans over your new limit become read-only.',
+      },
+      {
+        heading: 'Credits',
+        text: 'Monthly credits lapse at the end of their period. Credits from a pack never lapse, and need a subscription to be spent. Credits have no cash value and are lost if you delete your account.',
+      },
+      {
+        heading: 'Fair use',
+        text: 'Don’t use Roomwright to break the law, to get into someone else’s account or to disrupt the service. We may close an account that does.',
+      },
+      {
+        heading: 'Our responsibility',
+        text: 'We work to keep Roomwright available and your plans safe, but we can’t promise that it will never be interrupted or wrong. Nothing here limits the rights that the law gives you as a consumer.',
+      },
+    ],
+  },
+  privacy: {
+    title: 'Privacy',
+    summary:
+      'We keep what is needed to run your account and sync your plans. There is no tracking, and nothing is sold.',
+    sections: [
+      {
+        heading: 'What we store',
+        text: 'Your name, e-mail address and choice of units; a one-way hash of your password; your plans, with a random identifier for each device that edits them; and your tier, purchases and credit history. We never see your card details.',
+      },
+      {
+        heading: 'Keeping accounts safe',
+        text: 'Our server sees your IP address and may log it with each request. It counts sign-in attempts for a short time, to stop people guessing passwords.',
+      },
+      {
+        heading: 'Who else is involved',
+        text: 'If you sign in with Apple or Google, they tell us your name, your e-mail address and an identifier. If you buy something, we check the receipt with the store. Password e-mails pass through a mail server. None of them gets your plans.',
+      },
+      {
+        heading: 'Ads and tracking',
+        text: 'The free tier shows our own offers. The app contains no advertising network, analytics or tracker.',
+      },
+      {
+        heading: 'On your phone',
+        text: 'Your plans are kept on the phone so that they open without a connection. They stay there when you sign out, hidden from other accounts, so that edits which haven’t synced are not lost.',
+      },
+      {
+        heading: 'Deleting your data',
+        text: `A deleted plan can be restored for ${LIMITS.deletedPlanRetentionDays} days and is then erased. Deleting your account erases it and its plans from our database and from the phone that you use to do it. The store’s reference for each purchase is kept, without your name, so that a receipt can’t be used twice.`,
+      },
+      {
+        heading: 'Questions and requests',
+        text: 'To ask about your data or for a copy of it, contact the publisher named on Roomwright’s page in the store where you got it.',
+      },
+    ],
+  },
+};

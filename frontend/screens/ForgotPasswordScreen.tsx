@@ -1,0 +1,18 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ForgotPasswordForm } from '@/components/account/ForgotPasswordForm';
+import { Screen, ScreenHeader } from '@/components/ui';
+import { useCloseScreen } from '@/hooks/account';
+import type { RootStackParamList } from '@/types/navigation';
+
+export function ForgotPasswordScreen({
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'ForgotPassword'>): ReactElement {
+  const closeScreen = useCloseScreen();
+  return (
+    <Screen header={<ScreenHeader title="Forgot password" onBack={closeScreen} />}>
+      <ForgotPasswordForm initialEmail={route.params?.email ?? ''} onDone={closeScreen} />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { type ApiErrorCode, getErrorCode } from './apiError';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again in a moment.';
+
+const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
+  network_error: 'We can’t reach Roomwright. Check your connection and try again.',
+  timeout: 'That took too long. Check your connection and try again.',
+  rate_limited: 'That’s a lot of tries. Please wait a few minutes and try again.',
+  invalid_credentials: 'That e-mail and password don’t match. Try again, or reset your password.',
+  wrong_password: 'That isn’t your current password.',
+  email_taken: 'This e-mail already has an account. Sign in with it, or reset its password.',
+  invalid_reset_token: 'This link has expired or was already used.',
+  invalid_social_token: 'We couldn’t sign you in that way. Try again, or use your e-mail.',
+};
+
+/** Returns a sentence for the user. The server's own `message` is for developers and is never shown. */
+export function getErrorMessage(error: unknown): string {
+  const code = getErrorCode(error);
+  return (code && ERROR_MESSAGES[code]) ?? FALLBACK_MESSAGE;
+}

@@ -1,0 +1,1 @@
+export { baseApi, type QueryError } from './baseApi';
