@@ -1,0 +1,103 @@
+import { memo, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { useTheme } from '@/components/ui';
+import {
+  drawHighlights,
+  drawPlan,
+  drawSelection,
+  findLabelAt,
+  getSelectionHandles,
+  getSelectionIds,
+  getTextureBounds,
+  layoutLabels,
+  needsDetailRegion,
+} from '@/domain/drawing';
+import type { Point } from '@/domain/geometry';
+import type { LengthTarget, Selection } from '@/domain/tools/types';
+import type { Plan, Units } from '@/types/plan';
+
+import { DimensionPaths } from './DimensionPaths';
+import { Grid } from './Grid';
+import { Handle } from './Handle';
+import { LabelLayer } from './LabelLayer';
+import { layerStyles } from './layerStyles';
+import { useDetailRegion } from './useDetailRegion';
+import type { Viewport } from './useViewport';
+import { ViewportShapes } from './ViewportShapes';
+
+export interface PlanViewHandle {
+  /** The length label under `screenPoint`, among those shown at the current zoom. */
+  findLabelAt(screenPoint: Point): LengthTarget | null;
+}
+
+export interface PlanViewProps {
+  plan: Plan;
+  units: Units;
+  viewport: Viewport;
+  selection: Selection | null;
+  /** Entities that an overlay draws instead. For a room only the label is hidden. */
+  hiddenIds?: readonly string[];
+  highlightedIds?: readonly string[];
+  ref?: Ref<PlanViewHandle>;
+}
+
+const NO_IDS: readonly string[] = [];
+
+/** The grid, the plan, its labels and the selection. It fills its parent and takes no touches. */
+export const PlanView = memo(function PlanView({
+  plan,
+  units,
+  viewport,
+  selection: requestedSelection,
+  hiddenIds = NO_IDS,
+  highlightedIds = NO_IDS,
+  ref,
+}: PlanViewProps): ReactElement {
+  const { colors } = useTheme();
+  const region = useDetailRegion(viewport, needsDetailRegion(plan));
+  const isSelectionHidden = getSelectionIds(plan, requestedSelection).some((id) => hiddenIds.includes(id));
+  const selection = isSelectionHidden ? null : requestedSelection;
+
+  const planShapes = useMemo(
+    () => drawPlan(plan, { hiddenIds, textureBounds: getTextureBounds(plan, region) }),
+    [plan, hiddenIds, region],
+  );
+  const shapes = useMemo(
+    () => [...planShapes, ...drawHighlights(plan, highlightedIds), ...drawSelection(plan, selection)],
+    [planShapes, plan, highlightedIds, selection],
+  );
+  const labels = useMemo(
+    () => layoutLabels(plan, { units, selection, hiddenIds, region }),
+    [plan, units, selection, hiddenIds, region],
+  );
+
+  useImperativeHandle(
+    ref,
+    () => ({ findLabelAt: (screenPoint) => findLabelAt(labels, viewport.getTransform(), screenPoint) }),
+    [labels, viewport],
+  );
+
+  return (
+    <View
+      testID="plan-view"
+      style={[layerStyles.layer, styles.view, { backgroundColor: colors.canvas }]}
+      onLayout={({ nativeEvent }) => viewport.setSize(nativeEvent.layout)}
+    >
+      <Svg width="100%" height="100%">
+        <Grid viewport={viewport} units={units} />
+        <ViewportShapes shapes={shapes} viewport={viewport} />
+        <DimensionPaths labels={labels} viewport={viewport} />
+      </Svg>
+      <LabelLayer labels={labels} viewport={viewport} />
+      {getSelectionHandles(plan, selection).map(({ point }, index) => (
+        <Handle key={index} viewport={viewport} point={point} testID="selection-handle" />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  view: { overflow: 'hidden' },
+});

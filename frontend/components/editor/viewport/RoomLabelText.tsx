@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { getRoomLabelFonts, type RoomLabel } from '@/domain/drawing';
+
+import { AnchoredBox } from './AnchoredBox';
+
+export function RoomLabelText({
+  label,
+  scale,
+}: {
+  label: RoomLabel;
+  scale: SharedValue<number>;
+}): ReactElement {
+  const { nameFont, areaFont } = getRoomLabelFonts(label.isCompact);
+  return (
+    <AnchoredBox box={label} scale={scale} testID={label.key}>
+      {label.name !== null && (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.name, nameFont, { color: label.color }]}
+        >
+          {label.name}
+        </Text>
+      )}
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[label.name === null ? styles.name : styles.area, areaFont, { color: label.areaColor }]}
+      >
+        {label.areaText}
+      </Text>
+    </AnchoredBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { fontWeight: '600', maxWidth: '100%' },
+  area: { fontWeight: '400' },
+});

@@ -1,0 +1,91 @@
+import type { Point } from '@/domain/geometry';
+import { getOpeningsOfWall, getPlanGeometry } from '@/domain/plan';
+import type { Selection } from '@/domain/tools/types';
+import type { Plan, WallSide } from '@/types/plan';
+
+import { getDoorSwingPolygons } from './doorSymbol';
+import { drawAccentOpening } from './opening';
+import { getOpeningRing } from './openingFrame';
+import { getBandRing, getSideColor } from './paintBand';
+import { formatPolygon } from './path';
+import { fillPath, LAYERS, mergeShapes, strokePath, type Shape } from './shape';
+import { drawWallBody, formatCenterLine } from './wallBody';
+
+const SELECTED_BAND_WIDTH_CM = 13;
+const HIGHLIGHT_TINT_OPACITY = 0.28;
+
+function formatRings([outerRing = [], ...holes]: readonly Point[][]): string {
+  return formatPolygon(outerRing, holes);
+}
+
+/** The wall in the accent colour, with the true colour of the chosen side in an outlined band. */
+function drawSelectedWall(plan: Plan, wallId: string, side: WallSide): Shape[] {
+  const geometry = getPlanGeometry(plan).walls.get(wallId);
+  if (!geometry) return [];
+  const wall = plan.walls[wallId];
+  if (wall.kind === 'divider') {
+    return [strokePath(formatCenterLine(wall), LAYERS.overlay, 'accent', { widthPx: 3 })];
+  }
+  const bandPath = formatPolygon(getBandRing(wall, geometry[side], SELECTED_BAND_WIDTH_CM));
+  return [
+    fillPath(bandPath, LAYERS.paint, getSideColor(wall, side)),
+    ...drawWallBody(wall, geometry, getOpeningsOfWall(plan, wallId), 'accent'),
+    strokePath(bandPath + formatPolygon(geometry.outline), LAYERS.overlay, 'accent', { widthPx: 1.5 }),
+  ];
+}
+
+/** An outline only, so that the floor colour stays true while the user chooses it. */
+function drawSelectedRoom(plan: Plan, roomId: string): Shape[] {
+  const geometry = getPlanGeometry(plan).rooms.get(roomId);
+  if (!geometry) return [];
+  const path = formatRings(geometry.floorRings);
+  const outline = strokePath(path, LAYERS.overlay, 'accent', { widthPx: 3 });
+  return plan.rooms[roomId].kind === 'solid'
+    ? [fillPath(path, LAYERS.overlay, 'accent'), outline]
+    : [outline];
+}
+
+function drawSelectedOpening(plan: Plan, openingId: string): Shape[] {
+  if (!(openingId in plan.openings)) return [];
+  const opening = plan.openings[openingId];
+  return drawAccentOpening(plan.walls[opening.wallId], opening);
+}
+
+/** Shapes to paint over the plan. A corner has none: it shows only its handle. */
+export function drawSelection(plan: Plan, selection: Selection | null): Shape[] {
+  switch (selection?.type) {
+    case 'wall':
+      return mergeShapes([drawSelectedWall(plan, selection.wallId, selection.side)]);
+    case 'opening':
+      return mergeShapes([drawSelectedOpening(plan, selection.openingId)]);
+    case 'room':
+      return mergeShapes([drawSelectedRoom(plan, selection.roomId)]);
+    default:
+      return [];
+  }
+}
+
+function formatEntityOutline(plan: Plan, id: string): string {
+  if (id in plan.openings) {
+    const opening = plan.openings[id];
+    const wall = plan.walls[opening.wallId];
+    const rings = [getOpeningRing(wall, opening), ...getDoorSwingPolygons(wall, opening)];
+    return rings.map((ring) => formatPolygon(ring)).join('');
+  }
+  const { walls, rooms } = getPlanGeometry(plan);
+  const wallGeometry = walls.get(id);
+  if (wallGeometry) return formatPolygon(wallGeometry.outline) || formatCenterLine(plan.walls[id]);
+  return formatRings(rooms.get(id)?.floorRings ?? []);
+}
+
+/** A tint and a glow on each of `ids`. An id that is not in `plan` is skipped. */
+export function drawHighlights(plan: Plan, ids: readonly string[]): Shape[] {
+  const path = ids.map((id) => formatEntityOutline(plan, id)).join('');
+  return mergeShapes([
+    [
+      fillPath(path, LAYERS.symbol, 'warning', HIGHLIGHT_TINT_OPACITY),
+      strokePath(path, LAYERS.symbol, 'warning', { widthPx: 10, opacity: HIGHLIGHT_TINT_OPACITY }),
+      strokePath(path, LAYERS.overlay, 'warning', { widthPx: 2 }),
+    ],
+  ]);
+}

@@ -1,0 +1,84 @@
+import { doBoundsIntersect, getBounds, getBoundsCenter, getDistance, type Bounds } from '@/domain/geometry';
+import { findWallsInBounds, getPlanGeometry } from '@/domain/plan';
+import type { Selection } from '@/domain/tools/types';
+import type { Plan, Units } from '@/types/plan';
+
+import type { DetailRegion } from '../detailRegion';
+import { MAX_SCALE } from '../viewTransform';
+import { resolveCollisions } from './collision';
+import { getDistanceLabels } from './distanceLabels';
+import { getFaceLabels, getSelectedFaceLabels } from './faceLabels';
+import { getRoomLabel } from './roomLabels';
+import type { Label, LengthLabel } from './types';
+
+export interface LabelLayoutOptions {
+  units: Units;
+  selection?: Selection | null;
+  hiddenIds?: readonly string[];
+  /** Limits the labels to those that can show in this region. Without one the whole plan is labelled. */
+  region?: DetailRegion | null;
+}
+
+export const MAX_REGION_LABEL_COUNT = 140;
+
+function getSelectionLabels(plan: Plan, selection: Selection | null, units: Units): LengthLabel[] {
+  if (selection?.type === 'wall' && selection.wallId in plan.walls) {
+    return getSelectedFaceLabels(plan, plan.walls[selection.wallId], selection.side, units);
+  }
+  if (selection?.type === 'opening' && selection.openingId in plan.openings) {
+    return getDistanceLabels(plan, plan.openings[selection.openingId], units);
+  }
+  return [];
+}
+
+function getRoomLabels(plan: Plan, units: Units, skippedIds: Set<string>, bounds?: Bounds): Label[] {
+  const labels: Label[] = [];
+  getPlanGeometry(plan).rooms.forEach((geometry, roomId) => {
+    if (skippedIds.has(roomId)) return;
+    if (bounds && !doBoundsIntersect(bounds, getBounds(geometry.floorRings[0] ?? []))) return;
+    const label = getRoomLabel(plan, plan.rooms[roomId], geometry, units);
+    if (label) labels.push(label);
+  });
+  return labels;
+}
+
+function keepNearestLabels(labels: Label[], bounds: Bounds): Label[] {
+  if (labels.length <= MAX_REGION_LABEL_COUNT) return labels;
+  const center = getBoundsCenter(bounds);
+  return labels
+    .map((label) => ({ label, distanceCm: getDistance(label.anchor, center) }))
+    .sort((a, b) => a.distanceCm - b.distanceCm)
+    .slice(0, MAX_REGION_LABEL_COUNT)
+    .map(({ label }) => label);
+}
+
+/** Rooms come before lengths, and within each the label that fits soonest comes first. */
+function compareByPriority(a: Label, b: Label): number {
+  return Number(b.type === 'room') - Number(a.type === 'room') || a.minScale - b.minScale;
+}
+
+/** The labels of a repaired plan, each with the least view scale at which it fits and overlaps no other. */
+export function layoutLabels(
+  plan: Plan,
+  { units, selection = null, hiddenIds = [], region }: LabelLayoutOptions,
+): Label[] {
+  const selectionLabels = getSelectionLabels(plan, selection, units);
+  const selectionKeys = selectionLabels.map((label) => label.key);
+  const skippedIds = new Set(hiddenIds);
+  // An opening's distances take the place of its wall's lengths.
+  if (selection?.type === 'opening' && selectionLabels.length > 0) {
+    skippedIds.add(plan.openings[selection.openingId].wallId);
+  }
+
+  const maxScale = region?.maxScale ?? MAX_SCALE;
+  const walls = region ? findWallsInBounds(plan, region.bounds) : Object.values(plan.walls);
+  const candidates = [
+    ...getRoomLabels(plan, units, skippedIds, region?.bounds),
+    ...walls.flatMap((wall) => (skippedIds.has(wall.id) ? [] : getFaceLabels(plan, wall, units))),
+  ].filter((label) => label.minScale <= maxScale && !selectionKeys.includes(label.key));
+
+  const labels = region ? keepNearestLabels(candidates, region.bounds) : candidates;
+  return resolveCollisions([...selectionLabels, ...labels.sort(compareByPriority)]).filter(
+    (label) => label.minScale <= MAX_SCALE,
+  );
+}
