@@ -1,0 +1,75 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useConfirm, useToast } from '@/components/ui';
+import type { PlanActionOutcome, RefusalReason } from '@/hooks/sync';
+
+import { NoticeButton, NoticeCard } from './NoticeCard';
+
+const EXPLANATIONS: Record<RefusalReason, string> = {
+  read_only: 'This plan became read-only because you have more plans than your tier includes.',
+  deleted: 'This plan was deleted on another device.',
+  invalid: 'They don’t fit the version saved in your account.',
+  plan_limit: 'You already have all the plans that your tier includes.',
+};
+
+interface RefusedEditsNoticeProps {
+  reason: RefusalReason;
+  onSaveAsCopy: () => Promise<PlanActionOutcome>;
+  onDiscard: () => Promise<void>;
+}
+
+export function RefusedEditsNotice({
+  reason,
+  onSaveAsCopy,
+  onDiscard,
+}: RefusedEditsNoticeProps): ReactElement {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function saveAsCopy(): Promise<void> {
+    setIsSaving(true);
+    const outcome = await onSaveAsCopy();
+    setIsSaving(false);
+    if (outcome.status === 'done') {
+      navigation.dispatch(StackActions.replace('Editor', { planId: outcome.planId }));
+      showToast({ message: 'Your changes are saved.' });
+    } else if (outcome.status === 'plan_limit') {
+      navigation.navigate('Paywall', { reason: 'plan_limit' });
+    } else if (outcome.status === 'offline') {
+      showToast({ message: 'Connect to the internet to save a copy.' });
+    } else {
+      showToast({ message: 'The copy couldn’t be saved. Your changes are still here.' });
+    }
+  }
+
+  async function discardAfterConfirmation(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Discard your changes?',
+      message: 'They are only on this device, so they can’t be brought back.',
+      confirmLabel: 'Discard changes',
+      isDestructive: true,
+    });
+    if (isConfirmed) await onDiscard();
+  }
+
+  return (
+    <NoticeCard
+      icon="alert-circle-outline"
+      tone="warning"
+      title="Your changes couldn’t be synced"
+      message={`${EXPLANATIONS[reason]} Your changes are safe on this device.`}
+      testID="refused-edits-notice"
+    >
+      <NoticeButton label="Save as a copy" isLoading={isSaving} onPress={() => void saveAsCopy()} />
+      <NoticeButton
+        label="Discard"
+        variant="neutral"
+        isDisabled={isSaving}
+        onPress={() => void discardAfterConfirmation()}
+      />
+    </NoticeCard>
+  );
+}

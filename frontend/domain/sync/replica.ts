@@ -1,0 +1,119 @@
+import { applyChangeSet, EMPTY_PLAN, isChangeSetEmpty, repairPlan } from '@/domain/plan';
+import type { ChangeSet, Plan } from '@/types/plan';
+import type { Operation, PlanSyncResponse } from '@/types/sync';
+
+import { diffPlanRevisions, getUpsertedIds } from './collections';
+import { mergePlans, type MergeInput } from './mergePlans';
+
+/** One device's copy of a plan. */
+export interface PlanReplica {
+  /** The server's content at `baseVersion`. Version 0 means that nothing has come from the server yet. */
+  readonly base: Plan;
+  readonly baseVersion: number;
+  /** The operations that the server has not acknowledged, by ascending `sequenceNumber`. */
+  readonly queue: readonly Operation[];
+  /** What the user sees: `base` with `queue` applied, or `base` repaired when `queue` is empty. */
+  readonly plan: Plan;
+}
+
+export interface ReplicaUpdate {
+  replica: PlanReplica;
+  /** Set when queued operations had to be merged with changes from elsewhere. */
+  merge: (MergeInput & { merged: Plan }) | null;
+}
+
+export const EMPTY_REPLICA: PlanReplica = { base: EMPTY_PLAN, baseVersion: 0, queue: [], plan: EMPTY_PLAN };
+
+/** Equals applying each change set in turn, but copies `plan` once. */
+export function applyChangeSets(plan: Plan, changeSets: readonly ChangeSet[]): Plan {
+  if (changeSets.length <= 1) return changeSets.reduce(applyChangeSet, plan);
+  const result = { walls: { ...plan.walls }, openings: { ...plan.openings }, rooms: { ...plan.rooms } };
+  for (const changes of changeSets) {
+    for (const wall of changes.walls) result.walls[wall.id] = wall;
+    for (const opening of changes.openings) result.openings[opening.id] = opening;
+    for (const room of changes.rooms) result.rooms[room.id] = room;
+    for (const id of changes.deletedIds) for (const entities of Object.values(result)) delete entities[id];
+  }
+  return result;
+}
+
+function applyOperations(plan: Plan, operations: readonly Operation[]): Plan {
+  return applyChangeSets(
+    plan,
+    operations.map(({ changes }) => changes),
+  );
+}
+
+export function createReplica(
+  base: Plan,
+  baseVersion: number,
+  queue: readonly Operation[] = [],
+): PlanReplica {
+  return {
+    base,
+    baseVersion,
+    queue,
+    plan: queue.length > 0 ? applyOperations(base, queue) : repairPlan(base),
+  };
+}
+
+/** Applies and queues `changes`, which are relative to `replica.plan`. */
+export function enqueueChanges(
+  replica: PlanReplica,
+  changes: ChangeSet,
+  sequenceNumber: number,
+): PlanReplica {
+  const plan = applyChangeSet(replica.plan, changes);
+  // The first operation also carries whatever repair changed in `base`.
+  const queuedChanges =
+    replica.queue.length === 0 && replica.plan !== replica.base
+      ? { ...diffPlanRevisions(replica.base, plan), restoredIds: changes.restoredIds }
+      : changes;
+  return { ...replica, plan, queue: [...replica.queue, { sequenceNumber, changes: queuedChanges }] };
+}
+
+function getRebasedChanges(remote: Plan, merged: Plan, operations: readonly Operation[]): ChangeSet {
+  const changes = diffPlanRevisions(remote, merged);
+  const restoredIds = new Set(operations.flatMap((operation) => operation.changes.restoredIds));
+  return { ...changes, restoredIds: getUpsertedIds(changes).filter((id) => restoredIds.has(id)) };
+}
+
+/**
+ * Advances `replica` to the version in `response`, which answers a request made with its `baseVersion`.
+ * After a merge, one new operation replaces the queue.
+ */
+export function applySyncResponse(
+  replica: PlanReplica,
+  response: PlanSyncResponse,
+  allocateSequenceNumber: () => number,
+): ReplicaUpdate {
+  const baseVersion = response.plan.version;
+  const queue = replica.queue.filter(
+    ({ sequenceNumber }) => sequenceNumber > response.lastAppliedSequenceNumber,
+  );
+  const acknowledged = replica.queue.slice(0, replica.queue.length - queue.length);
+
+  // The response repeats this device's own writes. Only what differs from them came from elsewhere.
+  const isFullyAcknowledged = acknowledged.length > 0 && queue.length === 0;
+  const ancestor = isFullyAcknowledged ? replica.plan : applyOperations(replica.base, acknowledged);
+  // A server that is behind `replica`, as after a restored backup, answers with its whole content.
+  const responseBase = baseVersion < replica.baseVersion ? EMPTY_PLAN : replica.base;
+  const remoteChanges = diffPlanRevisions(ancestor, applyChangeSet(responseBase, response.changes));
+  if (isChangeSetEmpty(remoteChanges)) {
+    return { replica: { base: ancestor, baseVersion, queue, plan: replica.plan }, merge: null };
+  }
+
+  const remote = applyChangeSet(ancestor, remoteChanges);
+  if (queue.length === 0) return { replica: createReplica(remote, baseVersion), merge: null };
+
+  const input = { ancestor, local: replica.plan, remote };
+  const merged = mergePlans(input);
+  const changes = getRebasedChanges(remote, merged, queue);
+  const rebasedQueue = isChangeSetEmpty(changes)
+    ? []
+    : [{ sequenceNumber: allocateSequenceNumber(), changes }];
+  return {
+    replica: { base: remote, baseVersion, queue: rebasedQueue, plan: merged },
+    merge: { ...input, merged },
+  };
+}

@@ -1,0 +1,97 @@
+import { applyChangeSet, diffPlans, isChangeSetEmpty, repairPlan, type AppliedEdit } from '@/domain/plan';
+import type { ChangeSet, Opening, Plan, Wall } from '@/types/plan';
+
+import {
+  createEntityLists,
+  findEntity,
+  getCollection,
+  getUpsertedIds,
+  type CollectionName,
+  type EntityTypes,
+} from './collections';
+import type { HistoryStep } from './history';
+import { reattachOpenings } from './reattachOpenings';
+
+type FieldGroups = { [Name in CollectionName]: (keyof EntityTypes[Name])[][] };
+
+/** Fields that have meaning only together, and so are reverted together or not at all. */
+const COUPLED_FIELDS: FieldGroups = {
+  walls: [['x1', 'y1', 'x2', 'y2', 'lockedLength']],
+  openings: [
+    ['wallId', 'offsetCm'],
+    ['type', 'style'],
+  ],
+  rooms: [],
+};
+
+function areValuesEqual(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
+  const entries = Object.entries(a);
+  const otherValues = new Map(Object.entries(b));
+  return (
+    entries.length === otherValues.size &&
+    entries.every(([key, value]) => areValuesEqual(value, otherValues.get(key)))
+  );
+}
+
+function revertFields<Name extends CollectionName>(
+  name: Name,
+  current: EntityTypes[Name],
+  before: EntityTypes[Name],
+  after: EntityTypes[Name],
+): EntityTypes[Name] {
+  const reverted = { ...current };
+  for (const field in before) {
+    const group = COUPLED_FIELDS[name].find((fields) => fields.includes(field)) ?? [field];
+    if (group.every((member) => areValuesEqual(current[member], after[member])))
+      reverted[field] = before[field];
+  }
+  return reverted;
+}
+
+function getInverseChanges(plan: Plan, step: HistoryStep): Omit<ChangeSet, 'restoredIds'> {
+  const deletedIds: string[] = [];
+  const upserts = createEntityLists((name) => {
+    const before = getCollection(step.before, name);
+    const after = getCollection(step.after, name);
+    const current = getCollection(plan, name);
+    deletedIds.push(...Object.keys(after).filter((id) => !(id in before)));
+    return Object.keys(before).flatMap((id) => {
+      if (!(id in after)) return id in current ? [] : [before[id]];
+      return id in current ? [revertFields(name, current[id], before[id], after[id])] : [];
+    });
+  });
+  return { ...upserts, deletedIds };
+}
+
+function getSourceWalls(opening: Opening, plan: Plan, step: HistoryStep): Wall[] {
+  const recorded: Opening | undefined = step.before.openings[opening.id];
+  const hasRecordedPosition = recorded?.wallId === opening.wallId && recorded.offsetCm === opening.offsetCm;
+  const wall = (hasRecordedPosition && step.before.walls[opening.wallId]) || plan.walls[opening.wallId];
+  return wall ? [wall] : [];
+}
+
+/**
+ * Returns the edit that reverts `step` on `plan`. A field that another device has changed since keeps its
+ * value. Returns `null` when nothing is left to revert, or when reverting would lose an opening.
+ */
+export function revertStep(plan: Plan, step: HistoryStep): AppliedEdit | null {
+  const draft = applyChangeSet(plan, getInverseChanges(plan, step));
+  const reverted = repairPlan(reattachOpenings(draft, (opening) => getSourceWalls(opening, plan, step)));
+  const changes = diffPlans(plan, reverted);
+  const losesOpening = Object.keys(draft.openings).some((id) => !(id in reverted.openings));
+  if (losesOpening || isChangeSetEmpty(changes)) return null;
+
+  const upsertedIds = getUpsertedIds(changes);
+  const automaticIds = new Set(step.automaticIds);
+  return {
+    status: 'applied',
+    plan: reverted,
+    changes: {
+      ...changes,
+      restoredIds: upsertedIds.filter((id) => findEntity(step.before, id) && !findEntity(plan, id)),
+    },
+    automaticIds: upsertedIds.filter((id) => automaticIds.has(id) || !findEntity(step.before, id)),
+  };
+}

@@ -1,0 +1,11 @@
+import type { EditRefusalReason } from '@/store/plans';
+
+const MESSAGES: Record<EditRefusalReason, string> = {
+  offline_limit: 'That change wasn’t made. Reconnect to keep editing.',
+  read_only: 'This plan can’t be edited at the moment.',
+  plan_changed: 'That no longer applies, because the plan changed on another device.',
+};
+
+export function getEditRefusalMessage(reason: EditRefusalReason): string {
+  return MESSAGES[reason];
+}

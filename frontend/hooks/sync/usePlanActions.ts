@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import { useAppDispatch } from '@/store/hooks';
+import {
+  createPlan,
+  deletePlan,
+  duplicatePlan,
+  renamePlan,
+  restorePlan,
+  type PlanActionOutcome,
+} from '@/store/plans';
+import type { Plan } from '@/types/plan';
+
+/** None of these rejects. */
+export interface PlanActions {
+  createPlan(name: string, content: Plan): Promise<PlanActionOutcome>;
+  renamePlan(planId: string, name: string): Promise<PlanActionOutcome>;
+  duplicatePlan(planId: string): Promise<PlanActionOutcome>;
+  deletePlan(planId: string): Promise<PlanActionOutcome>;
+  restorePlan(planId: string): Promise<PlanActionOutcome>;
+}
+
+export function usePlanActions(): PlanActions {
+  const dispatch = useAppDispatch();
+  return useMemo(
+    () => ({
+      createPlan: (name, content) => dispatch(createPlan(name, content)),
+      renamePlan: (planId, name) => dispatch(renamePlan(planId, name)),
+      duplicatePlan: (planId) => dispatch(duplicatePlan(planId)),
+      deletePlan: (planId) => dispatch(deletePlan(planId)),
+      restorePlan: (planId) => dispatch(restorePlan(planId)),
+    }),
+    [dispatch],
+  );
+}

@@ -1,0 +1,19 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { baseApi } from './api';
+import { billingReducer } from './billing/billingSlice';
+import { editorReducer } from './editor';
+import { plansReducer } from './plans/plansSlice';
+import { preferencesReducer } from './preferences';
+import { sessionReducer } from './session';
+import { syncReducer } from './sync/syncSlice';
+
+export const rootReducer = combineReducers({
+  [baseApi.reducerPath]: baseApi.reducer,
+  billing: billingReducer,
+  editor: editorReducer,
+  plans: plansReducer,
+  preferences: preferencesReducer,
+  session: sessionReducer,
+  sync: syncReducer,
+});
