@@ -1,0 +1,109 @@
+import { getLeftNormal } from '@/domain/geometry';
+import {
+  commitEdit,
+  getOpeningsOfWall,
+  getWallDirection,
+  getWallStart,
+  type AppliedEdit,
+  type EditDraft,
+  type EditResult,
+} from '@/domain/plan';
+import type { Plan, Wall } from '@/types/plan';
+
+import { fixPosition } from './lengths/constraints';
+import { getLocks, getWallsWithMovedLabel, hasClearLength } from './lengths/locks';
+import { solveLayout } from './lengths/solveLayout';
+import { isOpeningBetweenCorners } from './openings/openingFit';
+import { combineEdits, createDraft, refuseEdit } from './results';
+import { getWallJunctions, getWallsWithNeighbors } from './topology/branches';
+
+/** `edit` followed by `draft`, or `edit` alone when `draft` is refused. */
+export function extendEdit(plan: Plan, edit: AppliedEdit, draft: EditDraft): AppliedEdit {
+  const result = commitEdit(edit.plan, draft);
+  return result.status === 'refused' ? edit : combineEdits(plan, edit, result);
+}
+
+function extendEditWithWalls(plan: Plan, edit: AppliedEdit, walls: Wall[]): AppliedEdit {
+  return walls.length === 0 ? edit : extendEdit(plan, edit, createDraft({ walls }));
+}
+
+/** True when `edit` leaves a corner's face inside an opening that was clear of it. */
+function doesEditBlockOpening(plan: Plan, { plan: editedPlan, changes }: AppliedEdit): boolean {
+  const changedIds = changes.walls.map(({ id }) => id);
+  return getWallsWithNeighbors(editedPlan, changedIds)
+    .flatMap(({ id }) => getOpeningsOfWall(editedPlan, id))
+    .some((opening) => {
+      const original = plan.openings[opening.id];
+      return (
+        !isOpeningBetweenCorners(editedPlan, opening) &&
+        (!original || isOpeningBetweenCorners(plan, original))
+      );
+    });
+}
+
+function finishEdit(plan: Plan, edit: AppliedEdit): EditResult {
+  if (edit.changes.walls.length + edit.changes.deletedIds.length === 0) return edit;
+  if (doesEditBlockOpening(plan, edit)) return refuseEdit('opening_blocks_edit');
+  const unlockedWalls = getLocks(edit.plan)
+    .filter((lock) => !hasClearLength(edit.plan, lock))
+    .map(({ wallId }) => ({ ...edit.plan.walls[wallId], lockedLength: null }));
+  return extendEditWithWalls(plan, edit, unlockedWalls);
+}
+
+function restoreLockedLengths(
+  plan: Plan,
+  edit: AppliedEdit,
+  draft: EditDraft,
+  fixedWallIds: string[],
+): AppliedEdit {
+  // A lock that was already wrong, as one can be after a merge, is not a reason to move walls.
+  const locks = getLocks(edit.plan).filter(({ wallId }) => {
+    const originalLock = plan.walls[wallId]?.lockedLength;
+    return !originalLock || hasClearLength(plan, { wallId, ...originalLock });
+  });
+  const brokenLock = locks.find((lock) => !hasClearLength(edit.plan, lock));
+  if (!brokenLock) return edit;
+
+  const wallIds = fixedWallIds.filter((wallId) => wallId in edit.plan.walls);
+  const solution = solveLayout(edit.plan, {
+    requirements: wallIds.map((wallId) =>
+      fixPosition(
+        getWallJunctions(edit.plan, wallId),
+        getLeftNormal(getWallDirection(edit.plan.walls[wallId])),
+      ),
+    ),
+    wallIds,
+    locks,
+    origin: getWallStart(draft.changes.walls[0] ?? edit.plan.walls[brokenLock.wallId]),
+    newWallIds: new Set(draft.changes.walls.map(({ id }) => id).filter((id) => !(id in plan.walls))),
+  });
+  return solution.violation ? edit : extendEdit(plan, edit, solution.draft);
+}
+
+/** Commits `draft` and unlocks every length that it changes. */
+export function commitReleasingLocks(plan: Plan, draft: EditDraft): EditResult {
+  const result = commitEdit(plan, draft);
+  return result.status === 'refused' ? result : finishEdit(plan, result);
+}
+
+/**
+ * Commits `draft`, then moves walls other than `fixedWallIds` until every locked length holds again.
+ * A lock that cannot be restored is released.
+ */
+export function commitKeepingLocks(plan: Plan, draft: EditDraft, fixedWallIds: string[] = []): EditResult {
+  const result = commitEdit(plan, draft);
+  if (result.status === 'refused') return result;
+  const addsWalls = draft.changes.walls.some(({ id }) => !(id in plan.walls));
+  const edit = addsWalls
+    ? extendEditWithWalls(plan, result, getWallsWithMovedLabel(plan, result.plan))
+    : result;
+  return finishEdit(plan, restoreLockedLengths(plan, edit, draft, fixedWallIds));
+}
+
+/** Commits a drag. Drawing keeps locked lengths, and moving existing walls unlocks those it changes. */
+export function commitDraft(plan: Plan, draft: EditDraft): EditResult {
+  const { walls, deletedIds } = draft.changes;
+  const onlyAddsWalls =
+    walls.length > 0 && deletedIds.length === 0 && walls.every(({ id }) => !(id in plan.walls));
+  return onlyAddsWalls ? commitKeepingLocks(plan, draft) : commitReleasingLocks(plan, draft);
+}

@@ -1,0 +1,67 @@
+import { getLeftNormal, movePoint, scaleVector, type Point } from '@/domain/geometry';
+import { createEntityId, type EditDraft, type Junction } from '@/domain/plan';
+import { LIMITS } from '@/types/limits.generated';
+import type { Plan, Wall } from '@/types/plan';
+
+import { limitDrag } from '../movement/limitDrag';
+import { setWallEndpoints } from '../movement/moveJunctions';
+import { getShiftedPositions, limitRunShift } from '../movement/shiftRun';
+import { draftSlideJunctions } from '../movement/slideJunctions';
+import { createDraft } from '../results';
+import { findBranchToward, getWallJunctions, isSplitPoint } from '../topology/branches';
+import { getRun, getRunEnds, type Run } from '../topology/runs';
+
+/** A segment that the user split off moves alone. Any other wall takes its run with it, up to a split. */
+function getDraggedRun(plan: Plan, wall: Wall): Run {
+  const isSplitOff = getWallJunctions(plan, wall.id).some((junction) => isSplitPoint(plan, junction));
+  return getRun(plan, wall, (junction) => !isSplitOff && !isSplitPoint(plan, junction));
+}
+
+/** The ends of `run` where a collinear wall stays behind, so that a return wall has to span the gap. */
+function getDetachedEnds(plan: Plan, run: Run): Junction[] {
+  const outwardDirections = [scaleVector(run.direction, -1), run.direction];
+  return getRunEnds(run).filter((junction, index) =>
+    findBranchToward(plan, junction, outwardDirections[index]),
+  );
+}
+
+/** The return continues the direction of `wall`, so that its colours face the same rooms. */
+function createReturnWall(wall: Wall, isAtStart: boolean, base: Point, tip: Point): Wall {
+  const returnWall = { ...wall, id: createEntityId(), lockedLength: null, updatedAt: 0 };
+  return isAtStart ? setWallEndpoints(returnWall, base, tip) : setWallEndpoints(returnWall, tip, base);
+}
+
+/** Moves a wall parallel to itself by `distanceCm`, positive toward its left side. */
+export function draftMoveWall(
+  plan: Plan,
+  { wallId, distanceCm }: { wallId: string; distanceCm: number },
+): EditDraft {
+  const wall = plan.walls[wallId];
+  if (!wall) return createDraft();
+  const run = getDraggedRun(plan, wall);
+  const detachedEnds = getDetachedEnds(plan, run);
+  const attachedRun = {
+    ...run,
+    junctions: run.junctions.filter((junction) => !detachedEnds.includes(junction)),
+  };
+
+  const createDraftAt = (shiftCm: number): EditDraft => {
+    if (detachedEnds.length > 0 && Math.abs(shiftCm) < LIMITS.minWallLengthCm) return createDraft();
+    const positions = getShiftedPositions(plan, [{ run: attachedRun, distanceCm: shiftCm }]);
+    const returnWalls = detachedEnds.map((junction) => {
+      const tip = movePoint(junction, getLeftNormal(run.direction), shiftCm);
+      const wallEnds = junction.wallEnds.filter((wallEnd) =>
+        run.walls.some(({ id }) => id === wallEnd.wallId),
+      );
+      positions.set({ ...junction, wallEnds }, tip);
+      return createReturnWall(wall, junction === run.junctions[0], junction, tip);
+    });
+    const draft = draftSlideJunctions(plan, positions);
+    draft.changes.walls.push(...returnWalls);
+    return draft;
+  };
+
+  const shift = limitRunShift(plan, { run: attachedRun, distanceCm });
+  const { draft } = limitDrag(plan, shift.distanceCm, createDraftAt);
+  return createDraft(draft.changes, draft.limitReason ?? shift.limitReason);
+}
