@@ -21,7 +21,7 @@ function mergeDuplicates(graph: WallGraph, a: GraphEdge, b: GraphEdge): void {
   graph.removeEdge(a);
   graph.removeEdge(b);
   const absorbed = [...new Set([...kept.absorbed, dropped.source, ...dropped.absorbed])];
-  graph.addEdge(kept.start, kept.end, { ...kept, absorbed });
+  graph.addEdge(kept.start, kept.end, { ...kept, absorbed, moveCount: Math.max(a.moveCount, b.moveCount) });
 }
 
 function splitAtNode(graph: WallGraph, edge: GraphEdge, node: GraphNode, distanceAcross: number): boolean {

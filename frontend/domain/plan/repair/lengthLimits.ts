@@ -23,18 +23,16 @@ function getContractionCost(edge: GraphEdge, node: GraphNode): number {
 }
 
 /** Absorbs an edge under the minimum length into the end that disturbs the other walls least. */
-export function absorbRemnant(graph: WallGraph, edge: GraphEdge): boolean {
-  if (edge.length >= MIN_EDGE_LENGTH_CM) return false;
+export function absorbRemnant(graph: WallGraph, edge: GraphEdge): void {
   if (edge.start.edges.length === 1 || edge.end.edges.length === 1) {
     graph.removeEdge(edge);
-    return true;
+    return;
   }
   const node =
     getContractionCost(edge, edge.start) < getContractionCost(edge, edge.end) ? edge.start : edge.end;
   const target = getOtherNode(edge, node);
   target.isPinned = true;
   moveNodeSquarely(graph, node, target);
-  return true;
 }
 
 /** Removes the piece that a wall leaves when it crosses a centre line but stops inside that wall's body. */

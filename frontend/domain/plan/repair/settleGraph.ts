@@ -22,8 +22,7 @@ function areCleanlyJoined(a: GraphEdge, b: GraphEdge): boolean {
 
 /** Checks `edge` against its neighbours. Returns whether it is still there and needs the join rules. */
 function resolveIntersections(graph: WallGraph, edge: GraphEdge): boolean {
-  let needsJoinRules =
-    edge.length < MIN_EDGE_LENGTH_CM || edge.length > MAX_EDGE_LENGTH_CM || edge.role !== 'whole';
+  let needsJoinRules = edge.length > MAX_EDGE_LENGTH_CM || edge.role !== 'whole';
   const neighbors = graph.search(edge.bounds);
   for (let index = 0; index < neighbors.length; index++) {
     const other = neighbors[index];
@@ -46,7 +45,7 @@ function joinFirstLooseEnd(graph: WallGraph, edge: GraphEdge, host: GraphEdge): 
 
 /** Applies the first rule that changes the graph, and returns whether there was one. */
 function applyJoinRule(graph: WallGraph, edge: GraphEdge): boolean {
-  if (absorbRemnant(graph, edge) || trimOvershoot(graph, edge)) return true;
+  if (trimOvershoot(graph, edge)) return true;
   const neighbors = graph
     .search(edge.bounds)
     .filter((other) => other !== edge && !other.isRemoved && !areCleanlyJoined(edge, other));
@@ -59,15 +58,24 @@ function applyJoinRule(graph: WallGraph, edge: GraphEdge): boolean {
   );
 }
 
-/** The join rules run only on a planar graph, so the queue is drained before each of them. */
+/** The queue is drained and the remnants are absorbed first, so each join rule sees a graph that is valid. */
 function applyRules(graph: WallGraph): void {
-  const candidates: GraphEdge[] = [];
-  for (let position = 0; ; position++) {
+  const remnants: GraphEdge[] = [];
+  const candidates = new Set<GraphEdge>();
+  for (;;) {
     for (let edge = graph.dequeue(); edge !== undefined; edge = graph.dequeue()) {
-      if (resolveIntersections(graph, edge)) candidates.push(edge);
+      const needsJoinRules = resolveIntersections(graph, edge);
+      if (edge.length < MIN_EDGE_LENGTH_CM) remnants.push(edge);
+      else if (needsJoinRules) candidates.add(edge);
     }
-    if (position === candidates.length) return;
-    const candidate = candidates[position];
+    const remnant = remnants.pop();
+    if (remnant !== undefined) {
+      if (!remnant.isRemoved) absorbRemnant(graph, remnant);
+      continue;
+    }
+    const [candidate] = candidates;
+    if (candidate === undefined) return;
+    candidates.delete(candidate);
     if (!candidate.isRemoved && applyJoinRule(graph, candidate)) graph.enqueue(candidate);
   }
 }
