@@ -1,5 +1,16 @@
 import type { Point } from '@/domain/geometry/types';
-import type { FloorMaterial, OpeningStyle, WallEnd, WallKind, WallSide } from '@/types/plan';
+import type { EditLimitReason, EditResult } from '@/domain/plan/types';
+import type {
+  FloorMaterial,
+  Opening,
+  OpeningStyle,
+  Plan,
+  Units,
+  Wall,
+  WallEnd,
+  WallKind,
+  WallSide,
+} from '@/types/plan';
 
 /** The active tool with its options. */
 export type Tool =
@@ -22,3 +33,111 @@ export type Selection =
 export type LengthTarget =
   | { type: 'wallFace'; wallId: string; side: WallSide }
   | { type: 'openingDistance'; openingId: string; end: WallEnd };
+
+/** What a tool reads when it handles an event. All points are plan points. */
+export interface ToolContext {
+  plan: Plan;
+  units: Units;
+  tool: Tool;
+  selection: Selection | null;
+  isReadOnly: boolean;
+  /** Screen points per centimetre. Tolerances are divided by it, so they are constant on the screen. */
+  scale: number;
+  findLabelAt(point: Point): LengthTarget | null;
+}
+
+export type SnapKind = 'end' | 'corner' | 'midpoint' | 'wall' | 'alignment' | 'square' | 'angle' | 'grid';
+
+/** A horizontal, vertical or wall-parallel line through the corner `source`. */
+export interface Guide {
+  source: Point;
+  direction: Point;
+}
+
+export interface Snap {
+  point: Point;
+  kind: SnapKind;
+  /** Equal on consecutive frames while the snap holds the same target. */
+  targetKey: string;
+  guides: Guide[];
+}
+
+export interface Dimension {
+  start: Point;
+  end: Point;
+  /** The side of start-to-end that the dimension line is drawn on. */
+  side: WallSide;
+  /** The wall thickness between the measured segment and the dimension line. */
+  clearanceCm: number;
+  angleDeg?: number;
+}
+
+export interface FloorPatch {
+  ring: Point[];
+  /** `null` outside every room. */
+  color: string | null;
+}
+
+/** Everything that the overlay draws for one frame of a drag. */
+export interface DragPreview {
+  walls: Wall[];
+  openings: Opening[];
+  accentIds: string[];
+  /** Entities of the plan that the preview replaces. */
+  hiddenIds: string[];
+  floorPatches: FloorPatch[];
+  /** A ring that is tinted with the accent colour. */
+  tintedRing: Point[] | null;
+  dimensions: Dimension[];
+  /** The point that follows the finger. */
+  focus: Point;
+  hasLoupe: boolean;
+  snap: Snap | null;
+  limitReason?: EditLimitReason;
+}
+
+/** `end` is `null` between the two taps of a measurement. */
+export interface Tape {
+  start: Point;
+  end: Point | null;
+}
+
+export type ToolEffect =
+  /** `acceptedEffects` run only if the store accepts the edit. */
+  | { type: 'edit'; result: EditResult; acceptedEffects: ToolEffect[] }
+  | { type: 'select'; selection: Selection | null }
+  | { type: 'ambiguousTap'; candidates: Selection[] }
+  | { type: 'lengthPress'; target: LengthTarget }
+  | { type: 'wallDrawn'; wallId: string; end: Point }
+  | { type: 'snapChanged' }
+  | { type: 'limitReached' };
+
+/** The result of a finished gesture. An omitted `tape` leaves the tape unchanged. */
+export interface GestureOutcome {
+  effects: ToolEffect[];
+  tape?: Tape;
+}
+
+export interface DragPointer {
+  point: Point;
+  isSnapping: boolean;
+}
+
+export interface DragFrame {
+  preview: DragPreview;
+  /** The tape as it is during this frame. */
+  tape?: Tape;
+  finish(): GestureOutcome;
+}
+
+/**
+ * Computes a frame from the current plan and pointer only, so a plan that changes during the drag is
+ * safe. Returns `null` when the dragged entity no longer exists.
+ */
+export type Drag = (context: ToolContext, pointer: DragPointer) => DragFrame | null;
+
+export interface ToolBehavior {
+  handleTap(context: ToolContext, point: Point, tape: Tape | null): GestureOutcome;
+  /** Returns `null` when a drag from `point` pans the canvas. */
+  startDrag(context: ToolContext, point: Point, tape: Tape | null): Drag | null;
+}

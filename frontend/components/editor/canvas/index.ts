@@ -1,0 +1,1 @@
+export { PlanCanvas, type PlanCanvasHandle, type PlanCanvasProps } from './PlanCanvas';

@@ -1,0 +1,47 @@
+import type { Point } from '@/domain/geometry';
+
+import { startCornerMove } from '../drags/moveCorner';
+import { startSolidBlockMove } from '../drags/moveSolidBlock';
+import { startWallMove } from '../drags/moveWall';
+import { startOpeningMove } from '../drags/positionOpening';
+import { startOpeningResize } from '../drags/resizeOpening';
+import { findHandle } from '../hitTesting/findHandle';
+import { findHits, getSelectionKey } from '../hitTesting/findHits';
+import { resolveTap } from '../hitTesting/resolveTap';
+import type { Drag, Selection, ToolBehavior, ToolContext } from '../types';
+
+/** Narrower than a tap's reach, which leaves more floor to pan by. The selection has the full reach. */
+const GRAB_TOLERANCE_PX = 12;
+
+function findGrabbedSelection(context: ToolContext, point: Point): Selection | undefined {
+  const hits = findHits(context, point);
+  const selectedKey = context.selection && getSelectionKey(context.selection);
+  const hit =
+    hits.find(({ selection }) => getSelectionKey(selection) === selectedKey) ??
+    hits.find(({ distancePx }) => distancePx <= GRAB_TOLERANCE_PX);
+  return hit?.selection;
+}
+
+/** The drag that resizes or moves the opening under `point`, if there is one. */
+export function startOpeningDrag(context: ToolContext, point: Point): Drag | null {
+  const handle = findHandle(context, point);
+  if (handle?.type === 'openingEdge') return startOpeningResize(point, handle.openingId, handle.end);
+  const grabbed = findGrabbedSelection(context, point);
+  return grabbed?.type === 'opening' ? startOpeningMove(point, grabbed.openingId) : null;
+}
+
+export const selectBehavior: ToolBehavior = {
+  handleTap: (context, point) => ({ effects: [resolveTap(context, point)] }),
+
+  startDrag(context, point) {
+    const handle = findHandle(context, point);
+    if (handle?.type === 'corner') return startCornerMove(point, handle.point);
+    const openingDrag = startOpeningDrag(context, point);
+    if (openingDrag) return openingDrag;
+
+    const grabbed = findGrabbedSelection(context, point);
+    if (grabbed?.type === 'corner') return startCornerMove(point, grabbed.point);
+    if (grabbed?.type === 'wall') return startWallMove(point, grabbed.wallId);
+    return grabbed?.type === 'room' ? startSolidBlockMove(point, grabbed.roomId) : null;
+  },
+};

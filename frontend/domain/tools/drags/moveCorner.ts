@@ -1,0 +1,51 @@
+import { commitDraft, draftMoveCorner } from '@/domain/edits';
+import { addPoints, arePointsClose, subtractPoints, type Point } from '@/domain/geometry';
+import { findJunctionAt, getWallEndpoint } from '@/domain/plan';
+import type { EditDraft, Junction } from '@/domain/plan/types';
+
+import { createEditOutcome } from '../outcomes';
+import { createMovePreview } from '../preview/movedWalls';
+import { snapCorner } from '../snapping/snapCorner';
+import type { Drag, ToolEffect } from '../types';
+
+/** Where the draft puts `junction`, which is short of the finger when the draft has stopped at a limit. */
+function getMovedPosition(junction: Junction, draft: EditDraft): Point {
+  for (const { wallId, end } of junction.wallEnds) {
+    const wall = draft.changes.walls.find(({ id }) => id === wallId);
+    if (wall) return getWallEndpoint(wall, end);
+  }
+  return { x: junction.x, y: junction.y };
+}
+
+export function startCornerMove(pressPoint: Point, corner: Point): Drag {
+  const grabOffset = subtractPoints(corner, pressPoint);
+
+  return (context, { point, isSnapping }) => {
+    const { plan, selection } = context;
+    const junction = findJunctionAt(plan, corner);
+    if (!junction) return null;
+
+    const requestedPoint = addPoints(point, grabOffset);
+    const snap = isSnapping ? snapCorner(context, corner, requestedPoint) : null;
+    const draft = draftMoveCorner(plan, {
+      from: corner,
+      to: snap?.point ?? requestedPoint,
+      keepSquare: isSnapping,
+    });
+    const focus = getMovedPosition(junction, draft);
+    const draggedWalls = junction.wallEnds.map(({ wallId }) => plan.walls[wallId]);
+    const wasSelected = selection?.type === 'corner' && arePointsClose(selection.point, corner);
+
+    return {
+      preview: createMovePreview(plan, draft, draggedWalls, { focus, hasLoupe: true, snap }),
+      finish: () =>
+        createEditOutcome(commitDraft(plan, draft), (edit): ToolEffect[] => {
+          if (!wasSelected) return [];
+          const moved = findJunctionAt(edit.plan, focus);
+          return [
+            { type: 'select', selection: moved && { type: 'corner', point: { x: moved.x, y: moved.y } } },
+          ];
+        }),
+    };
+  };
+}

@@ -1,0 +1,7 @@
+export { getLoupeCenter, LOUPE_RADIUS_PX } from './preview/loupePosition';
+export { drawDragPreview, drawTape } from './preview/previewShapes';
+export * from './toolMachine';
+export { getEdgeScrollVelocity } from './touches/edgeScroll';
+export * from './touches/panVelocity';
+export * from './touches/touchRecognizer';
+export type * from './types';

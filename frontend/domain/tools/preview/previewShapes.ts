@@ -1,0 +1,26 @@
+import { createFill, createStroke, drawPreview, type Shape } from '@/domain/drawing';
+import { movePoint } from '@/domain/geometry';
+
+import type { DragPreview, Tape } from '../types';
+
+/** Longer than the diagonal of any screen. */
+const GUIDE_HALF_LENGTH_PX = 1800;
+
+/** The shapes of a drag frame, in painting order. */
+export function drawDragPreview(preview: DragPreview, scale: number): Shape[] {
+  const { floorPatches, tintedRing, snap } = preview;
+  const guideLines = (snap?.guides ?? []).map(({ source, direction }) =>
+    [-1, 1].map((sign) => movePoint(source, direction, (sign * GUIDE_HALF_LENGTH_PX) / scale)),
+  );
+  return [
+    ...floorPatches.map(({ ring, color }) => createFill([ring], color ?? 'canvas')),
+    ...(tintedRing ? [createFill([tintedRing], 'accent', 0.12)] : []),
+    ...drawPreview(preview),
+    ...(guideLines.length > 0 ? [createStroke(guideLines, 'guide', { widthPx: 1.5, dashPx: [5, 4] })] : []),
+  ];
+}
+
+/** The tape as a bare line, for the loupe. */
+export function drawTape({ start, end }: Tape): Shape[] {
+  return end ? [createStroke([[start, end]], 'accent', { widthPx: 2 })] : [];
+}
