@@ -4,6 +4,8 @@ import type { HalfEdge } from '../topology/halfEdges';
 
 /** An outside mitre may extend this many half-thicknesses past the junction, which a 45° corner needs. */
 const MITER_LIMIT = 2.5;
+/** At an obtuse angle, a mitre that reaches further than this many half-thicknesses becomes a step. */
+const OBTUSE_MITER_LIMIT = 2;
 const STRAIGHT_SINE = 1e-6;
 
 /**
@@ -35,8 +37,8 @@ export function getCorner(incoming: HalfEdge, outgoing: HalfEdge): Corner {
   const incomingInset = (outgoingHalf + incomingHalf * cosine) / sine;
   const outgoingInset = (incomingHalf + outgoingHalf * cosine) / sine;
   const largerHalf = incomingHalf > outgoingHalf ? incomingHalf : outgoingHalf;
-  const extension = -(incomingInset < outgoingInset ? incomingInset : outgoingInset);
-  if (cosine < -0.5 && extension > largerHalf) {
+  const reach = Math.max(Math.abs(incomingInset), Math.abs(outgoingInset));
+  if (cosine < 0 && reach > OBTUSE_MITER_LIMIT * largerHalf) {
     // Nearly straight with unequal thicknesses: the faces would meet far along one of the walls.
     const bisectorCotangent = sine / (1 - cosine);
     return {
@@ -45,7 +47,7 @@ export function getCorner(incoming: HalfEdge, outgoing: HalfEdge): Corner {
       shape: 'step',
     };
   }
-  if (extension > MITER_LIMIT * largerHalf) {
+  if (sine < 0 && reach > MITER_LIMIT * largerHalf) {
     return { incomingInset: -largerHalf, outgoingInset: -largerHalf, shape: 'bevel' };
   }
   return { incomingInset, outgoingInset, shape: 'miter' };

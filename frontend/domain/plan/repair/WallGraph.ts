@@ -15,7 +15,7 @@ import type { Wall } from '@/types/plan';
 import { getBodyThickness } from '../wall';
 
 /** The most by which a join rule reaches past the body of a wall. */
-export const MAX_JOIN_GAP_CM = LIMITS.minWallLengthCm;
+export const MAX_JOIN_GAP_CM = 15;
 /** How far from a removed edge the outcome of a join rule can change. */
 const RECHECK_RADIUS_CM = 120;
 /** Rules that keep moving one wall back and forth end by dropping it, so repair always terminates. */

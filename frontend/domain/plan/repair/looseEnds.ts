@@ -54,9 +54,7 @@ function isConnectedWithin(
     const neighbor = getOtherNode(edge, node);
     const isHostEnd = neighbor === host.start || neighbor === host.end;
     if (edge.length > maxLength) return isHostEnd && arrival === undefined;
-    return (
-      isHostEnd || isConnectedWithin(neighbor, host, maxLength - Math.max(edge.length, MAX_JOIN_GAP_CM), edge)
-    );
+    return isHostEnd || isConnectedWithin(neighbor, host, maxLength - edge.length, edge);
   });
 }
 

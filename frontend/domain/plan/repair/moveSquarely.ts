@@ -34,6 +34,14 @@ function getShiftedPoint(point: Point, edge: GraphEdge, shiftCm: number): Point 
   return { x: point.x - edge.directionY * shiftCm, y: point.y + edge.directionX * shiftCm };
 }
 
+/** Whether moving `node` to `target` tilts no wall, because every wall across the move is free to shift. */
+export function canMoveSquarely(node: GraphNode, target: Point): boolean {
+  return node.edges.every(
+    (edge) =>
+      Math.abs(getDistanceAcross(edge, target)) < MIN_SHIFT_CM || getShiftableNodes(node, edge) !== null,
+  );
+}
+
 /** Moves `node` to `target`. A wall that this would tilt moves parallel to itself where it is free to. */
 export function moveNodeSquarely(graph: WallGraph, node: GraphNode, target: GraphNode): void {
   const shifts = new Map<GraphNode, Point>();
