@@ -4,9 +4,8 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetHeader } from './SheetHeader';
 import { useTheme } from './theme';
 import { contentColumn, radii, shadows, spacing } from './tokens';
 
@@ -69,34 +68,7 @@ export function Sheet({
               style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
             >
               {title !== undefined && (
-                <View style={styles.header}>
-                  {onBack && (
-                    <IconButton
-                      icon="chevron-back"
-                      label="Back"
-                      variant="filled"
-                      onPress={onBack}
-                      style={styles.backButton}
-                    />
-                  )}
-                  <View style={styles.titles}>
-                    <AppText role="heading" variant="title" numberOfLines={2}>
-                      {title}
-                    </AppText>
-                    {subtitle && (
-                      <AppText variant="caption" color="secondaryText">
-                        {subtitle}
-                      </AppText>
-                    )}
-                  </View>
-                  <IconButton
-                    icon="close"
-                    label="Close"
-                    variant="filled"
-                    onPress={onClose}
-                    style={styles.closeButton}
-                  />
-                </View>
+                <SheetHeader title={title} subtitle={subtitle} onBack={onBack} onClose={onClose} />
               )}
               {children}
             </View>
@@ -137,8 +109,4 @@ const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
   handleBar: { width: 36, height: 5, borderRadius: radii.pill },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1 },
-  backButton: { marginLeft: -spacing.xs },
-  closeButton: { marginRight: -spacing.xs },
 });

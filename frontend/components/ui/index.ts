@@ -15,6 +15,7 @@ export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { ModalSheet, Sheet, type SheetProps } from './Sheet';
+export { SheetHeader } from './SheetHeader';
 export { Skeleton } from './Skeleton';
 export { StateView } from './StateView';
 export { TextField, type TextFieldProps } from './TextField';

@@ -1,5 +1,6 @@
 import type { Units } from '@/types/plan';
 
+import type { LengthUnit } from './conversion';
 import { formatAngle, formatLength, formatSize } from './format';
 import { parseLength, type LengthKind } from './parseLength';
 
@@ -25,6 +26,7 @@ export interface ValueRange {
 
 export interface KeypadReading {
   value: number;
+  impliedUnit?: LengthUnit | null;
   /** Follows the typed text and shows how it was read, such as `cm = 4.00 m`. */
   explanation: string;
 }
@@ -66,6 +68,7 @@ export function readInput(input: KeypadInput, quantity: Quantity): KeypadReading
   const isLabelRedundant = label === `${text} ${impliedUnit}`.trim();
   return {
     value: parsed.lengthCm,
+    impliedUnit: parsed.impliedUnit,
     explanation: isLabelRedundant ? impliedUnit : `${impliedUnit} = ${label}`.trim(),
   };
 }

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, IconButton, spacing } from '@/components/ui';
+import { useOpenPaywall } from '@/hooks/billing';
+import { useEditor } from '@/hooks/editor';
+import type { ReadOnlyReason } from '@/hooks/sync';
+
+import { ModeCard } from './ModeCard';
+import { QuickActions } from './QuickActions';
+import { ToolDock } from './ToolDock';
+
+const MAX_WIDTH = 480;
+
+interface BottomControlsProps {
+  readOnlyReason: ReadOnlyReason | null;
+  onFitToScreen: () => void;
+  onHeightChange: (height: number) => void;
+}
+
+function ModeControls({ readOnlyReason }: Pick<BottomControlsProps, 'readOnlyReason'>): ReactElement | null {
+  const { tool, selectTool } = useEditor();
+  const openPaywall = useOpenPaywall();
+
+  if (tool.name === 'measure') {
+    return (
+      <ModeCard icon="glyph-tape" title="Measuring tape" message="Drag between two points">
+        <Button label="Done" size="compact" onPress={() => selectTool('select')} />
+      </ModeCard>
+    );
+  }
+  if (readOnlyReason === 'plan_limit') {
+    return (
+      <ModeCard
+        icon="lock-closed"
+        tone="warning"
+        title="Read-only"
+        message="You have more plans than your tier lets you edit."
+      >
+        <Button label="Upgrade" size="compact" onPress={() => openPaywall('read_only_plan')} />
+      </ModeCard>
+    );
+  }
+  // The sync notice under the header explains the other read-only reason.
+  if (readOnlyReason) return null;
+  return (
+    <>
+      <QuickActions />
+      <ToolDock />
+    </>
+  );
+}
+
+/** Everything below the plan while no sheet is open. The reported height leaves out the fit button. */
+export function BottomControls({
+  readOnlyReason,
+  onFitToScreen,
+  onHeightChange,
+}: BottomControlsProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.container}>
+      <IconButton
+        icon="scan-outline"
+        label="Fit to screen"
+        variant="floating"
+        onPress={onFitToScreen}
+        style={styles.fitButton}
+      />
+      <View
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+        style={[styles.controls, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      >
+        <ModeControls readOnlyReason={readOnlyReason} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: 0,
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  fitButton: { alignSelf: 'flex-end' },
+  controls: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,91 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SyncNotices } from '@/components/sync';
+import { spacing, useTheme } from '@/components/ui';
+import type { EditorSheet } from '@/domain/editor';
+import { EditorContext, useEditorController, useToolHint } from '@/hooks/editor';
+import type { PlanDocument } from '@/hooks/sync';
+
+import { PlanCanvas, type PlanCanvasHandle } from '../canvas';
+import { EditorSheetHost } from '../sheets/EditorSheetHost';
+import { BottomControls } from './BottomControls';
+import { CanvasMessage } from './CanvasMessage';
+import { EditorHeader, HEADER_HEIGHT } from './EditorHeader';
+import { EmptyPlanHint } from './EmptyPlanHint';
+
+/** The canvas fits the plan on its first layout, before the dock has been measured. */
+const ESTIMATED_DOCK_HEIGHT = 74;
+
+interface EditorWorkspaceProps {
+  planId: string;
+  planDocument: PlanDocument;
+  onBack: () => void;
+}
+
+/** The editor of a loaded plan: the canvas fills the screen, and the controls float over it. */
+export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspaceProps): ReactElement {
+  const { colors } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const canvasRef = useRef<PlanCanvasHandle>(null);
+  const { editor, canvasBinding, messageText } = useEditorController(
+    planId,
+    planDocument,
+    () => canvasRef.current?.getViewCenter() ?? { x: 0, y: 0 },
+  );
+  const [highlightedIds, setHighlightedIds] = useState<readonly string[]>([]);
+  const [isDragging, setIsDragging] = useState(false);
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(safeArea.bottom + ESTIMATED_DOCK_HEIGHT);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const toolHint = useToolHint(editor.tool.name);
+
+  const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];
+  const top = safeArea.top + HEADER_HEIGHT + noticeHeight;
+  const bottom = sheet ? sheetHeight : controlsHeight;
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const isEmpty = Object.keys(editor.plan.walls).length === 0;
+  const showsHints = !sheet && !isDragging && !editor.isReadOnly;
+
+  return (
+    <EditorContext value={editor}>
+      <View style={[styles.workspace, { backgroundColor: colors.canvas }]}>
+        <PlanCanvas
+          {...canvasBinding}
+          ref={canvasRef}
+          highlightedIds={highlightedIds}
+          insets={insets}
+          onDragStateChange={setIsDragging}
+        />
+        {showsHints && isEmpty && <EmptyPlanHint toolName={editor.tool.name} insets={insets} />}
+        <View style={styles.top}>
+          <EditorHeader planDocument={planDocument} onBack={onBack} />
+          <View style={styles.notices} onLayout={(event) => setNoticeHeight(event.nativeEvent.layout.height)}>
+            <SyncNotices planId={planId} onShowChanges={setHighlightedIds} />
+          </View>
+          <View style={styles.message}>
+            {messageText && !isDragging && <CanvasMessage text={messageText} isWarning />}
+            {!messageText && showsHints && !isEmpty && toolHint && <CanvasMessage text={toolHint} />}
+          </View>
+        </View>
+        {sheet ? (
+          <EditorSheetHost sheet={sheet} onHeightChange={setSheetHeight} />
+        ) : (
+          <BottomControls
+            readOnlyReason={planDocument.readOnlyReason}
+            onFitToScreen={() => canvasRef.current?.fitToScreen()}
+            onHeightChange={setControlsHeight}
+          />
+        )}
+      </View>
+    </EditorContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1, overflow: 'hidden' },
+  top: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  notices: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  message: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, pointerEvents: 'none' },
+});

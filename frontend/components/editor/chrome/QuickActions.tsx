@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, radii, shadows, spacing } from '@/components/ui';
+import { getLabeledFace, isFreeEnd } from '@/domain/editor';
+import { useEditor } from '@/hooks/editor';
+
+/** The likely next step, above the dock: after drawing a wall, or on an empty plan. */
+export function QuickActions(): ReactElement | null {
+  const { plan, drawnWall, showSheet, selectTool } = useEditor();
+
+  if (drawnWall) {
+    const { wallId, end } = drawnWall;
+    const { side } = getLabeledFace(plan, { wallId, side: 'right' });
+    return (
+      <View style={styles.row}>
+        <Button
+          label="Type length"
+          icon="keypad"
+          size="compact"
+          style={styles.button}
+          onPress={() => showSheet({ type: 'wallLength', wallId, side, drawnEnd: end })}
+        />
+        {isFreeEnd(plan, drawnWall) && (
+          <Button
+            label="Next wall"
+            icon="return-down-forward"
+            variant="tinted"
+            size="compact"
+            style={styles.button}
+            onPress={() => showSheet({ type: 'nextWall', ...drawnWall })}
+          />
+        )}
+      </View>
+    );
+  }
+
+  if (Object.keys(plan.walls).length > 0) return null;
+  return (
+    <View style={styles.row}>
+      <Button
+        label="Type a room’s sizes"
+        icon="keypad"
+        size="compact"
+        style={styles.button}
+        onPress={() => {
+          selectTool('room');
+          showSheet({ type: 'roomShape', shapeType: 'rectangle' });
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  button: { ...shadows.floating, flexShrink: 1, paddingHorizontal: spacing.lg, borderRadius: radii.pill },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Sheet } from '@/components/ui';
+import { getSheetKey, type EditorSheet } from '@/domain/editor';
+import { useEditor } from '@/hooks/editor';
+
+import { SheetContent } from './SheetContent';
+
+const LIST_SHEET_TYPES: EditorSheet['type'][] = ['summary', 'outline', 'roomOutline', 'selectionStack'];
+/** A list leaves part of the plan in view. Other sheets are as tall as their controls need. */
+const LIST_HEIGHT_RATIO = 0.62;
+const FORM_HEIGHT_RATIO = 0.88;
+
+interface EditorSheetHostProps {
+  sheet: EditorSheet;
+  onHeightChange: (height: number) => void;
+}
+
+/** One sheet stays open and swaps its content, so the next control is under the finger at once. */
+export function EditorSheetHost({ sheet, onHeightChange }: EditorSheetHostProps): ReactElement {
+  const { closeSheets } = useEditor();
+  return (
+    <Sheet
+      testID="editor-sheet"
+      // A finger that slips on a key or drags a colour slider must not move the sheet.
+      isContentDraggable={false}
+      maxHeightRatio={LIST_SHEET_TYPES.includes(sheet.type) ? LIST_HEIGHT_RATIO : FORM_HEIGHT_RATIO}
+      onClose={closeSheets}
+      onHeightChange={onHeightChange}
+    >
+      <SheetContent key={getSheetKey(sheet)} sheet={sheet} />
+    </Sheet>
+  );
+}

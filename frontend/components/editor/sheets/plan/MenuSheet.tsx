@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RenamePlanDialog } from '@/components/plans/RenamePlanDialog';
+import { usePlanCommands } from '@/components/plans/usePlanCommands';
+import { Chip, ListRow, SegmentedControl } from '@/components/ui';
+import { getMostCommonWallSize } from '@/domain/editor';
+import { formatSize } from '@/domain/units';
+import { useEditor } from '@/hooks/editor';
+
+import { EditorSheetHeader } from '../EditorSheetHeader';
+import { TileRow, ValueTile } from '../ValueTile';
+
+const UNIT_OPTIONS = [
+  { value: 'metric', label: 'Metres' },
+  { value: 'imperial', label: 'Feet and inches' },
+] as const;
+
+export function MenuSheet(): ReactElement {
+  const { planId, planName, plan, units, isReadOnly, setUnits, selectTool, pushSheet } = useEditor();
+  const { renamePlan } = usePlanCommands();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const hasWalls = Object.values(plan.walls).some(({ kind }) => kind === 'wall');
+
+  return (
+    <>
+      <EditorSheetHeader
+        title={planName}
+        accessory={<Chip label="Rename" icon="pencil" onPress={() => setIsRenaming(true)} />}
+      />
+      <SegmentedControl label="Units" options={UNIT_OPTIONS} value={units} onChange={setUnits} />
+      {hasWalls && !isReadOnly && (
+        <TileRow>
+          <ValueTile
+            label="Wall thickness"
+            value={formatSize(getMostCommonWallSize(plan, 'thicknessCm'), units)}
+            onPress={() => pushSheet({ type: 'allWallsThickness' })}
+          />
+          <ValueTile
+            label="Wall height"
+            value={formatSize(getMostCommonWallSize(plan, 'heightCm'), units)}
+            onPress={() => pushSheet({ type: 'allWallsHeight' })}
+          />
+        </TileRow>
+      )}
+      <View>
+        <ListRow icon="glyph-tape" title="Measuring tape" onPress={() => selectTool('measure')} />
+        <ListRow icon="pie-chart-outline" title="Summary" onPress={() => pushSheet({ type: 'summary' })} />
+        <ListRow icon="list-outline" title="Rooms and walls" onPress={() => pushSheet({ type: 'outline' })} />
+        <ListRow icon="help-circle-outline" title="How to draw" onPress={() => pushSheet({ type: 'help' })} />
+      </View>
+      {isRenaming && (
+        <RenamePlanDialog
+          name={planName}
+          onRename={(name) => renamePlan(planId, name)}
+          onDismiss={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}

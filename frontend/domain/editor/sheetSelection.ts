@@ -1,0 +1,47 @@
+import { findSolidBlockOfWall } from '@/domain/edits';
+import { getMeasuredFaces, getPlanGeometry, type WallFace, type WallSideReference } from '@/domain/plan';
+import type { Selection } from '@/domain/tools/types';
+import type { Plan, Wall, WallSide } from '@/types/plan';
+
+import type { EditorSheet } from './sheets';
+
+export function getWallFace(plan: Plan, { wallId, side }: WallSideReference): WallFace {
+  const geometry = getPlanGeometry(plan).walls.get(wallId);
+  if (!geometry) throw new RangeError(`wallId "${wallId}" is not in the plan`);
+  return geometry[side];
+}
+
+/** The face whose length is shown for a wall side: that side if it has a label, else the one that has. */
+export function getLabeledFace(plan: Plan, reference: WallSideReference): WallFace {
+  const faces = getMeasuredFaces(plan, reference.wallId);
+  return faces.find(({ side }) => side === reference.side) ?? faces[0] ?? getWallFace(plan, reference);
+}
+
+/** What the canvas shows as selected while `sheet` is on top. */
+export function getSheetSelection(plan: Plan, sheet: EditorSheet): Selection | null {
+  if (sheet.type === 'nextWall') {
+    const { wallId, side } = getLabeledFace(plan, { wallId: sheet.wallId, side: 'right' });
+    return { type: 'wall', wallId, side };
+  }
+  if ('wallId' in sheet) return { type: 'wall', wallId: sheet.wallId, side: sheet.side };
+  if ('openingId' in sheet) return { type: 'opening', openingId: sheet.openingId };
+  if ('roomId' in sheet) return { type: 'room', roomId: sheet.roomId };
+  if ('point' in sheet) return { type: 'corner', point: sheet.point };
+  return null;
+}
+
+/** The sheet that a tap on `selection` opens. A wall of a column opens the column. */
+export function getSelectionSheet(plan: Plan, selection: Selection): EditorSheet {
+  const blockRoomId = selection.type === 'wall' ? findSolidBlockOfWall(plan, selection.wallId) : null;
+  return blockRoomId ? { type: 'room', roomId: blockRoomId } : selection;
+}
+
+export function getWallColor(wall: Wall, side: WallSide): string {
+  return side === 'left' ? wall.colorLeft : wall.colorRight;
+}
+
+/** The first side in the room that takes paint, or `null` if only railings and dividers bound it. */
+export function findPaintableSide(plan: Plan, roomId: string): WallSideReference | null {
+  const sides = getPlanGeometry(plan).rooms.get(roomId)?.sides ?? [];
+  return sides.find(({ wallId }) => plan.walls[wallId].kind === 'wall') ?? null;
+}

@@ -1,0 +1,29 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { EditorPlaceholder } from '@/components/editor/chrome/EditorPlaceholder';
+import { EditorWorkspace } from '@/components/editor/chrome/EditorWorkspace';
+import { usePlanDocument } from '@/hooks/sync';
+import type { RootStackParamList } from '@/types/navigation';
+
+export function EditorScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Editor'>): ReactElement {
+  const { planId } = route.params;
+  const planDocument = usePlanDocument(planId);
+  const showPlans = (): void => navigation.popTo('Tabs');
+
+  if (planDocument.status === 'ready') {
+    return <EditorWorkspace key={planId} planId={planId} planDocument={planDocument} onBack={showPlans} />;
+  }
+  return (
+    <EditorPlaceholder
+      status={planDocument.status}
+      name={planDocument.name}
+      onBack={showPlans}
+      onRetry={planDocument.retry}
+      onShowDeletedPlans={() => navigation.replace('RecentlyDeleted')}
+    />
+  );
+}
