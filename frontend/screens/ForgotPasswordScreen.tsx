@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ForgotPasswordForm } from '@/components/account/ForgotPasswordForm';
@@ -6,9 +6,8 @@ import { Screen, ScreenHeader } from '@/components/ui';
 import { useCloseScreen } from '@/hooks/account';
 import type { RootStackParamList } from '@/types/navigation';
 
-export function ForgotPasswordScreen({
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'ForgotPassword'>): ReactElement {
+export function ForgotPasswordScreen(): ReactElement {
+  const route = useRoute<RouteProp<RootStackParamList, 'ForgotPassword'>>();
   const closeScreen = useCloseScreen();
   return (
     <Screen header={<ScreenHeader title="Forgot password" onBack={closeScreen} />}>

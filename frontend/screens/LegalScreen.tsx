@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { LEGAL_DOCUMENTS } from '@/components/account/legalDocuments';
@@ -7,7 +7,8 @@ import { Screen, ScreenHeader } from '@/components/ui';
 import { useCloseScreen } from '@/hooks/account';
 import type { RootStackParamList } from '@/types/navigation';
 
-export function LegalScreen({ route }: NativeStackScreenProps<RootStackParamList, 'Legal'>): ReactElement {
+export function LegalScreen(): ReactElement {
+  const route = useRoute<RouteProp<RootStackParamList, 'Legal'>>();
   const closeScreen = useCloseScreen();
   const content = LEGAL_DOCUMENTS[route.params.document];
   return (

@@ -1,4 +1,5 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ResetPasswordForm } from '@/components/account/ResetPasswordForm';
@@ -6,10 +7,9 @@ import { Screen, ScreenHeader } from '@/components/ui';
 import { useCloseScreen } from '@/hooks/account';
 import type { RootStackParamList } from '@/types/navigation';
 
-export function ResetPasswordScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'ResetPassword'>): ReactElement {
+export function ResetPasswordScreen(): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const route = useRoute<RouteProp<RootStackParamList, 'ResetPassword'>>();
   const closeScreen = useCloseScreen();
   // A link can arrive without its query.
   const token = route.params?.token;

@@ -7,6 +7,7 @@ const socialProvidersApi = baseApi.injectEndpoints({
     getSocialProviders: build.query<SocialProvider[], void>({
       query: () => ({ url: '/auth/providers', isPublic: true, isBackground: true }),
       transformResponse: (response: SocialProviderList) => response.providers,
+      keepUnusedDataFor: Infinity,
     }),
   }),
 });

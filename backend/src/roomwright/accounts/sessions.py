@@ -17,11 +17,6 @@ def get_session_expiry(settings: Settings) -> datetime:
 
 
 def start_session(session: Session, settings: Settings, user: User) -> schemas.SessionResponse:
-    session.exec(
-        delete(AuthSession).where(
-            col(AuthSession.user_id) == user.id, col(AuthSession.expires_at) < datetime.now(UTC)
-        )
-    )
     auth_session = AuthSession(user_id=user.id, expires_at=get_session_expiry(settings))
     session.add(auth_session)
     tokens = create_token_pair(settings, auth_session)

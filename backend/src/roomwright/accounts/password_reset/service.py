@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from hashlib import sha256
 
 from sqlalchemy import Engine
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, select
 
 from roomwright.accounts.models import PasswordResetToken, User
 from roomwright.accounts.service import find_user_by_email, set_password
@@ -36,16 +36,12 @@ def hash_token(token: str) -> str:
 
 
 def create_reset_token(session: Session, user: User) -> str:
-    now = datetime.now(UTC)
-    session.exec(
-        delete(PasswordResetToken).where(
-            col(PasswordResetToken.user_id) == user.id, col(PasswordResetToken.expires_at) < now
-        )
-    )
     token = secrets.token_urlsafe()
     session.add(
         PasswordResetToken(
-            token_hash=hash_token(token), user_id=user.id, expires_at=now + TOKEN_LIFETIME
+            token_hash=hash_token(token),
+            user_id=user.id,
+            expires_at=datetime.now(UTC) + TOKEN_LIFETIME,
         )
     )
     return token
