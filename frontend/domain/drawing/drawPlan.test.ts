@@ -95,7 +95,7 @@ describe('walls', () => {
   test('a hidden wall takes its openings with it', () => {
     const plan = withOpening(createSingleRoomPlan(), 200, 0, { type: 'window' });
     const shapes = drawPlan(plan, { hiddenIds: [getWallAt(plan, 200, 0).id] });
-    expect([getFillColorAt(shapes, 50, 1), getFillColorAt(shapes, 200, 1)]).toEqual([null, null]);
+    expect([getFillColorAt(shapes, 50, -1), getFillColorAt(shapes, 200, -1)]).toEqual([null, null]);
   });
 
   test('a hidden opening leaves its wall whole', () => {

@@ -1,9 +1,9 @@
-import { doBoundsIntersect, getBounds, type Bounds } from '@/domain/geometry';
+import { doBoundsIntersect, type Bounds } from '@/domain/geometry';
 import { getOpeningsOfWall, getPlanGeometry, type WallGeometry } from '@/domain/plan';
 import type { Opening, Plan, Wall } from '@/types/plan';
 
 import { memoizeByEntity } from './entityCache';
-import { drawFloor, drawFloorTexture } from './floor';
+import { drawFloor, drawFloorTexture, getFloorBounds } from './floor';
 import { drawOpening } from './opening';
 import { drawPaintBand } from './paintBand';
 import { mergeShapes, type Shape } from './shape';
@@ -44,10 +44,11 @@ export function drawPlan(plan: Plan, { hiddenIds = [], textureBounds }: DrawPlan
   const hiddenIdSet = new Set(hiddenIds);
   const shapeLists: Shape[][] = [];
 
-  rooms.forEach(({ floorRings }, roomId) => {
+  rooms.forEach((geometry, roomId) => {
+    const { floorRings } = geometry;
     const room = plan.rooms[roomId];
     shapeLists.push(getFloorShapes(room, floorRings));
-    if (textureBounds && doBoundsIntersect(textureBounds, getBounds(floorRings[0] ?? []))) {
+    if (textureBounds && doBoundsIntersect(textureBounds, getFloorBounds(geometry))) {
       shapeLists.push(getTextureShapes(room, floorRings));
     }
   });

@@ -1,14 +1,17 @@
 import { isDarkColor } from '@/domain/colors';
 import {
   getAngleDeg,
+  getBounds,
   getDistance,
   getPolygonArea,
   subtractPoints,
   toPoints,
   type Point,
 } from '@/domain/geometry';
+import type { RoomGeometry } from '@/domain/plan';
 import type { FloorMaterial, Room } from '@/types/plan';
 
+import { memoizeByEntity } from './entityCache';
 import { getFloorPattern, type FloorPattern } from './floorPatterns';
 import { getHatchSegments } from './hatch';
 import { formatPolygon, formatPolyline } from './path';
@@ -47,12 +50,18 @@ function drawPattern(pattern: FloorPattern, floorColor: string, rings: Rings, co
   });
 }
 
+export const getFloorBounds = memoizeByEntity(({ floorRings }: RoomGeometry) =>
+  getBounds(floorRings[0] ?? []),
+);
+
+/** The fill reaches under the walls to their centre lines, so no canvas shows along the faces. */
 export function drawFloor(room: Room, floorRings: Rings): Shape[] {
-  const [outerRing = [], ...holes] = floorRings;
-  // A solid block reaches under its walls, so that it and they read as one mass.
-  return room.kind === 'solid'
-    ? [fillPath(formatPolygon(toPoints(room.polygon), holes), LAYERS.wall, 'wall')]
-    : [fillPath(formatPolygon(outerRing, holes), LAYERS.floor, room.floorColor)];
+  const path = formatPolygon(toPoints(room.polygon), floorRings.slice(1));
+  return [
+    room.kind === 'solid'
+      ? fillPath(path, LAYERS.wall, 'wall')
+      : fillPath(path, LAYERS.floor, room.floorColor),
+  ];
 }
 
 export function drawFloorTexture(room: Room, floorRings: Rings): Shape[] {

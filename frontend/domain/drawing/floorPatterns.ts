@@ -39,7 +39,7 @@ const MATERIAL_PATTERNS: Record<FloorMaterial, FloorPattern | null> = {
   },
   herringbone: {
     widthPx: 0.75,
-    opacity: 0.1,
+    opacity: 0.12,
     lines: [
       {
         angleDeg: 45,

@@ -19,6 +19,11 @@ export function getSideColor(wall: Wall, side: WallSide): string {
   return side === 'left' ? wall.colorLeft : wall.colorRight;
 }
 
+/** 0 for a side that shows no paint. */
+export function getPaintBandWidthCm(wall: Wall, side: WallSide): number {
+  return wall.kind === 'divider' || getSideColor(wall, side) === DEFAULT_WALL_COLOR ? 0 : PAINT_BAND_WIDTH_CM;
+}
+
 /** A strip of `widthCm` in front of `face`. At a convex corner it is mitred to meet the next face's strip. */
 export function getBandRing(wall: Wall, face: WallFace, widthCm: number): Point[] {
   const direction = getWallDirection(wall);
@@ -37,10 +42,10 @@ export function getBandRing(wall: Wall, face: WallFace, widthCm: number): Point[
 
 /** The colour of a painted side, as a band along its face. An unpainted side draws nothing. */
 export function drawPaintBand(wall: Wall, face: WallFace, openings: readonly Opening[]): Shape[] {
-  const color = getSideColor(wall, face.side);
-  if (wall.kind === 'divider' || color === DEFAULT_WALL_COLOR) return [];
-  const path = cutOpenings(wall, getBandRing(wall, face, PAINT_BAND_WIDTH_CM), openings)
+  const widthCm = getPaintBandWidthCm(wall, face.side);
+  if (widthCm === 0) return [];
+  const path = cutOpenings(wall, getBandRing(wall, face, widthCm), openings)
     .map((piece) => formatPolygon(piece))
     .join('');
-  return [fillPath(path, LAYERS.paint, color)];
+  return [fillPath(path, LAYERS.paint, getSideColor(wall, face.side))];
 }

@@ -7,8 +7,8 @@ export type ShapeColor = ColorRole | (string & {});
 
 /** Painting order, lowest first. */
 export const LAYERS = {
-  threshold: 0,
-  floor: 1,
+  floor: 0,
+  threshold: 1,
   texture: 2,
   paint: 3,
   infill: 4,

@@ -1,7 +1,7 @@
-import { getReadableInk } from '@/domain/colors';
 import type { WallFace } from '@/domain/plan';
 import type { Plan, WallSide } from '@/types/plan';
 
+import { getFloorInks } from './floorInks';
 import type { ShapeColor } from './shape';
 
 /** The floor colour on each side of a wall, or `null` where the side looks outside or into a solid block. */
@@ -15,5 +15,5 @@ export function getFloorColor(plan: Plan, face: WallFace): string | null {
 
 /** A line colour that contrasts with `floorColor`, or with the canvas where there is no floor. */
 export function getLineColor(floorColor: string | null): ShapeColor {
-  return floorColor === null ? 'wall' : getReadableInk(floorColor);
+  return floorColor === null ? 'wall' : getFloorInks(floorColor).primary;
 }

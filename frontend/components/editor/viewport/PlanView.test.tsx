@@ -1,6 +1,7 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { createRef, Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { G } from 'react-native-svg';
 
 import { MAX_REGION_LABEL_COUNT } from '@/domain/drawing';
 import {
@@ -47,6 +48,11 @@ function renderPlanView(props: Partial<PlanViewProps> = {}) {
   });
   advanceTime(1000);
   return { viewport, onRender };
+}
+
+/** Reanimated records animated props on the element that it wraps, not on the native view below it. */
+function getPlanGroup() {
+  return screen.UNSAFE_getAllByType(G).find((group) => group.props.testID === 'viewport-shapes');
 }
 
 function getLabelStyle(testID: string) {
@@ -126,7 +132,7 @@ describe('pan and zoom', () => {
 
     const { scale, offsetX, offsetY } = viewport.getTransform();
     expect(scale).toBeGreaterThan(3);
-    expect(screen.getByTestId('viewport-shapes')).toHaveAnimatedProps({
+    expect(getPlanGroup()).toHaveAnimatedProps({
       matrix: [scale, 0, 0, scale, offsetX, offsetY],
     });
     expect(onRender).not.toHaveBeenCalled();

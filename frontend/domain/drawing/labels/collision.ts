@@ -10,6 +10,15 @@ import type { LabelBox } from './types';
 
 const LABEL_GAP_PX = 2;
 const EPSILON = 1e-9;
+const X_AXIS = { x: 1, y: 0 };
+const Y_AXIS = { x: 0, y: 1 };
+
+interface Extent extends Point {
+  offsetX: number;
+  offsetY: number;
+  halfWidthPx: number;
+  halfHeightPx: number;
+}
 
 function getHalfExtentPx(box: LabelBox, direction: Point, axis: Point): number {
   const along = Math.abs(getDotProduct(direction, axis));
@@ -45,9 +54,25 @@ function getSeparationScale(a: LabelBox, b: LabelBox): number {
   return minScale < maxScale ? maxScale : 0;
 }
 
-/** An upper bound on the screen distance from a label's anchor to any point of its box. */
-function getRadiusPx({ offsetPx, widthPx, heightPx }: LabelBox): number {
-  return Math.hypot(offsetPx.x, offsetPx.y) + Math.hypot(widthPx, heightPx) / 2 + LABEL_GAP_PX;
+/** The axis-aligned box around a label, with half of the gap, in a flat form that is quick to read. */
+function getExtent(label: LabelBox): Extent {
+  const direction = getDirectionFromAngle(label.angleDeg);
+  return {
+    x: label.anchor.x,
+    y: label.anchor.y,
+    offsetX: label.offsetPx.x,
+    offsetY: label.offsetPx.y,
+    halfWidthPx: getHalfExtentPx(label, direction, X_AXIS) + LABEL_GAP_PX / 2,
+    halfHeightPx: getHalfExtentPx(label, direction, Y_AXIS) + LABEL_GAP_PX / 2,
+  };
+}
+
+/** True if the extents are apart at `scale` along an axis on which a higher scale only parts them further. */
+function areApartFromScale(a: Extent, b: Extent, scale: number): boolean {
+  const gapX = Math.sign(b.x - a.x) * ((b.x - a.x) * scale + b.offsetX - a.offsetX);
+  if (gapX > a.halfWidthPx + b.halfWidthPx) return true;
+  const gapY = Math.sign(b.y - a.y) * ((b.y - a.y) * scale + b.offsetY - a.offsetY);
+  return gapY > a.halfHeightPx + b.halfHeightPx;
 }
 
 /**
@@ -55,18 +80,21 @@ function getRadiusPx({ offsetPx, widthPx, heightPx }: LabelBox): number {
  * Zooming in therefore only ever adds labels. An unchanged label keeps its object identity.
  */
 export function resolveCollisions<Box extends LabelBox>(labelsByPriority: readonly Box[]): Box[] {
-  const radiiPx = labelsByPriority.map(getRadiusPx);
+  const extents = labelsByPriority.map(getExtent);
+  const anchorXs = extents.map(({ x }) => x);
+  const maxReachPx =
+    2 * Math.max(...extents.map(({ offsetX, halfWidthPx }) => Math.abs(offsetX) + halfWidthPx));
   const resolved: Box[] = [];
   labelsByPriority.forEach((label, labelIndex) => {
-    const { x, y } = label.anchor;
     let { minScale } = label;
+    const leftX = label.anchor.x - maxReachPx / minScale;
+    const rightX = label.anchor.x + maxReachPx / minScale;
     for (let index = 0; index < labelIndex; index++) {
+      // Most pairs are far apart, and two cheap tests reject them before the exact one.
+      if (anchorXs[index] < leftX || anchorXs[index] > rightX) continue;
       const other = resolved[index];
       const sharedMinScale = minScale > other.minScale ? minScale : other.minScale;
-      const deltaX = (other.anchor.x - x) * sharedMinScale;
-      const deltaY = (other.anchor.y - y) * sharedMinScale;
-      const reachPx = radiiPx[index] + radiiPx[labelIndex];
-      if (deltaX * deltaX + deltaY * deltaY > reachPx * reachPx) continue;
+      if (areApartFromScale(extents[labelIndex], extents[index], sharedMinScale)) continue;
       const separationScale = getSeparationScale(label, other);
       if (separationScale > sharedMinScale) minScale = separationScale;
     }

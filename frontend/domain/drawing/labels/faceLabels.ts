@@ -1,4 +1,3 @@
-import { getReadableInk } from '@/domain/colors';
 import { movePoint } from '@/domain/geometry';
 import {
   getBodyThickness,
@@ -10,21 +9,25 @@ import {
   getWallDirection,
   type RoomGeometry,
   type WallFace,
+  type WallGeometry,
 } from '@/domain/plan';
 import { formatLength } from '@/domain/units';
 import type { Opening, Plan, Units, Wall, WallSide } from '@/types/plan';
 
-import { getDoorLeaves } from '../doorSymbol';
 import { memoizeByEntity } from '../entityCache';
+import { getFloorInks } from '../floorInks';
+import { getPaintBandWidthCm } from '../paintBand';
 import { createPillDimension, createPlainDimension, type DimensionOptions } from './dimension';
 import type { Dimension, LengthLabel } from './types';
 
 const OUTER_DISTANCE_PX = 17;
 const INNER_DISTANCE_PX = 15;
 /** Partitions are measured only in a close view, which keeps the view of a whole home calm. */
-export const MIN_INNER_LABEL_SCALE = 0.68;
+const MIN_INNER_LABEL_SCALE = 0.68;
 /** The least width on screen of a room that holds dimension lines. */
 const MIN_ROOM_WIDTH_PX = 70;
+/** Less than the narrowest label, such as `8'`, needs between its ticks. */
+const MIN_LABEL_WIDTH_PX = 20;
 const LOCK_TOLERANCE_CM = 0.05;
 
 /** The side of the wall on which a face is dimensioned, and the room there, if any. */
@@ -57,7 +60,7 @@ function getDimensionOptions(wall: Wall, face: WallFace, side: WallSide, units: 
     end: face.end,
     text: formatLength(face.clearLengthCm, units),
     side,
-    clearanceCm: side === face.side ? 0 : getBodyThickness(wall),
+    clearanceCm: (side === face.side ? 0 : getBodyThickness(wall)) + getPaintBandWidthCm(wall, side),
     isLocked: lock?.side === face.side && Math.abs(lock.lengthCm - face.clearLengthCm) <= LOCK_TOLERANCE_CM,
   };
 }
@@ -98,11 +101,11 @@ function createFaceLabel(
 ): LengthLabel {
   const options = getDimensionOptions(wall, face, side, units);
   const doors = openings.filter(
-    (opening) => opening.swingDirection === side && getDoorLeaves(wall, opening).length > 0,
+    ({ type, style, swingDirection }) => type === 'door' && style !== 'doorway' && swingDirection === side,
   );
   const dimension = avoidDoors(
     room
-      ? createPlainDimension(options, getReadableInk(room.floorColor), INNER_DISTANCE_PX)
+      ? createPlainDimension(options, getFloorInks(room.floorColor).secondary, INNER_DISTANCE_PX)
       : createPlainDimension(options, 'dimension', OUTER_DISTANCE_PX),
     wall,
     doors,
@@ -112,6 +115,13 @@ function createFaceLabel(
 }
 
 const getCachedLabel = { left: memoizeByEntity(createFaceLabel), right: memoizeByEntity(createFaceLabel) };
+
+/** A quick necessary condition for a label of the wall to show at `scale`. */
+export function canWallHoldLabel({ left, right }: WallGeometry, scale: number): boolean {
+  const isPartition = left.roomId !== null && right.roomId !== null;
+  if (isPartition && scale < MIN_INNER_LABEL_SCALE) return false;
+  return Math.max(left.clearLengthCm, right.clearLengthCm) * scale >= MIN_LABEL_WIDTH_PX;
+}
 
 /** A plain label for each measured face of a wall. */
 export function getFaceLabels(plan: Plan, wall: Wall, units: Units): LengthLabel[] {

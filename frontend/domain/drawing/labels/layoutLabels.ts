@@ -1,14 +1,15 @@
-import { doBoundsIntersect, getBounds, getBoundsCenter, getDistance, type Bounds } from '@/domain/geometry';
+import { doBoundsIntersect, getBoundsCenter, getDistance, type Bounds } from '@/domain/geometry';
 import { findWallsInBounds, getPlanGeometry } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import type { Plan, Units } from '@/types/plan';
 
 import type { DetailRegion } from '../detailRegion';
+import { getFloorBounds } from '../floor';
 import { MAX_SCALE } from '../viewTransform';
 import { resolveCollisions } from './collision';
 import { getDistanceLabels } from './distanceLabels';
-import { getFaceLabels, getSelectedFaceLabels } from './faceLabels';
-import { getRoomLabel } from './roomLabels';
+import { canWallHoldLabel, getFaceLabels, getSelectedFaceLabels } from './faceLabels';
+import { canRoomHoldLabel, getRoomLabel } from './roomLabels';
 import type { Label, LengthLabel } from './types';
 
 export interface LabelLayoutOptions {
@@ -31,15 +32,27 @@ function getSelectionLabels(plan: Plan, selection: Selection | null, units: Unit
   return [];
 }
 
-function getRoomLabels(plan: Plan, units: Units, skippedIds: Set<string>, bounds?: Bounds): Label[] {
+/** The labels of every room and wall that is in `region`, is not skipped and is large enough on screen. */
+function getEntityLabels(
+  plan: Plan,
+  units: Units,
+  skippedIds: Set<string>,
+  region?: DetailRegion | null,
+): Label[] {
+  const { rooms, walls } = getPlanGeometry(plan);
+  const maxScale = region?.maxScale ?? MAX_SCALE;
   const labels: Label[] = [];
-  getPlanGeometry(plan).rooms.forEach((geometry, roomId) => {
-    if (skippedIds.has(roomId)) return;
-    if (bounds && !doBoundsIntersect(bounds, getBounds(geometry.floorRings[0] ?? []))) return;
-    const label = getRoomLabel(plan, plan.rooms[roomId], geometry, units);
-    if (label) labels.push(label);
+  rooms.forEach((geometry, roomId) => {
+    if (skippedIds.has(roomId) || !canRoomHoldLabel(geometry, maxScale)) return;
+    if (region && !doBoundsIntersect(region.bounds, getFloorBounds(geometry))) return;
+    labels.push(getRoomLabel(plan, plan.rooms[roomId], geometry, units));
   });
-  return labels;
+  for (const wall of region ? findWallsInBounds(plan, region.bounds) : Object.values(plan.walls)) {
+    const geometry = walls.get(wall.id);
+    if (skippedIds.has(wall.id) || !geometry || !canWallHoldLabel(geometry, maxScale)) continue;
+    labels.push(...getFaceLabels(plan, wall, units));
+  }
+  return labels.filter((label) => label.minScale <= maxScale);
 }
 
 function keepNearestLabels(labels: Label[], bounds: Bounds): Label[] {
@@ -70,13 +83,9 @@ export function layoutLabels(
     skippedIds.add(plan.openings[selection.openingId].wallId);
   }
 
-  const maxScale = region?.maxScale ?? MAX_SCALE;
-  const walls = region ? findWallsInBounds(plan, region.bounds) : Object.values(plan.walls);
-  const candidates = [
-    ...getRoomLabels(plan, units, skippedIds, region?.bounds),
-    ...walls.flatMap((wall) => (skippedIds.has(wall.id) ? [] : getFaceLabels(plan, wall, units))),
-  ].filter((label) => label.minScale <= maxScale && !selectionKeys.includes(label.key));
-
+  const candidates = getEntityLabels(plan, units, skippedIds, region).filter(
+    (label) => !selectionKeys.includes(label.key),
+  );
   const labels = region ? keepNearestLabels(candidates, region.bounds) : candidates;
   return resolveCollisions([...selectionLabels, ...labels.sort(compareByPriority)]).filter(
     (label) => label.minScale <= MAX_SCALE,
