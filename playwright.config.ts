@@ -13,7 +13,10 @@ import {
 } from './e2e/support/environment';
 import { OFFLINE_EXPO_ENVIRONMENT } from './scripts/expoEnvironment';
 
-const chromiumPath = process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
+// The headless shell has no browser UI to load, so it runs the tests faster.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium-headless-shell || command -v chromium').toString().trim();
 
 export default defineConfig({
   fullyParallel: true,

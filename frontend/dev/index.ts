@@ -1,4 +1,3 @@
-import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/app/registerApp';

@@ -1,5 +1,7 @@
 import type { Services } from '@/services/types';
 
+import { createPreviewSocialSignIn } from './previewSocialSignIn';
+
 /** Stand-ins for the native modules that a browser lacks. */
 export function createPreviewServices(deviceServices: Services): Services {
   return {
@@ -20,6 +22,7 @@ export function createPreviewServices(deviceServices: Services): Services {
       },
     },
     haptics: { playTick: () => undefined, playWarning: () => undefined },
+    socialSignIn: createPreviewSocialSignIn(deviceServices.apiUrl),
     getLocaleUnits: () => (navigator.language === 'en-US' ? 'imperial' : 'metric'),
   };
 }

@@ -21,7 +21,7 @@ export function AdBanner(): ReactElement {
       <View style={styles.text}>
         <AppText variant="label">Plan the whole house</AppText>
         <AppText variant="caption" color="secondaryText">
-          Ad · Starter has more plans and no ads.
+          Ad · More plans with Starter
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="ai" />

@@ -5,6 +5,7 @@ import { PlanThumbnail } from '@/components/drawing';
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
 import { SyncBadge } from '@/components/sync';
 import { AppText, Card, radii, shadows, spacing, useTheme } from '@/components/ui';
+import { drawThumbnail } from '@/domain/drawing';
 import { createTwoBedroomFlat, PLAN_TEMPLATES } from '@/domain/templates';
 import { formatLength } from '@/domain/units';
 import { getPlanGeometry } from '@/domain/plan';
@@ -19,9 +20,11 @@ export function DrawingPicture({ size }: IntroPictureProps): ReactElement {
   const units = useServices().getLocaleUnits();
   const plan = useMemo(() => createTwoBedroomFlat(), []);
   const { minX = 0, maxX = 0 } = getPlanGeometry(plan).bounds ?? {};
+  const thumbnailSize = { width: size - 2 * spacing.lg, height: size * 0.8 };
+  const { scale } = drawThumbnail(plan, thumbnailSize).transform;
   return (
     <Card style={[styles.drawingCard, { width: size }]}>
-      <View style={styles.dimension}>
+      <View style={[styles.dimension, { width: (maxX - minX) * scale }]}>
         <View style={[styles.dimensionLine, { borderColor: colors.accent }]}>
           <View style={[styles.dimensionStroke, { backgroundColor: colors.accent }]} />
         </View>
@@ -31,7 +34,7 @@ export function DrawingPicture({ size }: IntroPictureProps): ReactElement {
           </AppText>
         </View>
       </View>
-      <PlanThumbnail plan={plan} width={size - 2 * spacing.lg} height={size * 0.72} />
+      <PlanThumbnail plan={plan} {...thumbnailSize} />
     </Card>
   );
 }
@@ -67,8 +70,8 @@ export function SyncPicture({ size }: IntroPictureProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  drawingCard: { ...shadows.floating, gap: spacing.xs },
-  dimension: { alignItems: 'center', justifyContent: 'center', marginHorizontal: spacing.md },
+  drawingCard: { ...shadows.floating, paddingBottom: spacing.xs },
+  dimension: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
   dimensionLine: {
     position: 'absolute',
     left: 0,

@@ -25,7 +25,7 @@ import { PlanListError } from './PlanListStates';
 import { StoredPlanThumbnail } from './StoredPlanThumbnail';
 import { usePlanCommands } from './usePlanCommands';
 
-const RETENTION_MESSAGE = `Deleted plans are kept for ${LIMITS.deletedPlanRetentionDays} days, then removed for good.`;
+const RETENTION_MESSAGE = `Deleted plans are kept for ${LIMITS.deletedPlanRetentionDays} days.`;
 
 export function DeletedPlans(): ReactElement {
   const { status, plans, isRefreshing, refresh } = useDeletedPlans();

@@ -9,8 +9,8 @@ import { contentColumn, radii, shadows, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 const DEFAULT_DURATION_MS = 4000;
-/** Clears the tab bar and the editor's tool dock. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar with its offline banner, and the editor's tool dock. */
+const BOTTOM_OFFSET = 100;
 
 export interface ToastOptions {
   message: string;
