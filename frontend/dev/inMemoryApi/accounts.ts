@@ -75,6 +75,7 @@ export function createInMemoryAccounts(): InMemoryAccounts {
     'POST /auth/refresh': ({ body }) => {
       const userId = userIdsByRefreshToken.get(body.refreshToken);
       if (!userId) throw new RouteError('invalid_refresh_token');
+      if (!accounts.has(userId)) throw new RouteError('account_deleted');
       return issueTokens(userId);
     },
     'POST /auth/logout': ({ body }) => void userIdsByRefreshToken.delete(body.refreshToken),

@@ -42,6 +42,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_refresh_token: 401,
+  account_deleted: 401,
   plan_limit_reached: 402,
   subscription_required: 402,
   plan_read_only: 403,

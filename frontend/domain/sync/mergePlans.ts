@@ -1,4 +1,4 @@
-import { applyChangeSet, repairPlan } from '@/domain/plan';
+import { applyChangeSet, areOpeningsEqual, keepOpeningPosition, repairPlan } from '@/domain/plan';
 import type { Opening, Plan, Wall } from '@/types/plan';
 
 import {
@@ -11,6 +11,7 @@ import {
   type CollectionName,
   type EntityTypes,
 } from './collections';
+import { findOverriddenSegments } from './overriddenSegments';
 import { reattachOpenings } from './reattachOpenings';
 import { stampChanges } from './stampChanges';
 
@@ -35,17 +36,33 @@ function mergeEntity<Name extends CollectionName>(
   return ancestor && areEntitiesEqual(name, ancestor, remote) ? local : remote;
 }
 
-function getSourceWalls(opening: Opening, input: MergeInput): Wall[] {
-  return [input.remote, input.local]
-    .filter(
-      (plan) =>
-        opening.id in plan.openings && areEntitiesEqual('openings', plan.openings[opening.id], opening),
-    )
-    .flatMap((plan) => plan.walls[opening.wallId] ?? []);
+/** The versions of the opening's wall on the sides that hold this version of the opening. */
+function getSourceWalls(opening: Opening, { local, remote }: MergeInput): Wall[] {
+  return [remote, local]
+    .filter(({ openings }) => opening.id in openings && areOpeningsEqual(openings[opening.id], opening))
+    .flatMap(({ walls }) => walls[opening.wallId] ?? []);
+}
+
+/** Takes back the splits of `side` that `otherSide` overrides. The repair after the merge makes them anew. */
+function rejoinOverriddenWalls(ancestor: Plan, side: Plan, otherSide: Plan): Plan {
+  const wallsBySegmentId = findOverriddenSegments(ancestor, side, otherSide);
+  if (wallsBySegmentId.size === 0) return side;
+  const walls = new Map([...wallsBySegmentId.values()].map((wall) => [wall.id, wall]));
+  const openings = Object.values(side.openings).flatMap((opening) => {
+    const wall = wallsBySegmentId.get(opening.wallId) ?? walls.get(opening.wallId);
+    return wall ? [keepOpeningPosition(opening, side.walls[opening.wallId], wall)] : [];
+  });
+  const deletedIds = [...wallsBySegmentId.keys()];
+  return applyChangeSet(side, { walls: [...walls.values()], openings, rooms: [], deletedIds });
 }
 
 /** Merges per entity: the later `updatedAt` wins and deletions win. The result is repaired. */
-export function mergePlans(input: MergeInput): Plan {
+export function mergePlans({ ancestor, local, remote }: MergeInput): Plan {
+  const input = {
+    ancestor,
+    local: rejoinOverriddenWalls(ancestor, local, remote),
+    remote: rejoinOverriddenWalls(ancestor, remote, local),
+  };
   const merged = createPlanFromLists(
     createEntityLists((name) => {
       const ids = Object.keys({ ...input.remote[name], ...input.local[name] });

@@ -1,8 +1,8 @@
-import { applyChangeSet, EMPTY_PLAN, isChangeSetEmpty, repairPlan } from '@/domain/plan';
+import { applyChangeSet, diffPlans, EMPTY_PLAN, isChangeSetEmpty, repairPlan } from '@/domain/plan';
 import type { ChangeSet, Plan } from '@/types/plan';
 import type { Operation, PlanSyncResponse } from '@/types/sync';
 
-import { diffPlanRevisions, getUpsertedIds } from './collections';
+import { diffPlanRevisions, findEntity, getUpsertedIds } from './collections';
 import { mergePlans, type MergeInput } from './mergePlans';
 
 /** One device's copy of a plan. */
@@ -57,6 +57,12 @@ export function createReplica(
   };
 }
 
+/** Repair derives ids from content, so any id that `base` lacks may have a tombstone on the server. */
+function getChangesFromBase(base: Plan, plan: Plan): ChangeSet {
+  const changes = diffPlanRevisions(base, plan);
+  return { ...changes, restoredIds: getUpsertedIds(changes).filter((id) => !findEntity(base, id)) };
+}
+
 /** Applies and queues `changes`, which are relative to `replica.plan`. */
 export function enqueueChanges(
   replica: PlanReplica,
@@ -64,18 +70,12 @@ export function enqueueChanges(
   sequenceNumber: number,
 ): PlanReplica {
   const plan = applyChangeSet(replica.plan, changes);
-  // The first operation also carries whatever repair changed in `base`.
-  const queuedChanges =
-    replica.queue.length === 0 && replica.plan !== replica.base
-      ? { ...diffPlanRevisions(replica.base, plan), restoredIds: changes.restoredIds }
-      : changes;
-  return { ...replica, plan, queue: [...replica.queue, { sequenceNumber, changes: queuedChanges }] };
-}
-
-function getRebasedChanges(remote: Plan, merged: Plan, operations: readonly Operation[]): ChangeSet {
-  const changes = diffPlanRevisions(remote, merged);
-  const restoredIds = new Set(operations.flatMap((operation) => operation.changes.restoredIds));
-  return { ...changes, restoredIds: getUpsertedIds(changes).filter((id) => restoredIds.has(id)) };
+  const hasUnsentRepairs = replica.queue.length === 0 && replica.plan !== replica.base;
+  const operation = {
+    sequenceNumber,
+    changes: hasUnsentRepairs ? getChangesFromBase(replica.base, plan) : changes,
+  };
+  return { ...replica, plan, queue: [...replica.queue, operation] };
 }
 
 /**
@@ -108,12 +108,14 @@ export function applySyncResponse(
 
   const input = { ancestor, local: replica.plan, remote };
   const merged = mergePlans(input);
-  const changes = getRebasedChanges(remote, merged, queue);
+  const changes = getChangesFromBase(remote, merged);
   const rebasedQueue = isChangeSetEmpty(changes)
     ? []
     : [{ sequenceNumber: allocateSequenceNumber(), changes }];
+  // The two sides can hold the same content, as when both made the same copy of a plan.
+  const isConflict = [ancestor, replica.plan].every((plan) => !isChangeSetEmpty(diffPlans(plan, remote)));
   return {
     replica: { base: remote, baseVersion, queue: rebasedQueue, plan: merged },
-    merge: { ...input, merged },
+    merge: isConflict ? { ...input, merged } : null,
   };
 }

@@ -1,3 +1,5 @@
+import areValuesEqual from 'fast-deep-equal';
+
 import { applyChangeSet, diffPlans, isChangeSetEmpty, repairPlan, type AppliedEdit } from '@/domain/plan';
 import type { ChangeSet, Opening, Plan, Wall } from '@/types/plan';
 
@@ -23,17 +25,6 @@ const COUPLED_FIELDS: FieldGroups = {
   ],
   rooms: [],
 };
-
-function areValuesEqual(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
-  const entries = Object.entries(a);
-  const otherValues = new Map(Object.entries(b));
-  return (
-    entries.length === otherValues.size &&
-    entries.every(([key, value]) => areValuesEqual(value, otherValues.get(key)))
-  );
-}
 
 function revertFields<Name extends CollectionName>(
   name: Name,
@@ -90,7 +81,7 @@ export function revertStep(plan: Plan, step: HistoryStep): AppliedEdit | null {
     plan: reverted,
     changes: {
       ...changes,
-      restoredIds: upsertedIds.filter((id) => findEntity(step.before, id) && !findEntity(plan, id)),
+      restoredIds: upsertedIds.filter((id) => !findEntity(plan, id)),
     },
     automaticIds: upsertedIds.filter((id) => automaticIds.has(id) || !findEntity(step.before, id)),
   };

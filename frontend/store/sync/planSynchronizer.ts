@@ -34,6 +34,8 @@ export function createPlanSynchronizer(
   { api, cache, persister }: Dependencies,
 ): PlanSynchronizer {
   const mutex = createKeyedMutex();
+  /** Plans whose content has been compared with the server's since this launch. */
+  const verifiedPlanIds = new Set<string>();
   const getRecord = (planId: string): PlanRecord | undefined => selectPlanRecord(getState(), planId);
   const getReplica = (planId: string): PlanReplica => selectReplica(getState(), planId) ?? EMPTY_REPLICA;
 
@@ -52,6 +54,7 @@ export function createPlanSynchronizer(
     const { replica, merge } = applySyncResponse(getReplica(planId), response, device.allocateSequenceNumber);
     const conflict =
       merge && recordConflict(getRecord(planId)?.conflict ?? null, merge, response.changes.editors);
+    verifiedPlanIds.add(planId);
     dispatch(syncResponseApplied({ summary: response.plan, replica, conflict }));
     await persister.flush();
   }
@@ -111,6 +114,10 @@ export function createPlanSynchronizer(
       if (deletedAt === null) {
         refusalReason = await sendFields(planId, { deletedAt }, api.restorePlan(planId));
         canRetryRefused = true;
+      } else if (hasOperations && !verifiedPlanIds.has(planId)) {
+        // An earlier launch may have sent operations that it could not store, and a save would not report them.
+        await fetchChanges(planId);
+        verifiedPlanIds.add(planId);
       } else if (hasOperations && (!record.refusalReason || canRetryRefused)) {
         canRetryRefused = false;
         await sendOperations(record);

@@ -41,13 +41,15 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
   const { dispatch, getState, isStopped } = context;
   const { api, synchronizer, getRetainedPlanIds, loadAccount } = dependencies;
   const retryTimer = createRetryTimer(() => void syncAccount());
-  /** A purchase can make a plan editable, so no queue is sent while receipts are. */
-  let billingRefresh: Promise<unknown> = Promise.resolve();
+  const runBillingRefresh = coalesceCalls(async () => dispatch(refreshBilling()));
+  /** Receipts go before any queue, since a purchase can make a plan editable. `null` after a failure. */
+  let billingRefresh: Promise<void> | null = null;
   let failureCount = 0;
 
   function scheduleRetry(error: unknown): void {
     if (!(error instanceof ApiError)) console.warn('Syncing failed', error);
     failureCount += 1;
+    billingRefresh = null;
     // With no network, the reconnection starts the next attempt.
     if (!isStopped() && getState().sync.isConnected) retryTimer.schedule();
     dispatch(syncFlagsChanged({ isRetryScheduled: true }));
@@ -55,7 +57,7 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
 
   async function pushNow(planId: string, shouldRetryRefused = false): Promise<RefusalReason | null> {
     try {
-      await billingRefresh;
+      await (billingRefresh ??= runBillingRefresh());
       return await synchronizer.pushChanges(planId, shouldRetryRefused);
     } catch (error) {
       scheduleRetry(error);
@@ -124,10 +126,9 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
     await forEachPlan(planIds, (planId) => pushNow(planId, true));
   }
 
-  const syncAccount = coalesceCalls(async () => {
+  const runAccountSync = coalesceCalls(async () => {
     retryTimer.cancel();
     const previousFailureCount = failureCount;
-    billingRefresh = dispatch(refreshBilling());
     if (await loadAccount()) await pushAllPlans();
     if (await refreshList('live')) {
       await Promise.all([billingRefresh, ...getRetainedPlanIds().filter(isStale).map(pullNow)]);
@@ -142,6 +143,11 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
     retryTimer.reset();
     dispatch(syncFlagsChanged({ isRetryScheduled: false }));
   });
+
+  function syncAccount(): Promise<void> {
+    billingRefresh = runBillingRefresh();
+    return runAccountSync();
+  }
 
   async function duplicateOnServer(
     planId: string,
