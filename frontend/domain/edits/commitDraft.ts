@@ -11,7 +11,7 @@ import {
 import type { Plan, Wall } from '@/types/plan';
 
 import { fixPosition } from './lengths/constraints';
-import { getLocks, getWallsWithMovedLabel, hasClearLength } from './lengths/locks';
+import { getLocks, getWallsInheritingLocks, getWallsWithMovedLabel, hasClearLength } from './lengths/locks';
 import { solveLayout } from './lengths/solveLayout';
 import { isOpeningBetweenCorners } from './openings/openingFit';
 import { combineEdits, createDraft, refuseEdit } from './results';
@@ -94,9 +94,10 @@ export function commitKeepingLocks(plan: Plan, draft: EditDraft, fixedWallIds: s
   const result = commitEdit(plan, draft);
   if (result.status === 'refused') return result;
   const addsWalls = draft.changes.walls.some(({ id }) => !(id in plan.walls));
-  const edit = addsWalls
-    ? extendEditWithWalls(plan, result, getWallsWithMovedLabel(plan, result.plan))
-    : result;
+  const relockedWalls = addsWalls
+    ? [...getWallsWithMovedLabel(plan, result.plan), ...getWallsInheritingLocks(plan, result.plan)]
+    : [];
+  const edit = extendEditWithWalls(plan, result, relockedWalls);
   return finishEdit(plan, restoreLockedLengths(plan, edit, draft, fixedWallIds));
 }
 

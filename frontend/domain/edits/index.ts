@@ -39,6 +39,7 @@ export { findSolidBlockOfWall } from './rooms/solidBlockFrame';
 export { updateRoom } from './rooms/updateRoom';
 export * from './surfaces/areaSummary';
 export { paintRoomWalls, paintWallSide } from './surfaces/paint';
+export { findNearestFace } from './topology/faces';
 export { draftAddWall, findDrawnWall } from './walls/addWall';
 export { deleteWall } from './walls/deleteWalls';
 export * from './walls/moveCorner';

@@ -1,11 +1,12 @@
 import {
   addSolidBlock,
+  findNearestFace,
   paintRoomWalls,
   paintWallSide,
   updateRoom,
   type SolidBlockSize,
 } from '@/domain/edits';
-import { getDistanceToSegment, getSignedDistanceToLine, type Point } from '@/domain/geometry';
+import type { Point } from '@/domain/geometry';
 import {
   commitEdit,
   createChangeSet,
@@ -13,10 +14,7 @@ import {
   createPlanFromWalls,
   findRoomAt,
   getOffsetOnWall,
-  getWallEnd,
-  getWallStart,
   type EditResult,
-  type WallSideReference,
 } from '@/domain/plan';
 import type { Opening, Plan, Room, Wall } from '@/types/plan';
 
@@ -47,19 +45,11 @@ function getEditedPlan(result: EditResult): Plan {
   return result.plan;
 }
 
-function findNearestSide(plan: Plan, point: Point): WallSideReference {
-  const getWallDistance = (wall: Wall): number =>
-    getDistanceToSegment(point, getWallStart(wall), getWallEnd(wall));
-  const wall = Object.values(plan.walls).reduce((a, b) => (getWallDistance(b) < getWallDistance(a) ? b : a));
-  const isLeft = getSignedDistanceToLine(point, getWallStart(wall), getWallEnd(wall)) > 0;
-  return { wallId: wall.id, side: isLeft ? 'left' : 'right' };
-}
-
 function createTemplateOpening(
   plan: Plan,
   { position, hinge, ...fields }: TemplateDefinition['openings'][number],
 ): Opening {
-  const { wallId, side } = findNearestSide(plan, toPoint(position));
+  const { wallId, side } = findNearestFace(plan, toPoint(position));
   const centerOffsetCm = getOffsetOnWall(plan.walls[wallId], toPoint(position));
   const isHingedAtEnd = hinge && getOffsetOnWall(plan.walls[wallId], toPoint(hinge)) > centerOffsetCm;
   return createOpening({
@@ -91,11 +81,11 @@ export function buildTemplate({
     if (wallColor) plan = getEditedPlan(paintRoomWalls(plan, { roomId: room.id, color: wallColor }));
   }
   for (const { position, color } of accentWalls) {
-    plan = getEditedPlan(paintWallSide(plan, { ...findNearestSide(plan, toPoint(position)), color }));
+    plan = getEditedPlan(paintWallSide(plan, { ...findNearestFace(plan, toPoint(position)), color }));
   }
   for (const { position, isAgainstWall, ...size } of solidBlocks) {
     const center = toPoint(position);
-    const againstWall = isAgainstWall ? findNearestSide(plan, center) : undefined;
+    const againstWall = isAgainstWall ? findNearestFace(plan, center) : undefined;
     plan = getEditedPlan(addSolidBlock(plan, { ...size, center, againstWall }));
   }
   const changes = createChangeSet({

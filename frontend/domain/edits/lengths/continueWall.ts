@@ -7,7 +7,6 @@ import {
   type Point,
 } from '@/domain/geometry';
 import {
-  findJunctionAt,
   getBodyThickness,
   getOffsetOnWall,
   getPointOnWall,
@@ -26,6 +25,7 @@ import { findDraftViolation } from '../movement/draftViolations';
 import { createDraft, refuseEdit } from '../results';
 import {
   areParallel,
+  findCorner,
   getBranches,
   getBranchesOnSide,
   getConnectedJunctions,
@@ -51,7 +51,7 @@ function commitNewWall(plan: Plan, wall: Wall): ContinueWallResult {
   if (result.status === 'refused') return result;
   const drawnWall = findDrawnWall(result, wall);
   if (!drawnWall) return refuseEdit('wall_too_short');
-  const junction = findJunctionAt(result.plan, drawnWall.end);
+  const junction = findCorner(result.plan, drawnWall.end);
   return { ...result, ...drawnWall, isClosed: junction !== null && !isFreeEnd(junction) };
 }
 
@@ -86,7 +86,7 @@ export function continueWall(
 ): ContinueWallResult {
   if (!(lengthCm >= LIMITS.minWallLengthCm)) return refuseEdit('wall_too_short');
   const direction = getDirectionFromAngle(angleDeg);
-  const junction = findJunctionAt(plan, from);
+  const junction = findCorner(plan, from);
   const start = junction ?? from;
   const roughEnd = movePoint(start, direction, lengthCm);
   const style = getNewWallStyle(plan, start, roughEnd, kind);
@@ -104,7 +104,7 @@ export function continueWall(
 }
 
 function findClosingEnd(plan: Plan, from: Point): Junction | undefined {
-  const junction = findJunctionAt(plan, from);
+  const junction = findCorner(plan, from);
   return junction && isFreeEnd(junction) ? getOtherFreeEnds(plan, junction, from)[0] : undefined;
 }
 

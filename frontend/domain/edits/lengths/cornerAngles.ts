@@ -6,13 +6,7 @@ import {
   rotatePoint,
   type Point,
 } from '@/domain/geometry';
-import {
-  findJunctionAt,
-  getOpeningsOfWall,
-  type EditDraft,
-  type EditResult,
-  type Junction,
-} from '@/domain/plan';
+import { getOpeningsOfWall, type EditDraft, type EditResult, type Junction } from '@/domain/plan';
 import type { Plan } from '@/types/plan';
 
 import { commitKeepingLocks, commitReleasingLocks } from '../commitDraft';
@@ -20,6 +14,7 @@ import { findDraftViolation } from '../movement/draftViolations';
 import { getMovedWalls } from '../movement/moveJunctions';
 import { createDraft, createUnchangedResult, refuseEdit } from '../results';
 import {
+  findCorner,
   getBranches,
   getConnectedJunctions,
   getFarJunction,
@@ -54,7 +49,7 @@ interface Sector {
 /** The sectors that look into a room. Where there is none, those inside the turn. */
 function getMeasuredSectors(plan: Plan, junction: Junction): Sector[] {
   if (isFreeEnd(junction)) return [];
-  const branches = getBranches(plan, junction).sort(
+  const branches = [...getBranches(plan, junction)].sort(
     (a, b) => getAngleDeg(a.direction) - getAngleDeg(b.direction),
   );
   const sectors = branches.map((first, index) => {
@@ -78,7 +73,7 @@ function getTurnCost(plan: Plan, junction: Junction, { wall, direction }: Branch
 }
 
 export function getCornerAngles(plan: Plan, point: Point): CornerAngle[] {
-  const junction = findJunctionAt(plan, point);
+  const junction = findCorner(plan, point);
   if (!junction) return [];
   return getMeasuredSectors(plan, junction).map(({ first, second, angleDeg, roomId }) => {
     const [moving, fixed] = [second, first].sort(
@@ -107,7 +102,7 @@ export function setCornerAngle(
   plan: Plan,
   { point, fixedWallId, movingWallId, angleDeg }: Omit<CornerAngle, 'roomId'> & { point: Point },
 ): EditResult {
-  const junction = findJunctionAt(plan, point);
+  const junction = findCorner(plan, point);
   if (!junction) return createUnchangedResult(plan);
   const sector = getMeasuredSectors(plan, junction).find(({ first, second }) =>
     [fixedWallId, movingWallId].every((wallId) => wallId === first.wall.id || wallId === second.wall.id),
@@ -139,6 +134,7 @@ export function setCornerAngle(
     locks: getIntactLocks(plan),
     origin: getFarJunction(plan, moving),
     prefersLocks: true,
+    turnedWallId: movingWallId,
   });
   if (breaksLocks) return refuseEdit('locked_length_conflict');
   return violation ? refuseEdit(violation) : commitReleasingLocks(plan, draft);

@@ -26,6 +26,8 @@ export interface LayoutRequest {
   prefersLocks?: boolean;
   /** Walls that the edit adds. They give way to the existing ones. */
   newWallIds?: ReadonlySet<string>;
+  /** A wall whose run `requirements` give a new direction. */
+  turnedWallId?: string;
 }
 
 export interface LayoutProblem {
@@ -63,7 +65,7 @@ function fixOuterWalls(plan: Plan, runs: readonly Run[], junctions: readonly Jun
  */
 export function createLayoutProblem(
   plan: Plan,
-  { requirements, wallIds, locks, origin, prefersLocks, newWallIds }: LayoutRequest,
+  { requirements, wallIds, locks, origin, prefersLocks, newWallIds, turnedWallId }: LayoutRequest,
   heldLengths: ReadonlyMap<string, number>,
 ): LayoutProblem {
   const constrainedIds = [...wallIds, ...locks.map(({ wallId }) => wallId), ...heldLengths.keys()];
@@ -77,8 +79,11 @@ export function createLayoutProblem(
 
   const isNewWall = (wallId: string): boolean => newWallIds?.has(wallId) ?? false;
   const newRuns = runs.filter((run) => run.walls.every(({ id }) => isNewWall(id)));
-  const oldRuns = runs.filter((run) => !newRuns.includes(run));
-  const squareRuns = prefersLocks ? [] : oldRuns.filter((run) => hasRightAngle(plan, run));
+  const keptRuns = runs.filter(
+    (run) => !newRuns.includes(run) && !run.walls.some(({ id }) => id === turnedWallId),
+  );
+  const squareRuns = keptRuns.filter((run) => hasRightAngle(plan, run));
+  const slantedRuns = keptRuns.filter((run) => !squareRuns.includes(run));
   const getMiddle = (wall: Wall): Point => getMidpoint(getWallStart(wall), getWallEnd(wall));
   const sortedLocks = sortFarthestFirst(locks, ({ wallId }) =>
     getDistance(origin, getMiddle(plan.walls[wallId])),
@@ -86,19 +91,24 @@ export function createLayoutProblem(
   const fixLock = (lock: FaceLength): Constraint => fixClearLength(plan, lock);
   const fixOffset = (run: Run): Constraint => fixPosition(getRunEnds(run), getLeftNormal(run.direction));
 
+  const squareness = [
+    ...fixOuterWalls(plan, runs, movableJunctions),
+    ...squareRuns.map((run) => fixDirection(run)),
+  ];
+  const existingLocks = sortedLocks.filter(({ wallId }) => !isNewWall(wallId)).map(fixLock);
+
   const constraints = [
     ...runs.flatMap(fixStraightness),
     ...requirements,
-    ...squareRuns.map((run) => fixDirection(run)),
-    ...(prefersLocks ? [] : fixOuterWalls(plan, runs, movableJunctions)),
-    ...sortedLocks.filter(({ wallId }) => !isNewWall(wallId)).map(fixLock),
-    ...(prefersLocks ? fixOuterWalls(plan, runs, movableJunctions) : []),
-    ...oldRuns.filter((run) => !squareRuns.includes(run)).map((run) => fixDirection(run)),
+    ...(prefersLocks ? [...existingLocks, ...squareness] : [...squareness, ...existingLocks]),
     ...[...heldLengths].map(([wallId, lengthCm]) =>
       fixSeparation(getWallJunctions(plan, wallId), getWallDirection(plan.walls[wallId]), lengthCm),
     ),
     ...sortedLocks.filter(({ wallId }) => isNewWall(wallId)).map(fixLock),
-    ...oldRuns.map(fixOffset),
+    ...squareRuns.map(fixOffset),
+    // A wall that is already out of square turns before a square one moves.
+    ...slantedRuns.map((run) => fixDirection(run)),
+    ...slantedRuns.map(fixOffset),
     ...newRuns.flatMap((run) => [fixDirection(run), fixOffset(run)]),
     ...runs.flatMap((run) => run.junctions.map((junction) => fixPosition([junction], run.direction))),
   ];

@@ -1,8 +1,9 @@
-import { getMeasuredFaces } from '@/domain/plan';
+import { getMeasuredFaces, getWallDirection } from '@/domain/plan';
 import type { Plan, Wall } from '@/types/plan';
 
 import { LENGTH_TOLERANCE_CM } from '../tolerances';
-import { getFace } from '../topology/faces';
+import { areParallel } from '../topology/branches';
+import { getFace, getRoomSides } from '../topology/faces';
 import type { FaceLength } from './constraints';
 
 export function getLocks(plan: Plan): FaceLength[] {
@@ -38,5 +39,25 @@ export function getWallsWithMovedLabel(before: Plan, after: Plan): Wall[] {
       !before.walls[wallId] ||
       getMeasuredFaces(before, wallId).some((face) => hasClearLength(before, { ...face, lengthCm }));
     return wasShown ? [lockWall(after.walls[wallId], { side: faces[0].side, lengthCm })] : [];
+  });
+}
+
+/**
+ * The walls of `after` that take over a lock which a split removed. While a parallel face of the same room
+ * still has the typed length, locking that one keeps the room's size.
+ */
+export function getWallsInheritingLocks(before: Plan, after: Plan): Wall[] {
+  return getIntactLocks(before).flatMap((lock) => {
+    const { roomId } = getFace(before, lock);
+    if (roomId === null || after.walls[lock.wallId]?.lockedLength) return [];
+    const { lengthCm } = lock;
+    const direction = getWallDirection(before.walls[lock.wallId]);
+    const successor = getRoomSides(after, roomId).find(
+      ({ wallId, side }) =>
+        !after.walls[wallId].lockedLength &&
+        areParallel(getWallDirection(after.walls[wallId]), direction) &&
+        hasClearLength(after, { wallId, side, lengthCm }),
+    );
+    return successor ? [lockWall(after.walls[successor.wallId], { side: successor.side, lengthCm })] : [];
   });
 }

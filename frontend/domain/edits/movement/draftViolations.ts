@@ -14,10 +14,11 @@ import { LIMITS } from '@/types/limits.generated';
 import type { ChangeSet, Opening, Plan, Wall } from '@/types/plan';
 
 import { isOpeningBetweenCorners } from '../openings/openingFit';
-import { FIT_TOLERANCE_CM, LENGTH_TOLERANCE_CM } from '../tolerances';
+import { FIT_TOLERANCE_CM } from '../tolerances';
 
 /** Walls that meet at under 6° merge or continue one another rather than cross. */
 const MIN_CROSSING_SINE = 0.1;
+const MIN_JOIN_GAP_CM = 2;
 
 export function findWallViolation(wall: Wall): EditLimitReason | undefined {
   const lengthCm = getWallLength(wall);
@@ -34,7 +35,8 @@ function doesWallBlockOpening(wall: Wall, host: Wall, opening: Opening): boolean
   const startDistance = getSignedDistanceToLine(start, hostStart, hostEnd);
   const endDistance = getSignedDistanceToLine(end, hostStart, hostEnd);
   const faceDistance = host.thicknessCm / 2;
-  const reachCm = faceDistance + LENGTH_TOLERANCE_CM;
+  // Repair joins a free end that stops within about half its thickness of a face.
+  const reachCm = faceDistance + Math.max(MIN_JOIN_GAP_CM, getBodyThickness(wall) / 2);
   if (Math.min(startDistance, endDistance) > reachCm || Math.max(startDistance, endDistance) < -reachCm)
     return false;
   const sine = Math.abs(endDistance - startDistance) / getWallLength(wall);

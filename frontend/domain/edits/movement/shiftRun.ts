@@ -12,6 +12,7 @@ import type { Plan } from '@/types/plan';
 
 import { findBranchToward, getBranches, getFarJunction } from '../topology/branches';
 import type { Run } from '../topology/runs';
+import { getClearanceCm } from './clearance';
 import type { JunctionPositions } from './moveJunctions';
 import { getMinSeparationCm } from './slideJunctions';
 
@@ -52,7 +53,7 @@ export function getShiftedPositions(plan: Plan, shifts: readonly RunShift[]): Ju
 }
 
 /**
- * Stops a shift before the run reaches a parallel wall, and lands it exactly on a junction that it would
+ * Stops a shift before the run reaches another wall, and lands it exactly on a junction that it would
  * otherwise miss by less than the minimum wall length.
  */
 export function limitRunShift(
@@ -62,7 +63,7 @@ export function limitRunShift(
   const sign = Math.sign(distanceCm);
   const normal = scaleVector(getLeftNormal(run.direction), sign);
   let requestedCm = Math.abs(distanceCm);
-  let maxDistanceCm = Infinity;
+  let maxDistanceCm = getClearanceCm(plan, run, normal);
   for (const junction of run.junctions) {
     const slideVector = getSlideVector(plan, junction, normal);
     const slideRatio = Math.hypot(slideVector.x, slideVector.y);

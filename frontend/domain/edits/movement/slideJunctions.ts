@@ -20,6 +20,11 @@ import { draftMovedWalls, getMovedWalls, setWallEndpoints, type JunctionPosition
 
 const MIN_GAP_BETWEEN_WALLS_CM = 5;
 
+/** The least distance between the centre lines of two walls that stay apart. */
+export function getMinWallSpacingCm(thicknessCm: number, otherThicknessCm: number): number {
+  return Math.max(LIMITS.minWallLengthCm, (thicknessCm + otherThicknessCm) / 2 + MIN_GAP_BETWEEN_WALLS_CM);
+}
+
 function getMaxThickness(branches: Branch[]): number {
   return Math.max(...branches.map(({ wall }) => getBodyThickness(wall)));
 }
@@ -41,8 +46,8 @@ export function getMinSeparationCm(
     const firstBranches = getBranchesOnSide(plan, first, normal);
     const secondBranches = getBranchesOnSide(plan, second, normal);
     if (firstBranches.length === 0 || secondBranches.length === 0) continue;
-    const bodiesCm = (getMaxThickness(firstBranches) + getMaxThickness(secondBranches)) / 2;
-    separationCm = Math.max(separationCm ?? 0, LIMITS.minWallLengthCm, bodiesCm + MIN_GAP_BETWEEN_WALLS_CM);
+    const spacingCm = getMinWallSpacingCm(getMaxThickness(firstBranches), getMaxThickness(secondBranches));
+    separationCm = Math.max(separationCm ?? 0, spacingCm);
   }
   return separationCm;
 }

@@ -13,11 +13,20 @@ import {
   toPoints,
   type Point,
 } from '@/domain/geometry';
-import { getBodyThickness, type EditDraft, type EditResult, type WallSideReference } from '@/domain/plan';
+import {
+  getBodyThickness,
+  getOffsetOnWall,
+  getOpeningsOfWall,
+  type EditDraft,
+  type EditLimitReason,
+  type EditResult,
+  type WallSideReference,
+} from '@/domain/plan';
 import { LIMITS } from '@/types/limits.generated';
-import type { Plan } from '@/types/plan';
+import type { Plan, Wall } from '@/types/plan';
 
 import { commitReleasingLocks } from '../commitDraft';
+import { getClearanceCm } from '../movement/clearance';
 import { findDraftViolation } from '../movement/draftViolations';
 import { limitDrag } from '../movement/limitDrag';
 import { getShiftedPositions, type RunShift } from '../movement/shiftRun';
@@ -66,6 +75,13 @@ function getOutlineAgainstFace(
   );
 }
 
+function doesOutlineCoverOpening(plan: Plan, wall: Wall, outline: readonly Point[]): boolean {
+  const offsets = outline.map((corner) => getOffsetOnWall(wall, corner));
+  return getOpeningsOfWall(plan, wall.id).some(
+    ({ offsetCm, widthCm }) => offsetCm < Math.max(...offsets) && offsetCm + widthCm > Math.min(...offsets),
+  );
+}
+
 /** Adds a column around `center`, or a chimney breast that stands `depthCm` proud of the face `againstWall`. */
 export function addSolidBlock(
   plan: Plan,
@@ -78,6 +94,7 @@ export function addSolidBlock(
     ? getOutlineAgainstFace(plan, againstWall, center, size)
     : getBlockOutline(topLeft, { x: 1, y: 0 }, size);
   if (!outline || doesOutlineCrossWalls(plan, outline)) return refuseEdit('rooms_overlap');
+  if (host && doesOutlineCoverOpening(plan, host, outline)) return refuseEdit('opening_blocks_edit');
 
   const style = {
     ...getStyleAt(plan, getMidpoint(outline[0], outline[2]), [], 'wall'),
@@ -102,10 +119,10 @@ function getEdgeShift({ run }: BlockEdge, displacement: Point): RunShift {
   return { run, distanceCm: getDotProduct(displacement, getLeftNormal(run.direction)) };
 }
 
-function getResizeShifts(edges: BlockEdge[], sizeCm: number): RunShift[] {
+/** Each of the block's own edges among `edges`, with how far it moves outwards to reach `sizeCm`. */
+function getEdgeGrowths(edges: BlockEdge[], sizeCm: number): { edge: BlockEdge; growthCm: number }[] {
   const ownEdges = edges.filter(({ isOwn }) => isOwn);
-  const growthCm = (sizeCm - getSizeBetween(edges)) / ownEdges.length;
-  return ownEdges.map((edge) => getEdgeShift(edge, scaleVector(edge.normal, growthCm)));
+  return ownEdges.map((edge) => ({ edge, growthCm: (sizeCm - getSizeBetween(edges)) / ownEdges.length }));
 }
 
 /** Grows a block about its centre, or away from the wall that it stands against. */
@@ -116,42 +133,49 @@ export function resizeSolidBlock(
   const frame = getSolidBlockFrame(plan, roomId);
   if (!frame) return createUnchangedResult(plan);
   if (!(Math.min(widthCm, depthCm) >= MIN_SOLID_BLOCK_SIZE_CM)) return refuseEdit('wall_too_short');
-  const shifts = [
-    ...getResizeShifts(frame.widthEdges, widthCm),
-    ...getResizeShifts(frame.depthEdges, depthCm),
+  const growths = [
+    ...getEdgeGrowths(frame.widthEdges, widthCm),
+    ...getEdgeGrowths(frame.depthEdges, depthCm),
   ];
+  if (growths.some(({ edge, growthCm }) => growthCm > getClearanceCm(plan, edge.run, edge.normal))) {
+    return refuseEdit('rooms_overlap');
+  }
+  const shifts = growths.map(({ edge, growthCm }) => getEdgeShift(edge, scaleVector(edge.normal, growthCm)));
   const draft = draftSlideJunctions(plan, getShiftedPositions(plan, shifts));
   const violation = findDraftViolation(plan, draft);
   return violation ? refuseEdit(violation) : commitReleasingLocks(plan, draft);
 }
 
-/** Moves a block as one piece. A block against a wall slides along it. */
+/** Moves a block as one piece, up to the walls around it. A block against a wall slides along that wall. */
 export function draftMoveSolidBlock(
   plan: Plan,
   { roomId, offset }: { roomId: string; offset: Point },
 ): EditDraft {
   const frame = getSolidBlockFrame(plan, roomId);
-  const lengthCm = getVectorLength(offset);
-  if (!frame || lengthCm === 0) return createDraft();
+  if (!frame) return createDraft();
   const edges = [frame.widthEdges, frame.depthEdges]
     .filter((pair) => pair.every(({ isOwn }) => isOwn))
     .flat();
-  return limitDrag(plan, lengthCm, (distanceCm) => {
-    const displacement = scaleVector(offset, distanceCm / lengthCm);
-    const draft = draftSlideJunctions(
-      plan,
-      getShiftedPositions(
-        plan,
-        edges.map((edge) => getEdgeShift(edge, displacement)),
-      ),
-    );
+  let movement: Point = { x: 0, y: 0 };
+  let limitReason: EditLimitReason | undefined;
+  for (const { run, normal } of edges) {
+    const requestedCm = Math.max(0, getDotProduct(offset, normal));
+    const clearanceCm = getClearanceCm(plan, run, normal);
+    if (requestedCm > clearanceCm) limitReason = 'rooms_overlap';
+    movement = movePoint(movement, normal, Math.min(requestedCm, clearanceCm));
+  }
+
+  const room = plan.rooms[roomId];
+  const direction = getDirection({ x: 0, y: 0 }, movement);
+  const { draft } = limitDrag(plan, getVectorLength(movement), (distanceCm) => {
+    const displacement = scaleVector(direction, distanceCm);
+    const shifts = edges.map((edge) => getEdgeShift(edge, displacement));
+    const wallDraft = draftSlideJunctions(plan, getShiftedPositions(plan, shifts));
     // The stored polygon travels with the block, so that the room is still matched after a long move.
-    const room = plan.rooms[roomId];
-    const movement = edges.reduce(
-      (total, { normal }) => movePoint(total, normal, getDotProduct(displacement, normal) / 2),
-      { x: 0, y: 0 },
+    const polygon = toCoordinatePairs(
+      toPoints(room.polygon).map((corner) => addPoints(corner, displacement)),
     );
-    const polygon = toCoordinatePairs(toPoints(room.polygon).map((corner) => addPoints(corner, movement)));
-    return createDraft({ ...draft.changes, rooms: [{ ...room, polygon }] }, draft.limitReason);
-  }).draft;
+    return createDraft({ ...wallDraft.changes, rooms: [{ ...room, polygon }] }, wallDraft.limitReason);
+  });
+  return createDraft(draft.changes, draft.limitReason ?? limitReason);
 }

@@ -1,10 +1,10 @@
 import { getCrossProduct, getDotProduct, scaleVector, type Point } from '@/domain/geometry';
 import {
+  findJunctionAt,
   getOppositeEnd,
   getPlanGeometry,
   getWallDirection,
   type Junction,
-  type PlanGeometry,
 } from '@/domain/plan';
 import type { Plan, Wall, WallEnd } from '@/types/plan';
 
@@ -17,19 +17,21 @@ export interface Branch {
   direction: Point;
 }
 
-type JunctionIndex = Record<WallEnd, Map<string, Junction>>;
+interface JunctionIndex extends Record<WallEnd, Map<string, Junction>> {
+  branches: Map<Junction, readonly Branch[]>;
+}
 
-const junctionIndexes = new WeakMap<PlanGeometry, JunctionIndex>();
+// Every frame of a drag starts from the same plan, so only its first frame pays for the index.
+const junctionIndexes = new WeakMap<Plan, JunctionIndex>();
 
 function getJunctionIndex(plan: Plan): JunctionIndex {
-  const geometry = getPlanGeometry(plan);
-  let index = junctionIndexes.get(geometry);
+  let index = junctionIndexes.get(plan);
   if (!index) {
-    index = { start: new Map(), end: new Map() };
-    for (const junction of geometry.junctions) {
+    index = { start: new Map(), end: new Map(), branches: new Map() };
+    for (const junction of getPlanGeometry(plan).junctions) {
       for (const { wallId, end } of junction.wallEnds) index[end].set(wallId, junction);
     }
-    junctionIndexes.set(geometry, index);
+    junctionIndexes.set(plan, index);
   }
   return index;
 }
@@ -45,17 +47,29 @@ export function getWallJunctions(plan: Plan, wallId: string): [start: Junction, 
   return [getWallJunction(plan, wallId, 'start'), getWallJunction(plan, wallId, 'end')];
 }
 
+/** The junction at `point`, as the object that `getWallJunction` returns. */
+export function findCorner(plan: Plan, point: Point): Junction | null {
+  const wallEnd = findJunctionAt(plan, point)?.wallEnds[0];
+  return wallEnd ? getWallJunction(plan, wallEnd.wallId, wallEnd.end) : null;
+}
+
 export function getFarJunction(plan: Plan, branch: Branch): Junction {
   return getWallJunction(plan, branch.wall.id, getOppositeEnd(branch.end));
 }
 
-export function createBranch(wall: Wall, end: WallEnd): Branch {
+function createBranch(wall: Wall, end: WallEnd): Branch {
   const direction = getWallDirection(wall);
   return { wall, end, direction: end === 'start' ? direction : scaleVector(direction, -1) };
 }
 
-export function getBranches(plan: Plan, junction: Junction): Branch[] {
-  return junction.wallEnds.map(({ wallId, end }) => createBranch(plan.walls[wallId], end));
+export function getBranches(plan: Plan, junction: Junction): readonly Branch[] {
+  const index = getJunctionIndex(plan);
+  let branches = index.branches.get(junction);
+  if (!branches) {
+    branches = junction.wallEnds.map(({ wallId, end }) => createBranch(plan.walls[wallId], end));
+    index.branches.set(junction, branches);
+  }
+  return branches;
 }
 
 export function isFreeEnd(junction: Junction): boolean {
@@ -72,7 +86,7 @@ export function arePerpendicular(directionA: Point, directionB: Point): boolean 
 
 export function findBranchToward(plan: Plan, junction: Junction, direction: Point): Branch | undefined {
   return getBranches(plan, junction).find(
-    (branch) => areParallel(branch.direction, direction) && getDotProduct(branch.direction, direction) > 0,
+    (branch) => getDotProduct(branch.direction, direction) > 0 && areParallel(branch.direction, direction),
   );
 }
 

@@ -1,4 +1,12 @@
-import { getPlanGeometry, getWallNormal, type WallFace, type WallSideReference } from '@/domain/plan';
+import { getDistanceToSegment, getSignedDistanceToLine, type Point } from '@/domain/geometry';
+import {
+  getPlanGeometry,
+  getWallEnd,
+  getWallNormal,
+  getWallStart,
+  type WallFace,
+  type WallSideReference,
+} from '@/domain/plan';
 import type { Plan, Wall, WallSide } from '@/types/plan';
 
 import { getBranchesOnSide, isSplitPoint } from './branches';
@@ -10,6 +18,15 @@ export function getFace(plan: Plan, { wallId, side }: WallSideReference): WallFa
   const wallGeometry = getPlanGeometry(plan).walls.get(wallId);
   if (!wallGeometry) throw new Error(`wallId ${wallId} is not in the plan`);
   return wallGeometry[side];
+}
+
+/** The face toward `point` of the wall nearest to it. `plan` must have a wall. */
+export function findNearestFace(plan: Plan, point: Point): WallFace {
+  const getWallDistance = (wall: Wall): number =>
+    getDistanceToSegment(point, getWallStart(wall), getWallEnd(wall));
+  const wall = Object.values(plan.walls).reduce((a, b) => (getWallDistance(b) < getWallDistance(a) ? b : a));
+  const isLeft = getSignedDistanceToLine(point, getWallStart(wall), getWallEnd(wall)) > 0;
+  return getFace(plan, { wallId: wall.id, side: isLeft ? 'left' : 'right' });
 }
 
 export function getRoomSides(plan: Plan, roomId: string): readonly WallSideReference[] {

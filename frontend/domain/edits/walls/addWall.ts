@@ -1,4 +1,11 @@
-import { getDirection, getDistance, getDistanceToSegment, movePoint, type Point } from '@/domain/geometry';
+import {
+  getDirection,
+  getDistance,
+  getDistanceToSegment,
+  getDotProduct,
+  movePoint,
+  type Point,
+} from '@/domain/geometry';
 import {
   createWall,
   getWallDirection,
@@ -32,21 +39,23 @@ export function draftAddWall(
   ).draft;
 }
 
+/** cos 25°. Keeping a locked length can turn a closing wall a little. */
+const MIN_ALIGNMENT = 0.9;
+
 /**
  * The last segment of `drawnWall` and its far end after the commit, which may have split the wall, joined
  * it to another, or shifted it to keep a locked length. `null` when it added nothing to the plan.
  */
 export function findDrawnWall(result: AppliedEdit, drawnWall: Wall): { wallId: string; end: Point } | null {
-  const drawnEnd = getWallEnd(drawnWall);
-  const pointNearEnd = movePoint(drawnEnd, getWallDirection(drawnWall), -LIMITS.minWallLengthCm);
-  const getScore = (wall: Wall): number =>
-    getDistanceToSegment(pointNearEnd, getWallStart(wall), getWallEnd(wall)) +
-    getDistanceToSegment(getWallStart(wall), getWallStart(drawnWall), drawnEnd) +
-    getDistanceToSegment(getWallEnd(wall), getWallStart(drawnWall), drawnEnd);
-  const [wall] = [...result.changes.walls].sort((a, b) => getScore(a) - getScore(b));
-  if (!wall) return null;
-  const [end] = [getWallEnd(wall), getWallStart(wall)].sort(
-    (a, b) => getDistance(a, drawnEnd) - getDistance(b, drawnEnd),
-  );
-  return { wallId: wall.id, end };
+  const direction = getWallDirection(drawnWall);
+  const getAlignment = (wall: Wall): number => getDotProduct(getWallDirection(wall), direction);
+  const pointNearEnd = movePoint(getWallEnd(drawnWall), direction, -LIMITS.minWallLengthCm);
+  const getWallDistance = (wall: Wall): number =>
+    getDistanceToSegment(pointNearEnd, getWallStart(wall), getWallEnd(wall));
+  const [wall] = result.changes.walls
+    .filter((candidate) => Math.abs(getAlignment(candidate)) > MIN_ALIGNMENT)
+    .sort((a, b) => getWallDistance(a) - getWallDistance(b));
+  return wall
+    ? { wallId: wall.id, end: getAlignment(wall) > 0 ? getWallEnd(wall) : getWallStart(wall) }
+    : null;
 }

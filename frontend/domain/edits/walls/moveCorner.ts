@@ -7,7 +7,7 @@ import {
   subtractPoints,
   type Point,
 } from '@/domain/geometry';
-import { findJunctionAt, type EditDraft, type Junction } from '@/domain/plan';
+import { type EditDraft, type Junction } from '@/domain/plan';
 import type { Plan } from '@/types/plan';
 
 import { findDraftViolation } from '../movement/draftViolations';
@@ -16,7 +16,7 @@ import { draftMovedWalls, getMovedWalls } from '../movement/moveJunctions';
 import { getShiftedPositions, limitRunShift } from '../movement/shiftRun';
 import { draftSlideJunctions } from '../movement/slideJunctions';
 import { createDraft } from '../results';
-import { arePerpendicular, getBranches } from '../topology/branches';
+import { arePerpendicular, findCorner, getBranches } from '../topology/branches';
 import { getRuns, type Run } from '../topology/runs';
 
 function draftFreeMove(plan: Plan, junction: Junction, to: Point): EditDraft {
@@ -60,8 +60,8 @@ export function draftMoveCorner(
   plan: Plan,
   { from, to, keepSquare }: { from: Point; to: Point; keepSquare: boolean },
 ): EditDraft {
-  const junction = findJunctionAt(plan, from);
-  const targetJunction = findJunctionAt(plan, to);
+  const junction = findCorner(plan, from);
+  const targetJunction = findCorner(plan, to);
   if (!junction || junction === targetJunction) return createDraft();
   if (keepSquare && !targetJunction) {
     const walls = getBranches(plan, junction).map(({ wall }) => wall);

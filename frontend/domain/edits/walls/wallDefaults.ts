@@ -3,7 +3,6 @@ import {
   DEFAULT_WALL_COLOR,
   DEFAULT_WALL_HEIGHT_CM,
   DEFAULT_WALL_THICKNESS_CM,
-  findJunctionAt,
   findRoomAt,
   findWallsInBounds,
   getBodyThickness,
@@ -14,7 +13,7 @@ import {
 import type { Plan, Wall, WallEnd, WallKind } from '@/types/plan';
 
 import { LENGTH_TOLERANCE_CM } from '../tolerances';
-import { getBranches, isFreeEnd } from '../topology/branches';
+import { findCorner, getBranches, isFreeEnd } from '../topology/branches';
 import { getRoomSides, getSideColor } from '../topology/faces';
 
 export type WallStyle = Pick<Wall, 'kind' | 'thicknessCm' | 'heightCm' | 'colorLeft' | 'colorRight'>;
@@ -48,7 +47,7 @@ function getDominantWallColor(plan: Plan, roomId: string): string {
 
 /** The style of the wall of `kind` whose free end is at `point`, for a new wall that has its `end` there. */
 function findContinuedStyle(plan: Plan, point: Point, end: WallEnd, kind: WallKind): WallStyle | undefined {
-  const junction = findJunctionAt(plan, point);
+  const junction = findCorner(plan, point);
   if (!junction || !isFreeEnd(junction)) return undefined;
   const [{ wall, end: joinedEnd }] = getBranches(plan, junction);
   if (wall.kind !== kind) return undefined;
