@@ -1,10 +1,12 @@
 from alembic import context
 
 from roomwright.database import create_database_engine
-from roomwright.settings import DatabaseSettings
+from roomwright.settings import DatabaseSettings, load_settings
 from roomwright.tables import metadata
 
-database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
 engine = create_database_engine(database_url)
 with engine.connect() as connection:
     context.configure(connection=connection, target_metadata=metadata)

@@ -1,5 +1,6 @@
 """Fixtures on real PostgreSQL and Redis, with a database and key prefix per test process."""
 
+import socket
 from uuid import uuid4
 
 import pytest
@@ -7,12 +8,16 @@ from fastapi.testclient import TestClient
 
 from dev.database import create_temporary_database, get_redis_url
 from dev.outbox_mailer import OutboxMailer
+from roomwright.accounts.sessions import start_session
 from roomwright.app import create_app
+from roomwright.billing.grants import grant_tier
+from roomwright.billing.tiers import Tier
 from roomwright.database import create_database_engine, create_session
 from roomwright.redis_client import create_redis_client
 from roomwright.services import Services
 from roomwright.settings import Settings
 from roomwright.tables import metadata
+from tests.helpers import Account, create_test_user
 
 
 @pytest.fixture(scope="session")
@@ -73,3 +78,32 @@ def app(settings, services):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def create_account(client, session, settings):
+    """Return a function that creates an account whose sign-in outlasts any time travel."""
+    lifetimes = {"access_token_lifetime_seconds": 10**8, "refresh_token_lifetime_days": 1000}
+
+    def create(tier=Tier.FREE):
+        user = create_test_user(session)
+        tokens = start_session(session, settings.model_copy(update=lifetimes), user)
+        grant_tier(session, user.id, tier)
+        session.commit()
+        return Account(user.id, user.email, client, tokens.access_token)
+
+    return create
+
+
+@pytest.fixture
+def account(create_account):
+    """An account on the free tier."""
+    return create_account()
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is reserved for the test and refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]

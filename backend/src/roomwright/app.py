@@ -1,5 +1,6 @@
 """Assembles the API."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -24,8 +25,11 @@ ROUTERS = (health.router, accounts_router, plans_router, billing_router)
 
 
 @asynccontextmanager
-async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Keeps the objects created at import out of full collections, which would stall a request.
+    gc.freeze()
     yield
+    gc.unfreeze()
     app.state.engine.dispose()
     app.state.redis.close()
 
@@ -35,7 +39,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Roomwright API",
         version=version("roomwright"),
-        lifespan=close_connections_on_shutdown,
+        lifespan=manage_lifespan,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"default": {"model": ErrorResponse, "description": "Error"}},

@@ -8,7 +8,6 @@ from uuid import UUID
 
 import typer
 import uvicorn
-from pydantic import ValidationError
 from sqlmodel import Session
 
 from roomwright.accounts.service import find_user_by_email
@@ -18,7 +17,7 @@ from roomwright.billing.service import get_billing_status
 from roomwright.billing.tiers import Tier
 from roomwright.database import create_database_engine, create_session
 from roomwright.main import create_production_app, create_production_worker
-from roomwright.settings import DatabaseSettings
+from roomwright.settings import DatabaseSettings, InvalidSettingsError, load_settings
 
 cli = typer.Typer(
     help="Operate a Roomwright server.",
@@ -37,19 +36,15 @@ def exit_with_error(message: str) -> NoReturn:
 def report_invalid_settings() -> Iterator[None]:
     try:
         yield
-    except ValidationError as error:
-        lines = [
-            ": ".join([*(str(name).upper() for name in item["loc"]), item["msg"]])
-            for item in error.errors()
-        ]
-        exit_with_error("\n  ".join(["The settings are invalid:", *lines]))
+    except InvalidSettingsError as error:
+        exit_with_error(str(error))
 
 
 @contextmanager
 def change_account(email: str) -> Iterator[tuple[Session, UUID]]:
     """Yield a transaction and the id of the user with `email`, then print the resulting status."""
     with report_invalid_settings():
-        engine = create_database_engine(DatabaseSettings().database_url)
+        engine = create_database_engine(load_settings(DatabaseSettings).database_url)
     try:
         with create_session(engine) as session:
             user = find_user_by_email(session, email)

@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = "invalid_credentials"
     EMAIL_TAKEN = "email_taken"
     INVALID_REFRESH_TOKEN = "invalid_refresh_token"
+    ACCOUNT_DELETED = "account_deleted"
     INVALID_RESET_TOKEN = "invalid_reset_token"
     INVALID_SOCIAL_TOKEN = "invalid_social_token"
     WRONG_PASSWORD = "wrong_password"
@@ -52,6 +53,7 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.INVALID_CREDENTIALS: HTTPStatus.UNAUTHORIZED,
     ErrorCode.EMAIL_TAKEN: HTTPStatus.CONFLICT,
     ErrorCode.INVALID_REFRESH_TOKEN: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.ACCOUNT_DELETED: HTTPStatus.UNAUTHORIZED,
     ErrorCode.INVALID_RESET_TOKEN: HTTPStatus.BAD_REQUEST,
     ErrorCode.INVALID_SOCIAL_TOKEN: HTTPStatus.UNAUTHORIZED,
     ErrorCode.WRONG_PASSWORD: HTTPStatus.FORBIDDEN,

@@ -1,4 +1,4 @@
-"""The production entry. It fails with a `ValidationError` if a setting is missing or invalid."""
+"""The production entry. It raises `InvalidSettingsError` if a setting is missing or invalid."""
 
 from celery import Celery
 from fastapi import FastAPI
@@ -10,23 +10,23 @@ from roomwright.billing.stores.play import create_play_verifier
 from roomwright.billing.stores.settings import StoreSettings
 from roomwright.mail.smtp import SmtpMailer, SmtpSettings
 from roomwright.services import Services
-from roomwright.settings import Settings
+from roomwright.settings import Settings, load_settings
 from roomwright.worker import create_worker
 
 
 def create_production_services() -> Services:
-    store_settings = StoreSettings()
+    store_settings = load_settings(StoreSettings)
     return Services(
         app_store_verifier=create_app_store_verifier(store_settings),
         play_verifier=create_play_verifier(store_settings),
-        social_providers=create_social_providers(SocialSettings()),
-        mailer=SmtpMailer(SmtpSettings()),
+        social_providers=create_social_providers(load_settings(SocialSettings)),
+        mailer=SmtpMailer(load_settings(SmtpSettings)),
     )
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings(), create_production_services())
+    return create_app(load_settings(Settings), create_production_services())
 
 
 def create_production_worker() -> Celery:
-    return create_worker(Settings(), create_production_services())
+    return create_worker(load_settings(Settings), create_production_services())

@@ -1,10 +1,28 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 import limits
-from pydantic import AfterValidator, Field, HttpUrl, SecretStr
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+class InvalidSettingsError(Exception):
+    """Names each missing or invalid environment variable, without its value."""
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config.get("env_prefix", "")
+        lines = ["The settings are invalid:"]
+        for item in error.errors():
+            names = [f"{prefix}{name}".upper() for name in item["loc"][:1]]
+            lines.append(": ".join([*names, item["msg"]]))
+        raise InvalidSettingsError("\n  ".join(lines)) from None
 
 
 def validate_rate_limit(value: str) -> str:

@@ -8,6 +8,7 @@ from celery import Celery
 from celery.schedules import crontab
 from sqlmodel import Session
 
+from roomwright.accounts.cleanup import purge_expired_tokens
 from roomwright.billing.credits import list_users_with_period_change, settle_credits
 from roomwright.billing.play_sync import revoke_voided_purchases, verify_due_purchases
 from roomwright.database import create_database_engine, create_session
@@ -57,6 +58,7 @@ def create_worker(settings: Settings, services: Services) -> Celery:
 
         worker.conf.beat_schedule[name] = {"task": name, "schedule": schedule}
 
+    schedule_task("purge_expired_tokens", crontab(minute="0", hour="3"), purge_expired_tokens)
     schedule_task("purge_deleted_plans", crontab(minute="10"), purge_deleted_plans)
     schedule_task("settle_recent_periods", crontab(minute="20"), settle_recent_periods)
     if play_verifier := services.play_verifier:

@@ -9,6 +9,14 @@ from roomwright.plans.schemas import ChangeSet
 
 
 @dataclass(frozen=True, kw_only=True)
+class StoredContent:
+    """Some of a plan's rows."""
+
+    entities: Mapping[str, Entity]
+    tombstone_ids: Set[str]
+
+
+@dataclass(frozen=True, kw_only=True)
 class BatchEffect:
     # The new state of each entity that differs from its stored state.
     upserted: Mapping[str, Entity]
@@ -31,18 +39,15 @@ def get_referenced_ids(change_sets: Iterable[ChangeSet]) -> set[str]:
     ids: set[str] = set()
     for changes in change_sets:
         ids.update(entity.id for entity in get_upserted_entities(changes))
+        ids.update(opening.wall_id for opening in changes.openings)
         ids.update(changes.deleted_ids)
     return ids
 
 
-def compute_batch_effect(
-    change_sets: Sequence[ChangeSet],
-    stored_entities: Mapping[str, Entity],
-    stored_tombstone_ids: Set[str],
-) -> BatchEffect:
+def compute_batch_effect(change_sets: Sequence[ChangeSet], stored: StoredContent) -> BatchEffect:
     """Apply `change_sets` in order to the stored state of the ids that they reference."""
-    entities = dict(stored_entities)
-    tombstone_ids = set(stored_tombstone_ids)
+    entities = dict(stored.entities)
+    tombstone_ids = set(stored.tombstone_ids)
     written_tombstone_ids: set[str] = set()
 
     for changes in change_sets:
@@ -51,7 +56,7 @@ def compute_batch_effect(
             if entity.id in tombstone_ids and entity.id not in restored_ids:
                 written_tombstone_ids.add(entity.id)
                 continue
-            _check_entity_type(entity, entities.get(entity.id) or stored_entities.get(entity.id))
+            _check_entity_type(entity, entities.get(entity.id) or stored.entities.get(entity.id))
             tombstone_ids.discard(entity.id)
             entities[entity.id] = entity
         for entity_id in changes.deleted_ids:
@@ -60,10 +65,10 @@ def compute_batch_effect(
                 written_tombstone_ids.add(entity_id)
 
     return BatchEffect(
-        upserted=_get_difference(entities, stored_entities),
-        replaced=_get_difference(stored_entities, entities),
+        upserted=_get_difference(entities, stored.entities),
+        replaced=_get_difference(stored.entities, entities),
         tombstoned_ids=written_tombstone_ids & tombstone_ids,
-        restored_ids=stored_tombstone_ids - tombstone_ids,
+        restored_ids=stored.tombstone_ids - tombstone_ids,
     )
 
 

@@ -1,18 +1,30 @@
 """Reads and writes the entity and tombstone rows of a plan."""
 
-from collections.abc import Collection, Iterable, Mapping, Sequence
-from typing import Any, TypeVar
+from collections.abc import Collection, Mapping, Sequence
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, Table, any_, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Select,
+    String,
+    Table,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import Session, SQLModel
 
-from roomwright.plans.batch import BatchEffect
-from roomwright.plans.entities import Entity, Opening, Room, Wall
+from roomwright.plans.batch import BatchEffect, StoredContent
+from roomwright.plans.entities import Entity, Opening, Room, Wall, filter_by_type
 from roomwright.plans.models import OpeningRow, RoomRow, TombstoneRow, WallRow
-
-EntityT = TypeVar("EntityT", bound=Entity)
 
 # Content is accessed through tables rather than ORM objects: a plan has thousands of rows.
 TOMBSTONE_TABLE = SQLModel.metadata.tables[TombstoneRow.__tablename__]
@@ -21,48 +33,38 @@ TABLE_BY_ENTITY_TYPE: Mapping[type[Entity], Table] = {
     Opening: SQLModel.metadata.tables[OpeningRow.__tablename__],
     Room: SQLModel.metadata.tables[RoomRow.__tablename__],
 }
+ENTITY_TYPE_BY_TABLE_NAME = {table.name: key for key, table in TABLE_BY_ENTITY_TYPE.items()}
+CONTENT_TABLES = (*TABLE_BY_ENTITY_TYPE.values(), TOMBSTONE_TABLE)
+
+PLAN_ID = bindparam("plan_id", type_=TOMBSTONE_TABLE.c.plan_id.type)
+# One array parameter, since `IN` would exceed PostgreSQL's limit of 65,535 parameters.
+ANY_ID = any_(bindparam("ids", type_=ARRAY(String)))
 
 
-def filter_by_type(entities: Iterable[Entity], entity_type: type[EntityT]) -> list[EntityT]:
-    return [entity for entity in entities if isinstance(entity, entity_type)]
+def _select_rows(table: Table, condition: ColumnElement[bool]) -> Select[str, str, str]:
+    """Select rows as JSON, which lets one query read tables of different shapes."""
+    row_json = cast(func.row_to_json(table.table_valued()), String)
+    return select(literal(table.name), table.c.id, row_json).where(
+        table.c.plan_id == PLAN_ID, condition
+    )
 
 
-def load_entities_by_id(session: Session, plan_id: UUID, ids: Collection[str]) -> dict[str, Entity]:
-    return {
-        entity.id: entity
-        for entity_type, table in TABLE_BY_ENTITY_TYPE.items()
-        for entity in _load_entities(session, plan_id, entity_type, _is_in(table.c.id, ids))
-    }
+CONTENT_BY_ID_QUERY = union_all(
+    *(_select_rows(table, table.c.id == ANY_ID) for table in CONTENT_TABLES),
+    _select_rows(TABLE_BY_ENTITY_TYPE[Opening], TABLE_BY_ENTITY_TYPE[Opening].c.wall_id == ANY_ID),
+)
+CONTENT_SINCE_QUERY = union_all(
+    *(_select_rows(table, table.c.version > bindparam("version")) for table in CONTENT_TABLES)
+)
 
 
-def load_walls(session: Session, plan_id: UUID, ids: Collection[str]) -> list[Wall]:
-    if not ids:
-        return []
-    return _load_entities(session, plan_id, Wall, _is_in(TABLE_BY_ENTITY_TYPE[Wall].c.id, ids))
+def load_content_by_id(session: Session, plan_id: UUID, ids: Collection[str]) -> StoredContent:
+    """Load the entities and tombstones with `ids`, and the openings of the walls among them."""
+    return _load_content(session, CONTENT_BY_ID_QUERY, {"plan_id": plan_id, "ids": list(ids)})
 
 
-def load_openings_of_walls(
-    session: Session, plan_id: UUID, wall_ids: Collection[str]
-) -> list[Opening]:
-    if not wall_ids:
-        return []
-    condition = _is_in(TABLE_BY_ENTITY_TYPE[Opening].c.wall_id, wall_ids)
-    return _load_entities(session, plan_id, Opening, condition)
-
-
-def load_entities_since(
-    session: Session, plan_id: UUID, entity_type: type[EntityT], version: int
-) -> list[EntityT]:
-    condition = TABLE_BY_ENTITY_TYPE[entity_type].c.version > version
-    return _load_entities(session, plan_id, entity_type, condition)
-
-
-def load_tombstone_ids(session: Session, plan_id: UUID, ids: Collection[str]) -> list[str]:
-    return _load_tombstone_ids(session, plan_id, _is_in(TOMBSTONE_TABLE.c.id, ids))
-
-
-def load_tombstone_ids_since(session: Session, plan_id: UUID, version: int) -> list[str]:
-    return _load_tombstone_ids(session, plan_id, TOMBSTONE_TABLE.c.version > version)
+def load_content_since(session: Session, plan_id: UUID, version: int) -> StoredContent:
+    return _load_content(session, CONTENT_SINCE_QUERY, {"plan_id": plan_id, "version": version})
 
 
 def write_batch_effect(session: Session, plan_id: UUID, version: int, effect: BatchEffect) -> None:
@@ -90,41 +92,35 @@ def copy_entities(session: Session, source_plan_id: UUID, plan_id: UUID, version
         session.connection().execute(insert(table).from_select(table.c.keys(), rows))
 
 
-def _is_in(column: ColumnElement[str], values: Collection[str]) -> ColumnElement[bool]:
-    # One array parameter, since `IN` would exceed PostgreSQL's limit of 65,535 parameters.
-    return column == any_(literal(list(values), ARRAY(String)))
+def _load_content(
+    session: Session, query: Executable, parameters: Mapping[str, Any]
+) -> StoredContent:
+    entities: dict[str, Entity] = {}
+    tombstone_ids: set[str] = set()
+    rows = session.connection().execute(query, parameters)
+    for table_name, row_id, row_json in sorted(map(tuple, rows)):
+        if table_name == TOMBSTONE_TABLE.name:
+            tombstone_ids.add(row_id)
+        else:
+            entities[row_id] = ENTITY_TYPE_BY_TABLE_NAME[table_name].model_validate_json(row_json)
+    return StoredContent(entities=entities, tombstone_ids=tombstone_ids)
 
 
-def _load_entities(
-    session: Session, plan_id: UUID, entity_type: type[EntityT], condition: ColumnElement[bool]
-) -> list[EntityT]:
-    table = TABLE_BY_ENTITY_TYPE[entity_type]
-    query = select(table).where(table.c.plan_id == plan_id, condition).order_by(table.c.id)
-    rows = session.connection().execute(query).mappings()
-    return [entity_type.model_validate(dict(row)) for row in rows]
-
-
-def _load_tombstone_ids(
-    session: Session, plan_id: UUID, condition: ColumnElement[bool]
-) -> list[str]:
-    columns = TOMBSTONE_TABLE.c
-    query = select(columns.id).where(columns.plan_id == plan_id, condition).order_by(columns.id)
-    return list(session.connection().scalars(query))
-
-
-def _upsert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]]) -> None:
-    if not rows:
-        return
+@cache
+def _get_upsert_statement(table: Table) -> Executable:
     statement = insert(table)
     new_values = {
         column.name: statement.excluded[column.name] for column in table.c if not column.primary_key
     }
-    session.connection().execute(
-        statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values), rows
-    )
+    return statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values)
+
+
+def _upsert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, Any]]) -> None:
+    if rows:
+        session.connection().execute(_get_upsert_statement(table), rows)
 
 
 def _delete_rows(session: Session, table: Table, plan_id: UUID, ids: Collection[str]) -> None:
     if ids:
-        statement = table.delete().where(table.c.plan_id == plan_id, _is_in(table.c.id, ids))
-        session.connection().execute(statement)
+        statement = table.delete().where(table.c.plan_id == PLAN_ID, table.c.id == ANY_ID)
+        session.connection().execute(statement, {"plan_id": plan_id, "ids": list(ids)})

@@ -1,8 +1,9 @@
 """The entities of a plan, with the rules that each must satisfy by itself."""
 
 import math
+from collections.abc import Iterable
 from enum import StrEnum
-from typing import Annotated, Self
+from typing import Annotated, Self, TypeVar
 
 from pydantic import Field, StringConstraints, model_validator
 
@@ -137,3 +138,10 @@ class Room(Entity):
     label: RoomLabel | None
     floor_color: Color
     floor_material: FloorMaterial
+
+
+EntityT = TypeVar("EntityT", bound=Entity)
+
+
+def filter_by_type(entities: Iterable[Entity], entity_type: type[EntityT]) -> list[EntityT]:
+    return [entity for entity in entities if isinstance(entity, entity_type)]

@@ -4,8 +4,9 @@ from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
 from psycopg.errors import UniqueViolation
+from sqlalchemy import Executable, select
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete
 
 from roomwright.billing.account_lock import lock_account
 from roomwright.errors import ApiError, ErrorCode
@@ -27,23 +28,27 @@ from roomwright.plans.models import Plan, PlanWriter
 from roomwright.plans.schemas import DuplicatePlanRequest, PlanSummary
 
 INITIAL_VERSION = 1
+# Columns rather than ORM objects, which would take most of the time of a long list.
+SUMMARY_QUERY = select(
+    col(Plan.id),
+    col(Plan.name),
+    col(Plan.version),
+    col(Plan.created_at),
+    col(Plan.updated_at),
+    col(Plan.deleted_at),
+)
 
 
 def list_live_plans(session: Session, caller: Caller) -> list[PlanSummary]:
-    plans = session.exec(select(Plan).where(is_live_plan_of(caller)).order_by(*EDIT_RANK_ORDER))
-    return [
-        create_summary(plan, read_only=caller.plan_limit is not None and index >= caller.plan_limit)
-        for index, plan in enumerate(plans)
-    ]
+    query = SUMMARY_QUERY.where(is_live_plan_of(caller)).order_by(*EDIT_RANK_ORDER)
+    return _load_summaries(session, query, editable_count=caller.plan_limit)
 
 
 def list_deleted_plans(session: Session, caller: Caller) -> list[PlanSummary]:
-    query = (
-        select(Plan)
-        .where(Plan.owner_id == caller.user_id, col(Plan.deleted_at) > get_retention_cutoff())
-        .order_by(col(Plan.deleted_at).desc(), col(Plan.id))
-    )
-    return [create_summary(plan, read_only=False) for plan in session.exec(query)]
+    query = SUMMARY_QUERY.where(
+        col(Plan.owner_id) == caller.user_id, col(Plan.deleted_at) > get_retention_cutoff()
+    ).order_by(col(Plan.deleted_at).desc(), col(Plan.id))
+    return _load_summaries(session, query, editable_count=None)
 
 
 def create_plan(session: Session, caller: Caller, plan_id: UUID, name: str) -> Plan:
@@ -129,6 +134,16 @@ def restore_plan(session: Session, caller: Caller, plan_id: UUID) -> PlanSummary
 
 def purge_deleted_plans(session: Session) -> None:
     session.exec(delete(Plan).where(col(Plan.deleted_at) <= get_retention_cutoff()))
+
+
+def _load_summaries(
+    session: Session, query: Executable, *, editable_count: int | None
+) -> list[PlanSummary]:
+    rows = session.connection().execute(query).mappings().all()
+    return [
+        PlanSummary(**row, read_only=editable_count is not None and index >= editable_count)
+        for index, row in enumerate(rows)
+    ]
 
 
 def _summarize_plan(session: Session, caller: Caller, plan: Plan) -> PlanSummary:

@@ -19,7 +19,7 @@ from roomwright.plans.access import (
     require_plan,
 )
 from roomwright.plans.batch import compute_batch_effect, get_referenced_ids
-from roomwright.plans.entities import Opening, Room, Wall
+from roomwright.plans.entities import Opening, Room, Wall, filter_by_type
 from roomwright.plans.models import Plan, PlanWriter
 from roomwright.plans.schemas import (
     Operation,
@@ -141,16 +141,12 @@ def _apply_operations(
 ) -> None:
     plan = state.plan
     change_sets = [operation.changes for operation in operations]
-    ids = get_referenced_ids(change_sets)
-    effect = compute_batch_effect(
-        change_sets,
-        content.load_entities_by_id(session, plan.id, ids),
-        set(content.load_tombstone_ids(session, plan.id, ids)),
-    )
+    stored = content.load_content_by_id(session, plan.id, get_referenced_ids(change_sets))
+    effect = compute_batch_effect(change_sets, stored)
     if not effect.is_empty:
         update_counters(plan, effect)
         check_counters(plan)
-        check_openings(session, plan, effect)
+        check_openings(stored, effect)
         content.write_batch_effect(session, plan.id, new_version, effect)
         plan.version = new_version
         plan.updated_at = datetime.now(UTC)
@@ -162,18 +158,14 @@ def _apply_operations(
 def _create_response(
     session: Session, state: SyncState, *, include_tombstones: bool = True
 ) -> PlanSyncResponse:
-    plan_id, base_version = state.plan.id, state.base_version
+    changed = content.load_content_since(session, state.plan.id, state.base_version)
     return PlanSyncResponse(
         plan=create_summary(state.plan, read_only=state.read_only),
         changes=PlanChanges(
-            walls=content.load_entities_since(session, plan_id, Wall, base_version),
-            openings=content.load_entities_since(session, plan_id, Opening, base_version),
-            rooms=content.load_entities_since(session, plan_id, Room, base_version),
-            deleted_ids=(
-                content.load_tombstone_ids_since(session, plan_id, base_version)
-                if include_tombstones
-                else []
-            ),
+            walls=filter_by_type(changed.entities.values(), Wall),
+            openings=filter_by_type(changed.entities.values(), Opening),
+            rooms=filter_by_type(changed.entities.values(), Room),
+            deleted_ids=sorted(changed.tombstone_ids) if include_tombstones else [],
             editors=state.editors,
         ),
         last_applied_sequence_number=state.writer.last_applied_sequence_number,

@@ -1,12 +1,9 @@
-"""Rules that span entities. Each check reads only the rows next to those that change."""
-
-from sqlmodel import Session
+"""Rules that span entities. They need only the rows next to those that change."""
 
 from roomwright import limits
 from roomwright.errors import ApiError, ErrorCode
-from roomwright.plans.batch import BatchEffect
-from roomwright.plans.content import filter_by_type, load_openings_of_walls, load_walls
-from roomwright.plans.entities import Opening, Room, Wall
+from roomwright.plans.batch import BatchEffect, StoredContent
+from roomwright.plans.entities import Entity, Opening, Room, Wall, filter_by_type
 from roomwright.plans.models import Plan
 
 MAX_PLAN_POLYGON_POINT_COUNT = 200_000
@@ -35,25 +32,19 @@ def check_counters(plan: Plan) -> None:
             )
 
 
-def check_openings(session: Session, plan: Plan, effect: BatchEffect) -> None:
-    """Check each opening that changes or whose wall does. Call before writing `effect`."""
-    replaced_wall_ids = {wall.id for wall in filter_by_type(effect.replaced.values(), Wall)}
-    openings = filter_by_type(effect.upserted.values(), Opening) + [
-        opening
-        for opening in load_openings_of_walls(session, plan.id, replaced_wall_ids)
-        if opening.id not in effect.replaced
-    ]
-
-    walls = {wall.id: wall for wall in filter_by_type(effect.upserted.values(), Wall)}
-    unchanged_ids = {opening.wall_id for opening in openings} - replaced_wall_ids - walls.keys()
-    walls |= {wall.id: wall for wall in load_walls(session, plan.id, unchanged_ids)}
-
-    for opening in openings:
-        _check_opening(opening, walls.get(opening.wall_id))
+def check_openings(stored: StoredContent, effect: BatchEffect) -> None:
+    """Check each opening that changes or whose wall does. `stored` must hold both."""
+    entities = {
+        key: entity for key, entity in stored.entities.items() if key not in effect.replaced
+    }
+    entities.update(effect.upserted)
+    for opening in filter_by_type(entities.values(), Opening):
+        if opening.id in effect.upserted or opening.wall_id in effect.replaced:
+            _check_opening(opening, entities.get(opening.wall_id))
 
 
-def _check_opening(opening: Opening, wall: Wall | None) -> None:
-    if wall is None:
+def _check_opening(opening: Opening, wall: Entity | None) -> None:
+    if not isinstance(wall, Wall):
         raise ApiError(
             ErrorCode.INVALID_PLAN,
             f"Opening {opening.id} references wall {opening.wall_id}, which does not exist.",

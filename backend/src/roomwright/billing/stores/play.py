@@ -10,6 +10,7 @@ from uuid import UUID
 import httpx2
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.httpx_client import AssertionClient
+from joserfc.jwk import RSAKey
 from pydantic import BaseModel, ValidationError
 
 from roomwright.billing.products import CREDIT_COUNT_BY_PRODUCT_ID, TIER_BY_PRODUCT_ID
@@ -44,7 +45,7 @@ class PlayApiVerifier:
             issuer=key.client_email,
             subject=None,
             claims={"scope": PLAY_API_SCOPE},
-            key=key.private_key.get_secret_value(),
+            key=RSAKey.import_key(key.private_key.get_secret_value()),
             alg="RS256",
             timeout=REQUEST_TIMEOUT_SECONDS,
         )

@@ -32,16 +32,17 @@ def verify_signed_data(signed_data: str, root_certificate: x509.Certificate) -> 
     try:
         unverified = jwt.decode_complete(signed_data, options={"verify_signature": False})
         header = SignedHeader.model_validate(unverified["header"])
-        leaf, intermediate = (x509.load_der_x509_certificate(b64decode(c)) for c in header.x5c[:2])
+        leaf, intermediate = map(x509.load_der_x509_certificate, map(b64decode, header.x5c[:2]))
         # A restored transaction can be older than its certificate's expiry.
         signed_at = SignedPayload.model_validate(unverified["payload"]).signed_date
         _verify_chain(leaf, intermediate, root_certificate, signed_at)
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise ValueError("The leaf certificate has no elliptic-curve key.")
-        return jwt.decode(signed_data, public_key, algorithms=["ES256"])
+        return jwt.decode(signed_data, jwt.Key.load(public_key, "ES256"))
     except (
         ValueError,
+        OverflowError,
         jwt.PyJWTError,
         x509.ExtensionNotFound,
         x509.InvalidVersion,

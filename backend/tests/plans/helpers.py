@@ -1,0 +1,131 @@
+from uuid import uuid4
+
+
+def create_wall(wall_id="wall", **overrides):
+    return {
+        "id": wall_id,
+        "kind": "wall",
+        "x1": 0,
+        "y1": 0,
+        "x2": 400,
+        "y2": 0,
+        "thicknessCm": 10,
+        "heightCm": 250,
+        "colorLeft": "#FFFFFF",
+        "colorRight": "#FFFFFF",
+        "lockedLength": None,
+        "updatedAt": 1,
+    } | overrides
+
+
+def create_opening(opening_id="door", **overrides):
+    return {
+        "id": opening_id,
+        "wallId": "wall",
+        "type": "door",
+        "style": "single",
+        "offsetCm": 100,
+        "widthCm": 80,
+        "heightCm": 200,
+        "sillCm": 0,
+        "hingeSide": "start",
+        "swingDirection": "left",
+        "updatedAt": 1,
+    } | overrides
+
+
+def create_room(room_id="room", **overrides):
+    return {
+        "id": room_id,
+        "kind": "indoor",
+        "isEnclosed": True,
+        "polygon": [[0, 0], [400, 0], [400, 300]],
+        "label": "Kitchen",
+        "floorColor": "#E3C9A3",
+        "floorMaterial": "planks",
+        "updatedAt": 1,
+    } | overrides
+
+
+def create_changes(**overrides):
+    return {
+        "walls": [],
+        "openings": [],
+        "rooms": [],
+        "deletedIds": [],
+        "restoredIds": [],
+    } | overrides
+
+
+def get_ids(entities):
+    return [entity["id"] for entity in entities]
+
+
+class Device:
+    """One device's view of one plan: its id, base version and operation numbering."""
+
+    def __init__(self, account, plan_id=None, base_version=0):
+        self.account = account
+        self.id = str(uuid4())
+        self.plan_id = plan_id or str(uuid4())
+        self.url = f"/plans/{self.plan_id}"
+        self.base_version = base_version
+        self.sequence_number = 0
+
+    def create_body(self, *change_sets):
+        operations = []
+        for changes in change_sets:
+            self.sequence_number += 1
+            operations.append({"sequenceNumber": self.sequence_number, "changes": changes})
+        return {
+            "deviceId": self.id,
+            "baseVersion": self.base_version,
+            "name": "Flat",
+            "operations": operations,
+        }
+
+    def send_body(self, body):
+        """Send `body` without advancing the base, as if the response were lost."""
+        return self.account.request("PUT", self.url, json=body)
+
+    def save_batch(self, *change_sets):
+        response = self.send_body(self.create_body(*change_sets))
+        if response.is_success:
+            self.base_version = response.json()["plan"]["version"]
+        return response
+
+    def save(self, **changes):
+        return self.save_batch(create_changes(**changes))
+
+    def create_peer(self):
+        """Return another device of the same account at the same base version."""
+        return Device(self.account, self.plan_id, self.base_version)
+
+    def get_snapshot(self):
+        return self.account.get_json(self.url)["changes"]
+
+    def get_summary(self):
+        return self.account.get_json(self.url)["plan"]
+
+
+def create_plan(account, **changes):
+    device = Device(account)
+    device.save(**changes).raise_for_status()
+    return device
+
+
+def duplicate_plan(device, copy_id=None):
+    body = {"id": copy_id or str(uuid4()), "name": "Flat (copy)"}
+    return device.account.request("POST", f"{device.url}/duplicate", json=body)
+
+
+def delete_plan(device):
+    return device.account.request("DELETE", device.url)
+
+
+def restore_plan(device):
+    return device.account.request("POST", f"{device.url}/restore")
+
+
+def rename_plan(device, name):
+    return device.account.request("PATCH", device.url, json={"name": name})
