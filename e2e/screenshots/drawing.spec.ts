@@ -1,6 +1,9 @@
+import { createGridWalls } from '@/bench/samplePlans';
 import { createSlantedPlan, createSymbolPlan } from '@/domain/drawing/testing/samplePlans';
+import { createPlanFromWalls } from '@/domain/plan';
 import { createTwoBedroomFlat, PLAN_TEMPLATES } from '@/domain/templates';
 
+import { TestAccount } from '../support/account';
 import { openEditor, type Editor, type PlanPoint } from '../support/editor';
 import { test } from '../support/fixtures';
 import { captureScreenshot } from '../support/screenshots';
@@ -72,4 +75,26 @@ test('slanted walls', async ({ phone }) => {
 test('feet and inches', async ({ phone }) => {
   await openEditor(phone, { plan: createTwoBedroomFlat(), units: 'imperial' });
   await captureScreenshot(phone, 'drawing-imperial');
+});
+
+test('a plan of a thousand walls', async ({ phone }) => {
+  const { editor } = await openEditor(phone, {
+    plan: createPlanFromWalls(createGridWalls(22)),
+    name: 'Large plan',
+  });
+  await captureScreenshot(phone, 'drawing-large');
+  await zoomTo(editor, [600, 3300], 4);
+  await zoomTo(editor, [600, 3300], 4);
+  await captureScreenshot(phone, 'drawing-large-close');
+});
+
+test('thumbnails', async ({ phone }) => {
+  const account = await TestAccount.create({ tier: 'plus' });
+  await account.createPlan('Symbols', createSymbolPlan());
+  await account.createPlan('Slanted walls', createSlantedPlan());
+  await account.createPlan('Flat', createTwoBedroomFlat());
+  await account.createPlan('Empty');
+  await phone.signIn(account);
+  await phone.page.getByTestId('plan-thumbnail').nth(3).waitFor();
+  await captureScreenshot(phone, 'drawing-thumbnails');
 });

@@ -4,7 +4,7 @@ import type { Opening, Wall } from '@/types/plan';
 import { drawDoorSymbol, getDoorLeaves } from './doorSymbol';
 import { getOpeningRing } from './openingFrame';
 import { formatPolygon, formatSector } from './path';
-import { fillPath, LAYERS, type Shape } from './shape';
+import { fillPath, LAYERS, strokePath, type Shape } from './shape';
 import { getLineColor, type WallFloors } from './wallFloors';
 import { drawWindowSymbol } from './windowSymbol';
 
@@ -29,15 +29,20 @@ export function drawOpening(wall: Wall, opening: Opening, floors: WallFloors): S
   ];
 }
 
-/** The symbol of a selected or dragged opening, with its gap and its swing tinted. */
+/** The symbol of a selected or dragged opening: a window is outlined, and a door has its gap and swing tinted. */
 export function drawAccentOpening(wall: Wall, opening: Opening): Shape[] {
   const gapPath = formatPolygon(getOpeningRing(wall, opening));
+  if (opening.type === 'window') {
+    return [
+      ...drawWindowSymbol(wall, opening, 'accent'),
+      strokePath(gapPath, LAYERS.overlay, 'accent', { widthPx: 2 }),
+    ];
+  }
   const swingPath = getDoorLeaves(wall, opening)
     .map(({ hinge, closedTip, openTip }) => formatSector(hinge, closedTip, openTip))
     .join('');
-  const symbol =
-    opening.type === 'window'
-      ? drawWindowSymbol(wall, opening, 'accent')
-      : drawDoorSymbol(wall, opening, { swing: 'accent', threshold: 'accent' });
-  return [fillPath(gapPath + swingPath, LAYERS.wall, 'accent', ACCENT_TINT_OPACITY), ...symbol];
+  return [
+    fillPath(gapPath + swingPath, LAYERS.wall, 'accent', ACCENT_TINT_OPACITY),
+    ...drawDoorSymbol(wall, opening, { swing: 'accent', threshold: 'accent' }),
+  ];
 }

@@ -6,7 +6,7 @@ import { drawPlan } from './drawPlan';
 import { drawPreview } from './drawPreview';
 import { MIN_TEXTURE_SCALE } from './floor';
 import { createFill, createStroke } from './overlayShapes';
-import type { Shape } from './shape';
+import { strokePath, type Shape } from './shape';
 import { getContentArea, getFitTransform, type ViewSize, type ViewTransform } from './viewTransform';
 
 export interface Thumbnail {
@@ -15,8 +15,9 @@ export interface Thumbnail {
 }
 
 const MARGIN_RATIO = 0.08;
-const EMPTY_MARGIN_RATIO = 0.22;
+const EMPTY_MARGIN_RATIO = 0.2;
 const MAX_THUMBNAIL_SCALE = 0.6;
+const STROKE_RATIO = 0.55;
 
 function fitBounds(bounds: Bounds, size: ViewSize, marginRatio: number): ViewTransform {
   const area = getContentArea(size, { top: 0, bottom: 0 }, Math.min(size.width, size.height) * marginRatio);
@@ -49,10 +50,21 @@ function drawEmptyThumbnail(size: ViewSize): Thumbnail {
   };
 }
 
+/** Lines of their usual width would be as heavy as the walls of a thumbnail. */
+function thinStroke(shape: Shape): Shape {
+  if (shape.type === 'fill') return shape;
+  const { path, layer, color, widthPx, dashPx } = shape;
+  return strokePath(path, layer, color, {
+    ...shape,
+    widthPx: widthPx * STROKE_RATIO,
+    dashPx: dashPx && [dashPx[0] * STROKE_RATIO, dashPx[1] * STROKE_RATIO],
+  });
+}
+
 export function drawThumbnail(plan: Plan, size: ViewSize): Thumbnail {
   const { bounds } = getPlanGeometry(plan);
   if (!bounds) return drawEmptyThumbnail(size);
   const transform = fitBounds(bounds, size, MARGIN_RATIO);
   const textureBounds = transform.scale > MIN_TEXTURE_SCALE ? bounds : null;
-  return { shapes: drawPlan(plan, { textureBounds }), transform };
+  return { shapes: drawPlan(plan, { textureBounds }).map(thinStroke), transform };
 }

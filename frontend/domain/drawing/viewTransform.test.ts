@@ -58,3 +58,9 @@ test('insets that cover the whole view still leave an area of positive size', ()
   const coveredArea = getContentArea({ width: 320, height: 568 }, { top: 300, bottom: 400 }, 40);
   expect(coveredArea.maxY).toBeGreaterThan(coveredArea.minY);
 });
+
+test('a reveal in a very short area centres the target at a readable size', () => {
+  const shortArea = { ...area, minY: 100, maxY: 120 };
+  const reveal = getRevealTransform(transform, { minX: 0, minY: 0, maxX: 10, maxY: 520 }, shortArea);
+  expect([0, 520].map((y) => toScreenPoint(reveal, { x: 0, y }).y)).toEqual([45, 175]);
+});

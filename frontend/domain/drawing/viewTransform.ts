@@ -22,6 +22,7 @@ export const MIN_SCALE = 0.01;
 export const MAX_SCALE = 8;
 /** Shows about 7 m across a phone. */
 export const DEFAULT_SCALE = 0.55;
+const MIN_REVEAL_HEIGHT_PX = 130;
 
 export function toPlanPoint(transform: ViewTransform, screenPoint: Point): Point {
   'worklet';
@@ -57,11 +58,11 @@ export function getVisibleBounds(transform: ViewTransform, size: ViewSize): Boun
   return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
 }
 
-/** The screen rectangle inside `insets`, less `marginPx`. The margin takes at most half of each dimension. */
+/** The screen rectangle inside `insets`, less `marginPx`. The margin takes at most a fifth of a dimension on each side. */
 export function getContentArea(size: ViewSize, insets: ViewInsets, marginPx: number): Bounds {
   const height = Math.max(1, size.height - insets.top - insets.bottom);
-  const marginX = Math.min(marginPx, size.width / 4);
-  const marginY = Math.min(marginPx, height / 4);
+  const marginX = Math.min(marginPx, size.width / 5);
+  const marginY = Math.min(marginPx, height / 5);
   return {
     minX: marginX,
     minY: insets.top + marginY,
@@ -89,16 +90,25 @@ export function getFitTransform(bounds: Bounds, area: Bounds, maxScale: number):
   };
 }
 
-/** The least change of `transform` that brings plan `bounds` inside the screen rectangle `area`. */
+/** The offset nearest to `offset` from `minOffset` to `maxOffset`, or their midpoint if the range is inverted. */
+function clampOffset(offset: number, minOffset: number, maxOffset: number): number {
+  return minOffset > maxOffset ? (minOffset + maxOffset) / 2 : clampNumber(offset, minOffset, maxOffset);
+}
+
+/**
+ * The least change of `transform` that brings plan `bounds` inside the screen rectangle `area`. In a very
+ * short area they overflow it evenly, rather than shrink the plan until it cannot be read.
+ */
 export function getRevealTransform(transform: ViewTransform, bounds: Bounds, area: Bounds): ViewTransform {
-  const zoomFactor = getFitScale(bounds, area) / transform.scale;
+  const zoomArea = { ...area, maxY: Math.max(area.maxY, area.minY + MIN_REVEAL_HEIGHT_PX) };
+  const zoomFactor = getFitScale(bounds, zoomArea) / transform.scale;
   const { scale, offsetX, offsetY } =
     zoomFactor < 1
       ? zoomTransform(transform, zoomFactor, toScreenPoint(transform, getBoundsCenter(bounds)))
       : transform;
   return {
     scale,
-    offsetX: clampNumber(offsetX, area.minX - bounds.minX * scale, area.maxX - bounds.maxX * scale),
-    offsetY: clampNumber(offsetY, area.minY - bounds.minY * scale, area.maxY - bounds.maxY * scale),
+    offsetX: clampOffset(offsetX, area.minX - bounds.minX * scale, area.maxX - bounds.maxX * scale),
+    offsetY: clampOffset(offsetY, area.minY - bounds.minY * scale, area.maxY - bounds.maxY * scale),
   };
 }

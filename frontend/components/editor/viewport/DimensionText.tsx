@@ -22,15 +22,11 @@ interface DimensionTextProps {
 export function DimensionText({ dimension, scale, testID }: DimensionTextProps): ReactElement {
   const { colors } = useTheme();
   const color = useShapeColor(dimension.color);
+  const backgroundColor = useShapeColor(dimension.backgroundColor);
   const isPill = dimension.variant === 'pill';
   const textColor = isPill ? colors.onAccent : color;
   return (
-    <AnchoredBox
-      box={dimension}
-      scale={scale}
-      testID={testID}
-      style={[styles.box, isPill && { backgroundColor: color }]}
-    >
+    <AnchoredBox box={dimension} scale={scale} testID={testID} style={[styles.box, { backgroundColor }]}>
       {dimension.isLocked && (
         <Svg width={LOCK_MARK_WIDTH_PX} height={LOCK_MARK_WIDTH_PX} viewBox="0 0 10 10" testID="lock-mark">
           <Path d={LOCK_MARK_PATH} fill={textColor} fillRule="evenodd" fillOpacity={0.75} />

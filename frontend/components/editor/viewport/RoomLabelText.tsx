@@ -13,7 +13,7 @@ export function RoomLabelText({
   label: RoomLabel;
   scale: SharedValue<number>;
 }): ReactElement {
-  const { nameFont, areaFont } = getRoomLabelFonts(label.isCompact);
+  const { nameFont, areaFont } = getRoomLabelFonts(label.name, label.isCompact);
   return (
     <AnchoredBox box={label} scale={scale} testID={label.key}>
       {label.name !== null && (

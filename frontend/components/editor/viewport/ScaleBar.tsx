@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 
-import { useTheme } from '@/components/ui';
+import { radii, spacing, useTheme } from '@/components/ui';
 import { getScaleBarStep, LABEL_FONTS } from '@/domain/drawing';
 import type { Units } from '@/types/plan';
 
@@ -30,6 +30,7 @@ export function ScaleBar({ viewport, units, bottom }: ScaleBarProps): ReactEleme
   });
   return (
     <View aria-hidden style={[styles.container, { bottom }]}>
+      <View style={[styles.backing, { backgroundColor: colors.canvas }]} />
       <AnimatedTextInput
         testID="scale-bar-text"
         animatedProps={textProps}
@@ -47,11 +48,29 @@ export function ScaleBar({ viewport, units, bottom }: ScaleBarProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 20, pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'none',
+  },
+  // Keeps the bar legible over a floor of any colour.
+  backing: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderRadius: radii.sm,
+    opacity: 0.88,
+  },
   text: {
-    width: 60,
+    position: 'relative',
+    width: 44,
     padding: 0,
-    paddingLeft: 5,
+    paddingLeft: spacing.xs,
     marginBottom: -2,
     fontSize: LABEL_FONTS.length.fontSize,
     fontWeight: '600',

@@ -10,7 +10,6 @@ import {
 } from '@/domain/geometry';
 import type { WallSide } from '@/types/plan';
 
-import type { ShapeColor } from '../shape';
 import type { Dimension, DimensionLine } from './types';
 import { estimateTextWidthPx, LABEL_FONTS, LOCK_MARK_WIDTH_PX } from './typography';
 
@@ -70,24 +69,25 @@ export function createPillDimension(options: DimensionOptions): Dimension {
     ...createDimensionBase(options, PILL_DISTANCE_PX),
     variant: 'pill',
     color: 'accent',
+    backgroundColor: 'accent',
     widthPx: estimateTextWidthPx(options.text, LABEL_FONTS.pill) + lockWidthPx + 2 * PILL_PADDING_PX,
     heightPx: PILL_HEIGHT_PX,
     minScale: 0,
   };
 }
 
-/** Text in a gap of its line, shown once it fits between the ticks. */
+/** Text on its line, shown once it fits between the ticks. */
 export function createPlainDimension(
   options: DimensionOptions,
-  color: ShapeColor,
+  colors: Pick<Dimension, 'color' | 'backgroundColor'>,
   distancePx: number,
 ): Dimension {
   const lockWidthPx = options.isLocked ? LOCK_MARK_WIDTH_PX : 0;
   const widthPx = estimateTextWidthPx(options.text, LABEL_FONTS.length) + lockWidthPx + 2 * TEXT_PADDING_PX;
   return {
     ...createDimensionBase(options, distancePx),
+    ...colors,
     variant: 'plain',
-    color,
     widthPx,
     heightPx: LABEL_FONTS.length.lineHeight,
     minScale: (widthPx + 2 * MIN_LINE_STUB_PX) / getDistance(options.start, options.end),
@@ -103,21 +103,19 @@ function formatSegment(x: number, y: number, deltaX: number, deltaY: number): st
 export function getDimensionPath(dimensions: readonly Dimension[], scale: number): string {
   'worklet';
   let path = '';
-  for (const { line, anchor, widthPx, minScale } of dimensions) {
+  for (const { line, minScale } of dimensions) {
     if (scale < minScale) continue;
-    const { normal, distancePx } = line;
-    for (const end of [line.start, line.end]) {
-      const x = end.x * scale + normal.x * distancePx;
-      const y = end.y * scale + normal.y * distancePx;
-      const tickX = normal.x * HALF_TICK_PX;
-      const tickY = normal.y * HALF_TICK_PX;
-      path += formatSegment(x - tickX, y - tickY, 2 * tickX, 2 * tickY);
-
-      const deltaX = (anchor.x - end.x) * scale;
-      const deltaY = (anchor.y - end.y) * scale;
-      const ratio = 1 - widthPx / 2 / Math.hypot(deltaX, deltaY);
-      if (ratio > 0) path += formatSegment(x, y, deltaX * ratio, deltaY * ratio);
-    }
+    const { start, end, normal, distancePx } = line;
+    const x = start.x * scale + normal.x * distancePx;
+    const y = start.y * scale + normal.y * distancePx;
+    const deltaX = (end.x - start.x) * scale;
+    const deltaY = (end.y - start.y) * scale;
+    const tickX = normal.x * HALF_TICK_PX;
+    const tickY = normal.y * HALF_TICK_PX;
+    path +=
+      formatSegment(x, y, deltaX, deltaY) +
+      formatSegment(x - tickX, y - tickY, 2 * tickX, 2 * tickY) +
+      formatSegment(x + deltaX - tickX, y + deltaY - tickY, 2 * tickX, 2 * tickY);
   }
   return path;
 }

@@ -105,8 +105,12 @@ function createFaceLabel(
   );
   const dimension = avoidDoors(
     room
-      ? createPlainDimension(options, getFloorInks(room.floorColor).secondary, INNER_DISTANCE_PX)
-      : createPlainDimension(options, 'dimension', OUTER_DISTANCE_PX),
+      ? createPlainDimension(
+          options,
+          { color: getFloorInks(room.floorColor).secondary, backgroundColor: room.floorColor },
+          INNER_DISTANCE_PX,
+        )
+      : createPlainDimension(options, { color: 'dimension', backgroundColor: 'canvas' }, OUTER_DISTANCE_PX),
     wall,
     doors,
   );

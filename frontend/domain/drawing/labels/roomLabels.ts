@@ -21,7 +21,7 @@ const ROTATION_GAIN_RATIO = 0.7;
 const MIN_LABEL_AREA_PX2 = 36 * 11;
 
 function measureLabel(name: string | null, areaText: string, isCompact: boolean): BoxSize {
-  const { nameFont, areaFont } = getRoomLabelFonts(isCompact);
+  const { nameFont, areaFont } = getRoomLabelFonts(name, isCompact);
   const nameWidthPx = name ? Math.min(MAX_NAME_WIDTH_PX, estimateTextWidthPx(name, nameFont)) : 0;
   return {
     widthPx: Math.max(nameWidthPx, estimateTextWidthPx(areaText, areaFont)) + 2 * TEXT_PADDING_PX,
@@ -48,6 +48,7 @@ const getCachedLabel = memoizeByEntity(
   (room: Room, floorRings: Rings, areaCm2: number, swings: Rings, units: Units): RoomLabel => {
     const name = room.label || null;
     const areaText = formatArea(areaCm2, units);
+    const inks = getFloorInks(room.floorColor);
     return {
       ...chooseLayout(name, areaText, floorRings, swings),
       type: 'room',
@@ -55,8 +56,8 @@ const getCachedLabel = memoizeByEntity(
       offsetPx: { x: 0, y: 0 },
       name,
       areaText,
-      color: getFloorInks(room.floorColor).primary,
-      areaColor: getFloorInks(room.floorColor).secondary,
+      color: inks.primary,
+      areaColor: name === null ? inks.primary : inks.secondary,
     };
   },
 );

@@ -26,9 +26,11 @@ export interface DimensionLine {
 export interface Dimension extends LabelBox {
   readonly text: string;
   readonly line: DimensionLine;
-  /** A `pill` is filled with `color`. `plain` text is written in it, in a gap of the line. */
   readonly variant: 'plain' | 'pill';
+  /** Of the line, and of plain text. */
   readonly color: ShapeColor;
+  /** Behind plain text this is the colour of the ground, which masks every line that crosses the text. */
+  readonly backgroundColor: ShapeColor;
   readonly isLocked: boolean;
 }
 

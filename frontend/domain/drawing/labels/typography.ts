@@ -8,10 +8,24 @@ export const LABEL_FONTS = {
   pill: { fontSize: 13, lineHeight: 16 },
 } as const satisfies Record<string, LabelFont>;
 
-export function getRoomLabelFonts(isCompact: boolean): { nameFont: LabelFont; areaFont: LabelFont } {
-  return isCompact
-    ? { nameFont: { fontSize: 10.5, lineHeight: 13 }, areaFont: { fontSize: 9.5, lineHeight: 11 } }
-    : { nameFont: { fontSize: 12.5, lineHeight: 16 }, areaFont: { fontSize: 11, lineHeight: 14 } };
+export interface RoomLabelFonts {
+  nameFont: LabelFont;
+  areaFont: LabelFont;
+}
+
+const REGULAR_ROOM_FONTS = {
+  nameFont: { fontSize: 12.5, lineHeight: 16 },
+  areaFont: { fontSize: 11, lineHeight: 14 },
+};
+const COMPACT_ROOM_FONTS = {
+  nameFont: { fontSize: 10.5, lineHeight: 13 },
+  areaFont: { fontSize: 9.5, lineHeight: 11 },
+};
+
+/** The area of an unnamed room is its title, and takes the font of a name. */
+export function getRoomLabelFonts(name: string | null, isCompact: boolean): RoomLabelFonts {
+  const fonts = isCompact ? COMPACT_ROOM_FONTS : REGULAR_ROOM_FONTS;
+  return name === null ? { ...fonts, areaFont: fonts.nameFont } : fonts;
 }
 
 /** The padlock of a locked length, with its margin. */
