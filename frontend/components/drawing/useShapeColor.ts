@@ -9,8 +9,7 @@ function getShapePalette({ colors }: Theme): Record<ColorRole, string> {
     dimension: colors.secondaryText,
     accent: colors.accent,
     guide: colors.guide,
-    warning: colors.warning,
-    danger: colors.danger,
+    highlight: colors.highlight,
     canvas: colors.canvas,
   };
 }

@@ -41,6 +41,7 @@ export const lightColors = {
   gridMajor: '#DEE4ED',
   wall: '#1E293B',
   glazing: '#60A5FA',
+  highlight: '#F59E0B',
   handle: '#FFFFFF',
   guide: '#DB2777',
 };
@@ -83,6 +84,7 @@ export const darkColors: ThemeColors = {
   gridMajor: '#26262B',
   wall: '#7C8AA0',
   glazing: '#6CB6FF',
+  highlight: '#FF9F0A',
   handle: '#FFFFFF',
   guide: '#F472B6',
 };

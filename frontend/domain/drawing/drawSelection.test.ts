@@ -1,9 +1,10 @@
+import { getBounds } from '@/domain/geometry';
 import { createOpening, createWall } from '@/domain/plan';
 
 import { drawPreview } from './drawPreview';
 import { drawHighlights, drawSelection } from './drawSelection';
 import { getEntityBounds, getSelectionBounds, getSelectionHandles } from './selectionGeometry';
-import { getFillColorAt } from './testing/pathPoints';
+import { getFillColorAt, getSubpaths } from './testing/pathPoints';
 import { createSingleRoomPlan, getRoomAt, getWallAt, withOpening, withWall } from './testing/samplePlans';
 
 const plan = withOpening(withWall(createSingleRoomPlan(), 200, 0, { colorRight: '#AA2222' }), 200, 300, {
@@ -45,9 +46,10 @@ test.each([
   expect(getSelectionBounds(plan, selection)).toBeNull();
 });
 
-test('highlights tint the named entities and skip unknown ids', () => {
-  const shapes = drawHighlights(plan, [wallId, 'deleted']);
-  expect([getFillColorAt(shapes, 200, 1), getFillColorAt(shapes, 200, 150)]).toEqual(['warning', null]);
+test('highlights outline the named entities and skip unknown ids', () => {
+  const [glow] = drawHighlights(plan, [wallId, 'deleted']);
+  expect(glow).toMatchObject({ type: 'stroke', color: 'highlight' });
+  expect(getSubpaths(glow.path).map(getBounds)).toEqual([{ minX: -10, minY: -10, maxX: 410, maxY: 10 }]);
 });
 
 test('the bounds of a door include its swing', () => {

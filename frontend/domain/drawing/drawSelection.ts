@@ -12,7 +12,7 @@ import { fillPath, LAYERS, mergeShapes, strokePath, type Shape } from './shape';
 import { drawWallBody, formatCenterLine } from './wallBody';
 
 const SELECTED_BAND_WIDTH_CM = 13;
-const HIGHLIGHT_TINT_OPACITY = 0.28;
+const HIGHLIGHT_GLOW_OPACITY = 0.35;
 
 function formatRings([outerRing = [], ...holes]: readonly Point[][]): string {
   return formatPolygon(outerRing, holes);
@@ -78,14 +78,13 @@ function formatEntityOutline(plan: Plan, id: string): string {
   return formatRings(rooms.get(id)?.floorRings ?? []);
 }
 
-/** A tint and a glow on each of `ids`. An id that is not in `plan` is skipped. */
+/** A glowing outline, which leaves colours true, around each of `ids` that is in `plan`. */
 export function drawHighlights(plan: Plan, ids: readonly string[]): Shape[] {
   const path = ids.map((id) => formatEntityOutline(plan, id)).join('');
   return mergeShapes([
     [
-      fillPath(path, LAYERS.symbol, 'warning', HIGHLIGHT_TINT_OPACITY),
-      strokePath(path, LAYERS.symbol, 'warning', { widthPx: 10, opacity: HIGHLIGHT_TINT_OPACITY }),
-      strokePath(path, LAYERS.overlay, 'warning', { widthPx: 2 }),
+      strokePath(path, LAYERS.symbol, 'highlight', { widthPx: 10, opacity: HIGHLIGHT_GLOW_OPACITY }),
+      strokePath(path, LAYERS.overlay, 'highlight', { widthPx: 2 }),
     ],
   ]);
 }

@@ -6,7 +6,7 @@ export * from './drawSelection';
 export { drawFloorSample } from './floor';
 export * from './grid';
 export { createPillDimension, getDimensionPath, type DimensionOptions } from './labels/dimension';
-export { findLabelAt, getLabelCenter } from './labels/findLabelAt';
+export { findLabelAt } from './labels/findLabelAt';
 export * from './labels/layoutLabels';
 export type { Dimension, Label, LabelBox, LengthLabel, RoomLabel } from './labels/types';
 export { getRoomLabelFonts, LABEL_FONTS, LOCK_MARK_WIDTH_PX } from './labels/typography';

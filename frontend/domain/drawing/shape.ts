@@ -1,6 +1,6 @@
 /** A colour that the renderer takes from its theme. */
 export type ColorRole =
-  'canvas' | 'wall' | 'windowFill' | 'glazing' | 'dimension' | 'accent' | 'guide' | 'warning' | 'danger';
+  'canvas' | 'wall' | 'windowFill' | 'glazing' | 'dimension' | 'accent' | 'guide' | 'highlight';
 
 /** A role, or a `#RRGGBB` colour that is the same in every theme. */
 export type ShapeColor = ColorRole | (string & {});
