@@ -1,4 +1,5 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { EditorPlaceholder } from '@/components/editor/chrome/EditorPlaceholder';
@@ -6,11 +7,9 @@ import { EditorWorkspace } from '@/components/editor/chrome/EditorWorkspace';
 import { usePlanDocument } from '@/hooks/sync';
 import type { RootStackParamList } from '@/types/navigation';
 
-export function EditorScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'Editor'>): ReactElement {
-  const { planId } = route.params;
+export function EditorScreen(): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const { planId } = useRoute<RouteProp<RootStackParamList, 'Editor'>>().params;
   const planDocument = usePlanDocument(planId);
   const showPlans = (): void => navigation.popTo('Tabs');
 

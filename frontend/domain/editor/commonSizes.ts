@@ -1,4 +1,4 @@
-import { MIN_SOLID_BLOCK_SIZE_CM } from '@/domain/edits';
+import { MAX_CORNER_ANGLE_DEG, MIN_CORNER_ANGLE_DEG, MIN_SOLID_BLOCK_SIZE_CM } from '@/domain/edits';
 import { DEFAULT_WALL_HEIGHT_CM, DEFAULT_WALL_THICKNESS_CM } from '@/domain/plan';
 import { CM_PER_INCH, type ValueRange } from '@/domain/units';
 import { LIMITS } from '@/types/limits.generated';
@@ -15,7 +15,7 @@ export const WALL_THICKNESS_RANGE: ValueRange = {
 };
 export const WALL_HEIGHT_RANGE: ValueRange = { min: LIMITS.minWallHeightCm, max: LIMITS.maxWallHeightCm };
 export const SOLID_BLOCK_RANGE: ValueRange = { min: MIN_SOLID_BLOCK_SIZE_CM, max: LIMITS.maxWallLengthCm };
-export const CORNER_ANGLE_RANGE: ValueRange = { min: 10, max: 350 };
+export const CORNER_ANGLE_RANGE: ValueRange = { min: MIN_CORNER_ANGLE_DEG, max: MAX_CORNER_ANGLE_DEG };
 
 export const COMMON_ANGLES_DEG = [45, 60, 90, 120, 135];
 

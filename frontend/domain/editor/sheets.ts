@@ -42,7 +42,7 @@ export type EditorSheet =
   | { type: 'openingSize'; openingId: string; dimension: OpeningDimension }
   | { type: 'openingDistance'; openingId: string; end: WallEnd }
   | SheetsOfTypes<RoomSheetType, { roomId: string }>
-  | { type: 'roomShape'; shapeType: RoomShape['type']; adjacentRoomId?: string }
+  | { type: 'roomShape'; adjacentRoomId?: string }
   | { type: 'roomPlacement'; placement: RoomPlacement }
   | { type: 'solidBlock'; againstWall?: WallSideReference }
   | { type: 'selectionStack'; candidates: Selection[] }

@@ -35,5 +35,5 @@ export function getDefaultTurnDeg(plan: Plan, { wallId, end }: WallEndReference)
   const previousEnds = previousCorner?.wallEnds.filter((wallEnd) => wallEnd.wallId !== wallId) ?? [];
   if (previousEnds.length !== 1) return 90;
   const previousDirection = getEndDirection(plan.walls[previousEnds[0].wallId], previousEnds[0].end);
-  return getSignedAngleDeg(previousDirection, getEndDirection(wall, end)) < -1 ? -90 : 90;
+  return getSignedAngleDeg(previousDirection, getEndDirection(wall, end)) < 0 ? -90 : 90;
 }

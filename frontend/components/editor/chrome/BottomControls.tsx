@@ -36,7 +36,7 @@ function ModeControls({ readOnlyReason }: Pick<BottomControlsProps, 'readOnlyRea
         icon="lock-closed"
         tone="warning"
         title="Read-only"
-        message="You have more plans than your tier lets you edit."
+        message="You’re over your tier’s plan limit."
       >
         <Button label="Upgrade" size="compact" onPress={() => openPaywall('read_only_plan')} />
       </ModeCard>
@@ -62,7 +62,7 @@ export function BottomControls({
   return (
     <View style={styles.container}>
       <IconButton
-        icon="scan-outline"
+        icon="expand-outline"
         label="Fit to screen"
         variant="floating"
         onPress={onFitToScreen}

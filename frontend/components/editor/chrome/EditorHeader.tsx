@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBadge } from '@/components/sync';
@@ -12,6 +12,8 @@ import type { PlanDocument } from '@/hooks/sync';
 
 export const HEADER_HEIGHT = 60;
 const FADE_HEIGHT = 12;
+/** On a narrower screen the area would be cut off. The summary has it too. */
+const MIN_WIDTH_FOR_AREA = 360;
 
 interface EditorHeaderProps {
   planDocument: PlanDocument;
@@ -22,7 +24,9 @@ export function EditorHeader({ planDocument, onBack }: EditorHeaderProps): React
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { plan, planName, units, isReadOnly, undo, redo, showSheet } = useEditor();
+  const { width } = useWindowDimensions();
   const areaCm2 = getIndoorAreaCm2(plan);
+  const showsArea = areaCm2 > 0 && width >= MIN_WIDTH_FOR_AREA;
 
   return (
     <View
@@ -40,7 +44,7 @@ export function EditorHeader({ planDocument, onBack }: EditorHeaderProps): React
         <SyncBadge
           state={planDocument.syncState}
           isSaving={planDocument.isSaving}
-          suffix={areaCm2 > 0 ? formatArea(areaCm2, units) : undefined}
+          suffix={showsArea ? formatArea(areaCm2, units) : undefined}
         />
       </View>
       {!isReadOnly && (

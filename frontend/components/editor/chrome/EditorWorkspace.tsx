@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotices } from '@/components/sync';
@@ -17,6 +17,8 @@ import { EmptyPlanHint } from './EmptyPlanHint';
 
 /** The canvas fits the plan on its first layout, before the dock has been measured. */
 const ESTIMATED_DOCK_HEIGHT = 74;
+/** A tall sheet may cover part of the selection, rather than make the canvas zoom far out. */
+const MIN_CANVAS_HEIGHT = 200;
 
 interface EditorWorkspaceProps {
   planId: string;
@@ -28,6 +30,7 @@ interface EditorWorkspaceProps {
 export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspaceProps): ReactElement {
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const canvasRef = useRef<PlanCanvasHandle>(null);
   const { editor, canvasBinding, messageText } = useEditorController(
     planId,
@@ -38,12 +41,12 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
   const [isDragging, setIsDragging] = useState(false);
   const [noticeHeight, setNoticeHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(safeArea.bottom + ESTIMATED_DOCK_HEIGHT);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState<number | null>(null);
   const toolHint = useToolHint(editor.tool.name);
 
   const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];
   const top = safeArea.top + HEADER_HEIGHT + noticeHeight;
-  const bottom = sheet ? sheetHeight : controlsHeight;
+  const bottom = Math.min(sheetHeight ?? controlsHeight, windowHeight - top - MIN_CANVAS_HEIGHT);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
   const isEmpty = Object.keys(editor.plan.walls).length === 0;
   const showsHints = !sheet && !isDragging && !editor.isReadOnly;

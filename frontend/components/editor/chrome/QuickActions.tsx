@@ -45,7 +45,7 @@ export function QuickActions(): ReactElement | null {
         style={styles.button}
         onPress={() => {
           selectTool('room');
-          showSheet({ type: 'roomShape', shapeType: 'rectangle' });
+          showSheet({ type: 'roomShape' });
         }}
       />
     </View>

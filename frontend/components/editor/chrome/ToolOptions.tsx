@@ -2,13 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui';
-import {
-  OPENING_STYLE_LABELS,
-  ROOM_SHAPE_LABELS,
-  ROOM_SHAPE_TYPES,
-  WALL_KIND_LABELS,
-  WALL_KINDS,
-} from '@/domain/editor';
+import { OPENING_STYLE_LABELS, WALL_KIND_LABELS, WALL_KINDS } from '@/domain/editor';
 import { OPENING_STYLES } from '@/domain/edits';
 import { useEditor } from '@/hooks/editor';
 
@@ -39,14 +33,8 @@ export function ToolOptions(): ReactElement | null {
     case 'room':
       return (
         <ChipRow gutter={0}>
-          {ROOM_SHAPE_TYPES.map((shapeType) => (
-            <Chip
-              key={shapeType}
-              label={ROOM_SHAPE_LABELS[shapeType]}
-              onPress={() => showSheet({ type: 'roomShape', shapeType })}
-            />
-          ))}
-          <Chip label="Column" onPress={() => showSheet({ type: 'solidBlock' })} />
+          <Chip label="Type sizes" icon="keypad" onPress={() => showSheet({ type: 'roomShape' })} />
+          <Chip label="Column" icon="glyph-column" onPress={() => showSheet({ type: 'solidBlock' })} />
         </ChipRow>
       );
     case 'door':

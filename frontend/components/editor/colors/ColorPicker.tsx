@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, spacing } from '@/components/ui';
+import { spacing } from '@/components/ui';
 import { findPaletteOfColor, getPalettes, type Surface } from '@/domain/colors';
 import { useRecentColors } from '@/hooks/editor';
 
 import { CustomColorPicker } from './CustomColorPicker';
+import { CUSTOM_TAB, PaletteTabs } from './PaletteTabs';
 import { Swatch, SWATCHES_PER_ROW, SwatchRow, SwatchSpacer } from './Swatch';
 
 const RECENT_TAB = 'Recent';
-const CUSTOM_TAB = 'Custom';
 
 interface ColorPickerProps {
   surface: Surface;
@@ -22,14 +22,17 @@ interface ColorPickerProps {
 export function ColorPicker({ surface, color, onChange }: ColorPickerProps): ReactElement {
   const { recentColors, addRecentColor } = useRecentColors(surface);
   const palettes = getPalettes(surface);
-  const [tab, setTab] = useState(() => (findPaletteOfColor(surface, color) ?? palettes[0]).name);
-  // A copy taken when the tab opens, so that no swatch moves under the finger.
+  const [tab, setTab] = useState(
+    () =>
+      findPaletteOfColor(surface, color)?.name ??
+      (recentColors.includes(color) ? RECENT_TAB : palettes[0].name),
+  );
+  // The recent colours and the tabs are copies, so that a choice moves nothing under the finger.
   const [shownRecentColors, setShownRecentColors] = useState(recentColors);
-  const tabs = [
+  const [tabs] = useState(() => [
     ...(recentColors.length > 0 ? [RECENT_TAB] : []),
-    CUSTOM_TAB,
     ...palettes.map(({ name }) => name),
-  ];
+  ]);
   const colors = palettes.find(({ name }) => name === tab)?.colors.map(({ hex }) => hex) ?? shownRecentColors;
 
   function selectTab(newTab: string): void {
@@ -44,11 +47,7 @@ export function ColorPicker({ surface, color, onChange }: ColorPickerProps): Rea
 
   return (
     <>
-      <ChipRow>
-        {tabs.map((name) => (
-          <Chip key={name} label={name} isSelected={name === tab} onPress={() => selectTab(name)} />
-        ))}
-      </ChipRow>
+      <PaletteTabs tabs={tabs} selectedTab={tab} onChange={selectTab} />
       {tab === CUSTOM_TAB ? (
         <CustomColorPicker initialColor={color} onSubmit={selectColor} />
       ) : (

@@ -22,7 +22,8 @@ export function QuickColors({
   onShowMore,
 }: QuickColorsProps): ReactElement {
   const { recentColors, addRecentColor } = useRecentColors(surface);
-  const [quickColors] = useState(() => getQuickColors(surface, color, recentColors, count));
+  const [initial] = useState({ color, recentColors });
+  const quickColors = getQuickColors(surface, initial.color, initial.recentColors, count);
   return (
     <>
       {quickColors.map((quickColor) => (

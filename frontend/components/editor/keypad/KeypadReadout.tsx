@@ -10,11 +10,19 @@ interface KeypadReadoutProps {
   field: KeypadField;
   /** Shown as selected text until the first key replaces it. `null` for a new value. */
   storedValue: number | null;
+  /** Shown while the field is empty. */
+  placeholder?: string;
   onClose?: () => void;
 }
 
 /** The typed text, and beside it how that text is read. */
-export function KeypadReadout({ label, field, storedValue, onClose }: KeypadReadoutProps): ReactElement {
+export function KeypadReadout({
+  label,
+  field,
+  storedValue,
+  placeholder,
+  onClose,
+}: KeypadReadoutProps): ReactElement {
   const { colors } = useTheme();
   const { input, quantity, error } = field;
   const showsStoredValue = input === null && storedValue !== null;
@@ -46,7 +54,7 @@ export function KeypadReadout({ label, field, storedValue, onClose }: KeypadRead
             <View style={[styles.caret, { backgroundColor: error ? colors.danger : colors.accent }]} />
           )}
           <AppText color="secondaryText" maxFontSizeMultiplier={1.3} style={styles.explanation}>
-            {explanation}
+            {text === '' ? placeholder : explanation}
           </AppText>
         </View>
       </View>

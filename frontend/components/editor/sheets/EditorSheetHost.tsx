@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Sheet } from '@/components/ui';
 import { getSheetKey, type EditorSheet } from '@/domain/editor';
@@ -13,17 +13,17 @@ const FORM_HEIGHT_RATIO = 0.88;
 
 interface EditorSheetHostProps {
   sheet: EditorSheet;
-  onHeightChange: (height: number) => void;
+  /** Must keep its identity. It receives `null` when the sheet closes. */
+  onHeightChange: (height: number | null) => void;
 }
 
 /** One sheet stays open and swaps its content, so the next control is under the finger at once. */
 export function EditorSheetHost({ sheet, onHeightChange }: EditorSheetHostProps): ReactElement {
   const { closeSheets } = useEditor();
+  useEffect(() => () => onHeightChange(null), [onHeightChange]);
   return (
     <Sheet
       testID="editor-sheet"
-      // A finger that slips on a key or drags a colour slider must not move the sheet.
-      isContentDraggable={false}
       maxHeightRatio={LIST_SHEET_TYPES.includes(sheet.type) ? LIST_HEIGHT_RATIO : FORM_HEIGHT_RATIO}
       onClose={closeSheets}
       onHeightChange={onHeightChange}

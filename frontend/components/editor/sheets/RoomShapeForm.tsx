@@ -34,7 +34,6 @@ const FIELD_LABELS: Record<RoomShapeField, { tile: string; readout: string }> = 
 interface RoomShapeFormProps {
   units: Units;
   submitLabel: string;
-  initialShapeType?: RoomShape['type'];
   onSubmit: (shape: RoomShape) => void;
   /** Adds a close button. */
   onClose?: () => void;
@@ -44,11 +43,11 @@ interface RoomShapeFormProps {
 export function RoomShapeForm({
   units,
   submitLabel,
-  initialShapeType = 'rectangle',
+
   onSubmit,
   onClose,
 }: RoomShapeFormProps): ReactElement {
-  const [shapeType, setShapeType] = useState(initialShapeType);
+  const [shapeType, setShapeType] = useState<RoomShape['type']>('rectangle');
   const names = getRoomShapeFields(shapeType);
   const { field, activeName, nextName, typedSizes, activateField } = useSizeFields(
     names,

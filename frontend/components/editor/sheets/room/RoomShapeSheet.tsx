@@ -25,7 +25,7 @@ export function RoomShapeSheet({ sheet }: { sheet: SheetOfType<'roomShape'> }): 
   return (
     <RoomShapeForm
       units={units}
-      initialShapeType={sheet.shapeType}
+
       submitLabel={adjacentRoomId ? 'Place room' : 'Add room'}
       onSubmit={addRoom}
       onClose={popSheet}

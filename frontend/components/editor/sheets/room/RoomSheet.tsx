@@ -87,7 +87,7 @@ export function RoomSheet({ sheet: { roomId } }: { sheet: SheetOfType<'room'> })
             <SheetAction
               label="Add room"
               icon="duplicate-outline"
-              onPress={() => pushSheet({ type: 'roomShape', shapeType: 'rectangle', adjacentRoomId: roomId })}
+              onPress={() => pushSheet({ type: 'roomShape', adjacentRoomId: roomId })}
             />
           )}
           <SheetAction

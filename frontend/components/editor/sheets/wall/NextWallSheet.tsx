@@ -49,6 +49,7 @@ export function NextWallSheet({ sheet }: { sheet: SheetOfType<'nextWall'> }): Re
         label={`Next ${kind}, going ${turn.label.toLowerCase()}`}
         field={field}
         storedValue={null}
+        placeholder={closesRoom ? 'Type its length, or close the room' : 'Type its length'}
         onClose={popSheet}
       />
       <DirectionPicker turns={turns} selectedTurnDeg={turn.turnDeg} onChange={setTurnDeg} />

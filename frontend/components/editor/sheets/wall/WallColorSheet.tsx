@@ -28,6 +28,9 @@ export function WallColorSheet({ sheet }: { sheet: SheetOfType<'wallColor'> }): 
     : getPaintableAreaCm2(plan, sheet);
   const surfaceName = paintedRoomId ? getRoomName(plan.rooms[paintedRoomId]) : describeWallSide(plan, sheet);
 
+  // No-break spaces keep the figure with its unit when the subtitle wraps.
+  const paintArea = `${formatArea(areaCm2, units)} to paint`.replaceAll(' ', '\u00A0');
+
   function paintWalls(newColor: string): void {
     setHasChosenColor(true);
     applyEdit(
@@ -47,7 +50,7 @@ export function WallColorSheet({ sheet }: { sheet: SheetOfType<'wallColor'> }): 
     <>
       <EditorSheetHeader
         title="Wall colour"
-        subtitle={`${getColorName(color)} · ${surfaceName} · ${formatArea(areaCm2, units)} to paint`}
+        subtitle={`${getColorName(color)} · ${surfaceName} · ${paintArea}`}
       />
       {roomId && (
         <SegmentedControl label="Apply to" options={SCOPE_OPTIONS} value={scope} onChange={changeScope} />
