@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, TestAccount } from '../support/fixtures';
 import { waitForResetLink } from '../support/outbox';
 import type { Phone } from '../support/phone';
+import { renamePlan } from '../support/planMenu';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -104,6 +105,27 @@ test('a password change returns the other device to Welcome with the reason', as
   await otherPhone.getField('Password').fill(NEW_PASSWORD);
   await otherPhone.getButton('Sign in').tap();
   await expect(otherPhone.getText('My Plans')).toBeVisible();
+});
+
+test('an edit that was pending at a forced sign-out syncs after the next sign-in', async ({ phone }) => {
+  const account = await TestAccount.create({ tier: 'professional' });
+  await account.createPlan('Flat');
+  await phone.signIn(account);
+  await openAccountTab(phone);
+  await expect(phone.getText('Ready for offline use')).toBeVisible();
+  await phone.page.getByRole('tab', { name: 'Plans' }).tap();
+  await phone.setAirplaneMode(true);
+  await renamePlan(phone, 'Flat', 'Maple Street');
+
+  await account.request('POST', '/account/password', {
+    currentPassword: account.password,
+    newPassword: NEW_PASSWORD,
+  });
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText('Please sign in again')).toBeVisible();
+  await submitSignIn(phone, account.email, NEW_PASSWORD);
+
+  await expect.poll(() => account.listPlans()).toMatchObject([{ name: 'Maple Street' }]);
 });
 
 test('the next account on a device sees none of the previous one’s plans', async ({ phone }) => {

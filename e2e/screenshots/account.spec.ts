@@ -1,5 +1,6 @@
 import { API_URL } from '../support/environment';
 import { expect, test, TestAccount } from '../support/fixtures';
+import { renamePlan } from '../support/planMenu';
 import { captureAllSizes, captureScreenshot } from '../support/screenshots';
 
 test('Welcome', async ({ phone }) => {
@@ -94,4 +95,27 @@ test('Account with a long name, ready for offline use', async ({ phone }) => {
   await phone.page.getByRole('tab', { name: 'Account' }).tap();
   await expect(phone.getText('Ready for offline use')).toBeVisible();
   await captureScreenshot(phone, 'account-professional');
+});
+
+test('leaving with a pending edit or a subscription', async ({ phone }) => {
+  const account = await TestAccount.create({ tier: 'professional' });
+  await account.createPlan('Flat');
+  await phone.page.route(`${API_URL}/billing/status`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), source: 'app_store', willRenew: true },
+    });
+  });
+  await phone.signIn(account);
+  await expect(phone.getPlanCard('Flat')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await renamePlan(phone, 'Flat', 'Maple Street');
+  await phone.page.getByRole('tab', { name: 'Account' }).tap();
+
+  await phone.getButton('Sign out').tap();
+  await captureScreenshot(phone, 'account-sign-out');
+  await phone.getButton('Stay signed in').tap();
+  await phone.getButton('Delete account').tap();
+  await captureAllSizes(phone, 'account-delete-subscriber');
 });

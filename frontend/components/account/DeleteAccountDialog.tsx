@@ -40,7 +40,7 @@ export function DeleteAccountDialog({ email, onClose }: DeleteAccountDialogProps
         <Notice
           icon="card-outline"
           tone="warning"
-          title="Cancel your subscription too"
+          title="Cancel your subscription"
           message={`Deleting your account doesn’t stop the payments. Cancel them in ${
             billingStatus.source === 'play' ? 'Google Play' : 'the App Store'
           }, under Subscriptions.`}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, type IconName, IconTile, ListSection, SegmentedControl, spacing } from '@/components/ui';
 import { useUnits } from '@/hooks/account';
@@ -8,6 +8,8 @@ import { useAppDispatch } from '@/store/hooks';
 import { unitsChanged } from '@/store/session';
 
 import { OfflineReadinessRow } from './OfflineReadinessRow';
+
+const MIN_CONTROL_WIDTH = 190;
 
 const UNIT_OPTIONS = [
   { value: 'metric', label: 'Metric' },
@@ -53,13 +55,16 @@ function ChoiceRow({
   title: string;
   children: ReactNode;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
         <IconTile icon={icon} />
         <AppText style={styles.title}>{title}</AppText>
       </View>
-      <View style={styles.control}>{children}</View>
+      <View style={[styles.control, { minWidth: MIN_CONTROL_WIDTH * Math.min(fontScale, 1.3) }]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -74,5 +79,5 @@ const styles = StyleSheet.create({
   },
   heading: { minWidth: 112, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { fontWeight: '600' },
-  control: { flexGrow: 1, minWidth: 190 },
+  control: { flexGrow: 1 },
 });

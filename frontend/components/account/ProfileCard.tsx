@@ -30,7 +30,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
         </AppText>
       </View>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label="Change name"
         variant="filled"
         onPress={() => setIsEditing(true)}

@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
 import { brandGradient, contentColumn, spacing, useTheme } from '@/components/ui';
 
-const MIN_ILLUSTRATION_HEIGHT = 64;
+const MIN_ILLUSTRATION_HEIGHT = 52;
 const MAX_ILLUSTRATION_HEIGHT = 420;
 const PANEL_RADIUS = 32;
 
@@ -17,8 +17,9 @@ export function WelcomeLayout({ children }: { children: ReactNode }): ReactEleme
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { width } = useWindowDimensions();
   const [heroHeight, setHeroHeight] = useState(0);
-  const illustrationHeight = Math.min(heroHeight * 0.8, MAX_ILLUSTRATION_HEIGHT);
+  const illustrationHeight = Math.min(heroHeight * 0.84, width * 0.66, MAX_ILLUSTRATION_HEIGHT);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.card }]}>
@@ -26,7 +27,8 @@ export function WelcomeLayout({ children }: { children: ReactNode }): ReactEleme
       <LinearGradient
         colors={brandGradient}
         start={{ x: 0, y: 0 }}
-        end={{ x: 0.5, y: 0.6 }}
+        end={{ x: 0.4, y: 1 }}
+        locations={[0, 0.48]}
         style={[styles.fill, { paddingTop: insets.top }]}
       >
         <ScrollView

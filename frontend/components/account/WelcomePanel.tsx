@@ -25,10 +25,7 @@ export function WelcomePanel(): ReactElement {
   if (isRegistering) {
     return (
       <>
-        <Heading
-          title="Create an account"
-          message="Your first plan is free, and it follows you to any phone."
-        />
+        <Heading title="Get started" message="Your first plan is free." />
         <RegistrationForm initialEmail={email} onEmailChange={setEmail} />
         <SocialSignInButtons />
         <View>

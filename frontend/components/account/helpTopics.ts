@@ -21,7 +21,7 @@ export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic
         icon: 'glyph-tape',
         title: 'Type an exact length',
         answer:
-          'Tap a length on the plan and type what your tape shows, such as 400, 3.5 m or 12′ 6″. Lengths are measured along the face of the wall, from corner to corner inside the room. A typed length holds until you drag that wall.',
+          'Tap a length on the plan and type what your tape shows, such as 400, 3.5\u00a0m or 12′\u00a06″. Lengths are measured along the face of the wall, from corner to corner inside the room. A typed length holds until you drag that wall.',
       },
       {
         icon: 'magnet-outline',
@@ -39,7 +39,7 @@ export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic
         icon: 'color-palette-outline',
         title: 'Colour walls and floors',
         answer:
-          'With Select, tap one side of a wall to paint that side. Tap inside a room to name it and choose its floor.',
+          'With Select, tap one side of a wall to colour that side, or tap inside a room to name it and choose its floor. To colour many in a row, choose Paint.',
       },
     ],
   },

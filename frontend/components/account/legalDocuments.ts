@@ -74,7 +74,7 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
       },
       {
         heading: 'Deleting your data',
-        text: `A deleted plan can be restored for ${LIMITS.deletedPlanRetentionDays} days and is then erased. Deleting your account erases it and its plans from our database and from the phone that you use to do it. The store’s reference for each purchase is kept, without your name, so that a receipt can’t be used twice.`,
+        text: `A deleted plan can be restored for ${LIMITS.deletedPlanRetentionDays} days and is then erased. Deleting your account erases it and its plans from our database and from every phone that is signed in to it. The store’s reference for each purchase is kept, without your name, so that a receipt can’t be used twice.`,
       },
       {
         heading: 'Questions and requests',

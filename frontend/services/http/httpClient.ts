@@ -29,8 +29,8 @@ export interface HttpClient {
   setCredentials(credentials: Credentials): Promise<void>;
   /** Forgets the credentials and returns them, so that the caller can revoke them. */
   clearCredentials(): Promise<Credentials | null>;
-  /** Reports that the server refused the refresh token. The credentials are already cleared. */
-  subscribeToSessionExpiry: Subscribe<void>;
+  /** Reports the server's refusal of the refresh token. The credentials are already cleared. */
+  subscribeToSessionExpiry: Subscribe<ApiError>;
   subscribeToSlowRequests: Subscribe<boolean>;
 }
 
@@ -51,7 +51,7 @@ export function createHttpClient(
   });
   const credentialStore = createCredentialStore(services.secureStorage);
   const slowRequestMonitor = createSlowRequestMonitor();
-  const expiryListeners = new Set<() => void>();
+  const expiryListeners = new Set<(error: ApiError) => void>();
   let currentSession: Session | null = null;
 
   async function sendRequest<Body>(request: HttpRequest, accessToken?: string): Promise<Body> {
@@ -87,7 +87,7 @@ export function createHttpClient(
       if (!isUnauthorized(error)) throw error;
       if (session !== currentSession) return;
       void clearCredentials();
-      expiryListeners.forEach((listener) => listener());
+      expiryListeners.forEach((listener) => listener(toApiError(error)));
     } finally {
       session.pendingRefresh = null;
     }

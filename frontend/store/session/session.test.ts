@@ -156,6 +156,18 @@ describe('ending a session', () => {
       'account/another-user/row',
     ]);
   });
+
+  it('erases the data on next contact when the response to the deletion was lost', async () => {
+    const { api, appActivity, storage, store, user } = await createSignedInDevice();
+    storage.rows.set(`account/${user.id}/row`, '{}');
+    api.failRequests('DELETE /account', 'lost_response');
+    await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({ code: 'network_error' });
+
+    appActivity.setValue(true);
+    await flushPromises();
+
+    expect(storage.rows.has(`account/${user.id}/row`)).toBe(false);
+  });
 });
 
 describe('the account', () => {

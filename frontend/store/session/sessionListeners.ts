@@ -57,7 +57,9 @@ export function startSessionListeners(startListening: StartAppListening): void {
         if (value) dispatch(accountSyncRequested());
       };
       const subscriptions = [
-        extra.http.subscribeToSessionExpiry(() => void dispatch(endSession('expired'))),
+        extra.http.subscribeToSessionExpiry(
+          ({ code }) => void dispatch(endSession(code === 'account_deleted' ? code : 'expired')),
+        ),
         extra.connectivity.subscribe(syncWhenTrue),
         extra.appActivity.subscribe(syncWhenTrue),
       ];

@@ -36,6 +36,9 @@ def refresh_session(session: Session, settings: Settings, refresh_token: str) ->
     claims = decode_refresh_token(settings, refresh_token)
     auth_session = session.get(AuthSession, claims.session_id, with_for_update=True)
     if auth_session is None:
+        # The distinct code tells each of the account's devices to erase its cache.
+        if session.get(User, claims.user_id) is None:
+            raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account was deleted.")
         raise ApiError(ErrorCode.INVALID_REFRESH_TOKEN, "The session was revoked.")
     if auth_session.last_used_token_id not in (claims.token_id, claims.parent_token_id):
         session.delete(auth_session)

@@ -18,6 +18,7 @@ REFRESH_AUDIENCE = "refresh"
 
 
 class RefreshClaims(NamedTuple):
+    user_id: UUID
     session_id: UUID
     token_id: UUID
     # The refresh token that was exchanged for this one.
@@ -37,6 +38,7 @@ def create_token_pair(settings: Settings, auth_session: AuthSession) -> TokenPai
     }
     refresh_claims = {
         "aud": REFRESH_AUDIENCE,
+        "sub": str(auth_session.user_id),
         "sid": str(auth_session.id),
         "jti": str(uuid4()),
         "parent": str(auth_session.last_used_token_id),
@@ -64,4 +66,9 @@ def decode_access_token(settings: Settings, token: str) -> UUID:
 
 def decode_refresh_token(settings: Settings, token: str) -> RefreshClaims:
     claims = decode_token(settings, token, REFRESH_AUDIENCE, ErrorCode.INVALID_REFRESH_TOKEN)
-    return RefreshClaims(UUID(claims["sid"]), UUID(claims["jti"]), UUID(claims["parent"]))
+    return RefreshClaims(
+        user_id=UUID(claims["sub"]),
+        session_id=UUID(claims["sid"]),
+        token_id=UUID(claims["jti"]),
+        parent_token_id=UUID(claims["parent"]),
+    )

@@ -32,7 +32,8 @@
         background: var(--screen);
         color: var(--secondary);
         font:
-          16px/1.45 system-ui,
+          16px/1.45 -apple-system,
+          Roboto,
           sans-serif;
       }
       main {
