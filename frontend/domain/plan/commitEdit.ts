@@ -55,6 +55,16 @@ function relocateOpenings(drafted: Plan, walls: Plan['walls']): Plan['openings']
   return updateCollection(drafted.openings, upserts, []);
 }
 
+/** A new room of the draft describes a region to be. It is not kept when no such region appears. */
+function updateRooms(plan: Plan, drafted: Plan, walls: Plan['walls'], draft: ChangeSet): Plan['rooms'] {
+  if (walls === plan.walls && drafted.rooms === plan.rooms) return plan.rooms;
+  const rooms = repairRooms(walls, drafted.rooms, createEntityId);
+  const unusedIds = draft.rooms
+    .map(({ id }) => id)
+    .filter((id) => !(id in plan.rooms) && !rooms[id]?.isEnclosed);
+  return updateCollection(rooms, [], unusedIds);
+}
+
 /** Checks the openings of the walls that `changes` touch. An edit of walls is blocked by the opening. */
 function findOpeningRefusal(result: Plan, changes: ChangeSet, draft: ChangeSet): EditLimitReason | null {
   const wallIds = new Set([
@@ -89,11 +99,10 @@ export function commitEdit(plan: Plan, draft: EditDraft): EditResult {
   const drafted = applyChangeSet(plan, draftChanges);
   const editedIds = [...draftChanges.walls.map((wall) => wall.id), ...draftChanges.deletedIds];
   const walls = joinEditedWalls(plan.walls, drafted.walls, editedIds, createEntityId);
-  const areRoomsAffected = walls !== plan.walls || drafted.rooms !== plan.rooms;
   const result: Plan = {
     walls,
     openings: relocateOpenings(drafted, walls),
-    rooms: areRoomsAffected ? repairRooms(walls, drafted.rooms, createEntityId) : plan.rooms,
+    rooms: updateRooms(plan, drafted, walls, draftChanges),
   };
 
   const changes = diffPlans(plan, result);

@@ -12,20 +12,21 @@ import type { Opening, Plan, Room, Wall } from '@/types/plan';
 import { createJunction } from './derived/planGeometry';
 import type { HalfEdge, Vertex } from './topology/halfEdges';
 import { findRegionRooms } from './topology/regionRooms';
-import { findInnermostRegion, getTopology } from './topology/topology';
+import { findInnermostRegion, getTopology, type Topology } from './topology/topology';
 import type { Junction } from './types';
 
-const wallIndexCache = new WeakMap<Plan['walls'], GridIndex<HalfEdge>>();
+const wallIndexCache = new WeakMap<Topology, GridIndex<HalfEdge>>();
 
 function getWallIndex(walls: Plan['walls']): GridIndex<HalfEdge> {
-  let wallIndex = wallIndexCache.get(walls);
+  const topology = getTopology(walls);
+  let wallIndex = wallIndexCache.get(topology);
   if (wallIndex === undefined) {
-    const rightSides = getTopology(walls).halfEdges.filter((halfEdge) => halfEdge.side === 'right');
+    const rightSides = topology.halfEdges.filter((halfEdge) => halfEdge.side === 'right');
     const boundsList = rightSides.map(({ wall, halfThickness }) =>
       getSegmentBounds(wall.x1, wall.y1, wall.x2, wall.y2, halfThickness),
     );
     wallIndex = createGridIndex(rightSides, boundsList);
-    wallIndexCache.set(walls, wallIndex);
+    wallIndexCache.set(topology, wallIndex);
   }
   return wallIndex;
 }
@@ -33,14 +34,14 @@ function getWallIndex(walls: Plan['walls']): GridIndex<HalfEdge> {
 export function findRightSide(plan: Plan, wall: Wall): HalfEdge | undefined {
   return getWallIndex(plan.walls)
     .search({ minX: wall.x1, minY: wall.y1, maxX: wall.x1, maxY: wall.y1 })
-    .find((halfEdge) => halfEdge.wall === wall);
+    .find((halfEdge) => halfEdge.wall.id === wall.id);
 }
 
 /** The walls whose bounding box, body included, intersects `bounds`. */
 export function findWallsInBounds(plan: Pick<Plan, 'walls'>, bounds: Bounds): Wall[] {
   return getWallIndex(plan.walls)
     .search(bounds)
-    .map((halfEdge) => halfEdge.wall);
+    .map((halfEdge) => plan.walls[halfEdge.wall.id]);
 }
 
 /** The nearest junction or free wall end within `toleranceCm` of `point`. */

@@ -21,6 +21,21 @@ type Reason = PlanViolation['reason'];
 const ID_PATTERN = /^[A-Za-z0-9_-]{1,36}$/;
 const COLOR_PATTERN = /^#[0-9A-F]{6}$/;
 
+export function isValidColor(color: string): boolean {
+  return COLOR_PATTERN.test(color);
+}
+
+/** `label` without control characters and lone surrogates, cut to the limit in code points. */
+export function toStoredLabel(label: string): string {
+  return [...label]
+    .filter((character) => {
+      const codePoint = character.codePointAt(0) ?? 0;
+      return codePoint >= 0x20 && codePoint !== 0x7f && !isWithin(codePoint, 0xd800, 0xdfff);
+    })
+    .slice(0, LIMITS.maxRoomLabelLength)
+    .join('');
+}
+
 /** False for NaN. */
 function isWithin(value: number, min: number, max: number): boolean {
   return value >= min && value <= max;
@@ -64,17 +79,15 @@ function getWallViolation(wall: Wall): Reason | null {
     isWithin(wall.thicknessCm, LIMITS.minWallThicknessCm, LIMITS.maxWallThicknessCm) &&
     isWithin(wall.heightCm, LIMITS.minWallHeightCm, LIMITS.maxWallHeightCm) &&
     isWithin(wall.lockedLength?.lengthCm ?? 1, Number.MIN_VALUE, MAX_LOCKED_LENGTH_CM) &&
-    COLOR_PATTERN.test(wall.colorLeft) &&
-    COLOR_PATTERN.test(wall.colorRight);
+    isValidColor(wall.colorLeft) &&
+    isValidColor(wall.colorRight);
   return isValid ? null : 'invalid_value';
 }
 
 function getRoomViolation({ polygon, label, floorColor }: Room): Reason | null {
   if (!polygon.every((pair) => pair.every(isValidCoordinate))) return 'outside_plan_bounds';
   const isValid =
-    polygon.length >= 3 &&
-    [...(label ?? '')].length <= LIMITS.maxRoomLabelLength &&
-    COLOR_PATTERN.test(floorColor);
+    polygon.length >= 3 && (label === null || label === toStoredLabel(label)) && isValidColor(floorColor);
   return isValid ? null : 'invalid_value';
 }
 

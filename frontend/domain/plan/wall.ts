@@ -3,6 +3,9 @@ import type { Opening, Wall, WallEnd, WallSide } from '@/types/plan';
 
 export type WallLine = Pick<Wall, 'x1' | 'y1' | 'x2' | 'y2'>;
 
+/** The fields of a wall on which its geometry depends. */
+export type WallShape = WallLine & Pick<Wall, 'id' | 'kind' | 'thicknessCm'>;
+
 export function getWallStart(wall: WallLine): Point {
   return { x: wall.x1, y: wall.y1 };
 }
@@ -36,6 +39,16 @@ export function getWallNormal(wall: WallLine, side: WallSide): Point {
 /** The thickness that the wall occupies on the plan: 0 for a divider. */
 export function getBodyThickness(wall: Pick<Wall, 'kind' | 'thicknessCm'>): number {
   return wall.kind === 'divider' ? 0 : wall.thicknessCm;
+}
+
+export function haveSameShape(a: WallShape, b: WallShape): boolean {
+  return (
+    a.x1 === b.x1 &&
+    a.y1 === b.y1 &&
+    a.x2 === b.x2 &&
+    a.y2 === b.y2 &&
+    getBodyThickness(a) === getBodyThickness(b)
+  );
 }
 
 /** The centre-line point at `offsetCm` from (x1, y1). */

@@ -3,7 +3,7 @@ import type { Plan } from '@/types/plan';
 
 import type { HalfEdge, Vertex } from '../topology/halfEdges';
 import { findRegionRooms } from '../topology/regionRooms';
-import { getTopology } from '../topology/topology';
+import { getTopology, type Topology } from '../topology/topology';
 import type { Junction, PlanGeometry, RoomGeometry, WallGeometry } from '../types';
 import { getRoomGeometry } from './roomGeometry';
 import { getWallGeometry } from './wallGeometry';
@@ -30,9 +30,11 @@ function assignRoomId(roomIds: (string | null)[], boundary: readonly HalfEdge[],
   for (let index = 0; index < boundary.length; index++) roomIds[boundary[index].index] = roomId;
 }
 
-function createPlanGeometry(plan: Plan): PlanGeometry {
-  const { vertices, halfEdges, regions } = getTopology(plan.walls);
-  const regionRooms = findRegionRooms(regions, Object.values(plan.rooms));
+function createPlanGeometry(
+  { vertices, halfEdges, regions }: Topology,
+  storedRooms: Plan['rooms'],
+): PlanGeometry {
+  const regionRooms = findRegionRooms(regions, Object.values(storedRooms));
   const rooms = new Map<string, RoomGeometry>();
   const roomIds = new Array<string | null>(halfEdges.length).fill(null);
   for (let index = 0; index < regions.length; index++) {
@@ -52,14 +54,15 @@ function createPlanGeometry(plan: Plan): PlanGeometry {
   return { walls, rooms, junctions: vertices.map(createJunction), bounds: getOutlineBounds(walls.values()) };
 }
 
-const geometryCache = new WeakMap<Plan['walls'], { rooms: Plan['rooms']; geometry: PlanGeometry }>();
+const geometryCache = new WeakMap<Topology, { rooms: Plan['rooms']; geometry: PlanGeometry }>();
 
-/** Everything derived from a repaired plan. Memoised, and unaffected by a change to the openings. */
+/** Everything derived from a repaired plan. Memoised, and unaffected by openings and by the colours of walls. */
 export function getPlanGeometry(plan: Plan): PlanGeometry {
-  const cached = geometryCache.get(plan.walls);
+  const topology = getTopology(plan.walls);
+  const cached = geometryCache.get(topology);
   if (cached?.rooms === plan.rooms) return cached.geometry;
-  const geometry = createPlanGeometry(plan);
-  geometryCache.set(plan.walls, { rooms: plan.rooms, geometry });
+  const geometry = createPlanGeometry(topology, plan.rooms);
+  geometryCache.set(topology, { rooms: plan.rooms, geometry });
   return geometry;
 }
 

@@ -1,9 +1,10 @@
 import { getPerimeter, getPositiveRings, getSignedArea, type Point } from '@/domain/geometry';
-import type { Room, Wall } from '@/types/plan';
+import type { Room } from '@/types/plan';
 
 import type { HalfEdge } from '../topology/halfEdges';
 import type { Region } from '../topology/topology';
 import type { RoomGeometry, WallSideReference } from '../types';
+import type { WallShape } from '../wall';
 import { getCorner, getFaceEnd, getFaceStart } from './corners';
 
 /** The ring along the faces of `boundary`, or `null` when some face is wholly covered by its neighbours. */
@@ -68,9 +69,9 @@ function createRoomGeometry(room: Room, region: Region, halfEdges: readonly Half
   };
 }
 
-const roomGeometryCache = new WeakMap<Room, { geometry: RoomGeometry; walls: readonly Wall[] }>();
+const roomGeometryCache = new WeakMap<Room, { geometry: RoomGeometry; walls: readonly WallShape[] }>();
 
-function hasSameWalls(halfEdges: readonly HalfEdge[], walls: readonly Wall[]): boolean {
+function hasSameWalls(halfEdges: readonly HalfEdge[], walls: readonly WallShape[]): boolean {
   if (halfEdges.length !== walls.length) return false;
   for (let index = 0; index < walls.length; index++) if (halfEdges[index].wall !== walls[index]) return false;
   return true;

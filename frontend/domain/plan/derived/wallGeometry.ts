@@ -1,8 +1,8 @@
 import { clampNumber, type Point } from '@/domain/geometry';
-import type { Wall } from '@/types/plan';
 
 import { createHalfEdgeGraph, type HalfEdge } from '../topology/halfEdges';
 import type { WallFace, WallGeometry } from '../types';
+import type { WallShape } from '../wall';
 import { getCorner, getFaceEnd, getFaceStart } from './corners';
 import { createWallOutline } from './wallOutline';
 
@@ -44,13 +44,13 @@ function createWallGeometry(
 /** The walls on which a wall's geometry depends. Entities are immutable, so equal identity is equal shape. */
 interface CacheEntry {
   readonly geometry: WallGeometry;
-  readonly rightPrevious: Wall;
-  readonly rightNext: Wall;
-  readonly leftPrevious: Wall;
-  readonly leftNext: Wall;
+  readonly rightPrevious: WallShape;
+  readonly rightNext: WallShape;
+  readonly leftPrevious: WallShape;
+  readonly leftNext: WallShape;
 }
 
-const wallGeometryCache = new WeakMap<Wall, CacheEntry>();
+const wallGeometryCache = new WeakMap<WallShape, CacheEntry>();
 
 /** Returns the same object as for the previous plan when the wall, its neighbours and its rooms are the same. */
 export function getWallGeometry(
@@ -91,7 +91,7 @@ export function getWallGeometry(
  * The outlines and faces of a few unrepaired walls, joined where their endpoints are equal. Every `roomId` is
  * `null`, and a wall of zero length has no entry.
  */
-export function getWallGeometries(walls: readonly Wall[]): Map<string, WallGeometry> {
+export function getWallGeometries(walls: readonly WallShape[]): Map<string, WallGeometry> {
   const { halfEdges } = createHalfEdgeGraph(walls);
   const geometries = new Map<string, WallGeometry>();
   for (let index = 0; index < halfEdges.length; index += 2) {
@@ -101,7 +101,7 @@ export function getWallGeometries(walls: readonly Wall[]): Map<string, WallGeome
 }
 
 /** The outlines of `getWallGeometries`, without the faces. */
-export function getWallOutlines(walls: readonly Wall[]): Map<string, Point[]> {
+export function getWallOutlines(walls: readonly WallShape[]): Map<string, Point[]> {
   const { halfEdges } = createHalfEdgeGraph(walls);
   const outlines = new Map<string, Point[]>();
   for (let index = 0; index < halfEdges.length; index += 2) {

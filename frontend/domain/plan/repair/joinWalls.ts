@@ -1,23 +1,13 @@
 import type { Plan, Wall } from '@/types/plan';
 
 import { updateCollection } from '../changeSet';
-import { getBodyThickness, getWallEnd, getWallStart } from '../wall';
+import { getWallEnd, getWallStart, haveSameShape } from '../wall';
 import type { IdFactory } from './repairIds';
 import { dropExcessEdges, settleGraph } from './settleGraph';
 import { getWallChanges } from './wallChanges';
 import { WallGraph, type SourceWall } from './WallGraph';
 
 type Walls = Plan['walls'];
-
-function hasSameShape(a: Wall, b: Wall): boolean {
-  return (
-    a.x1 === b.x1 &&
-    a.y1 === b.y1 &&
-    a.x2 === b.x2 &&
-    a.y2 === b.y2 &&
-    getBodyThickness(a) === getBodyThickness(b)
-  );
-}
 
 function applyGraph(walls: Walls, graph: WallGraph, sources: SourceWall[], createId: IdFactory): Walls {
   const changes = getWallChanges(graph, sources, createId);
@@ -54,7 +44,7 @@ export function joinEditedWalls(
 ): Walls {
   const reshapedIds = new Set(
     editedIds.filter((id) =>
-      id in before && id in after ? !hasSameShape(before[id], after[id]) : id in before || id in after,
+      id in before && id in after ? !haveSameShape(before[id], after[id]) : id in before || id in after,
     ),
   );
   if (reshapedIds.size === 0) return after;

@@ -2,8 +2,13 @@ import { clampNumber } from '@/domain/geometry';
 import { LIMITS } from '@/types/limits.generated';
 import type { Room, Wall } from '@/types/plan';
 
-import { DEFAULT_WALL_HEIGHT_CM, DEFAULT_WALL_THICKNESS_CM } from '../entities';
-import { isValidCoordinate, MAX_LOCKED_LENGTH_CM } from '../validation';
+import {
+  DEFAULT_FLOOR_COLOR,
+  DEFAULT_WALL_COLOR,
+  DEFAULT_WALL_HEIGHT_CM,
+  DEFAULT_WALL_THICKNESS_CM,
+} from '../entities';
+import { isValidColor, isValidCoordinate, MAX_LOCKED_LENGTH_CM, toStoredLabel } from '../validation';
 import { toStoredCoordinate } from './WallGraph';
 
 const { minWallThicknessCm, maxWallThicknessCm, minWallHeightCm, maxWallHeightCm } = LIMITS;
@@ -13,8 +18,13 @@ function clampSize(valueCm: number, minCm: number, maxCm: number, defaultCm: num
   return Number.isNaN(valueCm) ? defaultCm : clampNumber(valueCm, minCm, maxCm);
 }
 
+function normalizeColor(color: string, defaultColor: string): string {
+  if (color === defaultColor || isValidColor(color)) return color;
+  return isValidColor(color.toUpperCase()) ? color.toUpperCase() : defaultColor;
+}
+
 /**
- * Rounds the coordinates and brings the sizes within the limits. Returns `wall` itself when it needs neither,
+ * Rounds the coordinates and brings the other fields within the limits. Returns `wall` itself when it needs neither,
  * and `null` when a coordinate is not finite.
  */
 export function normalizeWall(wall: Wall): Wall | null {
@@ -33,6 +43,8 @@ export function normalizeWall(wall: Wall): Wall | null {
   const lockedLengthCm = wall.lockedLength?.lengthCm ?? 0;
   const lockedLength =
     lockedLengthCm > 0 && lockedLengthCm <= MAX_LOCKED_LENGTH_CM ? wall.lockedLength : null;
+  const colorLeft = normalizeColor(wall.colorLeft, DEFAULT_WALL_COLOR);
+  const colorRight = normalizeColor(wall.colorRight, DEFAULT_WALL_COLOR);
   const isNormalized =
     Object.is(x1, wall.x1) &&
     Object.is(y1, wall.y1) &&
@@ -40,21 +52,24 @@ export function normalizeWall(wall: Wall): Wall | null {
     Object.is(y2, wall.y2) &&
     thicknessCm === wall.thicknessCm &&
     heightCm === wall.heightCm &&
+    colorLeft === wall.colorLeft &&
+    colorRight === wall.colorRight &&
     lockedLength === wall.lockedLength;
-  return isNormalized ? wall : { ...wall, x1, y1, x2, y2, thicknessCm, heightCm, lockedLength };
+  return isNormalized
+    ? wall
+    : { ...wall, x1, y1, x2, y2, thicknessCm, heightCm, colorLeft, colorRight, lockedLength };
 }
 
-/** Shortens an over-long label. Returns `null` for a room whose polygon cannot be stored. */
+/** Corrects the label and the colour. Returns `null` for a room whose polygon cannot be stored. */
 export function normalizeRoom(room: Room): Room | null {
-  const { polygon, label } = room;
+  const { polygon } = room;
   if (
     polygon.length < 3 ||
     !polygon.every((pair) => isValidCoordinate(pair[0]) && isValidCoordinate(pair[1]))
   ) {
     return null;
   }
-  if (label === null || label.length <= LIMITS.maxRoomLabelLength) return room;
-  // The server counts code points.
-  const shortLabel = [...label].slice(0, LIMITS.maxRoomLabelLength).join('');
-  return shortLabel === label ? room : { ...room, label: shortLabel };
+  const label = room.label === null ? null : toStoredLabel(room.label);
+  const floorColor = normalizeColor(room.floorColor, DEFAULT_FLOOR_COLOR);
+  return label === room.label && floorColor === room.floorColor ? room : { ...room, label, floorColor };
 }

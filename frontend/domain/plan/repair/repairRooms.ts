@@ -49,17 +49,22 @@ function findParentRoom(roomIndex: GridIndex<RoomShape>, region: Region): Room |
 }
 
 /** The seed includes the walls' timestamps, so that the id of a room that was deleted does not recur. */
-function getRoomSeed({ boundaries, ring }: Region): string {
-  const wallVersions = boundaries[0].map(({ wall }) => `${wall.id}@${wall.updatedAt}`).sort();
+function getRoomSeed({ boundaries, ring }: Region, walls: Plan['walls']): string {
+  const wallVersions = boundaries[0].map(({ wall }) => `${wall.id}@${walls[wall.id].updatedAt}`).sort();
   return [...wallVersions, ...toCoordinatePairs(ring)].join();
 }
 
-function createRooms(regions: readonly Region[], rooms: readonly Room[], createId: IdFactory): Room[] {
+function createRooms(
+  regions: readonly Region[],
+  walls: Plan['walls'],
+  rooms: readonly Room[],
+  createId: IdFactory,
+): Room[] {
   const roomIndex = regions.length > 0 && rooms.length > 0 ? createRoomIndex(rooms) : undefined;
   return regions.map((region) => {
     const parent = roomIndex && findParentRoom(roomIndex, region);
     return createRoom({
-      id: createId(() => getRoomSeed(region)),
+      id: createId(() => getRoomSeed(region, walls)),
       polygon: toCoordinatePairs(region.ring),
       kind: parent?.kind,
       floorColor: parent?.floorColor,
@@ -101,7 +106,7 @@ export function repairRooms(walls: Plan['walls'], rooms: Plan['rooms'], createId
       isEnclosed: true,
       polygon: toCoordinatePairs(ring),
     })),
-    ...createRooms(newRegions, roomList, createId),
+    ...createRooms(newRegions, walls, roomList, createId),
     ...openedRooms.filter((room) => room.isEnclosed).map((room) => ({ ...room, isEnclosed: false })),
   ];
   const deletedIds = getExcessRooms(openedRooms).map((room) => room.id);

@@ -1,7 +1,7 @@
 import { PointMap, type Point } from '@/domain/geometry';
-import type { Wall, WallSide } from '@/types/plan';
+import type { WallSide } from '@/types/plan';
 
-import { getBodyThickness, getWallLength } from '../wall';
+import { getBodyThickness, getWallLength, type WallShape } from '../wall';
 
 export interface Vertex extends Point {
   /** The half-edges that start here, in clockwise order on the screen. */
@@ -12,7 +12,7 @@ export interface Vertex extends Point {
 export interface HalfEdge {
   /** The position in `HalfEdgeGraph.halfEdges`. */
   readonly index: number;
-  readonly wall: Wall;
+  readonly wall: WallShape;
   /** The wall's right side runs from (x1, y1) to (x2, y2), and its left side runs back. */
   readonly side: WallSide;
   readonly origin: Vertex;
@@ -36,7 +36,7 @@ export interface HalfEdgeGraph {
 
 function createHalfEdge(
   index: number,
-  wall: Wall,
+  wall: WallShape,
   side: WallSide,
   origin: Vertex,
   destination: Vertex,
@@ -71,7 +71,7 @@ function createHalfEdge(
 }
 
 /** Links the walls that share an endpoint exactly. Walls of zero length are left out. */
-export function createHalfEdgeGraph(walls: readonly Wall[]): HalfEdgeGraph {
+export function createHalfEdgeGraph(walls: readonly WallShape[]): HalfEdgeGraph {
   const vertexMap = new PointMap<Vertex>();
   const vertices: Vertex[] = [];
   const halfEdges: HalfEdge[] = [];

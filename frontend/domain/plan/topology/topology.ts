@@ -1,6 +1,7 @@
 import { createGridIndex, getBounds, getSignedArea, isPointInPolygon, type Point } from '@/domain/geometry';
 import type { Plan } from '@/types/plan';
 
+import { haveSameShape, type WallShape } from '../wall';
 import { createHalfEdgeGraph, type HalfEdge, type HalfEdgeGraph } from './halfEdges';
 import { getOuterRing } from './outerRing';
 
@@ -75,8 +76,8 @@ function attachHoles(regions: readonly Region[], groupBoundaries: readonly HalfE
   }
 }
 
-function createTopology(walls: Plan['walls']): Topology {
-  const { vertices, halfEdges } = createHalfEdgeGraph(Object.values(walls));
+function createTopology(walls: readonly WallShape[]): Topology {
+  const { vertices, halfEdges } = createHalfEdgeGraph(walls);
   const regions: Region[] = [];
   const groupBoundaries: HalfEdge[][] = [];
   const boundaries = traceBoundaries(halfEdges);
@@ -93,14 +94,31 @@ function createTopology(walls: Plan['walls']): Topology {
   return { vertices, halfEdges, regions };
 }
 
-const topologyCache = new WeakMap<Plan['walls'], Topology>();
-
-/** The junctions and enclosed regions of joined walls. Memoised per `walls` object. */
-export function getTopology(walls: Plan['walls']): Topology {
-  let topology = topologyCache.get(walls);
-  if (topology === undefined) {
-    topology = createTopology(walls);
-    topologyCache.set(walls, topology);
+function haveSameShapes(a: readonly WallShape[], b: readonly WallShape[]): boolean {
+  if (a.length !== b.length) return false;
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index] && !(a[index].id === b[index].id && haveSameShape(a[index], b[index])))
+      return false;
   }
+  return true;
+}
+
+const topologyCache = new WeakMap<Plan['walls'], Topology>();
+let latest: { walls: readonly WallShape[]; topology: Topology } | undefined;
+
+/**
+ * The junctions and enclosed regions of joined walls. Memoised per `walls` object, and shared with the latest
+ * walls when only colours, locks or timestamps differ, as they do each time the store stamps an edit.
+ */
+export function getTopology(walls: Plan['walls']): Topology {
+  const cached = topologyCache.get(walls);
+  if (cached !== undefined) return cached;
+  const wallList = Object.values(walls);
+  const topology =
+    latest !== undefined && haveSameShapes(latest.walls, wallList)
+      ? latest.topology
+      : createTopology(wallList);
+  latest = { walls: wallList, topology };
+  topologyCache.set(walls, topology);
   return topology;
 }
