@@ -2,6 +2,7 @@ import { getLeftNormal } from '@/domain/geometry';
 import {
   commitEdit,
   getOpeningsOfWall,
+  getPlanGeometry,
   getWallDirection,
   getWallStart,
   type AppliedEdit,
@@ -99,6 +100,15 @@ export function commitKeepingLocks(plan: Plan, draft: EditDraft, fixedWallIds: s
     : [];
   const edit = extendEditWithWalls(plan, result, relockedWalls);
   return finishEdit(plan, restoreLockedLengths(plan, edit, draft, fixedWallIds));
+}
+
+/** Commits a typed change of a room's shape. It is refused when walls would run through other walls. */
+export function commitReshaping(plan: Plan, draft: EditDraft): EditResult {
+  const result = commitReleasingLocks(plan, draft);
+  const countRooms = (candidate: Plan): number => getPlanGeometry(candidate).rooms.size;
+  return result.status === 'applied' && countRooms(result.plan) !== countRooms(plan)
+    ? refuseEdit('rooms_overlap')
+    : result;
 }
 
 /** Commits a drag. Drawing keeps locked lengths, and moving existing walls unlocks those it changes. */

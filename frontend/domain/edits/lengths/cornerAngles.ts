@@ -2,6 +2,7 @@ import {
   clampNumber,
   getAngleDeg,
   getDirectionFromAngle,
+  getDotProduct,
   normalizeAngleDeg,
   rotatePoint,
   type Point,
@@ -9,11 +10,12 @@ import {
 import { getOpeningsOfWall, type EditDraft, type EditResult, type Junction } from '@/domain/plan';
 import type { Plan } from '@/types/plan';
 
-import { commitKeepingLocks, commitReleasingLocks } from '../commitDraft';
+import { commitKeepingLocks, commitReshaping } from '../commitDraft';
 import { findDraftViolation } from '../movement/draftViolations';
 import { getMovedWalls } from '../movement/moveJunctions';
 import { createDraft, createUnchangedResult, refuseEdit } from '../results';
 import {
+  createBranch,
   findCorner,
   getBranches,
   getConnectedJunctions,
@@ -137,5 +139,9 @@ export function setCornerAngle(
     turnedWallId: movingWallId,
   });
   if (breaksLocks) return refuseEdit('locked_length_conflict');
-  return violation ? refuseEdit(violation) : commitReleasingLocks(plan, draft);
+  if (violation) return refuseEdit(violation);
+  // The solver finds the wall's line. Past a half turn the wall lies on it pointing the wrong way.
+  const turnedWall = draft.changes.walls.find(({ id }) => id === movingWallId);
+  const isTurned = turnedWall && getDotProduct(createBranch(turnedWall, moving.end).direction, direction) > 0;
+  return isTurned ? commitReshaping(plan, draft) : refuseEdit('wall_too_short');
 }

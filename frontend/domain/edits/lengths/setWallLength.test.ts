@@ -183,6 +183,20 @@ describe('a rectangular room', () => {
     ]);
   });
 
+  it('refuses a length that would put a wall through a room inside it', () => {
+    const plan = createPlan([
+      RECTANGLE,
+      [
+        [250, 100],
+        [350, 100],
+        [350, 200],
+        [250, 200],
+        [250, 100],
+      ],
+    ]);
+    expect(typeLength(plan, [200, 1], 300)).toEqual({ status: 'refused', reason: 'rooms_overlap' });
+  });
+
   it('refuses a length that would cut a window in the opposite wall', () => {
     expect(typeLength(addWindowAt(room, 340, 310), [200, 1], 300)).toEqual({
       status: 'refused',

@@ -3,7 +3,7 @@ import { getOppositeEnd, getWallDirection, type EditResult, type WallSideReferen
 import { LIMITS } from '@/types/limits.generated';
 import type { Plan, WallEnd } from '@/types/plan';
 
-import { commitReleasingLocks } from '../commitDraft';
+import { commitReleasingLocks, commitReshaping } from '../commitDraft';
 import { createDraft, createUnchangedResult, refuseEdit } from '../results';
 import { areParallel, getBranches, getWallJunction, getWallJunctions, isFreeEnd } from '../topology/branches';
 import { getFace, WALL_SIDES } from '../topology/faces';
@@ -51,7 +51,12 @@ export function setWallLength(
 
   const resizedWall = draft.changes.walls.find(({ id }) => id === wallId) ?? wall;
   const walls = [...draft.changes.walls.filter(({ id }) => id !== wallId), lockWall(resizedWall, faceLength)];
-  return commitReleasingLocks(plan, createDraft({ ...draft.changes, walls }));
+  // Lengthening an open outline may close it, which is a new room and no collision.
+  const isOpenOutline = getFace(plan, faceLength).roomId === null || junctions.some(isFreeEnd);
+  return (isOpenOutline ? commitReleasingLocks : commitReshaping)(
+    plan,
+    createDraft({ ...draft.changes, walls }),
+  );
 }
 
 /** The number of rooms that change shape when the walls across `end` move, or -1 when there is none. */

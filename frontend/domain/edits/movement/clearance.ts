@@ -1,4 +1,4 @@
-import { getDotProduct, subtractPoints, type Point } from '@/domain/geometry';
+import { getDotProduct, interpolatePoints, subtractPoints, type Point } from '@/domain/geometry';
 import { getBodyThickness, getOffsetOnWall, getWallEnd, getWallLength, getWallStart } from '@/domain/plan';
 import type { Plan, Wall } from '@/types/plan';
 
@@ -10,25 +10,24 @@ import { getMinWallSpacingCm } from './slideJunctions';
 
 /** How far `wall` travels along `normal` before its centre line meets that of `obstacle`. */
 function getDistanceAhead(wall: Wall, normal: Point, obstacle: Wall): number {
-  const [first, second] = [getWallStart(obstacle), getWallEnd(obstacle)]
-    .map((point) => ({
-      offsetCm: getOffsetOnWall(wall, point),
-      distanceCm: getDotProduct(subtractPoints(point, getWallStart(wall)), normal),
-    }))
-    .sort((a, b) => a.offsetCm - b.offsetCm);
-  const startCm = Math.max(first.offsetCm, LENGTH_TOLERANCE_CM);
-  const endCm = Math.min(second.offsetCm, getWallLength(wall) - LENGTH_TOLERANCE_CM);
-  if (startCm > endCm) return Infinity;
-  const spanCm = second.offsetCm - first.offsetCm;
-  const distancesCm =
-    spanCm < LENGTH_TOLERANCE_CM
-      ? [first.distanceCm, second.distanceCm]
-      : [startCm, endCm].map(
-          (offsetCm) =>
-            first.distanceCm +
-            ((second.distanceCm - first.distanceCm) * (offsetCm - first.offsetCm)) / spanCm,
-        );
-  const distanceCm = Math.min(...distancesCm);
+  const [start, end] = [getWallStart(obstacle), getWallEnd(obstacle)];
+  const startOffsetCm = getOffsetOnWall(wall, start);
+  const endOffsetCm = getOffsetOnWall(wall, end);
+  const minOffsetCm = Math.max(Math.min(startOffsetCm, endOffsetCm), LENGTH_TOLERANCE_CM);
+  const maxOffsetCm = Math.min(
+    Math.max(startOffsetCm, endOffsetCm),
+    getWallLength(wall) - LENGTH_TOLERANCE_CM,
+  );
+  if (minOffsetCm > maxOffsetCm) return Infinity;
+
+  // The nearest point is one end of the part of `obstacle` that lies in the strip which `wall` sweeps.
+  const spanCm = endOffsetCm - startOffsetCm;
+  const getDistanceAt = (offsetCm: number, ratioWhenPerpendicular: number): number => {
+    const ratio =
+      Math.abs(spanCm) < LENGTH_TOLERANCE_CM ? ratioWhenPerpendicular : (offsetCm - startOffsetCm) / spanCm;
+    return getDotProduct(subtractPoints(interpolatePoints(start, end, ratio), getWallStart(wall)), normal);
+  };
+  const distanceCm = Math.min(getDistanceAt(minOffsetCm, 0), getDistanceAt(maxOffsetCm, 1));
   return distanceCm > LENGTH_TOLERANCE_CM ? distanceCm : Infinity;
 }
 

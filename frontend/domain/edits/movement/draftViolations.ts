@@ -1,10 +1,12 @@
-import { expandBounds, getBounds, getSignedDistanceToLine, type Bounds } from '@/domain/geometry';
+import { doBoundsIntersect, getSegmentBounds, getSignedDistanceToLine, type Bounds } from '@/domain/geometry';
 import {
   findWallsInBounds,
   getBodyThickness,
   getOffsetOnWall,
   getOpeningsOfWall,
+  getOpeningSpan,
   getWallEnd,
+  getWallEndpoint,
   getWallLength,
   getWallStart,
   type EditDraft,
@@ -13,8 +15,9 @@ import {
 import { LIMITS } from '@/types/limits.generated';
 import type { ChangeSet, Opening, Plan, Wall } from '@/types/plan';
 
-import { isOpeningBetweenCorners } from '../openings/openingFit';
+import { isOpeningBetweenCorners, isOpeningInInterval } from '../openings/openingFit';
 import { FIT_TOLERANCE_CM } from '../tolerances';
+import { getWallJunction, isFreeEnd } from '../topology/branches';
 
 /** Walls that meet at under 6° merge or continue one another rather than cross. */
 const MIN_CROSSING_SINE = 0.1;
@@ -54,36 +57,60 @@ function doesWallBlockOpening(wall: Wall, host: Wall, opening: Opening): boolean
   });
 }
 
-function getReachBounds(walls: readonly Wall[]): Bounds {
-  const endpoints = walls.flatMap((wall) => [getWallStart(wall), getWallEnd(wall)]);
-  return expandBounds(getBounds(endpoints), LIMITS.maxWallThicknessCm / 2);
+function getReachBounds({ x1, y1, x2, y2, thicknessCm }: Wall): Bounds {
+  return getSegmentBounds(x1, y1, x2, y2, thicknessCm);
+}
+
+/** False for a joined wall that only stretches along its own line, behind the wall that pulls it. */
+function canReachOtherWalls(plan: Plan, wall: Wall): boolean {
+  const original = plan.walls[wall.id];
+  if (!original) return true;
+  const isStartFixed = wall.x1 === original.x1 && wall.y1 === original.y1;
+  const isEndFixed = wall.x2 === original.x2 && wall.y2 === original.y2;
+  if (isStartFixed === isEndFixed) return true;
+  const movedEnd = isStartFixed ? 'end' : 'start';
+  const sidewaysCm = getSignedDistanceToLine(
+    getWallEndpoint(wall, movedEnd),
+    getWallStart(original),
+    getWallEnd(original),
+  );
+  return Math.abs(sidewaysCm) > FIT_TOLERANCE_CM || isFreeEnd(getWallJunction(plan, wall.id, movedEnd));
 }
 
 /** The openings that `changes` leave outside their wall or put another wall through. */
 export function findBlockedOpenings(plan: Plan, changes: ChangeSet): Opening[] {
   const changedWalls = new Map(changes.walls.map((wall) => [wall.id, wall]));
-  const staticWalls = findWallsInBounds(plan, getReachBounds(changes.walls)).filter(
-    ({ id }) => !changedWalls.has(id) && !changes.deletedIds.includes(id),
-  );
-  const isBlockedBy = (walls: readonly Wall[], host: Wall, opening: Opening): boolean =>
-    walls.some((wall) => wall !== host && doesWallBlockOpening(wall, host, opening)) &&
-    // An imported opening may already overlap a corner. It must not freeze the walls around it.
+  const reachingWalls = changes.walls.filter((wall) => canReachOtherWalls(plan, wall));
+  const reachBounds = reachingWalls.map(getReachBounds);
+  const findStaticWalls = (bounds: Bounds): Wall[] =>
+    findWallsInBounds(plan, bounds).filter(
+      ({ id }) => !changedWalls.has(id) && !changes.deletedIds.includes(id),
+    );
+  // An imported opening may already overlap a corner. It must not freeze the walls around it.
+  const isBlockedBy = (wall: Wall, host: Wall, opening: Opening): boolean =>
+    wall !== host &&
+    doesWallBlockOpening(wall, host, opening) &&
     isOpeningBetweenCorners(plan, plan.openings[opening.id]);
 
-  const movedOpenings = changes.openings.filter((opening) => {
+  const blockedOpenings = changes.openings.filter((opening) => {
     const host = changedWalls.get(opening.wallId);
+    if (!host || !isOpeningInInterval(opening, { startCm: 0, endCm: getWallLength(host) })) return true;
+    const { start, end } = getOpeningSpan(host, opening);
+    const bounds = getSegmentBounds(start.x, start.y, end.x, end.y, host.thicknessCm);
     return (
-      !host ||
-      opening.offsetCm < -FIT_TOLERANCE_CM ||
-      opening.offsetCm + opening.widthCm > getWallLength(host) + FIT_TOLERANCE_CM ||
-      isBlockedBy(changes.walls, host, opening) ||
-      isBlockedBy(staticWalls, host, opening)
+      reachingWalls.some(
+        (wall, index) => doBoundsIntersect(reachBounds[index], bounds) && isBlockedBy(wall, host, opening),
+      ) || findStaticWalls(bounds).some((wall) => isBlockedBy(wall, host, opening))
     );
   });
-  const staticOpenings = staticWalls.flatMap((host) =>
-    getOpeningsOfWall(plan, host.id).filter((opening) => isBlockedBy(changes.walls, host, opening)),
-  );
-  return [...movedOpenings, ...staticOpenings];
+  reachingWalls.forEach((wall, index) => {
+    for (const host of findStaticWalls(reachBounds[index])) {
+      blockedOpenings.push(
+        ...getOpeningsOfWall(plan, host.id).filter((opening) => isBlockedBy(wall, host, opening)),
+      );
+    }
+  });
+  return blockedOpenings;
 }
 
 /** Why a draft that adds or moves walls cannot be committed, judged from its neighbourhood alone. */

@@ -57,7 +57,7 @@ export function getFarJunction(plan: Plan, branch: Branch): Junction {
   return getWallJunction(plan, branch.wall.id, getOppositeEnd(branch.end));
 }
 
-function createBranch(wall: Wall, end: WallEnd): Branch {
+export function createBranch(wall: Wall, end: WallEnd): Branch {
   const direction = getWallDirection(wall);
   return { wall, end, direction: end === 'start' ? direction : scaleVector(direction, -1) };
 }

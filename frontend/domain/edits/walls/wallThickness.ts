@@ -82,6 +82,8 @@ export function setWallThickness(
   const thicknessCm = clampThickness(parameters.thicknessCm);
   if (!wall || wall.kind === 'divider' || wall.thicknessCm === thicknessCm)
     return createUnchangedResult(plan);
+  // The walls of a solid block are hidden inside its outside size.
+  if (findSolidBlockOfWall(plan, wall.id)) return createUnchangedResult(plan);
   const insideFace = findInsideFace(plan, wall.id);
   const fixedSide = insideFace ?? parameters.fixedSide ?? findOpenOutlineFace(plan, wall);
   const { walls } = getRun(
