@@ -58,6 +58,8 @@ class Settings(DatabaseSettings):
     registration_limit_per_address: RateLimit = "20/hour"
     password_reset_limit_per_account: RateLimit = "3/15 minutes"
     password_reset_limit_per_address: RateLimit = "20/hour"
+    # Each Play receipt costs a request from the app's Play Developer API quota.
+    play_receipt_limit_per_account: RateLimit = "60/hour"
 
     def get_public_url(self, path: str) -> str:
         return str(self.public_url).rstrip("/") + path

@@ -136,6 +136,13 @@ def test_malformed_token_is_refused_without_request(account, play_server, token)
     assert play_server.requested_paths == []
 
 
+def test_receipt_beyond_rate_limit_is_refused(account, settings):
+    settings.play_receipt_limit_per_account = "1/hour"
+    submit_token(account)
+
+    assert get_error(submit_token(account)) == (429, "rate_limited")
+
+
 def test_outage_is_reported_as_unavailable(account, play_server):
     play_server.failing_methods = {"GET"}
 

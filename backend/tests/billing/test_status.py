@@ -45,6 +45,17 @@ def test_new_account_is_on_free_tier(account):
     assert status["capabilities"]["planLimit"] == 1
 
 
+def test_former_subscriber_differs_from_free_tier_only_in_export(
+    account, create_account, advance_time
+):
+    former_subscriber = create_account(Tier.STARTER)
+    advance_time(days=31)
+
+    free, former = (get_status(user)["capabilities"] for user in (account, former_subscriber))
+
+    assert {name for name in free if free[name] != former[name]} == {"canExport"}
+
+
 def test_highest_active_tier_applies(create_account, submit_transaction):
     account = create_account(Tier.PROFESSIONAL)
 

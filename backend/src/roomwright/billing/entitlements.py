@@ -34,5 +34,16 @@ def get_tier(session: Session, user_id: UUID) -> Tier:
     return entitlement.tier if entitlement else Tier.FREE
 
 
-def get_capabilities(session: Session, user_id: UUID) -> Capabilities:
-    return CAPABILITIES_BY_TIER[get_tier(session, user_id)]
+def get_capabilities(session: Session, user_id: UUID, tier: Tier) -> Capabilities:
+    """Return the capabilities of `tier`. A former subscriber also keeps the right to export."""
+    capabilities = CAPABILITIES_BY_TIER[tier]
+    if not capabilities.can_export and _has_subscribed(session, user_id):
+        return capabilities.model_copy(update={"can_export": True})
+    return capabilities
+
+
+def _has_subscribed(session: Session, user_id: UUID) -> bool:
+    query = select(Entitlement.id).where(
+        Entitlement.user_id == user_id, ~col(Entitlement.is_revoked)
+    )
+    return session.exec(query.limit(1)).first() is not None

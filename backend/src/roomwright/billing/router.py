@@ -13,7 +13,9 @@ from roomwright.billing.schemas import (
     CreditHistoryPage,
     PurchaseRequest,
 )
-from roomwright.dependencies import AppServices, DatabaseSession
+from roomwright.billing.verification import Store
+from roomwright.dependencies import AppServices, AppSettings, DatabaseSession
+from roomwright.rate_limits import AppRateLimiter
 from roomwright.schemas import MAX_SAFE_INTEGER
 
 router = APIRouter(prefix="/billing", tags=["billing"])
@@ -32,9 +34,16 @@ async def get_billing_offers() -> BillingOffers:
 
 @router.post("/purchases", dependencies=[Depends(get_current_capabilities)])
 def submit_purchase(
-    session: DatabaseSession, services: AppServices, user: CurrentUser, body: PurchaseRequest
+    session: DatabaseSession,
+    settings: AppSettings,
+    services: AppServices,
+    limiter: AppRateLimiter,
+    user: CurrentUser,
+    body: PurchaseRequest,
 ) -> BillingStatus:
     """Record a new or restored purchase. A repeated receipt changes nothing."""
+    if body.store is Store.PLAY:
+        limiter.count_attempt("Play receipt", str(user.id), settings.play_receipt_limit_per_account)
     service.submit_purchase(session, services, user.id, body)
     return service.get_billing_status(session, user.id)
 

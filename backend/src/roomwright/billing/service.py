@@ -7,7 +7,7 @@ from sqlmodel import Session
 
 from roomwright.billing import ledger
 from roomwright.billing.credits import get_credit_balance, settle_credits
-from roomwright.billing.entitlements import find_current_entitlement
+from roomwright.billing.entitlements import find_current_entitlement, get_capabilities
 from roomwright.billing.play_sync import record_play_purchase
 from roomwright.billing.products import CREDIT_COUNT_BY_PRODUCT_ID, TIER_BY_PRODUCT_ID
 from roomwright.billing.purchases import record_notified_purchase, record_purchase
@@ -36,7 +36,7 @@ def get_billing_status(session: Session, user_id: UUID) -> BillingStatus:
         period_end=entitlement.period_end if entitlement else None,
         will_renew=entitlement.will_renew if entitlement else False,
         source=entitlement.source if entitlement else None,
-        capabilities=CAPABILITIES_BY_TIER[tier],
+        capabilities=get_capabilities(session, user_id, tier),
         credits=balance,
     )
 
