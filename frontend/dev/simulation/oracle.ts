@@ -1,4 +1,4 @@
-import { getDistanceToSegment, getMidpoint, type Point } from '@/domain/geometry';
+import { getDistanceToSegment, getMidpoint, getSignedDistanceToLine, type Point } from '@/domain/geometry';
 import { getWallEnd, getWallLength, getWallStart } from '@/domain/plan';
 import { findEntity, type PlanReplica } from '@/domain/sync';
 import { LIMITS } from '@/types/limits.generated';
@@ -75,8 +75,13 @@ function matchesVersion(entity: Entity, version: Entity): boolean {
   if (entity.updatedAt !== version.updatedAt) return false;
   if (!MANUAL_FIELDS.every((field) => values[field] === expectedValues[field])) return false;
   if (!('x1' in entity && 'x1' in version)) return true;
-  // Repair shortens a wall and shifts its ends, in more than one merge.
-  return getSamplePoints(entity).every((point) => isNearWall(point, version, 2 * JOIN_DISTANCE_CM));
+  // Repair shortens a wall, extends it over one that it overlaps, and shifts its ends, in more than one merge.
+  const isInLine = (point: Point): boolean =>
+    Math.abs(getSignedDistanceToLine(point, getWallStart(entity), getWallEnd(entity))) <=
+    2 * JOIN_DISTANCE_CM;
+  const isAlong = (a: Wall, b: Wall): boolean =>
+    getSamplePoints(a).some((point) => isNearWall(point, b, JOIN_DISTANCE_CM));
+  return getSamplePoints(version).every(isInLine) && (isAlong(entity, version) || isAlong(version, entity));
 }
 
 export function createOracle(): Oracle {
@@ -122,9 +127,11 @@ export function createOracle(): Oracle {
 
   function checkSyncStep(before: PlanReplica, after: PlanReplica): void {
     for (const entity of listEntities(after.plan)) {
-      if (findEntity(before.plan, entity.id) || findEntity(after.base, entity.id)) continue;
-      increment(additionCounts, entity.id);
-      addVersion(entity);
+      const isNew = !findEntity(before.plan, entity.id) && !findEntity(after.base, entity.id);
+      if (isNew) increment(additionCounts, entity.id);
+      // Repair derives ids from content, so a segment that it splits off again can have its former id.
+      const isRepaired = [before.plan, after.base].every((plan) => findEntity(plan, entity.id) !== entity);
+      if (isNew || (isRepaired && isUneditedSegment(entity))) addVersion(entity);
     }
     for (const { id } of [...listEntities(before.plan), ...listEntities(after.base)]) {
       if (findEntity(after.plan, id) || deletionCounts.has(id) || repairRemovedIds.has(id)) continue;
@@ -148,7 +155,9 @@ export function createOracle(): Oracle {
       } else if (!wasRemoved && entity.updatedAt < (latestSavedTime ?? 0)) {
         violations.push(`${id} is older than its latest saved edit`);
       } else if (!versions.some((version) => matchesVersion(entity, version))) {
-        violations.push(`No edit wrote ${JSON.stringify(entity)}`);
+        violations.push(
+          `${JSON.stringify(entity)} is none of its edited versions ${JSON.stringify(versions)}`,
+        );
       }
     }
   }

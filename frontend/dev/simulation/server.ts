@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const BACKEND_DIRECTORY = resolve(__dirname, '../../../backend');
@@ -29,8 +30,12 @@ export async function startDevServer(port: number): Promise<DevServer> {
 
   const child = spawn('.venv/bin/python', ['-m', 'dev', '--port', String(port), '--reset-database'], {
     cwd: BACKEND_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: databaseUrl.toString() },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    // The database is disposable, so a commit need not wait for the disk.
+    env: { ...process.env, DATABASE_URL: databaseUrl.toString(), PGOPTIONS: '-c synchronous_commit=off' },
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+  createInterface(child.stderr).on('line', (line) => {
+    if (!line.startsWith('INFO:')) console.error(line);
   });
   const exit = once(child, 'exit');
   process.once('exit', () => child.kill());

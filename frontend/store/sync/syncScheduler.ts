@@ -55,10 +55,16 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
     dispatch(syncFlagsChanged({ isRetryScheduled: true }));
   }
 
+  const isRefused = (planId: string): boolean => !!selectPlanRecord(getState(), planId)?.refusalReason;
+
   async function pushNow(planId: string, shouldRetryRefused = false): Promise<RefusalReason | null> {
     try {
       await (billingRefresh ??= runBillingRefresh());
-      return await synchronizer.pushChanges(planId, shouldRetryRefused);
+      const wasRefused = isRefused(planId);
+      const refusalReason = await synchronizer.pushChanges(planId, shouldRetryRefused);
+      // A refusal shows that the tier or the list has changed.
+      if (!wasRefused && isRefused(planId)) void syncAccount();
+      return refusalReason;
     } catch (error) {
       scheduleRetry(error);
       return null;
@@ -114,7 +120,9 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
   const cacheAllPlans = coalesceCalls(async () => {
     if (!selectCapabilities(getState())?.hasOfflineAccess) return;
     const planIds = selectLiveRecords(getState()).map(({ summary }) => summary.id);
-    await forEachPlan(planIds, async (planId) => isStale(planId) && pullNow(planId));
+    await forEachPlan(planIds, async (planId) => {
+      if (isStale(planId) && !getState().sync.hasStorageFailure) await pullNow(planId);
+    });
   });
 
   async function pushAllPlans(): Promise<void> {
@@ -129,19 +137,17 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
   const runAccountSync = coalesceCalls(async () => {
     retryTimer.cancel();
     const previousFailureCount = failureCount;
+    const hasSucceeded = (): boolean => failureCount === previousFailureCount;
     if (await loadAccount()) await pushAllPlans();
     if (await refreshList('live')) {
       await Promise.all([billingRefresh, ...getRetainedPlanIds().filter(isStale).map(pullNow)]);
       // Edits made while the server counted as unreachable have not asked for a push.
       for (const record of selectPlanRecords(getState())) {
-        if (failureCount === previousFailureCount && countPendingChanges(record) > 0)
-          requestPush(record.summary.id);
+        if (hasSucceeded() && countPendingChanges(record) > 0) requestPush(record.summary.id);
       }
-      void cacheAllPlans();
+      void cacheAllPlans().then(() => hasSucceeded() && retryTimer.reset());
     }
-    if (failureCount > previousFailureCount) return;
-    retryTimer.reset();
-    dispatch(syncFlagsChanged({ isRetryScheduled: false }));
+    if (hasSucceeded()) dispatch(syncFlagsChanged({ isRetryScheduled: false }));
   });
 
   function syncAccount(): Promise<void> {
