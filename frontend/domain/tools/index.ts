@@ -1,4 +1,5 @@
-export { getLoupeCenter, LOUPE_RADIUS_PX } from './preview/loupePosition';
+export { getTapePill, layoutLivePills, type LivePill } from './preview/livePills';
+export { getLoupePosition, LOUPE_RADIUS_PX } from './preview/loupePosition';
 export { drawDragPreview, drawTape } from './preview/previewShapes';
 export * from './toolMachine';
 export { getEdgeScrollVelocity } from './touches/edgeScroll';

@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/geometry/types';
+import type { Bounds, Point } from '@/domain/geometry/types';
 import type { EditLimitReason, EditResult } from '@/domain/plan/types';
 import type {
   FloorMaterial,
@@ -43,6 +43,7 @@ export interface ToolContext {
   isReadOnly: boolean;
   /** Screen points per centimetre. Tolerances are divided by it, so they are constant on the screen. */
   scale: number;
+  visibleBounds: Bounds;
   findLabelAt(point: Point): LengthTarget | null;
 }
 
@@ -62,13 +63,16 @@ export interface Snap {
   guides: Guide[];
 }
 
-export interface Dimension {
+/** A length along the face `side` of a wall, with `start` and `end` in the wall's direction. */
+export interface LiveDimension {
   start: Point;
   end: Point;
-  /** The side of start-to-end that the dimension line is drawn on. */
   side: WallSide;
-  /** The wall thickness between the measured segment and the dimension line. */
-  clearanceCm: number;
+  thicknessCm: number;
+  /** Prefers to be drawn on the wall's other side. */
+  isBehindWall: boolean;
+  /** Written as an opening's sizes are, not as a wall length. */
+  isSize?: boolean;
   angleDeg?: number;
 }
 
@@ -88,10 +92,12 @@ export interface DragPreview {
   floorPatches: FloorPatch[];
   /** A ring that is tinted with the accent colour. */
   tintedRing: Point[] | null;
-  dimensions: Dimension[];
+  dimensions: LiveDimension[];
   /** The point that follows the finger. */
   focus: Point;
   hasLoupe: boolean;
+  /** A new opening is being dragged and is not over a wall. */
+  needsWall: boolean;
   snap: Snap | null;
   limitReason?: EditLimitReason;
 }

@@ -1,4 +1,15 @@
-import { getContentArea, toPlanPoint, toScreenPoint, type ViewInsets } from '@/domain/drawing';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import {
+  DEFAULT_SCALE,
+  getContentArea,
+  getVisibleBounds,
+  toPlanPoint,
+  toScreenPoint,
+  type ViewInsets,
+  type ViewSize,
+  type ViewTransform,
+} from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 import {
   getEdgeScrollVelocity,
@@ -18,10 +29,21 @@ import type { CanvasCallbacks, GestureViewport } from './types';
 /** After a stall, the canvas scrolls by no more than this frame time allows. */
 const MAX_FRAME_MS = 50;
 
-export interface ToolInputs extends CanvasCallbacks, Omit<ToolContext, 'scale' | 'findLabelAt'> {
+export interface ToolInputs
+  extends CanvasCallbacks, Omit<ToolContext, 'scale' | 'visibleBounds' | 'findLabelAt'> {
   insets: ViewInsets;
   findLabelAt(screenPoint: Point): LengthTarget | null;
 }
+
+export interface ViewSnapshot {
+  transform: ViewTransform;
+  size: ViewSize;
+}
+
+const INITIAL_VIEW: ViewSnapshot = {
+  transform: { scale: DEFAULT_SCALE, offsetX: 0, offsetY: 0 },
+  size: { width: 0, height: 0 },
+};
 
 type MoveAction = Extract<PointerAction, { type: 'move' }>;
 
@@ -31,6 +53,7 @@ type MoveAction = Extract<PointerAction, { type: 'move' }>;
  */
 export class ToolController {
   private state = INITIAL_TOOL_STATE;
+  private view: ViewSnapshot = INITIAL_VIEW;
   private readonly listeners = new Set<() => void>();
   private pressPoint: Point = { x: 0, y: 0 };
   private pendingMove: MoveAction | null = null;
@@ -44,6 +67,9 @@ export class ToolController {
   ) {}
 
   readonly getState = (): ToolState => this.state;
+
+  /** The viewport at the last event. A component may not read shared values while it renders. */
+  readonly getView = (): ViewSnapshot => this.view;
 
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -90,19 +116,20 @@ export class ToolController {
 
   /** While the canvas scrolls, the same screen point is a new plan point on every frame. */
   private scrollAtEdge(move: MoveAction, timeMs: number): void {
-    const visibleArea = getContentArea(this.viewport.size.get(), this.inputs.insets, 0);
+    const visibleArea = getContentArea(this.view.size, this.inputs.insets, 0);
     const velocity = getEdgeScrollVelocity(move.point, this.pressPoint, visibleArea);
     const elapsedSeconds = Math.min(timeMs - (this.lastScrollTimeMs ?? timeMs), MAX_FRAME_MS) / 1000;
     const isScrolling = velocity.x !== 0 || velocity.y !== 0;
     this.lastScrollTimeMs = isScrolling ? timeMs : null;
     if (!isScrolling) return;
-    this.viewport.panBy(velocity.x * elapsedSeconds, velocity.y * elapsedSeconds);
+    scheduleOnUI(this.viewport.panBy, velocity.x * elapsedSeconds, velocity.y * elapsedSeconds);
     this.requestMove(move);
   }
 
   private dispatchEvent(screenEvent: ToolEvent): void {
     const { inputs, state: previousState } = this;
-    const transform = this.viewport.getTransform();
+    this.view = { transform: this.viewport.getTransform(), size: this.viewport.size.get() };
+    const { transform, size } = this.view;
     const event =
       'point' in screenEvent
         ? { ...screenEvent, point: toPlanPoint(transform, screenEvent.point) }
@@ -110,6 +137,7 @@ export class ToolController {
     const { state, effects } = reduceToolEvent(previousState, event, {
       ...inputs,
       scale: transform.scale,
+      visibleBounds: getVisibleBounds(transform, size),
       findLabelAt: (point) => inputs.findLabelAt(toScreenPoint(transform, point)),
     });
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useSharedValue, withDecay } from 'react-native-reanimated';
+import { useReducedMotion, useSharedValue, withDecay } from 'react-native-reanimated';
 
 import type { Point } from '@/domain/geometry';
 import { addPanSample, getPanVelocity, type PanSample } from '@/domain/tools';
@@ -20,6 +20,7 @@ export interface PanInertia {
 }
 
 export function usePanInertia({ offsetX, offsetY }: GestureViewport): PanInertia {
+  const isMotionReduced = useReducedMotion();
   const samples = useSharedValue<PanSample[]>([]);
   const startTimeMs = useSharedValue(0);
 
@@ -31,7 +32,7 @@ export function usePanInertia({ offsetX, offsetY }: GestureViewport): PanInertia
     const startInertia = () => {
       'worklet';
       const velocity = getPanVelocity(samples.get(), Date.now());
-      if (Math.hypot(velocity.x, velocity.y) < MIN_SPEED_PX_PER_SECOND) return;
+      if (isMotionReduced || Math.hypot(velocity.x, velocity.y) < MIN_SPEED_PX_PER_SECOND) return;
       startTimeMs.set(Date.now());
       offsetX.set(withDecay({ velocity: velocity.x, deceleration: DECELERATION }));
       offsetY.set(withDecay({ velocity: velocity.y, deceleration: DECELERATION }));
@@ -44,5 +45,5 @@ export function usePanInertia({ offsetX, offsetY }: GestureViewport): PanInertia
       return wasMoving;
     };
     return { recordPan, startInertia, interruptInertia };
-  }, [offsetX, offsetY, samples, startTimeMs]);
+  }, [isMotionReduced, offsetX, offsetY, samples, startTimeMs]);
 }

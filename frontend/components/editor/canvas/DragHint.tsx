@@ -1,30 +1,41 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, radii, spacing, useTheme } from '@/components/ui';
+import { AppText, radii, spacing, useTheme, type ColorRole } from '@/components/ui';
+import { getLimitMessage } from '@/domain/editor';
 import type { EditLimitReason } from '@/domain/plan/types';
+import type { Units } from '@/types/plan';
 
 /** The height under the top inset that the hint takes. */
-export const HINT_AREA_HEIGHT = 44;
+export const HINT_AREA_HEIGHT = 48;
 
 interface DragHintProps {
   top: number;
+  units: Units;
   isSnapping: boolean;
+  needsWall: boolean;
   limitReason: EditLimitReason | undefined;
 }
 
-export const DragHint = memo(function DragHint({ top, isSnapping }: DragHintProps): ReactElement {
+function getHint({ units, isSnapping, needsWall, limitReason }: DragHintProps): {
+  text: string;
+  background: ColorRole;
+} {
+  if (limitReason) return { text: getLimitMessage(limitReason, units), background: 'warning' };
+  if (needsWall) return { text: 'Drag it onto a wall', background: 'inverse' };
+  return isSnapping
+    ? { text: 'Hold a second finger to turn snapping off', background: 'inverse' }
+    : { text: 'Snapping is off', background: 'accent' };
+}
+
+export const DragHint = memo(function DragHint(props: DragHintProps): ReactElement {
   const { colors } = useTheme();
+  const { text, background } = getHint(props);
   return (
-    <View style={[styles.row, { top: top + spacing.sm }]}>
-      <View style={[styles.pill, { backgroundColor: isSnapping ? colors.inverse : colors.accent }]}>
-        <AppText
-          variant="caption"
-          color={isSnapping ? 'onInverse' : 'onAccent'}
-          align="center"
-          style={styles.text}
-        >
-          {isSnapping ? 'Hold a second finger to turn snapping off' : 'Snapping is off'}
+    <View style={[styles.row, { top: props.top + spacing.md }]}>
+      <View style={[styles.pill, { backgroundColor: colors[background] }]}>
+        <AppText variant="caption" color="onInverse" align="center" style={styles.text}>
+          {text}
         </AppText>
       </View>
     </View>
@@ -33,6 +44,6 @@ export const DragHint = memo(function DragHint({ top, isSnapping }: DragHintProp
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center' },
-  pill: { borderRadius: radii.md, paddingHorizontal: spacing.md, paddingVertical: 7 },
+  pill: { maxWidth: 320, borderRadius: radii.md, paddingHorizontal: spacing.md, paddingVertical: 7 },
   text: { fontWeight: '600' },
 });

@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { DimensionLine, Handle, ShapeOverlay, type Viewport } from '@/components/editor/viewport';
 import { getContentArea, toScreenPoint, type ViewInsets } from '@/domain/drawing';
-import { getDistance, getMidpoint } from '@/domain/geometry';
-import { drawDragPreview, drawTape, getLoupeCenter, LOUPE_RADIUS_PX, type Dimension } from '@/domain/tools';
-import { formatAngle, formatLength } from '@/domain/units';
+import {
+  drawDragPreview,
+  drawTape,
+  getLoupePosition,
+  getTapePill,
+  layoutLivePills,
+  LOUPE_RADIUS_PX,
+  type SnapKind,
+} from '@/domain/tools';
 import type { ToolController } from '@/hooks/canvas/ToolController';
 import { useToolState } from '@/hooks/canvas/useToolController';
 import type { Plan, Units } from '@/types/plan';
@@ -13,8 +19,8 @@ import { DragHint, HINT_AREA_HEIGHT } from './DragHint';
 import { Loupe } from './Loupe';
 import { SnapCaption } from './SnapCaption';
 
-/** Without a loupe the caption stands this far above the finger. */
-const CAPTION_RISE_PX = 72;
+/** Snaps that land on a wall, and are marked with a dot. */
+const MARKED_SNAP_KINDS: SnapKind[] = ['end', 'corner', 'midpoint', 'wall'];
 
 interface DragOverlayProps {
   controller: ToolController;
@@ -25,31 +31,26 @@ interface DragOverlayProps {
   hiddenIds: readonly string[];
 }
 
-function formatDimension({ start, end, angleDeg }: Dimension, units: Units): string {
-  const length = formatLength(getDistance(start, end), units);
-  return angleDeg === undefined ? length : `${length} · ${formatAngle(angleDeg)}`;
-}
-
-/** The only component that renders on every frame of a drag. */
+/** The feedback of a drag. It renders on every frame, so that the plan under it does not have to. */
 export function DragOverlay(props: DragOverlayProps): ReactElement | null {
   const { controller, viewport, plan, units, insets, hiddenIds } = props;
   const drag = useToolState(controller, (state) => (state.phase === 'dragging' ? state : null));
+  const [loupeIndex, setLoupeIndex] = useState(0);
   if (!drag) return null;
 
   const { preview, tape } = drag.frame;
-  const { dimensions, focus, snap, hasLoupe } = preview;
-  const transform = viewport.getTransform();
+  const { focus, snap, hasLoupe, needsWall, limitReason } = preview;
+  const { transform, size } = controller.getView();
   const shapes = drawDragPreview(preview, transform.scale);
-  const finger = toScreenPoint(transform, drag.pointer.point);
-  const labelledSegments = tape?.end ? [{ start: tape.start, end: tape.end }] : dimensions;
-  const loupeCenter = getLoupeCenter(
-    finger,
-    labelledSegments.map(({ start, end }) => toScreenPoint(transform, getMidpoint(start, end))),
-    getContentArea(viewport.size.get(), { ...insets, top: insets.top + HINT_AREA_HEIGHT }, 0),
+  const pills = layoutLivePills(preview.dimensions, units, transform, size.width);
+  const tapePill = tape && getTapePill(tape, units, transform);
+  const loupe = getLoupePosition(
+    toScreenPoint(transform, drag.pointer.point),
+    (tapePill ? [tapePill] : pills).map(({ screenBounds }) => screenBounds),
+    getContentArea(size, { ...insets, top: insets.top + HINT_AREA_HEIGHT }, 0),
+    loupeIndex,
   );
-  const captionCenter = hasLoupe
-    ? { x: loupeCenter.x, y: loupeCenter.y + LOUPE_RADIUS_PX }
-    : { x: finger.x, y: finger.y - CAPTION_RISE_PX };
+  if (loupe.index !== loupeIndex) setLoupeIndex(loupe.index);
 
   return (
     <>
@@ -58,24 +59,15 @@ export function DragOverlay(props: DragOverlayProps): ReactElement | null {
         <Handle key={index} viewport={viewport} point={source} variant="snap" />
       ))}
       <Handle viewport={viewport} point={focus} variant="active" />
-      {snap && ['end', 'corner', 'midpoint', 'wall'].includes(snap.kind) && (
+      {snap && MARKED_SNAP_KINDS.includes(snap.kind) && (
         <Handle viewport={viewport} point={focus} variant="snap" />
       )}
-      {dimensions.map((dimension, index) => (
-        <DimensionLine
-          key={index}
-          testID="live-length"
-          viewport={viewport}
-          start={dimension.start}
-          end={dimension.end}
-          side={dimension.side}
-          clearanceCm={dimension.clearanceCm}
-          text={formatDimension(dimension, units)}
-        />
+      {pills.map(({ options }, index) => (
+        <DimensionLine key={index} testID="live-length" viewport={viewport} {...options} />
       ))}
       {hasLoupe && (
         <Loupe
-          center={loupeCenter}
+          center={loupe.center}
           focus={focus}
           viewScale={transform.scale}
           plan={plan}
@@ -83,8 +75,16 @@ export function DragOverlay(props: DragOverlayProps): ReactElement | null {
           previewShapes={tape ? [...shapes, ...drawTape(tape)] : shapes}
         />
       )}
-      {snap && (hasLoupe || snap.kind !== 'grid') && <SnapCaption kind={snap.kind} center={captionCenter} />}
-      <DragHint top={insets.top} isSnapping={drag.pointer.isSnapping} limitReason={preview.limitReason} />
+      {snap && (hasLoupe || snap.kind !== 'grid') && (
+        <SnapCaption kind={snap.kind} center={{ x: loupe.center.x, y: loupe.center.y + LOUPE_RADIUS_PX }} />
+      )}
+      <DragHint
+        top={insets.top}
+        units={units}
+        isSnapping={drag.pointer.isSnapping}
+        needsWall={needsWall}
+        limitReason={limitReason}
+      />
     </>
   );
 }

@@ -2,16 +2,15 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ShapeCanvas } from '@/components/drawing';
-import { useTheme } from '@/components/ui';
-import { drawPlan, type Shape } from '@/domain/drawing';
+import { useTheme, type ThemeColors } from '@/components/ui';
+import { createStroke, drawPlan, type Shape } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 import { LOUPE_RADIUS_PX } from '@/domain/tools';
 import type { Plan } from '@/types/plan';
 
 const DIAMETER = LOUPE_RADIUS_PX * 2;
 const MAGNIFICATION = 2.5;
-const CROSSHAIR_LENGTH = 40;
-const CROSSHAIR_WIDTH = 1;
+const CROSSHAIR_RADIUS_PX = 20;
 
 interface LoupeProps {
   /** A screen point. */
@@ -22,6 +21,25 @@ interface LoupeProps {
   plan: Plan;
   hiddenIds: readonly string[];
   previewShapes: Shape[];
+}
+
+/** A faint halo keeps the lines visible over a wall. */
+function drawCrosshair({ x, y }: Point, scale: number, colors: ThemeColors): Shape[] {
+  const radiusCm = CROSSHAIR_RADIUS_PX / scale;
+  const lines = [
+    [
+      { x: x - radiusCm, y },
+      { x: x + radiusCm, y },
+    ],
+    [
+      { x, y: y - radiusCm },
+      { x, y: y + radiusCm },
+    ],
+  ];
+  return [
+    createStroke(lines, colors.card, { widthPx: 2.5, opacity: 0.5 }),
+    createStroke(lines, colors.text, { widthPx: 1 }),
+  ];
 }
 
 /** A magnified view of what the finger covers. */
@@ -51,15 +69,13 @@ export function Loupe({
     >
       <View style={styles.clip}>
         <ShapeCanvas
-          shapes={[...planShapes, ...previewShapes]}
+          shapes={[...planShapes, ...previewShapes, ...drawCrosshair(focus, scale, colors)]}
           transform={transform}
           width={DIAMETER}
           height={DIAMETER}
         />
       </View>
       <View style={[styles.rim, { borderColor: colors.outline }]} />
-      <View style={[styles.horizontalLine, { backgroundColor: colors.text, outlineColor: colors.card }]} />
-      <View style={[styles.verticalLine, { backgroundColor: colors.text, outlineColor: colors.card }]} />
     </View>
   );
 }
@@ -70,17 +86,12 @@ const circle = {
   height: DIAMETER,
   borderRadius: LOUPE_RADIUS_PX,
 } as const;
-const crosshairLine = { position: 'absolute', outlineWidth: 0.5, outlineStyle: 'solid' } as const;
 
 const styles = StyleSheet.create({
   loupe: {
     ...circle,
-    alignItems: 'center',
-    justifyContent: 'center',
     boxShadow: '0 6px 20px rgba(15, 23, 42, 0.24)',
   },
   clip: { ...circle, overflow: 'hidden' },
   rim: { ...circle, borderWidth: 1 },
-  horizontalLine: { ...crosshairLine, width: CROSSHAIR_LENGTH, height: CROSSHAIR_WIDTH },
-  verticalLine: { ...crosshairLine, width: CROSSHAIR_WIDTH, height: CROSSHAIR_LENGTH },
 });

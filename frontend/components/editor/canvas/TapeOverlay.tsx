@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DimensionLine, Handle, type Viewport } from '@/components/editor/viewport';
-import { getDistance } from '@/domain/geometry';
-import { getVisibleTape } from '@/domain/tools';
-import { formatLength } from '@/domain/units';
+import { getTapePill, getVisibleTape } from '@/domain/tools';
 import type { ToolController } from '@/hooks/canvas/ToolController';
 import { useToolState } from '@/hooks/canvas/useToolController';
 import type { Units } from '@/types/plan';
@@ -18,19 +16,13 @@ export function TapeOverlay({ controller, viewport, units }: TapeOverlayProps): 
   const tape = useToolState(controller, getVisibleTape);
   if (!tape) return null;
 
-  const { start, end } = tape;
-  if (!end) return <Handle viewport={viewport} point={start} variant="active" />;
+  const pill = getTapePill(tape, units, controller.getView().transform);
+  if (!pill) return <Handle viewport={viewport} point={tape.start} variant="active" />;
   return (
     <>
-      <DimensionLine
-        testID="tape"
-        viewport={viewport}
-        start={start}
-        end={end}
-        text={formatLength(getDistance(start, end), units)}
-      />
-      <Handle viewport={viewport} point={start} />
-      <Handle viewport={viewport} point={end} />
+      <DimensionLine testID="tape" viewport={viewport} {...pill.options} />
+      <Handle viewport={viewport} point={pill.options.start} />
+      <Handle viewport={viewport} point={pill.options.end} />
     </>
   );
 }

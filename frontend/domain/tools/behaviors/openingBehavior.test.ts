@@ -34,6 +34,10 @@ describe('placing an opening', () => {
     expect(liveLengths).toEqual([distances?.start.distanceCm, distances?.end.distanceCm]);
   });
 
+  it('redraws the wall, so that the gap shows during the drag', () => {
+    expect(createEditor().press(200, 150).moveTo(123, 10).preview?.hiddenIds).toEqual(['top']);
+  });
+
   it('centres it between the corners when it nearly is', () => {
     const { preview } = createEditor().press(200, 150).moveTo(212, 0);
     expect(preview?.snap).toMatchObject({ kind: 'midpoint', point: { x: 200, y: 0 } });

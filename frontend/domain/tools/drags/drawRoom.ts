@@ -2,7 +2,7 @@ import { commitDraft, draftAddRectangularRoom } from '@/domain/edits';
 import { getBounds, type Point } from '@/domain/geometry';
 import { getBodyThickness, getWallStart } from '@/domain/plan';
 import type { EditDraft } from '@/domain/plan/types';
-import type { Plan } from '@/types/plan';
+import type { Plan, Wall } from '@/types/plan';
 
 import { createEditOutcome } from '../outcomes';
 import { createDraftPreview, createPreview } from '../preview/draftPreview';
@@ -19,10 +19,12 @@ import {
   VERTICAL,
   WALL_SNAP_PX,
 } from '../snapping/snapTargets';
-import type { Dimension, Drag, Snap, ToolContext } from '../types';
+import type { LiveDimension, Drag, Snap, ToolContext } from '../types';
 
 /** A narrower rectangle is a slip of the finger, or a room taken back to its start. */
 const MIN_ROOM_DRAG_PX = 16;
+/** The smallest room that has space for its two length pills inside. */
+const MIN_LABELED_ROOM_PX = 130;
 
 /** The inside corners, clockwise from the top left, of the room that `draft` adds. */
 function getInsideCorners(plan: Plan, draft: EditDraft): Point[] {
@@ -72,17 +74,22 @@ function snapRoomCorner(context: ToolContext, cornerA: Point, point: Point): Sna
   );
 }
 
-/** The width above the room, and the depth on the side away from the finger. */
+/** The width along the top, and the depth on the side away from the finger. They are outside a small room. */
 function getRoomDimensions(
   insideCorners: Point[],
-  clearanceCm: number,
-  isFingerOnRight: boolean,
-): Dimension[] {
+  wall: Wall,
+  finger: Point,
+  scale: number,
+): LiveDimension[] {
   const [topLeft, topRight, bottomRight, bottomLeft] = insideCorners;
+  const isFingerOnRight = finger.x > (topLeft.x + topRight.x) / 2;
   const [depthStart, depthEnd] = isFingerOnRight ? [bottomLeft, topLeft] : [topRight, bottomRight];
+  const isBehindWall =
+    Math.min(bottomRight.x - topLeft.x, bottomRight.y - topLeft.y) * scale < MIN_LABELED_ROOM_PX;
+  const fields = { side: 'right', thicknessCm: wall.thicknessCm, isBehindWall } as const;
   return [
-    { start: topLeft, end: topRight, side: 'left', clearanceCm },
-    { start: depthStart, end: depthEnd, side: 'left', clearanceCm },
+    { start: topLeft, end: topRight, ...fields },
+    { start: depthStart, end: depthEnd, ...fields },
   ];
 }
 
@@ -110,10 +117,7 @@ export function startRoomDrawing(startContext: ToolContext, pressPoint: Point): 
         hasLoupe: true,
         snap,
         tintedRing: insideCorners,
-        dimensions:
-          wall && insideCorners
-            ? getRoomDimensions(insideCorners, wall.thicknessCm, cornerB.x > cornerA.x)
-            : [],
+        dimensions: wall && insideCorners ? getRoomDimensions(insideCorners, wall, cornerB, scale) : [],
       }),
       finish: () => createEditOutcome(commitDraft(plan, draft)),
     };

@@ -1,12 +1,6 @@
 import { commitDraft, draftAddWall, findDrawnWall } from '@/domain/edits';
 import { getAngleDeg, getDistance, getSignedAngleDeg, type Point } from '@/domain/geometry';
-import {
-  getBodyThickness,
-  getOppositeSide,
-  getWallDirection,
-  getWallEnd,
-  getWallNormal,
-} from '@/domain/plan';
+import { getWallDirection, getWallEnd, getWallNormal } from '@/domain/plan';
 import type { EditDraft } from '@/domain/plan/types';
 import type { Plan, Wall, WallKind } from '@/types/plan';
 
@@ -17,7 +11,7 @@ import { getBranchesAt } from '../preview/joinedWalls';
 import { roundClearLength } from '../snapping/roundClearLength';
 import { snapPoint } from '../snapping/snapPoint';
 import { snapWallEnd } from '../snapping/snapWallEnd';
-import type { Dimension, Drag, Snap, ToolContext } from '../types';
+import type { LiveDimension, Drag, Snap, ToolContext } from '../types';
 
 /** A shorter drag is a slip of the finger, or a wall taken back to its start. */
 const MIN_WALL_DRAG_PX = 14;
@@ -32,16 +26,11 @@ function getWallAngleDeg(wall: Wall, branches: Wall[]): number {
 }
 
 /** The hand covers what is below the finger, so the dimension is never drawn under the wall. */
-function getWallDimensions(plan: Plan, draft: EditDraft, wall: Wall, branches: Wall[]): Dimension[] {
-  const face = getMeasuredDraftFace(plan, draft.changes, wall);
+function getWallDimensions(plan: Plan, draft: EditDraft, wall: Wall, branches: Wall[]): LiveDimension[] {
+  const face = getMeasuredDraftFace(plan, draft.changes, wall, getWallEnd(wall));
   if (!face) return [];
-  const dimension = { ...createFaceDimension(face), angleDeg: getWallAngleDeg(wall, branches) };
-  const isBelowWall = getWallNormal(wall, face.side).y > 0.5;
-  return [
-    isBelowWall
-      ? { ...dimension, side: getOppositeSide(face.side), clearanceCm: getBodyThickness(wall) }
-      : dimension,
-  ];
+  const isBehindWall = getWallNormal(wall, face.side).y > 0.5;
+  return [{ ...createFaceDimension(face, wall), isBehindWall, angleDeg: getWallAngleDeg(wall, branches) }];
 }
 
 /** Rounds the clear length of a wall whose snap leaves the length free. */

@@ -37,7 +37,7 @@ export function startCornerMove(pressPoint: Point, corner: Point): Drag {
     const wasSelected = selection?.type === 'corner' && arePointsClose(selection.point, corner);
 
     return {
-      preview: createMovePreview(plan, draft, draggedWalls, { focus, hasLoupe: true, snap }),
+      preview: createMovePreview(context, draft, draggedWalls, { focus, hasLoupe: true, snap }),
       finish: () =>
         createEditOutcome(commitDraft(plan, draft), (edit): ToolEffect[] => {
           if (!wasSelected) return [];

@@ -1,13 +1,20 @@
 import { commitDraft, draftMoveWall } from '@/domain/edits';
-import { getDotProduct, movePoint, subtractPoints, type Point } from '@/domain/geometry';
-import { getOffsetOnWall, getPointOnWall, getWallDirection, getWallNormal } from '@/domain/plan';
+import { getDistance, getDotProduct, movePoint, subtractPoints, type Point } from '@/domain/geometry';
+import {
+  getOffsetOnWall,
+  getPointOnWall,
+  getWallDirection,
+  getWallEnd,
+  getWallNormal,
+  getWallStart,
+} from '@/domain/plan';
 import type { Wall } from '@/types/plan';
 
 import { createEditOutcome } from '../outcomes';
-import { areWallsParallel, areWallsPerpendicular } from '../preview/joinedWalls';
-import { createMovePreview, getResizedWalls } from '../preview/movedWalls';
+import { areWallsParallel, areWallsPerpendicular, getBranchesAt } from '../preview/joinedWalls';
+import { createMovePreview } from '../preview/movedWalls';
 import { roundLength } from '../snapping/lengthStep';
-import { roundClearLength } from '../snapping/roundClearLength';
+import { roundBranchLength } from '../snapping/roundClearLength';
 import { projectOnLine } from '../snapping/snapPoint';
 import { createGuidedSnap, findGuideLine, findSnapTargets, GUIDE_SNAP_PX } from '../snapping/snapTargets';
 import type { Drag, Snap, ToolContext } from '../types';
@@ -21,10 +28,12 @@ function snapWallPosition(context: ToolContext, wall: Wall, anchor: Point, dista
   const guide = findGuideLine(junctions, point, getWallDirection(wall), GUIDE_SNAP_PX / scale);
   if (guide) return createGuidedSnap(projectOnLine(guide, point), [guide]);
 
-  const draft = draftMoveWall(plan, { wallId: wall.id, distanceCm });
-  const neighbor = getResizedWalls(plan, draft, point).find((other) => areWallsPerpendicular(wall, other));
+  const neighbor = [getWallStart(wall), getWallEnd(wall)]
+    .sort((a, b) => getDistance(a, point) - getDistance(b, point))
+    .flatMap((end) => getBranchesAt(plan, end))
+    .find((branch) => areWallsPerpendicular(wall, branch));
   const roundedPoint = neighbor
-    ? roundClearLength(context, draft, neighbor, point)
+    ? roundBranchLength(context, neighbor, point)
     : movePoint(anchor, normal, roundLength(context, distanceCm));
   return createGuidedSnap(roundedPoint, []);
 }
@@ -49,7 +58,7 @@ export function startWallMove(pressPoint: Point, wallId: string): Drag {
     ];
 
     return {
-      preview: createMovePreview(plan, draft, draggedWalls, { focus, snap }),
+      preview: createMovePreview(context, draft, draggedWalls, { focus, hasLoupe: false, snap }),
       finish: () => createEditOutcome(commitDraft(plan, draft)),
     };
   };

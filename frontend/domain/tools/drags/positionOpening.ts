@@ -76,7 +76,8 @@ function createPositionFrame(context: ToolContext, position: OpeningPosition): D
 export function startOpeningPlacement(type: OpeningType, style: OpeningStyle): Drag {
   return (context, { point, isSnapping }) => {
     const wall = findHostWall(context, point);
-    if (!wall) return { preview: createPreview({ focus: point }), finish: () => ({ effects: [] }) };
+    if (!wall)
+      return { preview: createPreview({ focus: point, needsWall: true }), finish: () => ({ effects: [] }) };
 
     const { plan, units } = context;
     const side = getTouchedSide(context, wall, point);

@@ -27,7 +27,6 @@ export function startOpeningResize(pressPoint: Point, openingId: string, end: Wa
 
     return createOpeningFrame(plan, draft, opening, {
       focus,
-      hasLoupe: true,
       snap: isSnapping ? createPointSnap(focus, 'grid') : null,
       dimensions: [getWidthDimension(plan, opening), ...getDistanceDimensions(plan, opening)],
     });

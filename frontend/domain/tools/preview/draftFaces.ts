@@ -1,8 +1,16 @@
-import { getMeasuredFaces, getWallEnd, getWallGeometries, getWallStart } from '@/domain/plan';
+import { getDistanceToSegment, type Point } from '@/domain/geometry';
+import {
+  getBodyThickness,
+  getMeasuredFaces,
+  getWallEnd,
+  getWallGeometries,
+  getWallStart,
+} from '@/domain/plan';
 import type { WallFace, WallGeometry } from '@/domain/plan/types';
 import type { ChangeSet, Plan, Wall } from '@/types/plan';
 
-import type { Dimension } from '../types';
+import { findNearest } from '../snapping/snapTargets';
+import type { LiveDimension } from '../types';
 import { getBranchesAt } from './joinedWalls';
 
 /** The geometry that one wall of a draft has after the commit, from the walls at its two ends only. */
@@ -14,15 +22,26 @@ function getDraftWallGeometry(plan: Plan, changes: ChangeSet, wall: Wall): WallG
   return getWallGeometries([wall, ...branches]).get(wall.id);
 }
 
-/** The face of a draft's wall that carries its label after the commit. */
-export function getMeasuredDraftFace(plan: Plan, changes: ChangeSet, wall: Wall): WallFace | null {
+/** Of the labelled faces of a wall of the plan, the one that looks toward `point`. */
+export function findFaceToward(plan: Plan, wallId: string, point: Point): WallFace | null {
+  const faces = getMeasuredFaces(plan, wallId);
+  return findNearest(faces, ({ start, end }) => getDistanceToSegment(point, start, end), Infinity);
+}
+
+/** The face of a draft's wall that carries its label after the commit: of two, the one toward `point`. */
+export function getMeasuredDraftFace(
+  plan: Plan,
+  changes: ChangeSet,
+  wall: Wall,
+  point: Point,
+): WallFace | null {
   const geometry = getDraftWallGeometry(plan, changes, wall);
   if (!geometry) return null;
-  const currentFace = plan.walls[wall.id] && getMeasuredFaces(plan, wall.id).at(0);
+  const currentFace = findFaceToward(plan, wall.id, point);
   if (currentFace) return geometry[currentFace.side];
   return geometry.right.clearLengthCm < geometry.left.clearLengthCm ? geometry.right : geometry.left;
 }
 
-export function createFaceDimension({ start, end, side }: WallFace): Dimension {
-  return { start, end, side, clearanceCm: 0 };
+export function createFaceDimension({ start, end, side }: WallFace, wall: Wall): LiveDimension {
+  return { start, end, side, thicknessCm: getBodyThickness(wall), isBehindWall: false };
 }

@@ -16,6 +16,7 @@ export function createPreview(fields: Partial<DragPreview> & { focus: Point }): 
     tintedRing: null,
     dimensions: [],
     hasLoupe: false,
+    needsWall: false,
     snap: null,
     ...fields,
   };
@@ -32,13 +33,15 @@ export function createDraftPreview(
 ): DragPreview {
   const draftIds = [...changes.walls, ...changes.openings].map(({ id }) => id);
   const replacedIds = new Set([...draftIds, ...changes.deletedIds]);
-  const contextWalls = new Set<Wall>([
-    ...changes.walls.flatMap((wall) => [
+  const hostWalls = changes.openings.flatMap(({ wallId }) =>
+    replacedIds.has(wallId) ? [] : (plan.walls[wallId] ?? []),
+  );
+  const contextWalls = new Set<Wall>(
+    [...changes.walls, ...hostWalls].flatMap((wall) => [
       ...findWallsThrough(plan, getWallStart(wall)),
       ...findWallsThrough(plan, getWallEnd(wall)),
     ]),
-    ...changes.openings.flatMap(({ wallId }) => plan.walls[wallId] ?? []),
-  ]);
+  );
   const walls = [...[...contextWalls].filter(({ id }) => !replacedIds.has(id)), ...changes.walls];
   const unchangedOpenings = walls
     .flatMap(({ id }) => getOpeningsOfWall(plan, id))
@@ -49,10 +52,11 @@ export function createDraftPreview(
     openings: [...unchangedOpenings, ...changes.openings],
     accentIds: draftIds,
     limitReason,
+    hiddenIds: [...replacedIds, ...hostWalls.map(({ id }) => id)].filter(
+      (id) => id in plan.walls || id in plan.openings,
+    ),
     ...fields,
-    hiddenIds: [
-      ...[...replacedIds].filter((id) => id in plan.walls || id in plan.openings),
-      ...(fields.hiddenIds ?? []),
-    ],
+    // A draft that has stopped short has not reached what the finger snapped to.
+    snap: limitReason ? null : (fields.snap ?? null),
   });
 }

@@ -1,84 +1,80 @@
-import { getDistanceToSegment, getMidpoint, getSignedDistanceToLine, type Point } from '@/domain/geometry';
+import { getDistanceToSegment, type Bounds, type Point } from '@/domain/geometry';
 import { getPlanGeometry, getWallEnd, getWallLength, getWallStart } from '@/domain/plan';
 import type { EditDraft } from '@/domain/plan/types';
 import type { Plan, Wall } from '@/types/plan';
 
-import type { Dimension, DragPreview, FloorPatch } from '../types';
+import type { LiveDimension, DragPreview, ToolContext } from '../types';
 import { createFaceDimension, getMeasuredDraftFace } from './draftFaces';
 import { createDraftPreview } from './draftPreview';
+import { getFloorPatches } from './floorPatches';
 
 const UNCHANGED_TOLERANCE_CM = 0.01;
 const MAX_DIMENSION_COUNT = 2;
 
-/** The area that a wall has swept, in the colour of the floor that grows into it. */
-function getFloorPatches(plan: Plan, wall: Wall): FloorPatch[] {
-  const original = plan.walls[wall.id];
-  const geometry = getPlanGeometry(plan).walls.get(wall.id);
-  if (!geometry || (geometry.left.roomId === null && geometry.right.roomId === null)) return [];
-  const ring = [getWallStart(original), getWallEnd(original), getWallEnd(wall), getWallStart(wall)];
-  const shiftCm = getSignedDistanceToLine(getMidpoint(ring[2], ring[3]), ring[0], ring[1]);
-  if (Math.abs(shiftCm) < UNCHANGED_TOLERANCE_CM) return [];
-
-  const { roomId, start, end } = geometry[shiftCm > 0 ? 'right' : 'left'];
-  const vacated = geometry[shiftCm > 0 ? 'left' : 'right'];
-  const color = roomId === null ? null : plan.rooms[roomId].floorColor;
-  return [
-    { ring: [start, end, ring[2], ring[3]], color },
-    { ring: [start, end, vacated.end, vacated.start], color },
-  ];
-}
-
-/** The walls of the draft whose length differs from the plan's, nearest to `point` first. */
-export function getResizedWalls(plan: Plan, draft: EditDraft, point: Point): Wall[] {
-  const getDistanceFromPoint = (wall: Wall) =>
-    getDistanceToSegment(point, getWallStart(wall), getWallEnd(wall));
-  return draft.changes.walls
+/** The dimensions of those of `walls` whose length the draft changes, nearest to `point` first. */
+function getDimensions(plan: Plan, draft: EditDraft, walls: Wall[], point: Point): LiveDimension[] {
+  return walls
     .filter((wall) => {
       const originalLengthCm = wall.id in plan.walls ? getWallLength(plan.walls[wall.id]) : 0;
       return Math.abs(getWallLength(wall) - originalLengthCm) > UNCHANGED_TOLERANCE_CM;
     })
-    .sort((a, b) => getDistanceFromPoint(a) - getDistanceFromPoint(b));
-}
-
-function getDimensions(plan: Plan, draft: EditDraft, point: Point): Dimension[] {
-  return getResizedWalls(plan, draft, point)
+    .map((wall) => ({ wall, distanceCm: getDistanceToSegment(point, getWallStart(wall), getWallEnd(wall)) }))
+    .sort((a, b) => a.distanceCm - b.distanceCm)
     .slice(0, MAX_DIMENSION_COUNT)
-    .map((wall) => getMeasuredDraftFace(plan, draft.changes, wall))
-    .filter((face) => face !== null)
-    .map(createFaceDimension);
+    .flatMap(({ wall }) => {
+      const face = getMeasuredDraftFace(plan, draft.changes, wall, point);
+      return face ? [createFaceDimension(face, wall)] : [];
+    });
 }
 
-function getAdjacentRoomIds(plan: Plan, walls: Wall[]): string[] {
+/** The moved entities, and the rooms whose area label would be out of date. */
+function getHiddenIds(plan: Plan, walls: Wall[]): string[] {
   const geometries = getPlanGeometry(plan).walls;
-  const roomIds = walls.flatMap(({ id }) => [
-    geometries.get(id)?.left.roomId,
-    geometries.get(id)?.right.roomId,
-  ]);
-  return [...new Set(roomIds.filter((roomId) => typeof roomId === 'string'))];
+  const hiddenIds = new Set<string>();
+  for (const { id } of walls) {
+    const geometry = geometries.get(id);
+    if (!geometry) continue;
+    hiddenIds.add(id);
+    if (geometry.left.roomId) hiddenIds.add(geometry.left.roomId);
+    if (geometry.right.roomId) hiddenIds.add(geometry.right.roomId);
+  }
+  return [...hiddenIds];
+}
+
+function isWallInBounds({ x1, y1, x2, y2, thicknessCm }: Wall, { minX, minY, maxX, maxY }: Bounds): boolean {
+  return (
+    Math.max(x1, x2) + thicknessCm >= minX &&
+    Math.min(x1, x2) - thicknessCm <= maxX &&
+    Math.max(y1, y2) + thicknessCm >= minY &&
+    Math.min(y1, y2) - thicknessCm <= maxY
+  );
 }
 
 /**
  * The preview of a draft that moves existing walls: floors follow, and changed lengths are shown.
- * `draggedWalls` have the accent colour, also while the draft leaves them where they are.
+ * `draggedWalls` have the accent colour, also while the draft leaves them where they are. A drag can
+ * move a run across the whole plan, so only the walls on the screen are drawn.
  */
 export function createMovePreview(
-  plan: Plan,
+  { plan, visibleBounds }: ToolContext,
   draft: EditDraft,
   draggedWalls: Wall[],
-  fields: Partial<DragPreview> & { focus: Point },
+  fields: Pick<DragPreview, 'focus' | 'hasLoupe' | 'snap'>,
 ): DragPreview {
-  const { walls, deletedIds } = draft.changes;
-  const draftIds = new Set([...walls.map(({ id }) => id), ...deletedIds]);
-  const shownWalls = [...walls, ...draggedWalls.filter(({ id }) => !draftIds.has(id))];
+  const { changes } = draft;
+  const draftIds = new Set([...changes.walls.map(({ id }) => id), ...changes.deletedIds]);
+  const allWalls = [...changes.walls, ...draggedWalls.filter(({ id }) => !draftIds.has(id))];
+  const walls = allWalls.filter((wall) => isWallInBounds(wall, visibleBounds));
+  const openings = changes.openings.filter(({ wallId }) => walls.some(({ id }) => id === wallId));
   return createDraftPreview(
     plan,
-    { ...draft, changes: { ...draft.changes, walls: shownWalls } },
+    { ...draft, changes: { ...changes, walls, openings } },
     {
+      ...fields,
       accentIds: draggedWalls.map(({ id }) => id),
       floorPatches: walls.flatMap((wall) => getFloorPatches(plan, wall)),
-      dimensions: getDimensions(plan, draft, fields.focus),
-      hiddenIds: getAdjacentRoomIds(plan, shownWalls),
-      ...fields,
+      dimensions: getDimensions(plan, draft, walls, fields.focus),
+      hiddenIds: [...getHiddenIds(plan, allWalls), ...changes.deletedIds],
     },
   );
 }

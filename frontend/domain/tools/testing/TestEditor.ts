@@ -27,6 +27,7 @@ export class TestEditor {
       selection: null,
       isReadOnly: false,
       scale: 0.5,
+      visibleBounds: { minX: -200, minY: -600, maxX: 580, maxY: 1088 },
       findLabelAt: () => null,
       ...context,
     };

@@ -47,7 +47,12 @@ describe('one finger', () => {
 
   it('is not a tap after it has left the threshold and come back', () => {
     const { actionTypes } = playTouches('undecided', [first(0, 0)], [first(20, 0)], [first(0, 0)], []);
-    expect(actionTypes).toEqual(['press', 'cancel']);
+    expect(actionTypes).not.toContain('tap');
+  });
+
+  it('hands the tool a whole stroke that ends before the tool has decided', () => {
+    const { actionTypes } = playTouches('undecided', [first(0, 0)], [first(120, 0)], []);
+    expect(actionTypes).toEqual(['press', 'move', 'release']);
   });
 });
 

@@ -117,12 +117,17 @@ function reducePressed(
   'worklet';
   if (touches.length === 0) {
     const point = { x: origin.x, y: origin.y };
-    return { state: { phase: 'idle' }, action: wasTap ? { type: 'tap', point } : { type: 'cancel' } };
+    return { state: { phase: 'idle' }, action: wasTap ? { type: 'tap', point } : { type: 'release' } };
   }
   if (touches.length > 1) return { state: { phase: 'navigating', touches }, action: { type: 'cancel' } };
 
   const isTap = wasTap && getTravelPx(origin, touches[0]) < DRAG_THRESHOLD_PX;
-  if (isTap || intent === 'undecided') return { state: { phase: 'pressed', origin, isTap } };
+  if (isTap) return { state: { phase: 'pressed', origin, isTap } };
+  if (intent === 'undecided') {
+    // The JavaScript thread is busy. A tool that does not take the drag ignores these moves.
+    const point = { x: touches[0].x, y: touches[0].y };
+    return { state: { phase: 'pressed', origin, isTap }, action: { type: 'move', point, isSnapping: true } };
+  }
   if (intent === 'pan') return reduceNavigating([origin], touches);
   return reduceDragging({ phase: 'dragging', origin, maxTravelPx: 0, heldOrigin: null }, touches);
 }
