@@ -12,12 +12,13 @@ test('dock, tool options and menu', async ({ phone }) => {
   await editor.selectTool('door');
   await captureScreenshot(phone, 'editor-tool-door');
   await editor.selectTool('room');
-  await captureAllSizes(phone, 'editor-tool-room');
+  await captureScreenshot(phone, 'editor-tool-room');
   await editor.selectTool('paint');
   await captureAllSizes(phone, 'editor-tool-paint');
   await phone.getButton('More colours').tap();
   await sheet.tap('Floors', 'Honey oak', 'Planks');
   await captureScreenshot(phone, 'editor-paint-color');
+  await sheet.tap('Close');
   await phone.getButton('More').tap();
   await captureAllSizes(phone, 'editor-menu');
   await sheet.tap('Summary');
@@ -28,6 +29,7 @@ test('dock, tool options and menu', async ({ phone }) => {
   await captureScreenshot(phone, 'editor-outline');
   await sheet.tap('Bathroom');
   await captureScreenshot(phone, 'editor-outline-room');
+  await sheet.tap('Close');
   await phone.getButton('More').tap();
   await sheet.tap('Measuring tape');
   await editor.drag([15, 100], [455, 330]);
@@ -59,7 +61,7 @@ test('wall sheets', async ({ phone }) => {
   await editor.tapAt([820, 900]);
   await captureScreenshot(phone, 'editor-corner');
   await sheet.tap('Angle');
-  await captureAllSizes(phone, 'editor-corner-angle');
+  await captureScreenshot(phone, 'editor-corner-angle');
 });
 
 test('door, window and room sheets', async ({ phone }) => {
@@ -71,8 +73,11 @@ test('door, window and room sheets', async ({ phone }) => {
   await captureScreenshot(phone, 'editor-refusal');
   await sheet.tap('Width');
   await captureScreenshot(phone, 'editor-door-width');
+  await sheet.tap('Close', 'Close');
+  await phone.getButton('Fit to screen').tap();
   await editor.tapAt([640, 0]);
   await captureScreenshot(phone, 'editor-window');
+  await sheet.tap('Close');
   await editor.tapAt([150, 130]);
   await captureAllSizes(phone, 'editor-room');
   await sheet.tap('Rename');
@@ -88,11 +93,8 @@ test('an empty plan, typed wall by wall in feet and inches', async ({ phone }) =
   const { editor } = await openEditor(phone, { units: 'imperial', name: 'Grandmother’s cottage by the sea' });
   const sheet = new EditorSheet(phone);
   await captureAllSizes(phone, 'editor-empty');
-  const [origin] = await editor.toScreenPoints([0, 0]);
-  await phone.touch.press({ x: 90, y: Math.min(origin.y, 250) });
-  await phone.touch.moveTo({ x: 290, y: Math.min(origin.y, 250) });
-  await phone.touch.release();
-  await captureAllSizes(phone, 'editor-wall-drawn');
+  await phone.touch.drag({ x: 90, y: 250 }, { x: 290, y: 250 });
+  await captureScreenshot(phone, 'editor-wall-drawn');
   await phone.getButton('Type length').tap();
   await sheet.pressKeys('1', '2', 'ft', '6', '½');
   await captureAllSizes(phone, 'editor-keypad-imperial');
@@ -101,6 +103,7 @@ test('an empty plan, typed wall by wall in feet and inches', async ({ phone }) =
   await sheet.pressKeys('1', '2', 'ft', '6', '½', 'submit');
   await captureAllSizes(phone, 'editor-next-wall');
   await sheet.tap('Close room');
+  await expect(sheet.root).toBeHidden();
   await editor.tapLabel(`12' 6½"`);
   await editor.typeOnKeypad('13');
   await captureScreenshot(phone, 'editor-length-conflict');

@@ -138,8 +138,11 @@ test('a read-only plan shows a wall’s sizes and no way to change them', async 
 });
 
 test('a plan that fails to load opens after "Try again"', async () => {
-  const { api } = await renderEditor({ prepareServices: (services) => services.api.setReachable(false) });
-  api.setReachable(true);
+  const { api } = await renderEditor({
+    prepareServices: (services) =>
+      services.api.failRequests('GET /plans/{plan_id}', 'network_error', Infinity),
+  });
+  api.failRequests('GET /plans/{plan_id}', 'network_error', 0);
   await pressControls('Try again');
 
   expect(await screen.findByTestId('plan-canvas')).toBeOnTheScreen();

@@ -20,18 +20,31 @@ const SUGGESTIONS: Record<RoomKind, string[]> = {
   solid: ['Column', 'Chimney breast', 'Shaft'],
 };
 
-/** A name that another room already has is numbered: `Bedroom 2`. `roomId` is the room being named. */
+const REPEATABLE_NAMES = [
+  'Bedroom',
+  'Bathroom',
+  'Toilet',
+  'Storage',
+  'Office',
+  'Balcony',
+  'Column',
+  'Chimney breast',
+];
+
+/** A name that a room other than `roomId` has is left out, or numbered if homes have several: `Bedroom 2`. */
 export function getRoomNameSuggestions(plan: Plan, kind: RoomKind, roomId?: string): string[] {
   const usedLabels = new Set(
     Object.values(plan.rooms)
       .filter((room) => room.isEnclosed && room.id !== roomId)
       .map((room) => room.label),
   );
-  return SUGGESTIONS[kind].map((name) => {
-    let suggestion = name;
-    for (let suffix = 2; usedLabels.has(suggestion); suffix += 1) suggestion = `${name} ${suffix}`;
-    return suggestion;
-  });
+  return SUGGESTIONS[kind]
+    .filter((name) => !usedLabels.has(name) || REPEATABLE_NAMES.includes(name))
+    .map((name) => {
+      let suggestion = name;
+      for (let suffix = 2; usedLabels.has(suggestion); suffix += 1) suggestion = `${name} ${suffix}`;
+      return suggestion;
+    });
 }
 
 /** A label takes the same characters as a plan name. Blank text removes it. */

@@ -32,6 +32,8 @@ export interface KeypadReading {
 }
 
 const MAX_KEY_COUNT = 8;
+/** A range that is derived from geometry carries rounding error. */
+const RANGE_TOLERANCE = 0.005;
 const UNIT_TEXT: Record<UnitKey, string> = { cm: ' cm ', m: ' m ', ft: "' ", in: '" ' };
 
 function isUnitKey(key: KeypadKey | undefined): key is UnitKey {
@@ -93,6 +95,7 @@ export function applyKey(input: KeypadInput, key: KeypadKey, quantity: Quantity)
 export function getRangeError(value: number, range: ValueRange, quantity: Quantity): string | null {
   const limitQuantity: Quantity = quantity.kind === 'angle' ? quantity : { ...quantity, kind: 'size' };
   if (value < range.min) return `Enter at least ${formatQuantity(range.min, limitQuantity)}.`;
-  if (value > range.max) return `Enter at most ${formatQuantity(range.max, limitQuantity)}.`;
+  if (value > range.max + RANGE_TOLERANCE)
+    return `Enter at most ${formatQuantity(range.max, limitQuantity)}.`;
   return null;
 }

@@ -24,8 +24,14 @@ export interface EditSubmission {
   redo(): void;
 }
 
+export interface ViewControl {
+  getViewCenter(): Point;
+  /** Brings the whole plan into view once the open sheets have closed. */
+  fitPlanAfterSheets(): void;
+}
+
 /** What the editor's chrome and sheets read and call. */
-export interface Editor extends SheetNavigation, EditSubmission {
+export interface Editor extends SheetNavigation, EditSubmission, ViewControl {
   planId: string;
   planName: string;
   plan: Plan;
@@ -40,7 +46,6 @@ export interface Editor extends SheetNavigation, EditSubmission {
   configureTool(tool: Tool): void;
   /** Opens the sheet of `selection` on top of the current one. */
   inspectSelection(selection: Selection): void;
-  getViewCenter(): Point;
 }
 
 export const EditorContext = createContext<Editor | null>(null);

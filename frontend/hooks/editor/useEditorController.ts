@@ -19,7 +19,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { unitsChanged } from '@/store/session';
 import type { Plan, Units } from '@/types/plan';
 
-import type { Editor } from './useEditor';
+import type { Editor, ViewControl } from './useEditor';
 import { useEditorState } from './useEditorState';
 import { useEditSubmission } from './useEditSubmission';
 
@@ -59,7 +59,7 @@ function getCanvasContent(
 export function useEditorController(
   planId: string,
   planDocument: PlanDocument,
-  getViewCenter: () => Point,
+  viewControl: ViewControl,
 ): EditorController {
   const { plan } = planDocument;
   const isReadOnly = planDocument.readOnlyReason !== null;
@@ -89,6 +89,7 @@ export function useEditorController(
   const editor: Editor = {
     ...navigation,
     ...submission,
+    ...viewControl,
     planId,
     planName: planDocument.name,
     plan,
@@ -102,7 +103,6 @@ export function useEditorController(
     selectTool,
     configureTool: (configuredTool) => dispatch({ type: 'toolConfigured', tool: configuredTool }),
     inspectSelection: (selection) => navigation.pushSheet(getSelectionSheet(plan, selection)),
-    getViewCenter,
   };
 
   const editingBinding: CanvasBinding = {

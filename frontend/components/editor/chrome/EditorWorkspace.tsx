@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncNotices } from '@/components/sync';
@@ -17,8 +17,8 @@ import { EmptyPlanHint } from './EmptyPlanHint';
 
 /** The canvas fits the plan on its first layout, before the dock has been measured. */
 const ESTIMATED_DOCK_HEIGHT = 74;
-/** A tall sheet may cover part of the selection, rather than make the canvas zoom far out. */
-const MIN_CANVAS_HEIGHT = 200;
+/** One line of a first-use hint, with its margin. */
+const HINT_HEIGHT = 42;
 
 interface EditorWorkspaceProps {
   planId: string;
@@ -30,13 +30,14 @@ interface EditorWorkspaceProps {
 export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspaceProps): ReactElement {
   const { colors } = useTheme();
   const safeArea = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
   const canvasRef = useRef<PlanCanvasHandle>(null);
-  const { editor, canvasBinding, messageText } = useEditorController(
-    planId,
-    planDocument,
-    () => canvasRef.current?.getViewCenter() ?? { x: 0, y: 0 },
-  );
+  const isFitPendingRef = useRef(false);
+  const { editor, canvasBinding, messageText } = useEditorController(planId, planDocument, {
+    getViewCenter: () => canvasRef.current?.getViewCenter() ?? { x: 0, y: 0 },
+    fitPlanAfterSheets: () => {
+      isFitPendingRef.current = true;
+    },
+  });
   const [highlightedIds, setHighlightedIds] = useState<readonly string[]>([]);
   const [isDragging, setIsDragging] = useState(false);
   const [noticeHeight, setNoticeHeight] = useState(0);
@@ -45,11 +46,18 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
   const toolHint = useToolHint(editor.tool.name);
 
   const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];
-  const top = safeArea.top + HEADER_HEIGHT + noticeHeight;
-  const bottom = Math.min(sheetHeight ?? controlsHeight, windowHeight - top - MIN_CANVAS_HEIGHT);
-  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
   const isEmpty = Object.keys(editor.plan.walls).length === 0;
   const showsHints = !sheet && !isDragging && !editor.isReadOnly;
+  const shownToolHint = showsHints && !isEmpty ? toolHint : null;
+  const top = safeArea.top + HEADER_HEIGHT + noticeHeight + (shownToolHint ? HINT_HEIGHT : 0);
+  const bottom = sheetHeight ?? controlsHeight;
+  const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  useEffect(() => {
+    if (sheetHeight !== null || !isFitPendingRef.current) return;
+    isFitPendingRef.current = false;
+    canvasRef.current?.fitToScreen();
+  }, [sheetHeight]);
 
   return (
     <EditorContext value={editor}>
@@ -69,7 +77,7 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
           </View>
           <View style={styles.message}>
             {messageText && !isDragging && <CanvasMessage text={messageText} isWarning />}
-            {!messageText && showsHints && !isEmpty && toolHint && <CanvasMessage text={toolHint} />}
+            {!messageText && shownToolHint && <CanvasMessage text={shownToolHint} />}
           </View>
         </View>
         {sheet ? (

@@ -44,6 +44,26 @@ export function CustomColorPicker({ initialColor, onSubmit }: CustomColorPickerP
 
   return (
     <>
+      {/* The field comes first, so that the keyboard leaves it in view on a small phone. */}
+      <View style={styles.row}>
+        <View style={[styles.preview, { backgroundColor: color, borderColor: colors.outline }]} />
+        <View style={styles.hexField}>
+          <TextField
+            label="Hex code"
+            value={hexText}
+            error={error}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            maxLength={9}
+            returnKeyType="done"
+            selectTextOnFocus
+            onChangeText={changeHexText}
+            onSubmitEditing={submitColor}
+          />
+        </View>
+        <Button label="Use" accessibilityLabel="Use this colour" onPress={submitColor} />
+      </View>
       <View>
         <GradientSlider
           label="Hue"
@@ -66,25 +86,6 @@ export function CustomColorPicker({ initialColor, onSubmit }: CustomColorPickerP
           ratio={hsv.value}
           onChange={(value) => changeHsv({ value })}
         />
-      </View>
-      <View style={styles.row}>
-        <View style={[styles.preview, { backgroundColor: color, borderColor: colors.outline }]} />
-        <View style={styles.hexField}>
-          <TextField
-            label="Hex code"
-            value={hexText}
-            error={error}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            maxLength={9}
-            returnKeyType="done"
-            selectTextOnFocus
-            onChangeText={changeHexText}
-            onSubmitEditing={submitColor}
-          />
-        </View>
-        <Button label="Use" accessibilityLabel="Use this colour" onPress={submitColor} />
       </View>
     </>
   );

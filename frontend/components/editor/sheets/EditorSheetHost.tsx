@@ -21,14 +21,18 @@ interface EditorSheetHostProps {
 export function EditorSheetHost({ sheet, onHeightChange }: EditorSheetHostProps): ReactElement {
   const { closeSheets } = useEditor();
   useEffect(() => () => onHeightChange(null), [onHeightChange]);
+  const isList = LIST_SHEET_TYPES.includes(sheet.type);
+  const sheetKey = getSheetKey(sheet);
   return (
     <Sheet
+      // Each list gets a sheet of its own, so that it opens scrolled to the top.
+      key={isList ? sheetKey : 'form'}
       testID="editor-sheet"
-      maxHeightRatio={LIST_SHEET_TYPES.includes(sheet.type) ? LIST_HEIGHT_RATIO : FORM_HEIGHT_RATIO}
+      maxHeightRatio={isList ? LIST_HEIGHT_RATIO : FORM_HEIGHT_RATIO}
       onClose={closeSheets}
       onHeightChange={onHeightChange}
     >
-      <SheetContent key={getSheetKey(sheet)} sheet={sheet} />
+      <SheetContent key={sheetKey} sheet={sheet} />
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ export function RoomPlacementSheet({
     <>
       <EditorSheetHeader
         title={`Next to ${plan.rooms[placement.roomId].label ?? 'this room'}`}
-        subtitle="Tap another room to put it there instead"
+        subtitle="Or tap another room"
       />
       <SegmentedControl
         label="Side"

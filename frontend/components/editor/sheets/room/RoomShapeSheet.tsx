@@ -8,10 +8,11 @@ import { RoomShapeForm } from '../RoomShapeForm';
 
 /** The first room is added at once. A later one goes on to be placed beside an existing room. */
 export function RoomShapeSheet({ sheet }: { sheet: SheetOfType<'roomShape'> }): ReactElement {
-  const { plan, units, applyEdit, showSheet, popSheet, getViewCenter } = useEditor();
+  const { plan, units, applyEdit, showSheet, popSheet, getViewCenter, fitPlanAfterSheets } = useEditor();
   const adjacentRoomId = sheet.adjacentRoomId ?? findLatestRoomId(plan);
 
   function addRoom(shape: RoomShape): void {
+    fitPlanAfterSheets();
     if (adjacentRoomId)
       return showSheet({
         type: 'roomPlacement',

@@ -17,7 +17,7 @@ import { KeypadReadout } from '../../keypad/KeypadReadout';
 
 /** Adds wall after wall by direction and length. With nothing typed, the submit key closes the room. */
 export function NextWallSheet({ sheet }: { sheet: SheetOfType<'nextWall'> }): ReactElement {
-  const { plan, units, tryEdit, pushSheet, popSheet } = useEditor();
+  const { plan, units, tryEdit, pushSheet, popSheet, fitPlanAfterSheets } = useEditor();
   const field = useKeypadField({ kind: 'wallLength', units });
   const [turnDeg, setTurnDeg] = useState(() => getDefaultTurnDeg(plan, sheet));
   const wall = plan.walls[sheet.wallId];
@@ -30,8 +30,9 @@ export function NextWallSheet({ sheet }: { sheet: SheetOfType<'nextWall'> }): Re
 
   function saveWall(result: ContinueWallResult): void {
     const refusalText = tryEdit(result);
-    if (refusalText) field.showError(refusalText);
-    else if (result.status === 'refused' || result.isClosed) popSheet();
+    if (refusalText) return field.showError(refusalText);
+    fitPlanAfterSheets();
+    if (result.status === 'refused' || result.isClosed) popSheet();
     else pushSheet({ type: 'nextWall', ...getNearestWallEnd(result.plan, result.wallId, result.end) });
   }
 
@@ -49,7 +50,7 @@ export function NextWallSheet({ sheet }: { sheet: SheetOfType<'nextWall'> }): Re
         label={`Next ${kind}, going ${turn.label.toLowerCase()}`}
         field={field}
         storedValue={null}
-        placeholder={closesRoom ? 'Type its length, or close the room' : 'Type its length'}
+        placeholder="Type its length"
         onClose={popSheet}
       />
       <DirectionPicker turns={turns} selectedTurnDeg={turn.turnDeg} onChange={setTurnDeg} />
