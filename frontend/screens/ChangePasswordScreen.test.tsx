@@ -26,3 +26,11 @@ it('stays open when the current password is wrong', async () => {
   expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
   expect(getCurrentRoute()?.name).toBe('ChangePassword');
 });
+
+it('offers a reset link for the account’s address', async () => {
+  const { user } = await renderWithProviders(<ChangePasswordScreen />, { route: { name: 'ChangePassword' } });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Forgot your current password?' }));
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(user.email);
+});

@@ -27,7 +27,7 @@ it('sends the link’s token with the password and signs in', async () => {
 });
 
 it('offers a new link when the token is refused', async () => {
-  const { api, getCurrentRoute } = await renderWithProviders(<ResetPasswordScreen />, {
+  const { api } = await renderWithProviders(<ResetPasswordScreen />, {
     isSignedIn: false,
     route: ROUTE,
   });
@@ -36,7 +36,7 @@ it('offers a new link when the token is refused', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Get a new link' }));
 
-  expect(getCurrentRoute()?.name).toBe('ForgotPassword');
+  expect(screen.getByRole('button', { name: 'Send the link' })).toBeOnTheScreen();
 });
 
 it('treats a link without a token as expired', async () => {

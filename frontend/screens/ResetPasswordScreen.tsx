@@ -1,5 +1,4 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ResetPasswordForm } from '@/components/account/ResetPasswordForm';
@@ -8,19 +7,13 @@ import { useCloseScreen } from '@/hooks/account';
 import type { RootStackParamList } from '@/types/navigation';
 
 export function ResetPasswordScreen(): ReactElement {
-  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const route = useRoute<RouteProp<RootStackParamList, 'ResetPassword'>>();
   const closeScreen = useCloseScreen();
   // A link can arrive without its query.
   const token = route.params?.token;
   return (
     <Screen header={<ScreenHeader title="Reset password" onBack={closeScreen} />}>
-      <ResetPasswordForm
-        key={token}
-        token={token}
-        onDone={closeScreen}
-        onRequestNewLink={() => navigation.replace('ForgotPassword')}
-      />
+      <ResetPasswordForm key={token} token={token} onDone={closeScreen} />
     </Screen>
   );
 }

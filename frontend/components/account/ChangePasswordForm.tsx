@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button, useToast } from '@/components/ui';
 import { changePasswordSchema } from '@/domain/account/formSchemas';
-import { useApiForm } from '@/hooks/account';
+import { useApiForm, useUser } from '@/hooks/account';
 import { useAppDispatch } from '@/store/hooks';
 import { changePassword } from '@/store/session';
 
 import { ErrorNotice } from './ErrorNotice';
+import { ForgotPasswordForm } from './ForgotPasswordForm';
 import { FormCard } from './FormCard';
 import { FormField } from './FormField';
+import { TextLink } from './TextLink';
 
 export function ChangePasswordForm({ onDone }: { onDone: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const user = useUser();
+  const [isRequestingLink, setIsRequestingLink] = useState(false);
   const { control, setFocus, submit, isSubmitting, errorMessage } = useApiForm({
     schema: changePasswordSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -23,6 +27,8 @@ export function ChangePasswordForm({ onDone }: { onDone: () => void }): ReactEle
     },
     fieldByErrorCode: { wrong_password: 'currentPassword' },
   });
+
+  if (isRequestingLink) return <ForgotPasswordForm initialEmail={user?.email ?? ''} onDone={onDone} />;
 
   return (
     <FormCard
@@ -46,6 +52,7 @@ export function ChangePasswordForm({ onDone }: { onDone: () => void }): ReactEle
       />
       <ErrorNotice message={errorMessage} />
       <Button label="Save password" isLoading={isSubmitting} onPress={submit} />
+      <TextLink label="Forgot your current password?" onPress={() => setIsRequestingLink(true)} />
     </FormCard>
   );
 }

@@ -8,6 +8,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { resetPassword } from '@/store/session';
 
 import { ErrorNotice } from './ErrorNotice';
+import { ForgotPasswordForm } from './ForgotPasswordForm';
 import { FormCard } from './FormCard';
 import { FormField } from './FormField';
 
@@ -15,18 +16,14 @@ interface ResetPasswordFormProps {
   /** Undefined when the link was cut short. */
   token: string | undefined;
   onDone: () => void;
-  onRequestNewLink: () => void;
 }
 
-export function ResetPasswordForm({
-  token = '',
-  onDone,
-  onRequestNewLink,
-}: ResetPasswordFormProps): ReactElement {
+export function ResetPasswordForm({ token = '', onDone }: ResetPasswordFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const user = useUser();
   const [isTokenRefused, setIsTokenRefused] = useState(token === '');
+  const [isRequestingLink, setIsRequestingLink] = useState(false);
   const { control, submit, isSubmitting, errorMessage } = useApiForm({
     schema: resetPasswordSchema,
     defaultValues: { newPassword: '' },
@@ -42,6 +39,8 @@ export function ResetPasswordForm({
     },
   });
 
+  if (isRequestingLink) return <ForgotPasswordForm initialEmail={user?.email ?? ''} onDone={onDone} />;
+
   if (isTokenRefused) {
     return (
       <StateView
@@ -50,7 +49,7 @@ export function ResetPasswordForm({
         title="This link no longer works"
         message="A reset link works once, for one hour. We can send you a new one."
       >
-        <Button label="Get a new link" onPress={onRequestNewLink} />
+        <Button label="Get a new link" onPress={() => setIsRequestingLink(true)} />
       </StateView>
     );
   }
