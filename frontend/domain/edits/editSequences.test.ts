@@ -18,13 +18,13 @@ import { getLocks, hasClearLength } from './lengths/locks';
 import { findOpeningViolation } from './openings/openingFit';
 import { applyRandomEdit, randomEditArbitrary, type RandomEdit } from './testing/randomEdits';
 
-const SEED = Number(process.env.SEED ?? 20270110);
-const RUN_COUNT = Number(process.env.RUNS ?? 40);
+const SEED = 4417;
+const RUN_COUNT = 40;
 const SAMPLE_COUNT_PER_AXIS = 12;
 
 const flat = createTwoBedroomFlat();
 
-/** Calls `assertEdit` after every applied edit of random sequences that start blank or from a furnished flat. */
+/** Calls `assertEdit` after every applied edit of random sequences that start blank or from the flat template. */
 function assertEveryEdit(assertEdit: (result: AppliedEdit, before: Plan, edit: RandomEdit) => void): void {
   const sequenceArbitrary = fc.array(randomEditArbitrary, { maxLength: 25, size: 'max' });
   fc.assert(

@@ -2,7 +2,7 @@ import { getDistance, getDistanceToSegment, getLeftNormal, getMidpoint, type Poi
 import { getWallDirection, getWallEnd, getWallStart, type Junction } from '@/domain/plan';
 import type { Plan, Wall } from '@/types/plan';
 
-import { arePerpendicular, getBranches, getWallJunctions, getWallsWithNeighbors } from '../topology/branches';
+import { arePerpendicular, getBranches, getWallsWithNeighbors } from '../topology/branches';
 import { getRunEnds, getRuns, type Run } from '../topology/runs';
 import {
   fixClearLength,
@@ -28,6 +28,13 @@ export interface LayoutRequest {
   newWallIds?: ReadonlySet<string>;
   /** A wall whose run `requirements` give a new direction. */
   turnedWallId?: string;
+}
+
+/** Two junctions on the run of `wallId` that stay `distanceCm` apart, measured in that wall's direction. */
+export interface HeldSeparation {
+  wallId: string;
+  junctions: Junction[];
+  distanceCm: number;
 }
 
 export interface LayoutProblem {
@@ -61,14 +68,16 @@ function fixOuterWalls(plan: Plan, runs: readonly Run[], junctions: readonly Jun
 /**
  * Lists, from the most to the least important, everything that should hold after an edit. The last entries
  * ask every wall to stay where it is, so only what the earlier ones force to move does move.
- * `heldLengths` are centre-line lengths by wall id, for walls that must be pushed rather than shortened.
  */
 export function createLayoutProblem(
   plan: Plan,
   { requirements, wallIds, locks, origin, prefersLocks, newWallIds, turnedWallId }: LayoutRequest,
-  heldLengths: ReadonlyMap<string, number>,
+  heldSeparations: readonly HeldSeparation[],
 ): LayoutProblem {
-  const constrainedIds = [...wallIds, ...locks.map(({ wallId }) => wallId), ...heldLengths.keys()];
+  const heldWallEnds = heldSeparations.flatMap(({ junctions }) =>
+    junctions.flatMap(({ wallEnds }) => wallEnds),
+  );
+  const constrainedIds = [...wallIds, ...[...locks, ...heldWallEnds].map(({ wallId }) => wallId)];
   const runs = sortFarthestFirst(getRuns(plan, getWallsWithNeighbors(plan, constrainedIds)), (run) => {
     const [first, last] = getRunEnds(run);
     // Of two runs that meet at the origin, the one that the edit measures counts as farther, so it turns last.
@@ -101,8 +110,8 @@ export function createLayoutProblem(
     ...runs.flatMap(fixStraightness),
     ...requirements,
     ...(prefersLocks ? [...existingLocks, ...squareness] : [...squareness, ...existingLocks]),
-    ...[...heldLengths].map(([wallId, lengthCm]) =>
-      fixSeparation(getWallJunctions(plan, wallId), getWallDirection(plan.walls[wallId]), lengthCm),
+    ...heldSeparations.map(({ wallId, junctions, distanceCm }) =>
+      fixSeparation(junctions, getWallDirection(plan.walls[wallId]), distanceCm),
     ),
     ...sortedLocks.filter(({ wallId }) => isNewWall(wallId)).map(fixLock),
     ...squareRuns.map(fixOffset),

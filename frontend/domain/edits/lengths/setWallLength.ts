@@ -11,6 +11,7 @@ import { getRuns } from '../topology/runs';
 import { fixClearLength, fixPoint } from './constraints';
 import { getIntactLocks, hasClearLength, lockWall } from './locks';
 import { solveLayout } from './solveLayout';
+import { staggerAtCrossing } from './staggerAtCrossing';
 
 export type MovingEnd = WallEnd | 'both';
 
@@ -46,7 +47,14 @@ export function setWallLength(
     origin: movingEnd === 'both' ? getMidpoint(...junctions) : getWallJunction(plan, wallId, movingEnd),
     prefersLocks: conflictResolution === 'keepBoth',
   });
-  if (breaksLocks && conflictResolution !== 'keepSquare') return refuseEdit('locked_length_conflict');
+  if (breaksLocks && conflictResolution !== 'keepSquare') {
+    const firstEnd = movingEnd === 'both' ? 'end' : movingEnd;
+    return (
+      staggerAtCrossing(plan, faceLength, firstEnd) ??
+      staggerAtCrossing(plan, faceLength, getOppositeEnd(firstEnd)) ??
+      refuseEdit('locked_length_conflict')
+    );
+  }
   if (violation) return refuseEdit(violation);
 
   const resizedWall = draft.changes.walls.find(({ id }) => id === wallId) ?? wall;

@@ -1,14 +1,23 @@
-import { getWallLength, type EditDraft, type EditLimitReason } from '@/domain/plan';
+import { arePointsClose, type Point } from '@/domain/geometry';
+import {
+  getWallEnd,
+  getWallLength,
+  getWallStart,
+  type EditDraft,
+  type EditLimitReason,
+  type Junction,
+} from '@/domain/plan';
 import { LIMITS } from '@/types/limits.generated';
 import type { Plan } from '@/types/plan';
 
 import { findBlockedOpenings, findDraftViolation } from '../movement/draftViolations';
 import { getMovedWalls, type JunctionPositions } from '../movement/moveJunctions';
 import { draftSlideJunctions, getSignedLength, isWallOvercompressed } from '../movement/slideJunctions';
-import { LENGTH_TOLERANCE_CM } from '../tolerances';
-import { getWallsWithNeighbors } from '../topology/branches';
+import { FIT_TOLERANCE_CM, LENGTH_TOLERANCE_CM } from '../tolerances';
+import { getWallJunctions, getWallsWithNeighbors } from '../topology/branches';
+import { getRun } from '../topology/runs';
 import { fixClearLength, type Constraint } from './constraints';
-import { createLayoutProblem, type LayoutRequest } from './layoutPriorities';
+import { createLayoutProblem, type HeldSeparation, type LayoutRequest } from './layoutPriorities';
 import { createLayout, solveConstraints } from './solveConstraints';
 
 /** Each attempt can push one more room out of the way. */
@@ -21,17 +30,36 @@ export interface LayoutSolution {
   breaksLocks: boolean;
 }
 
-/** The centre-line length to hold, by wall id, for each wall that `positions` shorten too far. */
-function findLengthsToHold(plan: Plan, positions: JunctionPositions, draft: EditDraft): [string, number][] {
+/** A wall that `positions` would crush, or leave too short for its openings, keeps its length. */
+function findCrushedWalls(plan: Plan, positions: JunctionPositions, draft: EditDraft): HeldSeparation[] {
   const blockedWallIds = new Set(findBlockedOpenings(plan, draft.changes).map(({ wallId }) => wallId));
-  return [...getMovedWalls(plan, positions).values()].flatMap((wall): [string, number][] => {
-    if (blockedWallIds.has(wall.id) || isWallOvercompressed(plan, wall)) {
-      return [[wall.id, getWallLength(plan.walls[wall.id])]];
-    }
-    // A remnant cannot be stored, so it either vanishes or grows to the minimum.
-    const ratio = getSignedLength(plan, wall) / LIMITS.minWallLengthCm;
-    return Math.abs(ratio) < 1 ? [[wall.id, Math.round(ratio) * LIMITS.minWallLengthCm]] : [];
-  });
+  return [...getMovedWalls(plan, positions).values()]
+    .filter((wall) => blockedWallIds.has(wall.id) || isWallOvercompressed(plan, wall))
+    .map(({ id }) => ({
+      wallId: id,
+      junctions: getWallJunctions(plan, id),
+      distanceCm: getWallLength(plan.walls[id]),
+    }));
+}
+
+/** A segment too short to store grows to the minimum. Removing it would fuse two partitions into one run. */
+function findRemnants(plan: Plan, positions: JunctionPositions, draft: EditDraft): HeldSeparation[] {
+  return draft.changes.walls
+    .filter((wall) => getWallLength(wall) < LIMITS.minWallLengthCm - FIT_TOLERANCE_CM)
+    .map((wall) => {
+      // A junction that passed others ends up on another segment of the run.
+      const { junctions } = getRun(plan, plan.walls[wall.id]);
+      const findJunctionMovedTo = (point: Point): Junction[] =>
+        junctions
+          .filter((junction) => arePointsClose(positions.get(junction) ?? junction, point))
+          .slice(0, 1);
+      return {
+        wallId: wall.id,
+        junctions: [getWallStart(wall), getWallEnd(wall)].flatMap(findJunctionMovedTo),
+        distanceCm: Math.sign(getSignedLength(plan, wall)) * LIMITS.minWallLengthCm,
+      };
+    })
+    .filter(({ junctions }) => junctions.length === 2);
 }
 
 /** Moves as few walls as possible to meet `request`. A wall that cannot shrink enough is pushed instead. */
@@ -40,17 +68,17 @@ export function solveLayout(plan: Plan, request: LayoutRequest): LayoutSolution 
     ...request.wallIds,
     ...request.locks.map(({ wallId }) => wallId),
   ]);
-  const heldLengths = new Map<string, number>();
+  const heldSeparations: HeldSeparation[] = [];
   for (let attemptCount = 1; ; attemptCount++) {
-    const { movableJunctions, constraints } = createLayoutProblem(plan, request, heldLengths);
+    const { movableJunctions, constraints } = createLayoutProblem(plan, request, heldSeparations);
     const positions = solveConstraints(plan, movableJunctions, constraints, measuredWalls);
     const draft = draftSlideJunctions(plan, positions);
     const violation = findDraftViolation(plan, draft);
-    const newLengths = violation
-      ? findLengthsToHold(plan, positions, draft).filter(([id]) => !heldLengths.has(id))
-      : [];
-    if (newLengths.length > 0 && attemptCount < MAX_ATTEMPT_COUNT) {
-      for (const [wallId, lengthCm] of newLengths) heldLengths.set(wallId, lengthCm);
+    const newSeparations = (
+      violation ? [...findCrushedWalls(plan, positions, draft), ...findRemnants(plan, positions, draft)] : []
+    ).filter(({ wallId }) => !heldSeparations.some((held) => held.wallId === wallId));
+    if (newSeparations.length > 0 && attemptCount < MAX_ATTEMPT_COUNT) {
+      heldSeparations.push(...newSeparations);
       continue;
     }
     const layout = createLayout(plan, positions, measuredWalls);

@@ -23,7 +23,7 @@ import { getWallJunction, isFreeEnd } from '../topology/branches';
 const MIN_CROSSING_SINE = 0.1;
 const MIN_JOIN_GAP_CM = 2;
 
-export function findWallViolation(wall: Wall): EditLimitReason | undefined {
+function findWallViolation(wall: Wall): EditLimitReason | undefined {
   const lengthCm = getWallLength(wall);
   if (lengthCm < LIMITS.minWallLengthCm - FIT_TOLERANCE_CM) return 'wall_too_short';
   if (lengthCm > LIMITS.maxWallLengthCm + FIT_TOLERANCE_CM) return 'wall_too_long';

@@ -1,11 +1,9 @@
-import { getDotProduct, getLeftNormal, scaleVector, subtractPoints, type Point } from '@/domain/geometry';
+import { getDotProduct, getLeftNormal, scaleVector, type Point } from '@/domain/geometry';
 import {
   getBodyThickness,
   getWallDirection,
-  getWallEnd,
   getWallLength,
   getWallNormal,
-  getWallStart,
   type EditDraft,
   type Junction,
 } from '@/domain/plan';
@@ -54,8 +52,9 @@ export function getMinSeparationCm(
 
 /** The length of `movedWall`, negative when its ends have passed each other. */
 export function getSignedLength(plan: Plan, movedWall: Wall): number {
-  const span = subtractPoints(getWallEnd(movedWall), getWallStart(movedWall));
-  const isReversed = getDotProduct(span, getWallDirection(plan.walls[movedWall.id])) < 0;
+  const { x1, y1, x2, y2 } = plan.walls[movedWall.id];
+  const isReversed =
+    (movedWall.x2 - movedWall.x1) * (x2 - x1) + (movedWall.y2 - movedWall.y1) * (y2 - y1) < 0;
   return isReversed ? -getWallLength(movedWall) : getWallLength(movedWall);
 }
 

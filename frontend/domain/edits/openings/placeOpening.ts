@@ -40,7 +40,7 @@ interface NewOpeningParameters {
 const DUPLICATE_GAP_CM = 20;
 
 /** Upserts `opening` at the nearest offset where it fits. The draft is empty when it fits nowhere. */
-export function draftPlaceOpening(plan: Plan, opening: Opening): EditDraft {
+function draftPlaceOpening(plan: Plan, opening: Opening): EditDraft {
   const placedOpening = moveToNearestFreeOffset(plan, opening);
   return findOpeningViolation(plan, placedOpening)
     ? createDraft({}, getNoSpaceReason(plan, opening))

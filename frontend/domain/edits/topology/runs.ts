@@ -15,7 +15,7 @@ export interface Run {
 type ContinuationTest = (junction: Junction, nextWall: Wall) => boolean;
 
 /** The collinear branches that follow one another from `origin` toward `direction`. */
-export function traceBranches(
+function traceBranches(
   plan: Plan,
   origin: Junction,
   direction: Point,

@@ -5,7 +5,7 @@ import type { Plan, Wall } from '@/types/plan';
 
 import { limitDrag } from '../movement/limitDrag';
 import { setWallEndpoints } from '../movement/moveJunctions';
-import { getShiftedPositions, limitRunShift } from '../movement/shiftRun';
+import { getShiftedPositions, limitRunShift, type RunShift } from '../movement/shiftRun';
 import { draftSlideJunctions } from '../movement/slideJunctions';
 import { createDraft } from '../results';
 import { findBranchToward, getWallJunctions, isSplitPoint } from '../topology/branches';
@@ -31,6 +31,29 @@ function createReturnWall(wall: Wall, isAtStart: boolean, base: Point, tip: Poin
   return isAtStart ? setWallEndpoints(returnWall, base, tip) : setWallEndpoints(returnWall, tip, base);
 }
 
+function getAttachedPart(run: Run, detachedEnds: readonly Junction[]): Run {
+  return { ...run, junctions: run.junctions.filter((junction) => !detachedEnds.includes(junction)) };
+}
+
+/**
+ * Shifts `run`, which may be part of a longer one, with no limit. Return walls are styled like `wall`, and
+ * merge into a crossing wall where one already spans the gap.
+ */
+export function draftShiftRunPart(plan: Plan, { run, distanceCm }: RunShift, wall: Wall): EditDraft {
+  const detachedEnds = getDetachedEnds(plan, run);
+  if (detachedEnds.length > 0 && Math.abs(distanceCm) < LIMITS.minWallLengthCm) return createDraft();
+  const positions = getShiftedPositions(plan, [{ run: getAttachedPart(run, detachedEnds), distanceCm }]);
+  const returnWalls = detachedEnds.map((junction) => {
+    const tip = movePoint(junction, getLeftNormal(run.direction), distanceCm);
+    const wallEnds = junction.wallEnds.filter((wallEnd) => run.walls.some(({ id }) => id === wallEnd.wallId));
+    positions.set({ ...junction, wallEnds }, tip);
+    return createReturnWall(wall, junction === run.junctions[0], junction, tip);
+  });
+  const draft = draftSlideJunctions(plan, positions);
+  draft.changes.walls.push(...returnWalls);
+  return draft;
+}
+
 /** Moves a wall parallel to itself by `distanceCm`, positive toward its left side. */
 export function draftMoveWall(
   plan: Plan,
@@ -39,29 +62,9 @@ export function draftMoveWall(
   const wall = plan.walls[wallId];
   if (!wall) return createDraft();
   const run = getDraggedRun(plan, wall);
-  const detachedEnds = getDetachedEnds(plan, run);
-  const attachedRun = {
-    ...run,
-    junctions: run.junctions.filter((junction) => !detachedEnds.includes(junction)),
-  };
-
-  const createDraftAt = (shiftCm: number): EditDraft => {
-    if (detachedEnds.length > 0 && Math.abs(shiftCm) < LIMITS.minWallLengthCm) return createDraft();
-    const positions = getShiftedPositions(plan, [{ run: attachedRun, distanceCm: shiftCm }]);
-    const returnWalls = detachedEnds.map((junction) => {
-      const tip = movePoint(junction, getLeftNormal(run.direction), shiftCm);
-      const wallEnds = junction.wallEnds.filter((wallEnd) =>
-        run.walls.some(({ id }) => id === wallEnd.wallId),
-      );
-      positions.set({ ...junction, wallEnds }, tip);
-      return createReturnWall(wall, junction === run.junctions[0], junction, tip);
-    });
-    const draft = draftSlideJunctions(plan, positions);
-    draft.changes.walls.push(...returnWalls);
-    return draft;
-  };
-
-  const shift = limitRunShift(plan, { run: attachedRun, distanceCm });
-  const { draft } = limitDrag(plan, shift.distanceCm, createDraftAt);
+  const shift = limitRunShift(plan, { run: getAttachedPart(run, getDetachedEnds(plan, run)), distanceCm });
+  const { draft } = limitDrag(plan, shift.distanceCm, (shiftCm) =>
+    draftShiftRunPart(plan, { run, distanceCm: shiftCm }, wall),
+  );
   return createDraft(draft.changes, draft.limitReason ?? shift.limitReason);
 }
