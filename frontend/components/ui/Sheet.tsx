@@ -45,7 +45,7 @@ export function Sheet({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
-      <Animated.View exiting={SlideOutDown.duration(260)} style={[styles.column, styles.passThrough]}>
+      <Animated.View exiting={SlideOutDown.duration(260)} pointerEvents="box-none" style={styles.column}>
         <BottomSheet
           accessible={false}
           accessibilityRole="none"
