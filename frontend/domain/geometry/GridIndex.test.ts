@@ -25,3 +25,10 @@ it('finds each intersecting item once, as a full scan does', () => {
   );
   fc.assert(property, { seed: 7, numRuns: 300 });
 });
+
+it('no longer finds a removed item', () => {
+  const bounds = { minX: 0, minY: 0, maxX: 500, maxY: 500 };
+  const gridIndex = createGridIndex(['kept', 'removed'], [bounds, bounds]);
+  gridIndex.remove('removed', bounds);
+  expect(gridIndex.search(bounds)).toEqual(['kept']);
+});

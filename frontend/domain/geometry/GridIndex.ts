@@ -33,34 +33,27 @@ export function getGridCellSize(boundsList: readonly Bounds[]): number {
   return cellSize > MIN_CELL_SIZE ? Math.ceil(cellSize) : MIN_CELL_SIZE;
 }
 
-/** A spatial index on a uniform grid. Unlike a packed R-tree, it accepts items between searches. */
+/** A spatial index on a uniform grid. Unlike a packed R-tree, it can change between searches. */
 export class GridIndex<Item> {
   private readonly cells = new Map<number, Entry<Item>[]>();
-  private readonly entries: Entry<Item>[] = [];
   private readonly oversizedEntries: Entry<Item>[] = [];
   private searchCount = 0;
 
   constructor(private readonly cellSize: number) {}
 
-  add(item: Item, { minX, minY, maxX, maxY }: Bounds): void {
-    const { cells, cellSize } = this;
+  add(item: Item, bounds: Bounds): void {
+    const { minX, minY, maxX, maxY } = bounds;
     const entry: Entry<Item> = { minX, minY, maxX, maxY, item, searchNumber: 0 };
-    this.entries.push(entry);
-    const minColumn = Math.floor(minX / cellSize);
-    const maxColumn = Math.floor(maxX / cellSize);
-    const minRow = Math.floor(minY / cellSize);
-    const maxRow = Math.floor(maxY / cellSize);
-    if ((maxColumn - minColumn + 1) * (maxRow - minRow + 1) > MAX_CELL_COUNT_PER_ITEM) {
-      this.oversizedEntries.push(entry);
-      return;
-    }
-    for (let column = minColumn; column <= maxColumn; column++) {
-      for (let row = minRow; row <= maxRow; row++) {
-        const key = column * ROW_STRIDE + row;
-        const cell = cells.get(key);
-        if (cell === undefined) cells.set(key, [entry]);
-        else cell.push(entry);
-      }
+    const cells = this.getCells(bounds);
+    for (let index = 0; index < cells.length; index++) cells[index].push(entry);
+  }
+
+  /** `bounds` must equal the bounds with which `item` was added. */
+  remove(item: Item, bounds: Bounds): void {
+    for (const cell of this.getCells(bounds)) {
+      let index = cell.length - 1;
+      while (cell[index].item !== item) index--;
+      cell.splice(index, 1);
     }
   }
 
@@ -73,18 +66,43 @@ export class GridIndex<Item> {
     const maxColumn = Math.floor(bounds.maxX / cellSize);
     const minRow = Math.floor(bounds.minY / cellSize);
     const maxRow = Math.floor(bounds.maxY / cellSize);
-    if ((maxColumn - minColumn + 1) * (maxRow - minRow + 1) > this.entries.length) {
-      this.collectItems(this.entries, bounds, results);
-      return results;
-    }
-    for (let column = minColumn; column <= maxColumn; column++) {
-      for (let row = minRow; row <= maxRow; row++) {
-        const cell = cells.get(column * ROW_STRIDE + row);
-        if (cell !== undefined) this.collectItems(cell, bounds, results);
+    if ((maxColumn - minColumn + 1) * (maxRow - minRow + 1) > cells.size) {
+      for (const cell of cells.values()) this.collectItems(cell, bounds, results);
+    } else {
+      for (let column = minColumn; column <= maxColumn; column++) {
+        for (let row = minRow; row <= maxRow; row++) {
+          const cell = cells.get(column * ROW_STRIDE + row);
+          if (cell !== undefined) this.collectItems(cell, bounds, results);
+        }
       }
     }
     if (this.oversizedEntries.length > 0) this.collectItems(this.oversizedEntries, bounds, results);
     return results;
+  }
+
+  /** The lists that hold an item with `bounds`, created where they are missing. */
+  private getCells(bounds: Bounds): Entry<Item>[][] {
+    const { cellSize } = this;
+    const minColumn = Math.floor(bounds.minX / cellSize);
+    const maxColumn = Math.floor(bounds.maxX / cellSize);
+    const minRow = Math.floor(bounds.minY / cellSize);
+    const maxRow = Math.floor(bounds.maxY / cellSize);
+    if ((maxColumn - minColumn + 1) * (maxRow - minRow + 1) > MAX_CELL_COUNT_PER_ITEM) {
+      return [this.oversizedEntries];
+    }
+    const cells: Entry<Item>[][] = [];
+    for (let column = minColumn; column <= maxColumn; column++) {
+      for (let row = minRow; row <= maxRow; row++) {
+        const key = column * ROW_STRIDE + row;
+        let cell = this.cells.get(key);
+        if (cell === undefined) {
+          cell = [];
+          this.cells.set(key, cell);
+        }
+        cells.push(cell);
+      }
+    }
+    return cells;
   }
 
   private collectItems(entries: readonly Entry<Item>[], bounds: Bounds, results: Item[]): void {

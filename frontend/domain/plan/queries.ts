@@ -9,10 +9,15 @@ import {
 } from '@/domain/geometry';
 import type { Opening, Plan, Room, Wall } from '@/types/plan';
 
-import { createJunction } from './derived/planGeometry';
+import { createJunction, getPlanGeometry } from './derived/planGeometry';
 import type { HalfEdge, Vertex } from './topology/halfEdges';
-import { findRegionRooms } from './topology/regionRooms';
-import { findInnermostRegion, getTopology, type Topology } from './topology/topology';
+import {
+  createRegionIndex,
+  findInnermostRegion,
+  getTopology,
+  type Region,
+  type Topology,
+} from './topology/topology';
 import type { Junction } from './types';
 
 const wallIndexCache = new WeakMap<Topology, GridIndex<HalfEdge>>();
@@ -59,10 +64,18 @@ export function findJunctionAt(plan: Plan, point: Point, toleranceCm = 0.01): Ju
   return nearest === null ? null : createJunction(nearest);
 }
 
+const regionIndexCache = new WeakMap<Topology, GridIndex<Region>>();
+
 /** The innermost enclosed room whose centre-line ring contains `point`. */
 export function findRoomAt(plan: Plan, point: Point): Room | null {
-  const region = findInnermostRegion(getTopology(plan.walls).regions, point);
-  return region === null ? null : (findRegionRooms([region], Object.values(plan.rooms))[0] ?? null);
+  const topology = getTopology(plan.walls);
+  const regionIndex = regionIndexCache.get(topology) ?? createRegionIndex(topology.regions);
+  regionIndexCache.set(topology, regionIndex);
+  const region = findInnermostRegion(regionIndex, point);
+  if (region === null) return null;
+  const { wall, side } = region.boundaries[0][0];
+  const roomId = getPlanGeometry(plan).walls.get(wall.id)?.[side].roomId ?? null;
+  return roomId === null ? null : plan.rooms[roomId];
 }
 
 const NO_OPENINGS: readonly Opening[] = [];

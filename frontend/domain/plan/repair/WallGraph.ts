@@ -100,7 +100,7 @@ export class WallGraph {
     return this.getExactNode(toStoredCoordinate(point.x), toStoredCoordinate(point.y));
   }
 
-  /** The edges within reach of `bounds`. The caller skips those with `isRemoved`. */
+  /** The edges within reach of `bounds`. */
   search(bounds: Bounds): GraphEdge[] {
     return this.index.search(bounds);
   }
@@ -118,6 +118,16 @@ export class WallGraph {
     this.unlinkEdge(edge);
     this.enqueueAround(edge.start);
     this.enqueueAround(edge.end);
+  }
+
+  /** Removes `edge` without queuing its neighbours, for a caller that puts a wall back in its position. */
+  unlinkEdge(edge: GraphEdge): void {
+    edge.isRemoved = true;
+    this.index.remove(edge, edge.bounds);
+    edge.source.isModified = true;
+    edge.start.edges.splice(edge.start.edges.indexOf(edge), 1);
+    edge.end.edges.splice(edge.end.edges.indexOf(edge), 1);
+    this.edgeCount--;
   }
 
   splitEdge(edge: GraphEdge, node: GraphNode, moveCount = edge.moveCount): void {
@@ -202,13 +212,5 @@ export class WallGraph {
     this.edges.push(edge);
     this.edgeCount++;
     return edge;
-  }
-
-  private unlinkEdge(edge: GraphEdge): void {
-    edge.isRemoved = true;
-    edge.source.isModified = true;
-    edge.start.edges.splice(edge.start.edges.indexOf(edge), 1);
-    edge.end.edges.splice(edge.end.edges.indexOf(edge), 1);
-    this.edgeCount--;
   }
 }

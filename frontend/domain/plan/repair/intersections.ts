@@ -18,8 +18,8 @@ const MAX_EDGE_COUNT = 2 * LIMITS.maxWallCount;
 
 function mergeDuplicates(graph: WallGraph, a: GraphEdge, b: GraphEdge): void {
   const [kept, dropped] = (compareKinds(a, b) || compareEdges(a, b)) <= 0 ? [a, b] : [b, a];
-  graph.removeEdge(a);
-  graph.removeEdge(b);
+  graph.unlinkEdge(a);
+  graph.unlinkEdge(b);
   const absorbed = [...new Set([...kept.absorbed, dropped.source, ...dropped.absorbed])];
   graph.addEdge(kept.start, kept.end, { ...kept, absorbed, moveCount: Math.max(a.moveCount, b.moveCount) });
 }

@@ -76,10 +76,13 @@ export function trimOvershoot(graph: WallGraph, edge: GraphEdge): boolean {
   return isInsideBody;
 }
 
-/** Splits an edge over the maximum length into equal parts, one part per call. */
+/** Splits an edge over the maximum length near its middle, so that repeated calls give equal parts. */
 export function splitLongEdge(graph: WallGraph, edge: GraphEdge): boolean {
   if (edge.length <= MAX_EDGE_LENGTH_CM) return false;
   const partCount = Math.ceil(edge.length / LIMITS.maxWallLengthCm);
-  graph.splitEdge(edge, graph.getNode(getPointAlong(edge, edge.length / partCount)));
+  graph.splitEdge(
+    edge,
+    graph.getNode(getPointAlong(edge, (edge.length * Math.floor(partCount / 2)) / partCount)),
+  );
   return true;
 }

@@ -83,7 +83,7 @@ export function isLooseIn(node: GraphNode, host: GraphEdge): boolean {
 function findNearestHost(graph: WallGraph, node: GraphNode, firstHost: GraphEdge): GraphEdge {
   let nearest = firstHost;
   for (const host of graph.search(getBoundsAround(node, MAX_JOIN_GAP_CM))) {
-    if (host.isRemoved || !isLooseIn(node, host)) continue;
+    if (!isLooseIn(node, host)) continue;
     const distance = getDistanceToSegment(node, host.start, host.end);
     if (distance < getDistanceToSegment(node, nearest.start, nearest.end)) nearest = host;
   }

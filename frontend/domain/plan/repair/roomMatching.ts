@@ -1,8 +1,8 @@
-import { createGridIndex, getBounds, getOverlapArea, getPolygonArea, toPoints } from '@/domain/geometry';
+import { getBounds, getOverlapArea, getPolygonArea, toPoints } from '@/domain/geometry';
 import type { Room } from '@/types/plan';
 
 import { compareRoomsByRecency } from '../topology/regionRooms';
-import type { Region } from '../topology/topology';
+import { createRegionIndex, type Region } from '../topology/topology';
 
 /** Less than this share of the smaller shape is a sliver along a wall that moved a little. */
 const MIN_OVERLAP_RATIO = 0.05;
@@ -28,10 +28,7 @@ function compareCandidates(a: Candidate, b: Candidate): number {
 }
 
 function findCandidates(rooms: readonly Room[], regions: readonly Region[]): Candidate[] {
-  const regionIndex = createGridIndex(
-    regions,
-    regions.map((region) => getBounds(region.ring)),
-  );
+  const regionIndex = createRegionIndex(regions);
   const candidates: Candidate[] = [];
   for (const room of rooms) {
     const ring = toPoints(room.polygon);

@@ -1,17 +1,11 @@
 import { LIMITS } from '@/types/limits.generated';
 
-import { compareEdges } from './edgeMeasures';
+import { compareEdges, getDistanceAcross } from './edgeMeasures';
 import { resolveIntersection } from './intersections';
-import {
-  absorbRemnant,
-  MAX_EDGE_LENGTH_CM,
-  MIN_EDGE_LENGTH_CM,
-  splitLongEdge,
-  trimOvershoot,
-} from './lengthLimits';
+import { absorbRemnant, MIN_EDGE_LENGTH_CM, splitLongEdge, trimOvershoot } from './lengthLimits';
 import { isLooseIn, joinLooseEnd } from './looseEnds';
 import { alignOverlap, dissolveNode } from './parallelOverlaps';
-import type { GraphEdge, WallGraph } from './WallGraph';
+import { MAX_JOIN_GAP_CM, type GraphEdge, type WallGraph } from './WallGraph';
 
 /** Whether two edges share one node and leave it at about 90° or more, so that no rule applies to them. */
 function areCleanlyJoined(a: GraphEdge, b: GraphEdge): boolean {
@@ -20,14 +14,29 @@ function areCleanlyJoined(a: GraphEdge, b: GraphEdge): boolean {
   return (a.start === b.end || a.end === b.start) && cosine > -0.5;
 }
 
+function isOnOneSide(edge: GraphEdge, other: GraphEdge, clearanceCm: number): boolean {
+  const startAcross = getDistanceAcross(edge, other.start);
+  const endAcross = getDistanceAcross(edge, other.end);
+  return Math.min(startAcross, endAcross) > clearanceCm || Math.max(startAcross, endAcross) < -clearanceCm;
+}
+
+/** Whether some rule may apply to two edges whose bounds intersect. */
+function canInteract(a: GraphEdge, b: GraphEdge): boolean {
+  if (a === b || areCleanlyJoined(a, b)) return false;
+  const clearanceCm = a.halfThickness + b.halfThickness + 2 * MAX_JOIN_GAP_CM;
+  return !isOnOneSide(a, b, clearanceCm) && !isOnOneSide(b, a, clearanceCm);
+}
+
 /** Checks `edge` against its neighbours. Returns whether it is still there and needs the join rules. */
 function resolveIntersections(graph: WallGraph, edge: GraphEdge): boolean {
-  let needsJoinRules = edge.length > MAX_EDGE_LENGTH_CM || edge.role !== 'whole';
+  let needsJoinRules = edge.role !== 'whole';
   const neighbors = graph.search(edge.bounds);
-  for (let index = 0; index < neighbors.length; index++) {
-    const other = neighbors[index];
+  const count = neighbors.length;
+  // Starting in the middle halves a wall with many junctions each time, where an end would peel off one.
+  for (let index = count >> 1, endIndex = index + count; index < endIndex; index++) {
+    const other = neighbors[index % count];
     // A queued neighbour checks this pair when its turn comes.
-    if (other === edge || other.isQueued || other.isRemoved || areCleanlyJoined(edge, other)) continue;
+    if (other.isQueued || !canInteract(edge, other)) continue;
     if (resolveIntersection(graph, edge, other)) {
       graph.enqueue(edge);
       return false;
@@ -46,15 +55,10 @@ function joinFirstLooseEnd(graph: WallGraph, edge: GraphEdge, host: GraphEdge): 
 /** Applies the first rule that changes the graph, and returns whether there was one. */
 function applyJoinRule(graph: WallGraph, edge: GraphEdge): boolean {
   if (trimOvershoot(graph, edge)) return true;
-  const neighbors = graph
-    .search(edge.bounds)
-    .filter((other) => other !== edge && !other.isRemoved && !areCleanlyJoined(edge, other));
+  const neighbors = graph.search(edge.bounds).filter((other) => canInteract(edge, other));
   return (
     neighbors.some((other) => alignOverlap(graph, edge, other)) ||
-    neighbors.some(
-      (other) => joinFirstLooseEnd(graph, edge, other) || joinFirstLooseEnd(graph, other, edge),
-    ) ||
-    splitLongEdge(graph, edge)
+    neighbors.some((other) => joinFirstLooseEnd(graph, edge, other) || joinFirstLooseEnd(graph, other, edge))
   );
 }
 
@@ -64,6 +68,7 @@ function applyRules(graph: WallGraph): void {
   const candidates = new Set<GraphEdge>();
   for (;;) {
     for (let edge = graph.dequeue(); edge !== undefined; edge = graph.dequeue()) {
+      if (splitLongEdge(graph, edge)) continue;
       const needsJoinRules = resolveIntersections(graph, edge);
       if (edge.length < MIN_EDGE_LENGTH_CM) remnants.push(edge);
       else if (needsJoinRules) candidates.add(edge);

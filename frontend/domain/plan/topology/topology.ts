@@ -1,4 +1,12 @@
-import { createGridIndex, getBounds, getSignedArea, isPointInPolygon, type Point } from '@/domain/geometry';
+import {
+  createGridIndex,
+  getBounds,
+  getBoundsAround,
+  getSignedArea,
+  isPointInPolygon,
+  type GridIndex,
+  type Point,
+} from '@/domain/geometry';
 import type { Plan } from '@/types/plan';
 
 import { haveSameShape, type WallShape } from '../wall';
@@ -53,10 +61,17 @@ function getPointOutside(boundary: readonly HalfEdge[]): Point {
   return { x: leftmost.x - 0.005, y: leftmost.y };
 }
 
-/** The smallest of `regions` whose ring contains `point`. */
-export function findInnermostRegion(regions: readonly Region[], point: Point): Region | null {
+export function createRegionIndex(regions: readonly Region[]): GridIndex<Region> {
+  return createGridIndex(
+    regions,
+    regions.map((region) => getBounds(region.ring)),
+  );
+}
+
+/** The smallest region whose ring contains `point`. */
+export function findInnermostRegion(regionIndex: GridIndex<Region>, point: Point): Region | null {
   let innermost: Region | null = null;
-  for (const region of regions) {
+  for (const region of regionIndex.search(getBoundsAround(point, 0))) {
     if (region.ringArea < (innermost?.ringArea ?? Infinity) && isPointInPolygon(point, region.ring)) {
       innermost = region;
     }
@@ -65,14 +80,9 @@ export function findInnermostRegion(regions: readonly Region[], point: Point): R
 }
 
 function attachHoles(regions: readonly Region[], groupBoundaries: readonly HalfEdge[][]): void {
-  const regionIndex = createGridIndex(
-    regions,
-    regions.map((region) => getBounds(region.ring)),
-  );
+  const regionIndex = createRegionIndex(regions);
   for (const boundary of groupBoundaries) {
-    const point = getPointOutside(boundary);
-    const candidates = regionIndex.search({ minX: point.x, minY: point.y, maxX: point.x, maxY: point.y });
-    findInnermostRegion(candidates, point)?.boundaries.push(boundary);
+    findInnermostRegion(regionIndex, getPointOutside(boundary))?.boundaries.push(boundary);
   }
 }
 
