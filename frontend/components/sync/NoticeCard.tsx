@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { NoticeButton, NoticeCard } from './NoticeCard';
 
-export function OfflineLimitNotice({ limit }: { limit: number }): ReactElement {
+/** It can be dismissed, since the plan is still worth looking at offline. */
+export function OfflineLimitNotice({ limit }: { limit: number }): ReactElement | null {
   const navigation = useNavigation();
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (isDismissed) return null;
+
   return (
     <NoticeCard
       icon="cloud-offline-outline"
@@ -14,10 +18,11 @@ export function OfflineLimitNotice({ limit }: { limit: number }): ReactElement {
       testID="offline-limit-notice"
     >
       <NoticeButton
-        label="Get unlimited offline edits"
+        label="Lift the limit"
         variant="tinted"
         onPress={() => navigation.navigate('Paywall', { reason: 'offline_limit' })}
       />
+      <NoticeButton label="Got it" variant="neutral" onPress={() => setIsDismissed(true)} />
     </NoticeCard>
   );
 }

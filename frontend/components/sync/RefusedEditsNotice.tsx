@@ -60,7 +60,7 @@ export function RefusedEditsNotice({
       icon="alert-circle-outline"
       tone="warning"
       title="Your changes couldn’t be synced"
-      message={`${EXPLANATIONS[reason]} Your changes are safe on this device.`}
+      message={`${EXPLANATIONS[reason]} Your changes are only on this device.`}
       testID="refused-edits-notice"
     >
       <NoticeButton label="Save as a copy" isLoading={isSaving} onPress={() => void saveAsCopy()} />

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useToast } from '@/components/ui';
+import { usePendingOperationCount } from '@/hooks/sync';
 
 import { NoticeButton, NoticeCard } from './NoticeCard';
 
 export function StorageFailureNotice({ onRetry }: { onRetry: () => Promise<boolean> }): ReactElement {
   const showToast = useToast();
+  const hasPendingChanges = usePendingOperationCount() > 0;
 
   async function retryStorage(): Promise<void> {
     showToast({ message: (await onRetry()) ? 'Everything is saved.' : 'There still isn’t enough space.' });
@@ -16,7 +18,11 @@ export function StorageFailureNotice({ onRetry }: { onRetry: () => Promise<boole
       icon="warning-outline"
       tone="danger"
       title="Can’t save on this device"
-      message="Its storage may be full. Free up some space, and keep Roomwright open until your plan says Synced."
+      message={
+        hasPendingChanges
+          ? 'Its storage may be full. Keep Roomwright open until you free up space or your changes sync.'
+          : 'Your changes are safe in your account. Free up some space on this device to work offline.'
+      }
       testID="storage-failure-notice"
     >
       <NoticeButton label="Try again" variant="tinted" onPress={() => void retryStorage()} />

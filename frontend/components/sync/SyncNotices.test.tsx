@@ -109,15 +109,43 @@ it('shows a storage failure until a retry succeeds', async () => {
   expect(screen.queryByText('Can’t save on this device')).toBeNull();
 });
 
-it('names the offline limit until the device reconnects', async () => {
+it('warns to keep the app open while an edit is neither stored nor synced', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const app = await openRoomPlan();
   app.setConnected(false);
-  for (let index = 1; index <= 50; index++) app.editWall('left', { heightCm: 250 + index });
+  app.storage.failWritesAfter(0);
+  app.editWall('top', { colorLeft: RED });
   await renderNotices(app);
-  expect(screen.getByText(/You’ve made 50 changes offline/)).toBeOnTheScreen();
-  await act(async () => {
-    app.setConnected(true);
-    await waitUntilIdle();
+  expect(screen.getByText(/Keep Roomwright open/)).toBeOnTheScreen();
+});
+
+describe('the offline limit', () => {
+  async function renderReachedLimit() {
+    const app = await openRoomPlan();
+    app.setConnected(false);
+    for (let index = 1; index <= 50; index++) app.editWall('left', { heightCm: 250 + index });
+    return renderNotices(app);
+  }
+
+  it('is named until the device reconnects', async () => {
+    const { setConnected } = await renderReachedLimit();
+    expect(screen.getByText(/You’ve made 50 changes offline/)).toBeOnTheScreen();
+    await act(async () => {
+      setConnected(true);
+      await waitUntilIdle();
+    });
+    expect(screen.queryByRole('alert')).toBeNull();
   });
-  expect(screen.queryByRole('alert')).toBeNull();
+
+  it('leads to the Paywall', async () => {
+    const { getCurrentRoute } = await renderReachedLimit();
+    await pressButton('Lift the limit');
+    expect(getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { reason: 'offline_limit' } });
+  });
+
+  it('can be dismissed', async () => {
+    await renderReachedLimit();
+    await pressButton('Got it');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });

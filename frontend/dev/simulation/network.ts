@@ -34,6 +34,8 @@ export interface Network {
 }
 
 const MAX_DRAINED_REQUEST_COUNT = 1000;
+/** Their responses cannot change during a run, so the server is asked once. */
+const CONSTANT_URLS = ['/account', '/billing/status'];
 const sendToServer = axios.getAdapter('http');
 const httpAgent = new Agent({ keepAlive: true, timeout: 2000 });
 
@@ -45,8 +47,12 @@ export function waitUntilIdle(): Promise<void> {
 export function createNetwork(getServerTimeMs: () => number): Network {
   const exchanges: Exchange[] = [];
   const statuses: number[] = [];
+  const constantResponses = new Map<string, AxiosResponse>();
 
   async function fetchResponse(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    const url = config.url ?? '';
+    const constantResponse = constantResponses.get(url);
+    if (constantResponse) return { ...constantResponse, config };
     const response = await sendToServer({
       ...config,
       httpAgent,
@@ -55,6 +61,7 @@ export function createNetwork(getServerTimeMs: () => number): Network {
       validateStatus: null,
     });
     statuses.push(response.status);
+    if (CONSTANT_URLS.includes(url)) constantResponses.set(url, response);
     // The server's clock is replaced by the simulated one.
     return {
       ...response,

@@ -75,13 +75,13 @@ function matchesVersion(entity: Entity, version: Entity): boolean {
   if (entity.updatedAt !== version.updatedAt) return false;
   if (!MANUAL_FIELDS.every((field) => values[field] === expectedValues[field])) return false;
   if (!('x1' in entity && 'x1' in version)) return true;
-  // Repair shortens a wall, extends it over one that it overlaps, and shifts its ends, in more than one merge.
+  // Repair shortens a wall or extends it over one that it overlaps, and shifts its ends, in more than one merge.
+  const toleranceCm = 2 * JOIN_DISTANCE_CM;
+  if (getSamplePoints(entity).every((point) => isNearWall(point, version, toleranceCm))) return true;
   const isInLine = (point: Point): boolean =>
-    Math.abs(getSignedDistanceToLine(point, getWallStart(entity), getWallEnd(entity))) <=
-    2 * JOIN_DISTANCE_CM;
-  const isAlong = (a: Wall, b: Wall): boolean =>
-    getSamplePoints(a).some((point) => isNearWall(point, b, JOIN_DISTANCE_CM));
-  return getSamplePoints(version).every(isInLine) && (isAlong(entity, version) || isAlong(version, entity));
+    Math.abs(getSignedDistanceToLine(point, getWallStart(entity), getWallEnd(entity))) <= toleranceCm;
+  const points = getSamplePoints(version);
+  return points.every(isInLine) && points.some((point) => isNearWall(point, entity, toleranceCm));
 }
 
 export function createOracle(): Oracle {

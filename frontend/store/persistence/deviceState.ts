@@ -9,7 +9,10 @@ const SEQUENCE_NUMBERS_PER_LAUNCH = 10_000_000;
 /** A smaller change of the clock offset is network latency, and is ignored. */
 const CLOCK_TOLERANCE_MS = 500;
 
+const INSTALLATION_ID_KEY = 'sync.installationId';
+
 const storedDeviceSchema = z.object({
+  installationId: z.string(),
   deviceId: z.string(),
   launchCount: z.int(),
   clockOffsetMs: z.number(),
@@ -39,11 +42,23 @@ function parseStoredDevice(json: string | null): StoredDevice | null {
   }
 }
 
-export function createDeviceState(
-  { keyValueStorage, createUuid, getTimeMs }: Pick<Services, 'keyValueStorage' | 'createUuid' | 'getTimeMs'>,
-  userId: string,
-): DeviceState {
-  let device: StoredDevice = { deviceId: createUuid(), launchCount: 0, clockOffsetMs: 0 };
+/** It is in secure storage, which does not follow AsyncStorage into a backup. `null` when that fails. */
+async function loadInstallationId({ secureStorage, createUuid }: Services): Promise<string | null> {
+  try {
+    const storedId = await secureStorage.getItem(INSTALLATION_ID_KEY);
+    if (storedId !== null) return storedId;
+    const installationId = createUuid();
+    await secureStorage.setItem(INSTALLATION_ID_KEY, installationId);
+    return installationId;
+  } catch (error) {
+    console.warn('Loading the installation id failed', error);
+    return null;
+  }
+}
+
+export function createDeviceState(services: Services, userId: string): DeviceState {
+  const { keyValueStorage, createUuid, getTimeMs } = services;
+  let device: StoredDevice = { installationId: '', deviceId: createUuid(), launchCount: 0, clockOffsetMs: 0 };
   let savedDevice: StoredDevice | null = null;
   let operationCount = 0;
 
@@ -52,7 +67,10 @@ export function createDeviceState(
       const stored = parseStoredDevice(await keyValueStorage.getItem(getDeviceKey(userId)));
       // A new identity starts from the clock, above the numbers of any queue that outlived its device row.
       const launchCount = stored ? stored.launchCount + 1 : Math.floor(getTimeMs() / 60_000);
-      device = { ...(stored ?? device), launchCount };
+      const installationId = (await loadInstallationId(services)) ?? stored?.installationId ?? '';
+      // The server would drop the operations of one of two phones that shared a `deviceId` through a backup.
+      const identity = stored?.installationId === installationId ? stored : device;
+      device = { ...identity, installationId, launchCount };
     },
     async save() {
       const current = device;

@@ -1,5 +1,6 @@
 import { createTestStore } from '@/dev/testing/createTestStore';
-import { openRoomPlan, waitUntilIdle, type OpenPlan } from '@/dev/testing/syncFixtures';
+import { createMemoryStorage } from '@/dev/testing/memoryStorage';
+import { openPlan, openRoomPlan, waitUntilIdle, type OpenPlan } from '@/dev/testing/syncFixtures';
 import { applyChangeSet, createChangeSet, createWall, EMPTY_PLAN, repairPlan } from '@/domain/plan';
 import { BLUE, RED } from '@/domain/sync/testing/fixtures';
 import type { Plan } from '@/types/plan';
@@ -106,6 +107,25 @@ describe('storage', () => {
     await store.dispatch(loadPlan(app.planId, 'always'));
     expect(selectPlanDocumentStatus(store.getState(), app.planId)).toBe('error');
     expect(getKeys(app, /\/queue\//)).toHaveLength(1);
+  });
+});
+
+describe('a restored backup', () => {
+  it('does not keep the original phone from saving', async () => {
+    const app = await openRoomPlan();
+    const copy = {
+      keyValueStorage: createMemoryStorage(app.storage.rows),
+      secureStorage: createMemoryStorage(),
+    };
+    const newPhone = await openPlan({ ...app, services: { ...app.services, ...copy } }, app.planId);
+    newPhone.editWall('top', { colorLeft: RED });
+    await waitUntilIdle();
+    app.editWall('left', { colorLeft: BLUE });
+    await waitUntilIdle();
+    expect(app.api.getPlan(app.planId).content.walls).toMatchObject({
+      top: { colorLeft: RED },
+      left: { colorLeft: BLUE },
+    });
   });
 });
 
