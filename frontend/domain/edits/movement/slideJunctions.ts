@@ -17,6 +17,7 @@ import { getRuns, getSideToward, type Run } from '../topology/runs';
 import { draftMovedWalls, getMovedWalls, setWallEndpoints, type JunctionPositions } from './moveJunctions';
 
 const MIN_GAP_BETWEEN_WALLS_CM = 5;
+const MAX_WALL_SPACING_CM = LIMITS.maxWallThicknessCm + MIN_GAP_BETWEEN_WALLS_CM;
 
 /** The least distance between the centre lines of two walls that stay apart. */
 export function getMinWallSpacingCm(thicknessCm: number, otherThicknessCm: number): number {
@@ -62,8 +63,7 @@ export function getSignedLength(plan: Plan, movedWall: Wall): number {
 export function isWallOvercompressed(plan: Plan, movedWall: Wall): boolean {
   const wall = plan.walls[movedWall.id];
   const lengthCm = getSignedLength(plan, movedWall) + LENGTH_TOLERANCE_CM;
-  if (lengthCm >= Math.min(getWallLength(wall), LIMITS.maxWallThicknessCm + MIN_GAP_BETWEEN_WALLS_CM))
-    return false;
+  if (lengthCm >= getWallLength(wall)) return false;
   const [start, end] = getWallJunctions(plan, wall.id);
   return lengthCm < (getMinSeparationCm(plan, start, end, getWallDirection(wall)) ?? -Infinity);
 }
@@ -98,8 +98,10 @@ export function draftSlideJunctions(plan: Plan, positions: JunctionPositions): E
   const reversedWalls: Wall[] = [];
   let isOvercompressed = false;
   for (const wall of movedWalls.values()) {
+    const lengthCm = getSignedLength(plan, wall);
+    if (lengthCm >= MAX_WALL_SPACING_CM) continue;
     if (isWallOvercompressed(plan, wall)) isOvercompressed = true;
-    else if (getSignedLength(plan, wall) < -LENGTH_TOLERANCE_CM) reversedWalls.push(plan.walls[wall.id]);
+    else if (lengthCm < -LENGTH_TOLERANCE_CM) reversedWalls.push(plan.walls[wall.id]);
   }
   for (const run of getRuns(plan, reversedWalls)) {
     // A lone wall just points the other way, as the return of a bay does when the bay becomes a recess.

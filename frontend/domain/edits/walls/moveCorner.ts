@@ -12,8 +12,9 @@ import type { Plan } from '@/types/plan';
 
 import { findDraftViolation } from '../movement/draftViolations';
 import { limitDrag } from '../movement/limitDrag';
+import { limitRunShift } from '../movement/limitRunShift';
 import { draftMovedWalls, getMovedWalls } from '../movement/moveJunctions';
-import { getShiftedPositions, limitRunShift } from '../movement/shiftRun';
+import { getShiftedPositions } from '../movement/shiftRun';
 import { draftSlideJunctions } from '../movement/slideJunctions';
 import { createDraft } from '../results';
 import { arePerpendicular, findCorner, getBranches } from '../topology/branches';

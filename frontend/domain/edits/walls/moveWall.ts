@@ -4,8 +4,9 @@ import { LIMITS } from '@/types/limits.generated';
 import type { Plan, Wall } from '@/types/plan';
 
 import { limitDrag } from '../movement/limitDrag';
+import { limitRunShift } from '../movement/limitRunShift';
 import { setWallEndpoints } from '../movement/moveJunctions';
-import { getShiftedPositions, limitRunShift, type RunShift } from '../movement/shiftRun';
+import { getShiftedPositions, type RunShift } from '../movement/shiftRun';
 import { draftSlideJunctions } from '../movement/slideJunctions';
 import { createDraft } from '../results';
 import { findBranchToward, getWallJunctions, isSplitPoint } from '../topology/branches';
