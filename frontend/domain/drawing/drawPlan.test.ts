@@ -82,6 +82,11 @@ describe('walls', () => {
     ]);
   });
 
+  test('a railing leaves the corner of the wall that it meets whole', () => {
+    const shapes = drawPlan(createSymbolPlan());
+    expect([getFillColorAt(shapes, -9, 910), getFillColorAt(shapes, 400, 909)]).toEqual(['wall', 'wall']);
+  });
+
   test('a painted side shows its true colour in front of that face only', () => {
     const shapes = drawPlan(withWall(createSingleRoomPlan(), 200, 0, { colorRight: RED }));
     expect([getFillColorAt(shapes, 200, 13), getFillColorAt(shapes, 200, -13)]).toEqual([RED, null]);

@@ -6,6 +6,7 @@ import { memoizeByEntity } from './entityCache';
 import { drawFloor, drawFloorTexture, getFloorBounds } from './floor';
 import { drawOpening } from './opening';
 import { drawPaintBand } from './paintBand';
+import { getGeometriesBesideRailings } from './railingJoins';
 import { mergeShapes, type Shape } from './shape';
 import { drawWallBody } from './wallBody';
 import { getFloorColor, getLineColor } from './wallFloors';
@@ -53,8 +54,10 @@ export function drawPlan(plan: Plan, { hiddenIds = [], textureBounds }: DrawPlan
     }
   });
 
-  walls.forEach((geometry, wallId) => {
+  const geometriesBesideRailings = getGeometriesBesideRailings(plan);
+  walls.forEach((mitredGeometry, wallId) => {
     if (hiddenIdSet.has(wallId)) return;
+    const geometry = geometriesBesideRailings.get(wallId) ?? mitredGeometry;
     const allOpenings = getOpeningsOfWall(plan, wallId);
     const openings =
       hiddenIdSet.size > 0 ? allOpenings.filter(({ id }) => !hiddenIdSet.has(id)) : allOpenings;

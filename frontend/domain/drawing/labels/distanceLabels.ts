@@ -12,7 +12,7 @@ const MIN_CENTERED_DISTANCE_CM = 150;
 const PILL_GAP_PX = 6;
 
 /** Outside the building if possible, and otherwise clear of the door's swing. */
-function getLabelSide(plan: Plan, opening: Opening): WallSide {
+export function getDistanceLabelSide(plan: Plan, opening: Opening): WallSide {
   const geometry = getPlanGeometry(plan).walls.get(opening.wallId);
   const backSide = getOppositeSide(opening.swingDirection);
   const isSwingOutside = geometry?.[opening.swingDirection].roomId === null;
@@ -25,7 +25,7 @@ export function getDistanceLabels(plan: Plan, opening: Opening, units: Units): L
   const distances = getOpeningDistances(plan, opening.id);
   if (!distances) return [];
   const wall = plan.walls[opening.wallId];
-  const side = getLabelSide(plan, opening);
+  const side = getDistanceLabelSide(plan, opening);
   const direction = getWallDirection(wall);
 
   return (['start', 'end'] as const).map((end) => {

@@ -19,6 +19,7 @@ import { getFloorInks } from '../floorInks';
 import { getPaintBandWidthCm } from '../paintBand';
 import { createPillDimension, createPlainDimension, type DimensionOptions } from './dimension';
 import type { Dimension, LengthLabel } from './types';
+import { getWallClearanceScale } from './wallClearance';
 
 const OUTER_DISTANCE_PX = 17;
 const INNER_DISTANCE_PX = 15;
@@ -132,7 +133,13 @@ export function getFaceLabels(plan: Plan, wall: Wall, units: Units): LengthLabel
   const openings = getOpeningsOfWall(plan, wall.id);
   return getMeasuredFaces(plan, wall.id)
     .filter((face) => face.clearLengthCm > 0)
-    .map((face) => getCachedLabel[face.side](wall, face, getPlacement(plan, face), openings, units));
+    .map((face) => {
+      const placement = getPlacement(plan, face);
+      const label = getCachedLabel[face.side](wall, face, placement, openings, units);
+      // Inside a room its width bounds the scale. Outside, any wall of the plan can be in the way.
+      const clearanceScale = placement.room ? 0 : getWallClearanceScale(plan, wall.id, label);
+      return clearanceScale > label.minScale ? { ...label, minScale: clearanceScale } : label;
+    });
 }
 
 /** The pill of a selected wall. A side that is not measured shows the length of the side that is. */

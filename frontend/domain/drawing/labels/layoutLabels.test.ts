@@ -154,6 +154,17 @@ describe('length labels', () => {
     expect(label?.anchor.x).toBe((220 + 390) / 2);
   });
 
+  test('a label in a narrow gap shows only once it clears the wall opposite', () => {
+    const plan = createPlanFromWalls([
+      { id: 'middle', x1: 0, y1: 0, x2: 600, y2: 0 },
+      { x1: 0, y1: -50, x2: 600, y2: -50 },
+      { x1: 0, y1: 50, x2: 600, y2: 50 },
+    ]);
+    const label = getLengthLabels(plan).find(({ key }) => key.includes('middle'))!;
+    const distancesCm = getPlanCorners(label, label.minScale).map(({ y }) => Math.abs(y));
+    expect(Math.max(...distancesCm)).toBeCloseTo(45);
+  });
+
   test('only a locked length is marked', () => {
     const plan = withWall(createSingleRoomPlan(), 200, 0, { lockedLength: { side: 'right', lengthCm: 380 } });
     const lockedKeys = getLengthLabels(plan).flatMap((label) => (label.isLocked ? [label.key] : []));
