@@ -12,6 +12,7 @@ from pydantic.alias_generators import to_camel
 from roomwright import health, limits
 from roomwright.accounts.router import router as accounts_router
 from roomwright.billing.router import router as billing_router
+from roomwright.catalog.router import router as catalog_router
 from roomwright.database import create_database_engine
 from roomwright.error_handlers import add_error_handlers
 from roomwright.errors import ErrorResponse
@@ -21,7 +22,7 @@ from roomwright.redis_client import create_redis_client
 from roomwright.services import Services
 from roomwright.settings import Settings
 
-ROUTERS = (health.router, accounts_router, plans_router, billing_router)
+ROUTERS = (health.router, accounts_router, plans_router, billing_router, catalog_router)
 
 
 @asynccontextmanager

@@ -33,6 +33,8 @@ class ErrorCode(StrEnum):
     INVALID_PLAN = "invalid_plan"
     VERSION_CONFLICT = "version_conflict"
 
+    PRODUCT_LOCKED = "product_locked"
+
     INVALID_RECEIPT = "invalid_receipt"
     RECEIPT_ACCOUNT_MISMATCH = "receipt_account_mismatch"
     PURCHASE_PENDING = "purchase_pending"
@@ -64,6 +66,7 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.PLAN_LIMIT_REACHED: HTTPStatus.PAYMENT_REQUIRED,
     ErrorCode.INVALID_PLAN: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.VERSION_CONFLICT: HTTPStatus.CONFLICT,
+    ErrorCode.PRODUCT_LOCKED: HTTPStatus.PAYMENT_REQUIRED,
     ErrorCode.INVALID_RECEIPT: HTTPStatus.BAD_REQUEST,
     ErrorCode.RECEIPT_ACCOUNT_MISMATCH: HTTPStatus.CONFLICT,
     ErrorCode.PURCHASE_PENDING: HTTPStatus.CONFLICT,

@@ -8,7 +8,7 @@ from typing import Annotated, Self, TypeVar
 from pydantic import Field, StringConstraints, model_validator
 
 from roomwright import limits
-from roomwright.schemas import MAX_SAFE_INTEGER, SINGLE_LINE_PATTERN, ApiModel
+from roomwright.schemas import MAX_SAFE_INTEGER, SINGLE_LINE_PATTERN, ApiModel, Slug
 
 # A ring can pass along both sides of a wall.
 MAX_POLYGON_POINT_COUNT = 2 * limits.MAX_WALL_COUNT
@@ -19,6 +19,8 @@ MAX_SPAN_CM = limits.MAX_WALL_LENGTH_CM + limits.GEOMETRY_TOLERANCE_CM
 EntityId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,36}$")]
 Color = Annotated[str, StringConstraints(pattern=r"^#[0-9A-F]{6}$")]
 CoordinateCm = Annotated[float, Field(ge=-limits.MAX_COORDINATE_CM, le=limits.MAX_COORDINATE_CM)]
+# The lower bound depends on the product.
+ItemSizeCm = Annotated[float, Field(gt=0, le=limits.MAX_ITEM_SIZE_CM)]
 EpochMilliseconds = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
 RoomLabel = Annotated[
     str, StringConstraints(max_length=limits.MAX_ROOM_LABEL_LENGTH, pattern=SINGLE_LINE_PATTERN)
@@ -138,6 +140,26 @@ class Room(Entity):
     label: RoomLabel | None
     floor_color: Color
     floor_material: FloorMaterial
+
+
+class PlacedItem(Entity):
+    """A product in a plan, stored by its centre.
+
+    `rotationDeg` turns it clockwise on the screen. At 0 its width runs along x and its front faces
+    +y. A null `variant` is the product's default.
+    """
+
+    product_id: Slug
+    variant: Slug | None
+    x: CoordinateCm
+    y: CoordinateCm
+    rotation_deg: float = Field(ge=0, le=360)
+    width_cm: ItemSizeCm
+    depth_cm: ItemSizeCm
+    height_cm: ItemSizeCm
+    elevation_cm: float = Field(ge=0, le=limits.MAX_ITEM_ELEVATION_CM)
+    color: Color
+    locked: bool
 
 
 EntityT = TypeVar("EntityT", bound=Entity)

@@ -9,7 +9,7 @@ from pydantic import Field, StringConstraints, field_validator
 
 from roomwright import limits
 from roomwright.errors import ErrorResponse
-from roomwright.plans.entities import EntityId, Opening, Room, Wall
+from roomwright.plans.entities import EntityId, Opening, PlacedItem, Room, Wall
 from roomwright.schemas import MAX_SAFE_INTEGER, SINGLE_LINE_PATTERN, ApiModel
 
 MAX_VERSION = 2**31 - 1
@@ -31,6 +31,7 @@ class ChangeSet(ApiModel):
     walls: list[Wall] = Field(max_length=limits.MAX_WALL_COUNT, fail_fast=True)
     openings: list[Opening] = Field(max_length=limits.MAX_OPENING_COUNT, fail_fast=True)
     rooms: list[Room] = Field(max_length=limits.MAX_ROOM_COUNT, fail_fast=True)
+    items: list[PlacedItem] = Field(default=[], max_length=limits.MAX_ITEM_COUNT, fail_fast=True)
     deleted_ids: list[EntityId] = Field(fail_fast=True)
     restored_ids: list[EntityId] = Field(fail_fast=True)
 
@@ -93,6 +94,7 @@ class PlanChanges(ApiModel):
     walls: list[Wall]
     openings: list[Opening]
     rooms: list[Room]
+    items: list[PlacedItem]
     deleted_ids: list[str]
     editors: list[PlanEditor]
 

@@ -19,7 +19,7 @@ from roomwright.plans.access import (
     require_plan,
 )
 from roomwright.plans.batch import compute_batch_effect, get_referenced_ids
-from roomwright.plans.entities import Opening, Room, Wall, filter_by_type
+from roomwright.plans.entities import Opening, PlacedItem, Room, Wall, filter_by_type
 from roomwright.plans.models import Plan, PlanWriter
 from roomwright.plans.schemas import (
     Operation,
@@ -165,6 +165,7 @@ def _create_response(
             walls=filter_by_type(changed.entities.values(), Wall),
             openings=filter_by_type(changed.entities.values(), Opening),
             rooms=filter_by_type(changed.entities.values(), Room),
+            items=filter_by_type(changed.entities.values(), PlacedItem),
             deleted_ids=sorted(changed.tombstone_ids) if include_tombstones else [],
             editors=state.editors,
         ),
