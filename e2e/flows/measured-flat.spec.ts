@@ -37,7 +37,7 @@ const WINDOWS: PlanPoint[] = [
   [130, 773],
 ];
 
-test('a measured two-bedroom flat is drawn to the centimetre', async ({ phone }, testInfo) => {
+test('a measured two-bedroom flat is drawn to the centimetre', async ({ phone }) => {
   const { editor, account, planId } = await openEditor(phone);
   const sheet = new EditorSheet(phone);
   let touchCount = 0;
@@ -60,14 +60,13 @@ test('a measured two-bedroom flat is drawn to the centimetre', async ({ phone },
   const { walls } = await account.getPlanContent(planId);
   const originX = Math.min(...walls.map((wall) => wall.x1 + wall.thicknessCm / 2));
   const originY = Math.min(...walls.map((wall) => wall.y1 + wall.thicknessCm / 2));
-  await phone.getButton('Fit to screen').tap();
+
   for (const [toolName, points] of [
     ['door', DOORS],
     ['window', WINDOWS],
   ] as const) {
     await editor.selectTool(toolName);
     for (const [x, y] of points) await editor.tapAt([originX + x, originY + y]);
-    await sheet.tap('Close');
   }
 
   await expect
@@ -88,7 +87,7 @@ test('a measured two-bedroom flat is drawn to the centimetre', async ({ phone },
       [FIRST_ROOM, ...OTHER_ROOMS].map(({ name, widthCm, depthCm }) => [name, widthCm * depthCm]),
     ),
   );
-  await phone.page.screenshot({ path: testInfo.outputPath('flat.png') });
+
   console.log(
     `Measured flat: ${roomTouchCount} taps for six named rooms, ${touchCount} with doors and windows.`,
   );

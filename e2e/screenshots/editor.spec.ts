@@ -1,3 +1,4 @@
+import { createPlanFromWalls } from '@/domain/plan';
 import { createTwoBedroomFlat } from '@/domain/templates';
 
 import { Editor, openEditor } from '../support/editor';
@@ -10,6 +11,7 @@ test('dock, tool options and menu', async ({ phone }) => {
   const sheet = new EditorSheet(phone);
   await captureScreenshot(phone, 'editor-select');
   await editor.selectTool('door');
+  await editor.tapAt([320, 750]);
   await captureScreenshot(phone, 'editor-tool-door');
   await editor.selectTool('room');
   await captureScreenshot(phone, 'editor-tool-room');
@@ -32,6 +34,7 @@ test('dock, tool options and menu', async ({ phone }) => {
   await sheet.tap('Close');
   await phone.getButton('More').tap();
   await sheet.tap('Measuring tape');
+  await phone.getButton('Fit to screen').tap();
   await editor.drag([15, 100], [455, 330]);
   await captureScreenshot(phone, 'editor-tape');
 });
@@ -113,6 +116,21 @@ test('an empty plan, typed wall by wall in feet and inches', async ({ phone }) =
   await captureScreenshot(phone, 'editor-column-size');
   await sheet.pressKeys('submit', 'submit');
   await captureScreenshot(phone, 'editor-column');
+});
+
+test('the selection stack', async ({ phone }) => {
+  const lines = [
+    [0, 0, 500, 0],
+    [500, 0, 500, 400],
+    [500, 400, 0, 400],
+    [0, 400, 0, 0],
+    [0, 30, 200, 30],
+  ];
+  const plan = createPlanFromWalls(lines.map(([x1, y1, x2, y2]) => ({ x1, y1, x2, y2, thicknessCm: 10 })));
+  const { editor } = await openEditor(phone, { plan });
+  await editor.tapAt([100, 15]);
+  await expect(phone.getText('Which one?')).toBeVisible();
+  await captureScreenshot(phone, 'editor-selection-stack');
 });
 
 test('a read-only plan', async ({ phone }) => {

@@ -1,6 +1,6 @@
 import { MAX_CORNER_ANGLE_DEG, MIN_CORNER_ANGLE_DEG, MIN_SOLID_BLOCK_SIZE_CM } from '@/domain/edits';
 import { DEFAULT_WALL_HEIGHT_CM, DEFAULT_WALL_THICKNESS_CM } from '@/domain/plan';
-import { CM_PER_INCH, type ValueRange } from '@/domain/units';
+import { CM_PER_INCH, formatSize, type ValueRange } from '@/domain/units';
 import { LIMITS } from '@/types/limits.generated';
 import type { Plan, Units, WallKind } from '@/types/plan';
 
@@ -50,4 +50,13 @@ export function getMostCommonWallSize(plan: Plan, dimension: 'thicknessCm' | 'he
   return (
     mostCommon?.[0] ?? (dimension === 'thicknessCm' ? DEFAULT_WALL_THICKNESS_CM : DEFAULT_WALL_HEIGHT_CM)
   );
+}
+
+/** The size that all walls share, as a label, or `Mixed`. */
+export function describeWallSizes(plan: Plan, dimension: 'thicknessCm' | 'heightCm', units: Units): string {
+  const sizeCm = getMostCommonWallSize(plan, dimension);
+  const isMixed = Object.values(plan.walls).some(
+    (wall) => wall.kind === 'wall' && wall[dimension] !== sizeCm,
+  );
+  return isMixed ? 'Mixed' : formatSize(sizeCm, units);
 }

@@ -1,6 +1,12 @@
 import { getCornerAngles } from '@/domain/edits';
 import { addPoints, scaleVector, type Point } from '@/domain/geometry';
-import { findJunctionAt, getPlanGeometry, getWallNormal, type WallSideReference } from '@/domain/plan';
+import {
+  findJunctionAt,
+  getOppositeSide,
+  getPlanGeometry,
+  getWallNormal,
+  type WallSideReference,
+} from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import { formatAngle, formatArea, formatLength, formatSize } from '@/domain/units';
 import type { Opening, Plan, Room, Units } from '@/types/plan';
@@ -28,7 +34,7 @@ export function getRoomName(room: Room): string {
 /** `Kitchen side`, `Inside`, `Outside`, or `Top side` for a wall with no room on either side. */
 export function describeWallSide(plan: Plan, { wallId, side }: WallSideReference): string {
   const { roomId } = getWallFace(plan, { wallId, side });
-  const oppositeRoomId = getWallFace(plan, { wallId, side: side === 'left' ? 'right' : 'left' }).roomId;
+  const oppositeRoomId = getWallFace(plan, { wallId, side: getOppositeSide(side) }).roomId;
   const label = roomId && plan.rooms[roomId].label;
   if (label) return `${label} side`;
   if (roomId && !oppositeRoomId) return 'Inside';
@@ -40,7 +46,8 @@ export function describeWallSide(plan: Plan, { wallId, side }: WallSideReference
 function getWallTitle(plan: Plan, reference: WallSideReference): string {
   const wall = plan.walls[reference.wallId];
   const face = getLabeledFace(plan, reference);
-  if (!face.roomId) return WALL_KIND_LABELS[wall.kind];
+  const oppositeFace = getWallFace(plan, { wallId: wall.id, side: getOppositeSide(face.side) });
+  if (!face.roomId || face.roomId === oppositeFace.roomId) return WALL_KIND_LABELS[wall.kind];
   return `${capitalizeText(getScreenEdge(scaleVector(getWallNormal(wall, face.side), -1)))} ${wall.kind}`;
 }
 

@@ -13,12 +13,15 @@ export interface EditorState {
   sheets: EditorSheet[];
   /** The wall that the last gesture drew, and the end where it stopped. */
   drawnWall: WallEndReference | null;
+  /** The opening that the last gesture placed. It is selected without a sheet, which would hide the next wall. */
+  placedOpeningId: string | null;
 }
 
 export type EditorAction =
   | { type: 'toolSelected'; toolName: Tool['name'] }
   | { type: 'toolConfigured'; tool: Tool }
   | { type: 'wallDrawn'; drawnWall: WallEndReference }
+  | { type: 'openingPlaced'; openingId: string }
   | { type: 'sheetsReplaced'; sheets: EditorSheet[] }
   | { type: 'sheetPushed'; sheet: EditorSheet }
   | { type: 'topSheetReplaced'; sheet: EditorSheet }
@@ -42,6 +45,7 @@ export function createEditorState(plan: Plan): EditorState {
     },
     sheets: [],
     drawnWall: null,
+    placedOpeningId: null,
   };
 }
 
@@ -52,22 +56,31 @@ export function pruneEditorState(state: EditorState, plan: Plan, isReadOnly: boo
   );
   const drawnWall =
     state.drawnWall && state.drawnWall.wallId in plan.walls && !isReadOnly ? state.drawnWall : null;
+  const placedOpeningId =
+    state.placedOpeningId && state.placedOpeningId in plan.openings && !isReadOnly
+      ? state.placedOpeningId
+      : null;
   const toolName = isReadOnly && state.toolName !== 'measure' ? 'select' : state.toolName;
   const isUnchanged =
-    sheets.length === state.sheets.length && drawnWall === state.drawnWall && toolName === state.toolName;
-  return isUnchanged ? state : { ...state, sheets, drawnWall, toolName };
+    sheets.length === state.sheets.length &&
+    drawnWall === state.drawnWall &&
+    placedOpeningId === state.placedOpeningId &&
+    toolName === state.toolName;
+  return isUnchanged ? state : { ...state, sheets, drawnWall, placedOpeningId, toolName };
 }
 
 export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
   switch (action.type) {
     case 'toolSelected':
-      return { ...state, toolName: action.toolName, sheets: [], drawnWall: null };
+      return { ...state, toolName: action.toolName, sheets: [], drawnWall: null, placedOpeningId: null };
     case 'toolConfigured':
       return { ...state, tools: { ...state.tools, [action.tool.name]: action.tool } };
     case 'wallDrawn':
       return { ...state, sheets: [], drawnWall: action.drawnWall };
+    case 'openingPlaced':
+      return { ...state, sheets: [], placedOpeningId: action.openingId };
     case 'sheetsReplaced':
-      return { ...state, sheets: action.sheets };
+      return { ...state, sheets: action.sheets, placedOpeningId: null };
     case 'sheetPushed':
       return { ...state, sheets: [...state.sheets, action.sheet] };
     case 'topSheetReplaced':

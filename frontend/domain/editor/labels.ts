@@ -45,12 +45,11 @@ export const FLOOR_MATERIAL_LABELS: Record<FloorMaterial, string> = {
   concrete: 'Concrete',
 };
 
-export const TOOL_HINTS: Record<Tool['name'], string> = {
+export const TOOL_HINTS: Partial<Record<Tool['name'], string>> = {
   select: 'Tap a wall, a floor or a length to change it',
   wall: 'Drag to draw a wall, then type its length',
   room: 'Drag out a room, or type its sizes',
   door: 'Tap a wall to add a door',
   window: 'Tap a wall to add a window',
   paint: 'Tap a side of a wall, or a floor, to paint it',
-  measure: 'Drag between two points to measure',
 };

@@ -41,6 +41,7 @@ export interface Editor extends SheetNavigation, EditSubmission, ViewControl {
   tools: EditorState['tools'];
   sheets: EditorSheet[];
   drawnWall: WallEndReference | null;
+  placedOpeningId: string | null;
   setUnits(units: Units): void;
   selectTool(toolName: Tool['name']): void;
   configureTool(tool: Tool): void;

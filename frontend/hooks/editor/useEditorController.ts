@@ -47,9 +47,11 @@ interface EditorController {
 function getCanvasContent(
   plan: Plan,
   sheet: EditorSheet | undefined,
+  placedOpeningId: string | null,
 ): Pick<CanvasBinding, 'plan' | 'selection'> {
-  if (sheet?.type !== 'roomPlacement')
-    return { plan, selection: sheet ? getSheetSelection(plan, sheet) : null };
+  if (!sheet)
+    return { plan, selection: placedOpeningId ? { type: 'opening', openingId: placedOpeningId } : null };
+  if (sheet.type !== 'roomPlacement') return { plan, selection: getSheetSelection(plan, sheet) };
   const result = addAdjacentRoom(plan, sheet.placement);
   return result.status === 'applied'
     ? { plan: result.plan, selection: { type: 'room', roomId: result.roomId } }
@@ -67,20 +69,20 @@ export function useEditorController(
   const storeDispatch = useAppDispatch();
   const { state, dispatch, navigation } = useEditorState(plan, isReadOnly);
   const { messageText, ...submission } = useEditSubmission(planDocument, units);
+  const { placedOpeningId } = state;
   const tool = state.tools[state.toolName];
   const topSheet: EditorSheet | undefined = state.sheets[state.sheets.length - 1];
-  const canvasContent = useMemo(() => getCanvasContent(plan, topSheet), [plan, topSheet]);
+  const canvasContent = useMemo(
+    () => getCanvasContent(plan, topSheet, placedOpeningId),
+    [plan, topSheet, placedOpeningId],
+  );
   // The canvas reports a drawn wall before the plan that holds it has rendered.
   const editedPlanRef = useRef(plan);
 
   useEffect(() => void storeDispatch(loadEditorPreferences()), [storeDispatch]);
 
   const hasSheet = topSheet !== undefined;
-  function selectTool(toolName: Tool['name']): void {
-    // The tape makes no edit, so putting it away is what counts as its first use.
-    if (tool.name === 'measure') void storeDispatch(recordToolUse('measure'));
-    dispatch({ type: 'toolSelected', toolName });
-  }
+  const selectTool = (toolName: Tool['name']): void => dispatch({ type: 'toolSelected', toolName });
   useBackHandler(
     () => (hasSheet ? navigation.popSheet() : selectTool('select')),
     hasSheet || tool.name === 'measure',
@@ -99,6 +101,7 @@ export function useEditorController(
     tools: state.tools,
     sheets: state.sheets,
     drawnWall: state.drawnWall,
+    placedOpeningId,
     setUnits: (newUnits) => storeDispatch(unitsChanged(newUnits)),
     selectTool,
     configureTool: (configuredTool) => dispatch({ type: 'toolConfigured', tool: configuredTool }),
@@ -118,13 +121,17 @@ export function useEditorController(
     },
     onSelect: (selection) => {
       if (!selection) return navigation.closeSheets();
+      // An opening that the rendered plan lacks was placed by this same gesture.
+      if (selection.type === 'opening' && !(selection.openingId in plan.openings)) {
+        return dispatch({ type: 'openingPlaced', openingId: selection.openingId });
+      }
       navigation.showSheet(getSelectionSheet(plan, selection));
       void storeDispatch(recordToolUse('select'));
     },
     onAmbiguousTap: (candidates) => navigation.showSheet({ type: 'selectionStack', candidates }),
     onLengthPress: (target) => {
       if (target.type === 'wallFace') return navigation.showSheet({ ...target, type: 'wallLength' });
-      navigation.showSheet({ type: 'opening', openingId: target.openingId });
+      if (hasSheet) navigation.showSheet({ type: 'opening', openingId: target.openingId });
       navigation.pushSheet(target);
     },
     onWallDrawn: ({ wallId, end }) =>

@@ -10,7 +10,7 @@ export function useToolHint(toolName: Tool['name']): string | null {
       selectAreEditorPreferencesLoaded(state) &&
       !selectEditorPreferences(state).usedToolNames.includes(toolName),
   );
-  return isUnused ? TOOL_HINTS[toolName] : null;
+  return isUnused ? (TOOL_HINTS[toolName] ?? null) : null;
 }
 
 /** Returns a function that makes every hint show again. */

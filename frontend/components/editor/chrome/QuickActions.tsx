@@ -5,9 +5,9 @@ import { Button, radii, shadows, spacing } from '@/components/ui';
 import { getLabeledFace, isFreeEnd } from '@/domain/editor';
 import { useEditor } from '@/hooks/editor';
 
-/** The likely next step, above the dock: after drawing a wall, or on an empty plan. */
+/** The likely next step, above the dock: after drawing a wall or placing an opening, or on an empty plan. */
 export function QuickActions(): ReactElement | null {
-  const { plan, drawnWall, showSheet, selectTool } = useEditor();
+  const { plan, drawnWall, placedOpeningId, showSheet, selectTool } = useEditor();
 
   if (drawnWall) {
     const { wallId, end } = drawnWall;
@@ -31,6 +31,20 @@ export function QuickActions(): ReactElement | null {
             onPress={() => showSheet({ type: 'nextWall', ...drawnWall })}
           />
         )}
+      </View>
+    );
+  }
+
+  if (placedOpeningId) {
+    return (
+      <View style={styles.row}>
+        <Button
+          label={`Edit ${plan.openings[placedOpeningId].type}`}
+          icon="options-outline"
+          size="compact"
+          style={styles.button}
+          onPress={() => showSheet({ type: 'opening', openingId: placedOpeningId })}
+        />
       </View>
     );
   }

@@ -15,10 +15,16 @@ interface PaletteTabsProps {
   onChange: (tab: string) => void;
 }
 
-/** The palettes scroll, starting at the selected one, while the custom tab stays in view. */
+/** The palettes scroll, following the selected one, while the custom tab stays in view. */
 export function PaletteTabs({ tabs, selectedTab, onChange }: PaletteTabsProps): ReactElement {
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
+  const tabOffsetsRef = useRef<Record<string, number>>({});
+
+  function scrollToTab(tab: string, animated: boolean): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(tabOffsetsRef.current[tab] - SCROLL_MARGIN, 0), animated });
+  }
+
   return (
     <View role="radiogroup" aria-label="Palette" style={styles.row}>
       <ScrollView
@@ -32,14 +38,18 @@ export function PaletteTabs({ tabs, selectedTab, onChange }: PaletteTabsProps): 
           <View
             key={tab}
             onLayout={({ nativeEvent }) => {
-              if (tab !== selectedTab) return;
-              scrollViewRef.current?.scrollTo({
-                x: Math.max(nativeEvent.layout.x - SCROLL_MARGIN, 0),
-                animated: false,
-              });
+              tabOffsetsRef.current[tab] = nativeEvent.layout.x;
+              if (tab === selectedTab) scrollToTab(tab, false);
             }}
           >
-            <Chip label={tab} isSelected={tab === selectedTab} onPress={() => onChange(tab)} />
+            <Chip
+              label={tab}
+              isSelected={tab === selectedTab}
+              onPress={() => {
+                onChange(tab);
+                scrollToTab(tab, true);
+              }}
+            />
           </View>
         ))}
       </ScrollView>

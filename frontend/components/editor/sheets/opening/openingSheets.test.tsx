@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   getCanvasProps,
@@ -7,6 +7,7 @@ import {
   pressKeys,
   renderEditor,
 } from '@/dev/testing/renderEditor';
+import { addOpening as addOpeningToWall } from '@/domain/edits';
 
 const getOpenings = () => Object.values(getCanvasProps().plan.openings);
 
@@ -15,6 +16,29 @@ async function addOpening(label: 'Door' | 'Window') {
   await openFromList('Top wall');
   await pressControls('Add', label);
 }
+
+test('a door placed on the canvas is selected and leaves the tools in view', async () => {
+  await renderEditor();
+  const { plan, onEdit, onSelect } = getCanvasProps();
+  const result = addOpeningToWall(plan, {
+    wallId: Object.keys(plan.walls)[0],
+    side: 'right',
+    type: 'door',
+    style: 'single',
+    units: 'metric',
+  });
+  const selection = {
+    type: 'opening',
+    openingId: result.status === 'applied' ? result.openingId : '',
+  } as const;
+  await act(async () => {
+    onEdit(result);
+    onSelect(selection);
+  });
+
+  expect(getCanvasProps().selection).toEqual(selection);
+  expect(screen.getByLabelText('Edit door')).toBeOnTheScreen();
+});
 
 test('a door takes a style', async () => {
   await addOpening('Door');

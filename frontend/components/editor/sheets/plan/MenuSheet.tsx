@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { RenamePlanDialog } from '@/components/plans/RenamePlanDialog';
 import { usePlanCommands } from '@/components/plans/usePlanCommands';
 import { Chip, ListRow, SegmentedControl } from '@/components/ui';
-import { getMostCommonWallSize } from '@/domain/editor';
-import { formatSize } from '@/domain/units';
+import { describeWallSizes } from '@/domain/editor';
 import { useEditor } from '@/hooks/editor';
 
 import { EditorSheetHeader } from '../EditorSheetHeader';
@@ -33,12 +32,12 @@ export function MenuSheet(): ReactElement {
         <TileRow>
           <ValueTile
             label="Wall thickness"
-            value={formatSize(getMostCommonWallSize(plan, 'thicknessCm'), units)}
+            value={describeWallSizes(plan, 'thicknessCm', units)}
             onPress={() => pushSheet({ type: 'allWallsThickness' })}
           />
           <ValueTile
             label="Wall height"
-            value={formatSize(getMostCommonWallSize(plan, 'heightCm'), units)}
+            value={describeWallSizes(plan, 'heightCm', units)}
             onPress={() => pushSheet({ type: 'allWallsHeight' })}
           />
         </TileRow>
