@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ShapeCanvas } from '@/components/drawing';
-import { useTheme, type ThemeColors } from '@/components/ui';
+import { lightColors, useTheme } from '@/components/ui';
 import { createStroke, drawPlan, type Shape } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 import { LOUPE_RADIUS_PX } from '@/domain/tools';
@@ -23,8 +23,8 @@ interface LoupeProps {
   previewShapes: Shape[];
 }
 
-/** A faint halo keeps the lines visible over a wall. */
-function drawCrosshair({ x, y }: Point, scale: number, colors: ThemeColors): Shape[] {
+/** Floors keep their colour in both themes, so the lines are always dark, with a light halo for dark ground. */
+function drawCrosshair({ x, y }: Point, scale: number): Shape[] {
   const radiusCm = CROSSHAIR_RADIUS_PX / scale;
   const lines = [
     [
@@ -37,8 +37,8 @@ function drawCrosshair({ x, y }: Point, scale: number, colors: ThemeColors): Sha
     ],
   ];
   return [
-    createStroke(lines, colors.card, { widthPx: 2.5, opacity: 0.5 }),
-    createStroke(lines, colors.text, { widthPx: 1 }),
+    createStroke(lines, lightColors.card, { widthPx: 2.5, opacity: 0.65 }),
+    createStroke(lines, lightColors.text, { widthPx: 1 }),
   ];
 }
 
@@ -69,7 +69,7 @@ export function Loupe({
     >
       <View style={styles.clip}>
         <ShapeCanvas
-          shapes={[...planShapes, ...previewShapes, ...drawCrosshair(focus, scale, colors)]}
+          shapes={[...planShapes, ...previewShapes, ...drawCrosshair(focus, scale)]}
           transform={transform}
           width={DIAMETER}
           height={DIAMETER}

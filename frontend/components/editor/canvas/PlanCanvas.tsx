@@ -83,7 +83,7 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
             hiddenIds={hiddenIds}
             highlightedIds={highlightedIds}
           />
-          <ScaleBar viewport={viewport} units={units} bottom={insets.bottom + spacing.md} />
+          {!selection && <ScaleBar viewport={viewport} units={units} bottom={insets.bottom + spacing.md} />}
           <TapeOverlay controller={controller} viewport={viewport} units={units} />
           <DragOverlay
             controller={controller}

@@ -30,23 +30,26 @@ export function areWallsPerpendicular(wall: WallLine, otherWall: WallLine): bool
 /** The walls of the plan whose centre line ends at or passes through `point`. */
 export function findWallsThrough(plan: Plan, point: Point): Wall[] {
   return findWallsInBounds(plan, getBoundsAround(point, JOIN_TOLERANCE_CM)).filter(
-    (wall) => getDistanceToSegment(point, getWallStart(wall), getWallEnd(wall)) <= JOIN_TOLERANCE_CM,
+    (wall) =>
+      isWallEndAt(wall, point) ||
+      getDistanceToSegment(point, getWallStart(wall), getWallEnd(wall)) <= JOIN_TOLERANCE_CM,
   );
 }
 
-export function isWallEndAt(wall: Wall, point: Point): boolean {
+export function isWallEndAt({ x1, y1, x2, y2 }: Wall, { x, y }: Point): boolean {
   return (
-    arePointsClose(getWallStart(wall), point, JOIN_TOLERANCE_CM) ||
-    arePointsClose(getWallEnd(wall), point, JOIN_TOLERANCE_CM)
+    (Math.abs(x1 - x) <= JOIN_TOLERANCE_CM && Math.abs(y1 - y) <= JOIN_TOLERANCE_CM) ||
+    (Math.abs(x2 - x) <= JOIN_TOLERANCE_CM && Math.abs(y2 - y) <= JOIN_TOLERANCE_CM)
   );
 }
 
 /** The walls that meet at `point` once `changes` are committed, each as a wall that starts there. */
 export function getBranchesAt(plan: Plan, point: Point, changes: ChangeSet = createChangeSet({})): Wall[] {
-  const replacedIds = [...changes.deletedIds, ...changes.walls.map(({ id }) => id)];
+  const isReplaced = ({ id }: Wall) =>
+    changes.deletedIds.includes(id) || changes.walls.some((wall) => wall.id === id);
   return [
     ...changes.walls.filter((wall) => isWallEndAt(wall, point)),
-    ...findWallsThrough(plan, point).filter(({ id }) => !replacedIds.includes(id)),
+    ...findWallsThrough(plan, point).filter((wall) => !isReplaced(wall)),
   ].flatMap((wall) =>
     [getWallStart(wall), getWallEnd(wall)]
       .filter((end) => !arePointsClose(end, point, JOIN_TOLERANCE_CM))

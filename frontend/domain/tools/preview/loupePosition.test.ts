@@ -19,7 +19,7 @@ it('steps aside from a length pill', () => {
 });
 
 it('keeps either of two positions while a pill is at the boundary between them', () => {
-  const pills = [{ minX: 228, minY: 240, maxX: 254, maxY: 340 }];
+  const pills = [{ minX: 222, minY: 240, maxX: 248, maxY: 340 }];
   expect([0, 1].map((previousIndex) => getLoupePosition(finger, pills, area, previousIndex).index)).toEqual([
     0, 1,
   ]);

@@ -3,7 +3,7 @@ import { clampNumber, getDistance, type Bounds, type Point } from '@/domain/geom
 export const LOUPE_RADIUS_PX = 50;
 /** The least distance from the loupe's centre to the finger, and to a length pill. */
 const FINGER_CLEARANCE_PX = 92;
-const PILL_CLEARANCE_PX = 64;
+const PILL_CLEARANCE_PX = 58;
 /** Any other position needs this much more clearance, so a trembling finger does not flip the loupe. */
 const HYSTERESIS_PX = 10;
 const EDGE_MARGIN_PX = 8;
