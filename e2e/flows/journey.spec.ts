@@ -43,10 +43,8 @@ test('a new user draws and colours a flat, and finds it on a second device', asy
   await test.step('add a door and a window', async () => {
     await editor.selectTool('door');
     await editor.tapAt([50, -50]);
-    await sheet.tap('Close');
     await editor.selectTool('window');
     await editor.tapAt([-100, -200]);
-    await sheet.tap('Close');
   });
 
   await test.step('paint a wall and a floor', async () => {
