@@ -13,10 +13,15 @@ export function getOverlapArea(ringA: readonly Point[], ringB: readonly Point[])
 
 /**
  * Simple rings around the part of self-intersecting `rings` with a positive (clockwise) winding number.
- * The largest outer ring comes first, and holes run anticlockwise.
+ * `boundary`, a clockwise ring, clips the result. The largest outer ring comes first, and holes run
+ * anticlockwise.
  */
-export function getPositiveRings(rings: Point[][]): Point[][] {
-  return unionD(rings, FillRule.Positive, DECIMAL_COUNT)
+export function getPositiveRings(rings: Point[][], boundary?: readonly Point[]): Point[][] {
+  const result =
+    boundary === undefined
+      ? unionD(rings, FillRule.Positive, DECIMAL_COUNT)
+      : intersectD(rings, [[...boundary]], FillRule.Positive, DECIMAL_COUNT);
+  return result
     .map((ring) => ring.map(({ x, y }) => ({ x, y })))
     .sort((a, b) => getSignedArea(b) - getSignedArea(a));
 }

@@ -7,6 +7,8 @@ import type { RoomGeometry, WallSideReference } from '../types';
 import type { WallShape } from '../wall';
 import { getCorner, getFaceEnd, getFaceStart } from './corners';
 
+const AREA_TOLERANCE_CM2 = 1;
+
 /** The ring along the faces of `boundary`, or `null` when some face is wholly covered by its neighbours. */
 function traceFaces(boundary: readonly HalfEdge[]): Point[] | null {
   const ring: Point[] = [];
@@ -40,7 +42,10 @@ function createFloorRings(region: Region): Point[][] {
   const rings: Point[][] = [];
   for (let index = 0; index < region.boundaries.length; index++) {
     const ring = traceFaces(region.boundaries[index]);
-    if (ring === null) return getPositiveRings(region.boundaries.map(traceBodies));
+    // In a sliver, steps between unequal thicknesses can turn the ring inside out with no face covered.
+    const isInverted =
+      ring === null || (index === 0 && getSignedArea(ring) > region.ringArea + AREA_TOLERANCE_CM2);
+    if (isInverted) return getPositiveRings(region.boundaries.map(traceBodies), region.ring);
     rings.push(ring);
   }
   return rings;

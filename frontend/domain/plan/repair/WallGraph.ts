@@ -111,7 +111,7 @@ export class WallGraph {
     if (start === end || moveCount > MAX_MOVE_COUNT) return;
     const edge = this.linkEdge(start, end, source, absorbed, role, moveCount);
     this.index.add(edge, edge.bounds);
-    this.enqueue(edge);
+    this.enqueueWithJoined(edge);
   }
 
   removeEdge(edge: GraphEdge): void {
@@ -155,6 +155,11 @@ export class WallGraph {
     if (edge.isQueued || edge.isRemoved) return;
     edge.isQueued = true;
     this.queue.push(edge);
+  }
+
+  /** Queues `edge` and the edges joined to it, whose mitres it may extend over another wall's end. */
+  enqueueWithJoined({ start, end }: GraphEdge): void {
+    for (const edge of [...start.edges, ...end.edges]) this.enqueue(edge);
   }
 
   /** Queues the edges whose joins may depend on a wall that ended at `point`. */

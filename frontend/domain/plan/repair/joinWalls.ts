@@ -54,7 +54,7 @@ export function joinEditedWalls(
     return { wall, status, order, isModified: false };
   });
   const graph = new WallGraph(sources);
-  for (const edge of graph.edges) if (edge.source.status !== 'fixed') graph.enqueue(edge);
+  for (const edge of graph.edges) if (edge.source.status !== 'fixed') graph.enqueueWithJoined(edge);
   for (const id of reshapedIds) {
     if (!(id in before)) continue;
     for (const point of [getWallStart(before[id]), getWallEnd(before[id])]) {

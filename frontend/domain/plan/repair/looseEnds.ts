@@ -123,12 +123,14 @@ export function joinLooseEnd(graph: WallGraph, node: GraphNode, firstHost: Graph
     // End to end: a connector under the minimum length is then absorbed into the better end.
     const { source } = compareEdges(edge, host) > 0 ? edge : host;
     graph.addEdge(node, hostEnd, { ...connector, source });
-    // Nothing moved, but the attempt counts toward the limit that ends a cycle of rules.
-    graph.removeEdge(edge);
-    graph.addEdge(edge.start, edge.end, { ...edge, moveCount: edge.moveCount + 1 });
   } else {
     const target = graph.getNode(getPointAlong(host, meetingDistance));
     if (isPastHost) graph.addEdge(hostEnd, target, { ...connector, source: host.source });
     moveNodeSquarely(graph, node, target);
+  }
+  if (!edge.isRemoved) {
+    // `node` did not move, but the attempt counts toward the limit that ends a cycle of rules.
+    graph.removeEdge(edge);
+    graph.addEdge(edge.start, edge.end, { ...edge, moveCount: edge.moveCount + 1 });
   }
 }

@@ -41,14 +41,17 @@ function isRunningAlong(host: GraphEdge, edge: GraphEdge): boolean {
 export function alignOverlap(graph: WallGraph, a: GraphEdge, b: GraphEdge): boolean {
   const host = compareEdges(a, b) <= 0 ? a : b;
   const edge = host === a ? b : a;
-  if (!isRunningAlong(host, edge)) return false;
+  // Both ways round, so that the outcome at a threshold does not depend on which wall was edited.
+  if (!isRunningAlong(host, edge) || !isRunningAlong(edge, host)) return false;
   if (Math.abs(getSine(host, edge)) < EXACTLY_PARALLEL_SINE) {
     const isOffLine = Math.abs(getDistanceAcross(edge, host.start)) > ON_LINE_TOLERANCE_CM;
     if (isOffLine && shiftRunThrough(graph, edge, host.start)) return true;
   }
   for (const node of [edge.start, edge.end]) {
     if (node === host.start || node === host.end || !isBeside(host, node)) continue;
-    moveNodeSquarely(graph, node, graph.getNode(getPointAlong(host, getDistanceAlong(host, node))));
+    const target = graph.getNode(getPointAlong(host, getDistanceAlong(host, node)));
+    if (target === node) continue;
+    moveNodeSquarely(graph, node, target);
     return true;
   }
   for (const node of [host.start, host.end]) {
