@@ -75,7 +75,7 @@ test('a measured two-bedroom flat is drawn to the centimetre', async ({ phone })
   const content = await account.getPlanContent(planId);
   const indexById = <Entity extends { id: string }>(entities: Entity[]) =>
     Object.fromEntries(entities.map((entity) => [entity.id, entity]));
-  const plan = { walls: indexById(content.walls), openings: {}, rooms: indexById(content.rooms) };
+  const plan = { walls: indexById(content.walls), openings: {}, rooms: indexById(content.rooms), items: {} };
   const areaByName = Object.fromEntries(
     getRoomAreas(plan).map(({ roomId, floorAreaCm2 }) => [
       plan.rooms[roomId].label,

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
+import { diffPlans, EMPTY_PLAN } from '@/domain/plan';
 import type { components } from '@/types/api.generated';
 import type { Tier } from '@/types/billing';
 import type { Plan, PlanSummary, Units } from '@/types/plan';
@@ -86,15 +87,9 @@ export class TestAccount {
   }
 
   /** Returns the new plan's id. */
-  async createPlan(name: string, content?: Plan): Promise<string> {
+  async createPlan(name: string, content: Plan = EMPTY_PLAN): Promise<string> {
     const planId = randomUUID();
-    const changes = {
-      walls: Object.values(content?.walls ?? {}),
-      openings: Object.values(content?.openings ?? {}),
-      rooms: Object.values(content?.rooms ?? {}),
-      deletedIds: [],
-      restoredIds: [],
-    };
+    const changes = diffPlans(EMPTY_PLAN, content);
     await this.request('PUT', `/plans/${planId}`, {
       deviceId: randomUUID(),
       baseVersion: 0,
@@ -108,7 +103,7 @@ export class TestAccount {
     return this.request('GET', '/plans');
   }
 
-  /** The walls, openings and rooms that the server holds. */
+  /** The entities that the server holds. */
   async getPlanContent(planId: string): Promise<Schemas['PlanChanges']> {
     return (await this.request<Schemas['PlanSyncResponse']>('GET', `/plans/${planId}`)).changes;
   }

@@ -20,7 +20,15 @@ export async function editElsewhere(
     operations: [
       {
         sequenceNumber: 1,
-        changes: { walls: [], openings: [], rooms: [], deletedIds: [], restoredIds: [], ...changes },
+        changes: {
+          walls: [],
+          openings: [],
+          rooms: [],
+          items: [],
+          deletedIds: [],
+          restoredIds: [],
+          ...changes,
+        },
       },
     ],
   });

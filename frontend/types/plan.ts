@@ -5,6 +5,7 @@ type Schemas = components['schemas'];
 export type Wall = Schemas['Wall'];
 export type Opening = Schemas['Opening'];
 export type Room = Schemas['Room'];
+export type PlacedItem = Schemas['PlacedItem'];
 export type ChangeSet = Schemas['ChangeSet'];
 export type PlanSummary = Schemas['PlanSummary'];
 export type Units = Schemas['Units'];
@@ -22,4 +23,5 @@ export interface Plan {
   readonly walls: Readonly<Record<string, Wall>>;
   readonly openings: Readonly<Record<string, Opening>>;
   readonly rooms: Readonly<Record<string, Room>>;
+  readonly items: Readonly<Record<string, PlacedItem>>;
 }

@@ -11,6 +11,7 @@ const EXPLANATIONS: Record<RefusalReason, string> = {
   deleted: 'This plan was deleted on another device.',
   invalid: 'They don’t fit the version saved in your account.',
   plan_limit: 'You already have all the plans that your tier includes.',
+  product_locked: 'They add furniture that your tier doesn’t include.',
 };
 
 interface RefusedEditsNoticeProps {

@@ -1,5 +1,4 @@
-import { applyChangeSet, createChangeSet, EMPTY_PLAN } from '@/domain/plan';
-import { diffPlanRevisions } from '@/domain/sync';
+import { applyChangeSet, createChangeSet, diffPlanRevisions, EMPTY_PLAN } from '@/domain/plan';
 import type { ChangeSet, Plan, PlanSummary } from '@/types/plan';
 import type { PlanEditor, PlanSyncResponse } from '@/types/sync';
 
@@ -47,14 +46,14 @@ export function createSyncResponse(
   sinceVersion: number,
   deviceId: string,
 ): PlanSyncResponse {
-  const { walls, openings, rooms, deletedIds } = diffPlanRevisions(
+  const { walls, openings, rooms, items, deletedIds } = diffPlanRevisions(
     getContent(plan, sinceVersion),
     getContent(plan),
   );
   const editors = getForeignRevisions(plan, sinceVersion, deviceId).map(({ editor }) => editor);
   return {
     plan: plan.summary,
-    changes: { walls, openings, rooms, deletedIds, editors },
+    changes: { walls, openings, rooms, items, deletedIds, editors },
     lastAppliedSequenceNumber: plan.lastSequenceNumbers.get(deviceId) ?? 0,
     serverTimeMs: Date.now(),
   };

@@ -1,10 +1,15 @@
 import { getDistanceToSegment, getMidpoint, getSignedDistanceToLine, type Point } from '@/domain/geometry';
-import { getWallEnd, getWallLength, getWallStart } from '@/domain/plan';
-import { findEntity, type PlanReplica } from '@/domain/sync';
+import {
+  COLLECTION_NAMES,
+  findEntity,
+  getWallEnd,
+  getWallLength,
+  getWallStart,
+  type Entity,
+} from '@/domain/plan';
+import { type PlanReplica } from '@/domain/sync';
 import { LIMITS } from '@/types/limits.generated';
-import type { Opening, Plan, Room, Wall } from '@/types/plan';
-
-type Entity = Wall | Opening | Room;
+import type { Plan, Wall } from '@/types/plan';
 
 /** Joining walls moves an end by at most half a thickness and a remnant. */
 const JOIN_DISTANCE_CM = LIMITS.maxWallThicknessCm / 2 + LIMITS.minWallLengthCm;
@@ -13,6 +18,7 @@ const MANUAL_FIELDS = [
   ...['kind', 'thicknessCm', 'colorLeft', 'colorRight'],
   ...['type', 'style'],
   ...['label', 'floorColor', 'floorMaterial'],
+  ...['productId', 'x', 'y', 'rotationDeg', 'depthCm', 'elevationCm', 'color', 'variant', 'locked'],
 ];
 
 export interface RecordedEdit {
@@ -36,7 +42,7 @@ export interface Oracle {
 }
 
 function listEntities(plan: Plan): Entity[] {
-  return [...Object.values(plan.walls), ...Object.values(plan.openings), ...Object.values(plan.rooms)];
+  return COLLECTION_NAMES.flatMap((name) => Object.values<Entity>(plan[name]));
 }
 
 function isNearWall(point: Point, wall: Wall, distanceCm: number): boolean {
@@ -61,7 +67,7 @@ function hasSpaceForOpening(wall: Wall | undefined, plan: Plan): boolean {
   return freeLengthCm >= LIMITS.minOpeningSizeCm * (openings.length + 1);
 }
 
-/** A wall may be absorbed by those along it, and an opening may lose its wall or its space. Rooms are kept. */
+/** A wall may be absorbed by those along it, and an opening may lose its wall or its space. Rooms and items are kept. */
 function canRepairRemove(versions: Entity[], plan: Plan): boolean {
   return versions.some((entity) => {
     if ('wallId' in entity) return !hasSpaceForOpening(plan.walls[entity.wallId], plan);

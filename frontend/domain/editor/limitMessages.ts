@@ -14,6 +14,8 @@ export function getLimitMessage(reason: EditLimitReason, units: Units): string {
       return `That would leave a wall shorter than ${formatSize(LIMITS.minWallLengthCm, units)}.`;
     case 'wall_too_long':
       return `A wall can be up to ${formatSize(LIMITS.maxWallLengthCm, units)} long.`;
+    case 'walls_cannot_join':
+      return 'Those walls are too short and thick to join there. Move them apart or make them thinner.';
     case 'outside_plan_bounds':
       return 'That is past the edge of the drawing area.';
     case 'too_many_walls':
@@ -22,6 +24,8 @@ export function getLimitMessage(reason: EditLimitReason, units: Units): string {
       return `A plan can have up to ${formatCount(LIMITS.maxOpeningCount)} doors and windows.`;
     case 'too_many_rooms':
       return `A plan can have up to ${formatCount(LIMITS.maxRoomCount)} rooms.`;
+    case 'too_many_items':
+      return `A plan can have up to ${formatCount(LIMITS.maxItemCount)} items.`;
     case 'opening_blocks_edit':
       return 'A door or window is in the way. Move, resize or delete it first.';
     case 'opening_does_not_fit':

@@ -43,7 +43,7 @@ function doesEditBlockOpening(plan: Plan, { plan: editedPlan, changes }: Applied
 }
 
 function finishEdit(plan: Plan, edit: AppliedEdit): EditResult {
-  if (edit.changes.walls.length + edit.changes.deletedIds.length === 0) return edit;
+  if (edit.plan.walls === plan.walls) return edit;
   if (doesEditBlockOpening(plan, edit)) return refuseEdit('opening_blocks_edit');
   const unlockedWalls = getLocks(edit.plan)
     .filter((lock) => !hasClearLength(edit.plan, lock))

@@ -1,6 +1,7 @@
 import {
   createChangeSet,
   diffPlans,
+  getUpsertedIds,
   type AppliedEdit,
   type EditDraft,
   type EditLimitReason,
@@ -18,10 +19,6 @@ export function refuseEdit(reason: EditLimitReason): RefusedEdit {
 
 export function createUnchangedResult(plan: Plan): AppliedEdit {
   return { status: 'applied', plan, changes: createChangeSet(), automaticIds: [] };
-}
-
-function getUpsertedIds({ walls, openings, rooms }: ChangeSet): string[] {
-  return [...walls, ...openings, ...rooms].map(({ id }) => id);
 }
 
 /** Joins `first`, applied to `plan`, and `second`, applied to `first.plan`, into one edit of `plan`. */

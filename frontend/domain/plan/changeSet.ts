@@ -1,31 +1,38 @@
 import type { ChangeSet, Plan } from '@/types/plan';
 
-import { areOpeningsEqual, areRoomsEqual, areWallsEqual } from './entityEquality';
-
-type Collection<Entity> = Readonly<Record<string, Entity>>;
+import {
+  areEntitiesEqual,
+  COLLECTION_NAMES,
+  createEntityLists,
+  createPlanFromCollections,
+  getCollection,
+  getUpserts,
+  haveSameCollections,
+  type CollectionName,
+  type EntityTypes,
+} from './collections';
 
 export function createChangeSet(changes: Partial<ChangeSet> = {}): ChangeSet {
   return {
     walls: changes.walls ?? [],
     openings: changes.openings ?? [],
     rooms: changes.rooms ?? [],
+    items: changes.items ?? [],
     deletedIds: changes.deletedIds ?? [],
     restoredIds: changes.restoredIds ?? [],
   };
 }
 
 export function isChangeSetEmpty(changes: ChangeSet): boolean {
-  return (
-    changes.walls.length + changes.openings.length + changes.rooms.length + changes.deletedIds.length === 0
-  );
+  return changes.deletedIds.length === 0 && COLLECTION_NAMES.every((name) => changes[name].length === 0);
 }
 
 /** Returns `collection` itself when nothing in it is upserted or deleted. */
 export function updateCollection<Entity extends { id: string }>(
-  collection: Collection<Entity>,
+  collection: Readonly<Record<string, Entity>>,
   upserts: readonly Entity[],
   deletedIds: readonly string[],
-): Collection<Entity> {
+): Readonly<Record<string, Entity>> {
   if (upserts.length === 0 && !deletedIds.some((id) => id in collection)) return collection;
   const updated = { ...collection };
   for (const entity of upserts) updated[entity.id] = entity;
@@ -35,39 +42,48 @@ export function updateCollection<Entity extends { id: string }>(
 
 /** Upserts, then deletes, with no repair. An untouched collection or plan keeps its object identity. */
 export function applyChangeSet(plan: Plan, changes: Omit<ChangeSet, 'restoredIds'>): Plan {
-  const walls = updateCollection(plan.walls, changes.walls, changes.deletedIds);
-  const openings = updateCollection(plan.openings, changes.openings, changes.deletedIds);
-  const rooms = updateCollection(plan.rooms, changes.rooms, changes.deletedIds);
-  if (walls === plan.walls && openings === plan.openings && rooms === plan.rooms) return plan;
-  return { walls, openings, rooms };
+  const updated = createPlanFromCollections((name) =>
+    updateCollection(getCollection(plan, name), getUpserts(changes, name), changes.deletedIds),
+  );
+  return haveSameCollections(plan, updated) ? plan : updated;
 }
 
-function diffCollections<Entity>(
-  before: Collection<Entity>,
-  after: Collection<Entity>,
-  areEqual: (a: Entity, b: Entity) => boolean,
-  deletedIds: string[],
-): Entity[] {
-  const upserts: Entity[] = [];
-  if (before === after) return upserts;
-  for (const id in after) {
-    const previous = before[id];
-    const current = after[id];
-    if (previous !== current && (previous === undefined || !areEqual(previous, current)))
-      upserts.push(current);
-  }
-  for (const id in before) if (after[id] === undefined) deletedIds.push(id);
-  return upserts;
+type IsUnchanged = <Name extends CollectionName>(
+  name: Name,
+  before: EntityTypes[Name],
+  after: EntityTypes[Name],
+) => boolean;
+
+function diffCollections(before: Plan, after: Plan, isUnchanged: IsUnchanged): ChangeSet {
+  const deletedIds: string[] = [];
+  const upserts = createEntityLists(<Name extends CollectionName>(name: Name) => {
+    const previousEntities = getCollection(before, name);
+    const entities = getCollection(after, name);
+    const changedEntities: EntityTypes[Name][] = [];
+    if (previousEntities === entities) return changedEntities;
+    for (const id in entities) {
+      const previous = previousEntities[id];
+      const entity = entities[id];
+      if (previous === entity) continue;
+      if (previous === undefined || !isUnchanged(name, previous, entity)) changedEntities.push(entity);
+    }
+    for (const id in previousEntities) if (entities[id] === undefined) deletedIds.push(id);
+    return changedEntities;
+  });
+  return { ...upserts, deletedIds, restoredIds: [] };
 }
 
 /** The changes that turn `before` into `after`. A difference in `updatedAt` alone is not a change. */
 export function diffPlans(before: Plan, after: Plan): ChangeSet {
-  const deletedIds: string[] = [];
-  return {
-    walls: diffCollections(before.walls, after.walls, areWallsEqual, deletedIds),
-    openings: diffCollections(before.openings, after.openings, areOpeningsEqual, deletedIds),
-    rooms: diffCollections(before.rooms, after.rooms, areRoomsEqual, deletedIds),
-    deletedIds,
-    restoredIds: [],
-  };
+  return diffCollections(before, after, areEntitiesEqual);
+}
+
+/** Like `diffPlans`, but a difference in `updatedAt` alone is a change too. */
+export function diffPlanRevisions(before: Plan, after: Plan): ChangeSet {
+  return diffCollections(
+    before,
+    after,
+    (name, previous, entity) =>
+      previous.updatedAt === entity.updatedAt && areEntitiesEqual(name, previous, entity),
+  );
 }

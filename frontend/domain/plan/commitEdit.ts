@@ -1,17 +1,19 @@
 import type { ChangeSet, Opening, Plan } from '@/types/plan';
 
 import { applyChangeSet, diffPlans, isChangeSetEmpty, updateCollection } from './changeSet';
+import { getUpsertedIds } from './collections';
 import { createEntityId } from './entities';
-import { areOpeningsEqual, areRoomsEqual, areWallsEqual } from './entityEquality';
+import { areItemsEqual, areOpeningsEqual, areRoomsEqual, areWallsEqual } from './entityEquality';
 import { getOpeningsOfWall, groupOpeningsByWall } from './queries';
 import { joinEditedWalls } from './repair/joinWalls';
-import { normalizeRoom, normalizeWall } from './repair/normalizeEntities';
+import { normalizeItem, normalizeRoom, normalizeWall } from './repair/normalizeEntities';
 import { followWall } from './repair/repairOpenings';
 import { repairRooms } from './repair/repairRooms';
 import type { EditDraft, EditLimitReason, EditResult } from './types';
 import {
   findCountViolation,
   findOpeningViolation,
+  isItemInsidePlanBounds,
   isWallInsidePlanBounds,
   isWallTooLong,
 } from './validation';
@@ -40,6 +42,7 @@ function prepareChanges(plan: Plan, changes: ChangeSet): ChangeSet {
     walls: getEffectiveUpserts(changes.walls.map(normalizeWall), plan.walls, areWallsEqual),
     openings,
     rooms: getEffectiveUpserts(changes.rooms.map(normalizeRoom), plan.rooms, areRoomsEqual),
+    items: getEffectiveUpserts(changes.items.map(normalizeItem), plan.items, areItemsEqual),
     deletedIds: [...changes.deletedIds, ...orphanIds],
     restoredIds: [],
   };
@@ -80,10 +83,8 @@ function findOpeningRefusal(result: Plan, changes: ChangeSet, draft: ChangeSet):
 }
 
 function getAutomaticIds(changes: ChangeSet, draft: ChangeSet): string[] {
-  const draftedIds = new Set([...draft.walls, ...draft.openings, ...draft.rooms].map((entity) => entity.id));
-  return [...changes.walls, ...changes.openings, ...changes.rooms]
-    .map((entity) => entity.id)
-    .filter((id) => !draftedIds.has(id));
+  const draftedIds = new Set(getUpsertedIds(draft));
+  return getUpsertedIds(changes).filter((id) => !draftedIds.has(id));
 }
 
 /**
@@ -91,7 +92,10 @@ function getAutomaticIds(changes: ChangeSet, draft: ChangeSet): string[] {
  * break a limit, or cut, strand or overlap an opening.
  */
 export function commitEdit(plan: Plan, draft: EditDraft): EditResult {
-  if (!draft.changes.walls.every(isWallInsidePlanBounds))
+  if (
+    !draft.changes.walls.every(isWallInsidePlanBounds) ||
+    !draft.changes.items.every(isItemInsidePlanBounds)
+  )
     return { status: 'refused', reason: 'outside_plan_bounds' };
   if (draft.changes.walls.some(isWallTooLong)) return { status: 'refused', reason: 'wall_too_long' };
 
@@ -99,10 +103,12 @@ export function commitEdit(plan: Plan, draft: EditDraft): EditResult {
   const drafted = applyChangeSet(plan, draftChanges);
   const editedIds = [...draftChanges.walls.map((wall) => wall.id), ...draftChanges.deletedIds];
   const walls = joinEditedWalls(plan.walls, drafted.walls, editedIds, createEntityId);
+  if (walls === null) return { status: 'refused', reason: 'walls_cannot_join' };
   const result: Plan = {
     walls,
     openings: relocateOpenings(drafted, walls),
     rooms: updateRooms(plan, drafted, walls, draftChanges),
+    items: drafted.items,
   };
 
   const changes = diffPlans(plan, result);

@@ -1,15 +1,16 @@
 import { nanoid } from 'nanoid/non-secure';
 
-import type { Opening, Plan, Room, Wall } from '@/types/plan';
+import type { Opening, PlacedItem, Plan, Room, Wall } from '@/types/plan';
 
 const ENTITY_ID_LENGTH = 14;
 
-export const EMPTY_PLAN: Plan = { walls: {}, openings: {}, rooms: {} };
+export const EMPTY_PLAN: Plan = { walls: {}, openings: {}, rooms: {}, items: {} };
 
 export const DEFAULT_WALL_THICKNESS_CM = 10;
 export const DEFAULT_WALL_HEIGHT_CM = 250;
 export const DEFAULT_WALL_COLOR = '#F5F3EE';
 export const DEFAULT_FLOOR_COLOR = '#E3DBD0';
+export const DEFAULT_ITEM_COLOR = '#E6DAC3';
 
 /** Ids only need to be unique within one plan, so they need no cryptographic source. */
 export function createEntityId(): string {
@@ -60,6 +61,26 @@ export function createRoom(fields: Pick<Room, 'polygon'> & Partial<Room>): Room 
     label: fields.label ?? null,
     floorColor: fields.floorColor ?? DEFAULT_FLOOR_COLOR,
     floorMaterial: fields.floorMaterial ?? 'plain',
+    updatedAt: fields.updatedAt ?? 0,
+  };
+}
+
+type RequiredItemField = 'productId' | 'x' | 'y' | 'widthCm' | 'depthCm' | 'heightCm';
+
+export function createItem(fields: Pick<PlacedItem, RequiredItemField> & Partial<PlacedItem>): PlacedItem {
+  return {
+    id: fields.id ?? createEntityId(),
+    productId: fields.productId,
+    x: fields.x,
+    y: fields.y,
+    rotationDeg: fields.rotationDeg ?? 0,
+    widthCm: fields.widthCm,
+    depthCm: fields.depthCm,
+    heightCm: fields.heightCm,
+    elevationCm: fields.elevationCm ?? 0,
+    color: fields.color ?? DEFAULT_ITEM_COLOR,
+    variant: fields.variant ?? null,
+    locked: fields.locked ?? false,
     updatedAt: fields.updatedAt ?? 0,
   };
 }

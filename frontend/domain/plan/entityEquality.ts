@@ -1,4 +1,4 @@
-import type { Opening, Room, Wall } from '@/types/plan';
+import type { Opening, PlacedItem, Room, Wall } from '@/types/plan';
 
 // These comparisons ignore `updatedAt`, which the store stamps and which is not content.
 
@@ -48,5 +48,21 @@ export function areRoomsEqual(a: Room, b: Room): boolean {
     a.floorColor === b.floorColor &&
     a.floorMaterial === b.floorMaterial &&
     arePolygonsEqual(a.polygon, b.polygon)
+  );
+}
+
+export function areItemsEqual(a: PlacedItem, b: PlacedItem): boolean {
+  return (
+    a.x === b.x &&
+    a.y === b.y &&
+    a.rotationDeg === b.rotationDeg &&
+    a.productId === b.productId &&
+    a.widthCm === b.widthCm &&
+    a.depthCm === b.depthCm &&
+    a.heightCm === b.heightCm &&
+    a.elevationCm === b.elevationCm &&
+    a.color === b.color &&
+    a.variant === b.variant &&
+    a.locked === b.locked
   );
 }

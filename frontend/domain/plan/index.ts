@@ -1,4 +1,5 @@
-export { applyChangeSet, createChangeSet, diffPlans, isChangeSetEmpty } from './changeSet';
+export { applyChangeSet, createChangeSet, diffPlanRevisions, diffPlans, isChangeSetEmpty } from './changeSet';
+export * from './collections';
 export { commitEdit } from './commitEdit';
 export { getMeasuredFaces } from './derived/measuredFaces';
 export { getPlanGeometry, getRoomAreas } from './derived/planGeometry';
@@ -7,7 +8,7 @@ export * from './entities';
 export { areOpeningsEqual, areRoomsEqual, areWallsEqual } from './entityEquality';
 export { keepOpeningPosition, relocateOpening } from './openingPosition';
 export { findJunctionAt, findRoomAt, findWallsInBounds, getOpeningsOfWall } from './queries';
-export { createPlanFromWalls, repairPlan } from './repairPlan';
+export { createPlanFromWalls, repairChangedPlan, repairPlan } from './repairPlan';
 export type * from './types';
 export { findPlanViolation, type PlanViolation } from './validation';
 export * from './wall';

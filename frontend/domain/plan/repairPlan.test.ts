@@ -39,7 +39,7 @@ describe('repairPlan', () => {
     const { walls, rooms } = drawWalls(createRectangle([0, 0], [400, 300]));
     const [room] = Object.values(rooms);
     const later = { ...room, id: 'later', updatedAt: 5 };
-    const plan = repairPlan({ walls, openings: {}, rooms: { ...rooms, later } });
+    const plan = repairPlan({ walls, openings: {}, rooms: { ...rooms, later }, items: {} });
     expect(Object.values(plan.rooms).filter(({ isEnclosed }) => isEnclosed)).toEqual([later]);
   });
 

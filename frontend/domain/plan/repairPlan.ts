@@ -1,9 +1,11 @@
+import { LIMITS } from '@/types/limits.generated';
 import type { Plan, Wall } from '@/types/plan';
 
 import { updateCollection } from './changeSet';
-import { createEntityId, createWall } from './entities';
+import { findEntity, haveSameCollections } from './collections';
+import { createEntityId, createWall, EMPTY_PLAN } from './entities';
 import { joinAllWalls } from './repair/joinWalls';
-import { normalizeRoom, normalizeWall } from './repair/normalizeEntities';
+import { normalizeItem, normalizeRoom, normalizeWall } from './repair/normalizeEntities';
 import { createSeededIdFactory } from './repair/repairIds';
 import { repairOpenings } from './repair/repairOpenings';
 import { repairRooms } from './repair/repairRooms';
@@ -23,12 +25,31 @@ function normalizeCollection<Entity extends { id: string }>(
   return updateCollection(collection, upserts, deletedIds);
 }
 
+/** Of items beyond the limit, which only a merge can produce, those edited last are dropped. */
+function repairItems(items: Plan['items']): Plan['items'] {
+  const normalizedItems = normalizeCollection(items, normalizeItem);
+  const itemList = Object.values(normalizedItems);
+  if (itemList.length <= LIMITS.maxItemCount) return normalizedItems;
+  const excessIds = itemList
+    .sort((a, b) => a.updatedAt - b.updatedAt || (a.id < b.id ? -1 : 1))
+    .slice(LIMITS.maxItemCount)
+    .map(({ id }) => id);
+  return updateCollection(normalizedItems, [], excessIds);
+}
+
+/** Equals `repairPlan(plan)`, but skips the walls when `plan` shares them with the repaired `previous`. */
+export function repairChangedPlan(previous: Plan, plan: Plan): Plan {
+  if (!haveSameCollections(previous, { ...plan, items: previous.items })) return repairPlan(plan);
+  const items = repairItems(plan.items);
+  return items === plan.items ? plan : { ...plan, items };
+}
+
 /**
  * Turns any plan, such as the result of a merge, into one that the server accepts. The result depends only on
  * the content of `plan`, and is `plan` itself when nothing needs repair.
  */
 export function repairPlan(plan: Plan): Plan {
-  const createId = createSeededIdFactory((id) => id in plan.walls || id in plan.openings || id in plan.rooms);
+  const createId = createSeededIdFactory((id) => findEntity(plan, id) !== undefined);
   const normalizedWalls = normalizeCollection(plan.walls, normalizeWall);
   const orderedWalls = Object.keys(normalizedWalls)
     .sort()
@@ -36,8 +57,8 @@ export function repairPlan(plan: Plan): Plan {
   const walls = joinAllWalls(normalizedWalls, orderedWalls, 'fixed', createId);
   const openings = repairOpenings(plan.openings, normalizedWalls, walls);
   const rooms = repairRooms(walls, normalizeCollection(plan.rooms, normalizeRoom), createId);
-  const isUnchanged = walls === plan.walls && openings === plan.openings && rooms === plan.rooms;
-  return isUnchanged ? plan : { walls, openings, rooms };
+  const repaired = { walls, openings, rooms, items: repairItems(plan.items) };
+  return haveSameCollections(plan, repaired) ? plan : repaired;
 }
 
 /** Joins loose walls as a committed edit would, brings them within the limits and detects their rooms. */
@@ -51,5 +72,5 @@ export function createPlanFromWalls(wallFields: readonly (WallLine & Partial<Wal
     orderedWalls.push(wall);
   }
   const walls = joinAllWalls(looseWalls, orderedWalls, 'added', createEntityId);
-  return { walls, openings: {}, rooms: repairRooms(walls, {}, createEntityId) };
+  return { ...EMPTY_PLAN, walls, rooms: repairRooms(walls, {}, createEntityId) };
 }

@@ -5,10 +5,12 @@ import type { ChangeSet, Plan, WallEnd, WallSide } from '@/types/plan';
 export type EditLimitReason =
   | 'wall_too_short'
   | 'wall_too_long'
+  | 'walls_cannot_join'
   | 'outside_plan_bounds'
   | 'too_many_walls'
   | 'too_many_openings'
   | 'too_many_rooms'
+  | 'too_many_items'
   | 'opening_blocks_edit'
   | 'opening_does_not_fit'
   | 'opening_overlaps'

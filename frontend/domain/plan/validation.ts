@@ -1,5 +1,5 @@
 import { LIMITS } from '@/types/limits.generated';
-import type { Opening, Plan, Room, Wall } from '@/types/plan';
+import type { Opening, PlacedItem, Plan, Room, Wall } from '@/types/plan';
 
 import { groupOpeningsByWall } from './queries';
 import type { EditLimitReason } from './types';
@@ -91,6 +91,23 @@ function getRoomViolation({ polygon, label, floorColor }: Room): Reason | null {
   return isValid ? null : 'invalid_value';
 }
 
+export function isItemInsidePlanBounds({ x, y }: PlacedItem): boolean {
+  return isValidCoordinate(x) && isValidCoordinate(y);
+}
+
+/** The least size depends on the product, which only the server and `domain/items` know. */
+function getItemViolation(item: PlacedItem): Reason | null {
+  if (!isItemInsidePlanBounds(item)) return 'outside_plan_bounds';
+  const isValid =
+    [item.widthCm, item.depthCm, item.heightCm].every((sizeCm) =>
+      isWithin(sizeCm, Number.MIN_VALUE, LIMITS.maxItemSizeCm),
+    ) &&
+    isWithin(item.rotationDeg, 0, 360) &&
+    isWithin(item.elevationCm, 0, LIMITS.maxItemElevationCm) &&
+    isValidColor(item.color);
+  return isValid ? null : 'invalid_value';
+}
+
 function findEntityViolation<Entity extends { id: string }>(
   entities: readonly Entity[],
   getViolation: (entity: Entity) => Reason | null,
@@ -120,6 +137,7 @@ export function findOpeningViolation(
 export function findCountViolation(plan: Plan): EditLimitReason | null {
   if (Object.keys(plan.walls).length > LIMITS.maxWallCount) return 'too_many_walls';
   if (Object.keys(plan.openings).length > LIMITS.maxOpeningCount) return 'too_many_openings';
+  if (Object.keys(plan.items).length > LIMITS.maxItemCount) return 'too_many_items';
   return Object.keys(plan.rooms).length > LIMITS.maxRoomCount ? 'too_many_rooms' : null;
 }
 
@@ -130,6 +148,7 @@ export function findPlanViolation(plan: Plan): PlanViolation | null {
   let violation =
     findEntityViolation(Object.values(plan.walls), getWallViolation) ??
     findEntityViolation(Object.values(plan.rooms), getRoomViolation) ??
+    findEntityViolation(Object.values(plan.items), getItemViolation) ??
     findEntityViolation(Object.values(plan.openings), () => null);
   groupOpeningsByWall(plan.openings).forEach((openings, wallId) => {
     violation ??= findOpeningViolation(openings, plan.walls[wallId]);

@@ -1,21 +1,22 @@
-import type { Opening, Plan, Room, Wall } from '@/types/plan';
-import type { PlanEditor } from '@/types/sync';
-
 import {
   areEntitiesEqual,
   COLLECTION_NAMES,
   findEntity,
   type CollectionName,
   type Entity,
-} from './collections';
+} from '@/domain/plan';
+import type { Opening, PlacedItem, Plan, Room, Wall } from '@/types/plan';
+import type { PlanEditor } from '@/types/sync';
+
 import type { MergeInput } from './mergePlans';
 import { NEVER_EDITED } from './stampChanges';
 
 /** Bounds the size of a stored conflict. Counts stay exact beyond it. */
 const MAX_ENTITY_ID_COUNT = 200;
 
-export type ChangeSubject = 'wall' | 'door' | 'window' | 'room';
-export type ChangeAction = 'added' | 'moved' | 'resized' | 'repainted' | 'renamed' | 'changed' | 'removed';
+export type ChangeSubject = 'wall' | 'door' | 'window' | 'room' | 'item';
+export type ChangeAction =
+  'added' | 'moved' | 'turned' | 'resized' | 'repainted' | 'renamed' | 'changed' | 'removed';
 
 /** What merges have brought into a plan since the user last reviewed them. */
 export interface Conflict {
@@ -50,14 +51,16 @@ function findManualChanges(ancestor: Plan, plan: Plan): EntityChange[] {
 
 function getSubject(entity: Entity): ChangeSubject {
   if ('wallId' in entity) return entity.type;
+  if ('productId' in entity) return 'item';
   return 'polygon' in entity ? 'room' : 'wall';
 }
 
-const FIELDS_BY_ACTION: [ChangeAction, (keyof Wall | keyof Opening | keyof Room)[]][] = [
-  ['resized', ['widthCm', 'heightCm', 'thicknessCm']],
-  ['moved', ['x1', 'y1', 'x2', 'y2', 'wallId', 'offsetCm']],
+const FIELDS_BY_ACTION: [ChangeAction, (keyof Wall | keyof Opening | keyof Room | keyof PlacedItem)[]][] = [
+  ['resized', ['widthCm', 'depthCm', 'heightCm', 'thicknessCm']],
+  ['moved', ['x1', 'y1', 'x2', 'y2', 'wallId', 'offsetCm', 'x', 'y', 'elevationCm']],
+  ['turned', ['rotationDeg']],
   ['renamed', ['label']],
-  ['repainted', ['colorLeft', 'colorRight', 'floorColor']],
+  ['repainted', ['colorLeft', 'colorRight', 'floorColor', 'color']],
 ];
 
 function getAction({ before, after }: EntityChange): ChangeAction {

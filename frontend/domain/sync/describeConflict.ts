@@ -1,10 +1,11 @@
 import type { PlanEditor } from '@/types/sync';
 
-import type { ChangeAction, Conflict } from './conflict';
+import type { ChangeAction, ChangeSubject, Conflict } from './conflict';
 
 const ACTION_ORDER: readonly ChangeAction[] = [
   'added',
   'moved',
+  'turned',
   'resized',
   'repainted',
   'renamed',
@@ -25,11 +26,16 @@ function describeEditors(editors: readonly PlanEditor[]): string {
   return joinPhrases(hasCaller ? [...names, 'you (on another device)'] : names);
 }
 
+function describeCount(subject: ChangeSubject, count: number): string {
+  if (count > 1) return `${count} ${subject}s`;
+  return subject === 'item' ? 'an item' : `a ${subject}`;
+}
+
 function describeChanges(changeCounts: Conflict['changeCounts']): string {
   const phrases = ACTION_ORDER.flatMap((action) => {
     const subjects = changeCounts
       .filter((changeCount) => changeCount.action === action)
-      .map(({ subject, count }) => (count === 1 ? `a ${subject}` : `${count} ${subject}s`));
+      .map(({ subject, count }) => describeCount(subject, count));
     return subjects.length > 0 ? [`${action} ${joinPhrases(subjects)}`] : [];
   });
   return phrases.length > 0 ? joinPhrases(phrases) : 'edited this plan';

@@ -1,6 +1,5 @@
+import { createEntityLists, createPlanFromLists, getCollection, getUpsertedIds } from '@/domain/plan';
 import type { ChangeSet, Plan } from '@/types/plan';
-
-import { createEntityLists, createPlanFromLists, getCollection, getUpsertedIds } from './collections';
 
 export const MAX_HISTORY_STEP_COUNT = 100;
 

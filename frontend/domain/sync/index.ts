@@ -1,4 +1,3 @@
-export { diffPlanRevisions, findEntity } from './collections';
 export { recordConflict, type Conflict } from './conflict';
 export { getCopyName } from './copyName';
 export { describeConflict } from './describeConflict';

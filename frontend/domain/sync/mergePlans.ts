@@ -1,16 +1,20 @@
-import { applyChangeSet, areOpeningsEqual, keepOpeningPosition, repairPlan } from '@/domain/plan';
-import type { Opening, Plan, Wall } from '@/types/plan';
-
 import {
+  applyChangeSet,
   areEntitiesEqual,
+  areOpeningsEqual,
+  createChangeSet,
   createEntityLists,
   createPlanFromLists,
   diffPlanRevisions,
   getCollection,
   getUpsertedIds,
+  keepOpeningPosition,
+  repairPlan,
   type CollectionName,
   type EntityTypes,
-} from './collections';
+} from '@/domain/plan';
+import type { Opening, Plan, Wall } from '@/types/plan';
+
 import { findOverriddenSegments } from './overriddenSegments';
 import { reattachOpenings } from './reattachOpenings';
 import { stampChanges } from './stampChanges';
@@ -53,7 +57,7 @@ function rejoinOverriddenWalls(ancestor: Plan, side: Plan, otherSide: Plan): Pla
     return wall ? [keepOpeningPosition(opening, side.walls[opening.wallId], wall)] : [];
   });
   const deletedIds = [...wallsBySegmentId.keys()];
-  return applyChangeSet(side, { walls: [...walls.values()], openings, rooms: [], deletedIds });
+  return applyChangeSet(side, createChangeSet({ walls: [...walls.values()], openings, deletedIds }));
 }
 
 /** Merges per entity: the later `updatedAt` wins and deletions win. The result is repaired. */

@@ -1,10 +1,17 @@
 import fc from 'fast-check';
 
 import { applyRandomEdit, randomEditArbitrary, type RandomEdit } from '@/domain/edits/testing/randomEdits';
-import { createChangeSet, diffPlans, findPlanViolation, isChangeSetEmpty, repairPlan } from '@/domain/plan';
+import {
+  COLLECTION_NAMES,
+  createChangeSet,
+  diffPlans,
+  findEntity,
+  findPlanViolation,
+  isChangeSetEmpty,
+  repairPlan,
+} from '@/domain/plan';
 import type { Plan } from '@/types/plan';
 
-import { COLLECTION_NAMES, findEntity } from './collections';
 import type { HistoryStep } from './history';
 import { mergePlans } from './mergePlans';
 import { revertStep } from './revertStep';

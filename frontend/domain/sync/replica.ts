@@ -1,8 +1,22 @@
-import { applyChangeSet, diffPlans, EMPTY_PLAN, isChangeSetEmpty, repairPlan } from '@/domain/plan';
+import {
+  applyChangeSet,
+  createPlanFromCollections,
+  diffPlanRevisions,
+  diffPlans,
+  EMPTY_PLAN,
+  findEntity,
+  getCollection,
+  getUpsertedIds,
+  getUpserts,
+  isChangeSetEmpty,
+  repairChangedPlan,
+  repairPlan,
+  type CollectionName,
+  type EntityTypes,
+} from '@/domain/plan';
 import type { ChangeSet, Plan } from '@/types/plan';
 import type { Operation, PlanSyncResponse } from '@/types/sync';
 
-import { diffPlanRevisions, findEntity, getUpsertedIds } from './collections';
 import { mergePlans, type MergeInput } from './mergePlans';
 
 /** One device's copy of a plan. */
@@ -27,14 +41,14 @@ export const EMPTY_REPLICA: PlanReplica = { base: EMPTY_PLAN, baseVersion: 0, qu
 /** Equals applying each change set in turn, but copies `plan` once. */
 export function applyChangeSets(plan: Plan, changeSets: readonly ChangeSet[]): Plan {
   if (changeSets.length <= 1) return changeSets.reduce(applyChangeSet, plan);
-  const result = { walls: { ...plan.walls }, openings: { ...plan.openings }, rooms: { ...plan.rooms } };
-  for (const changes of changeSets) {
-    for (const wall of changes.walls) result.walls[wall.id] = wall;
-    for (const opening of changes.openings) result.openings[opening.id] = opening;
-    for (const room of changes.rooms) result.rooms[room.id] = room;
-    for (const id of changes.deletedIds) for (const entities of Object.values(result)) delete entities[id];
-  }
-  return result;
+  return createPlanFromCollections(<Name extends CollectionName>(name: Name) => {
+    const entities: Record<string, EntityTypes[Name]> = { ...getCollection(plan, name) };
+    for (const changes of changeSets) {
+      for (const entity of getUpserts(changes, name)) entities[entity.id] = entity;
+      for (const id of changes.deletedIds) delete entities[id];
+    }
+    return entities;
+  });
 }
 
 function applyOperations(plan: Plan, operations: readonly Operation[]): Plan {
@@ -104,7 +118,10 @@ export function applySyncResponse(
   }
 
   const remote = applyChangeSet(ancestor, remoteChanges);
-  if (queue.length === 0) return { replica: createReplica(remote, baseVersion), merge: null };
+  if (queue.length === 0) {
+    const plan = ancestor === replica.plan ? repairChangedPlan(ancestor, remote) : repairPlan(remote);
+    return { replica: { base: remote, baseVersion, queue, plan }, merge: null };
+  }
 
   const input = { ancestor, local: replica.plan, remote };
   const merged = mergePlans(input);

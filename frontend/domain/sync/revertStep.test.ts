@@ -83,6 +83,7 @@ describe('history', () => {
       walls: { top: original.walls.top },
       openings: original.openings,
       rooms: {},
+      items: {},
     });
   });
 

@@ -1,16 +1,20 @@
 import areValuesEqual from 'fast-deep-equal';
 
-import { applyChangeSet, diffPlans, isChangeSetEmpty, repairPlan, type AppliedEdit } from '@/domain/plan';
-import type { ChangeSet, Opening, Plan, Wall } from '@/types/plan';
-
 import {
+  applyChangeSet,
   createEntityLists,
+  diffPlans,
   findEntity,
   getCollection,
   getUpsertedIds,
+  isChangeSetEmpty,
+  repairChangedPlan,
+  type AppliedEdit,
   type CollectionName,
   type EntityTypes,
-} from './collections';
+} from '@/domain/plan';
+import type { ChangeSet, Opening, Plan, Wall } from '@/types/plan';
+
 import type { HistoryStep } from './history';
 import { reattachOpenings } from './reattachOpenings';
 
@@ -24,6 +28,10 @@ const COUPLED_FIELDS: FieldGroups = {
     ['type', 'style'],
   ],
   rooms: [],
+  items: [
+    ['x', 'y'],
+    ['variant', 'widthCm', 'depthCm', 'heightCm'],
+  ],
 };
 
 function revertFields<Name extends CollectionName>(
@@ -69,7 +77,10 @@ function getSourceWalls(opening: Opening, plan: Plan, step: HistoryStep): Wall[]
  */
 export function revertStep(plan: Plan, step: HistoryStep): AppliedEdit | null {
   const draft = applyChangeSet(plan, getInverseChanges(plan, step));
-  const reverted = repairPlan(reattachOpenings(draft, (opening) => getSourceWalls(opening, plan, step)));
+  const reverted = repairChangedPlan(
+    plan,
+    reattachOpenings(draft, (opening) => getSourceWalls(opening, plan, step)),
+  );
   const changes = diffPlans(plan, reverted);
   const losesOpening = Object.keys(draft.openings).some((id) => !(id in reverted.openings));
   if (losesOpening || isChangeSetEmpty(changes)) return null;

@@ -1,6 +1,5 @@
+import { createEntityLists, getCollection, getUpserts, type Entity } from '@/domain/plan';
 import type { ChangeSet, Plan } from '@/types/plan';
-
-import { createEntityLists, getCollection, getUpserts, type Entity } from './collections';
 
 /** The `updatedAt` of an entity that repair created and no person has edited. */
 export const NEVER_EDITED = 0;

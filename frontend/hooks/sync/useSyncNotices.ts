@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { findEntity, type Conflict } from '@/domain/sync';
+import { findEntity } from '@/domain/plan';
+import { type Conflict } from '@/domain/sync';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   conflictReviewed,

@@ -1,5 +1,5 @@
-import { EMPTY_PLAN } from '@/domain/plan';
-import { applyChangeSets, createReplica, diffPlanRevisions, type PlanReplica } from '@/domain/sync';
+import { diffPlanRevisions, EMPTY_PLAN } from '@/domain/plan';
+import { applyChangeSets, createReplica, type PlanReplica } from '@/domain/sync';
 import type { KeyValueStorage } from '@/services/types';
 import type { ChangeSet } from '@/types/plan';
 import type { Operation } from '@/types/sync';

@@ -4,7 +4,7 @@ import type { PlanSummary } from '@/types/plan';
 export type SyncState = 'synced' | 'pending' | 'conflict';
 
 /** Why the server refused a change. */
-export type RefusalReason = 'read_only' | 'deleted' | 'invalid' | 'plan_limit';
+export type RefusalReason = 'read_only' | 'deleted' | 'invalid' | 'plan_limit' | 'product_locked';
 
 export type ReadOnlyReason = 'plan_limit' | 'refused_edits';
 

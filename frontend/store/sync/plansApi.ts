@@ -25,6 +25,7 @@ const REFUSAL_REASONS: Partial<Record<ApiErrorCode, RefusalReason>> = {
   plan_not_found: 'deleted',
   plan_id_taken: 'invalid',
   invalid_plan: 'invalid',
+  product_locked: 'product_locked',
   validation_failed: 'invalid',
   body_too_large: 'invalid',
 };

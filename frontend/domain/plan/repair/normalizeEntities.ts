@@ -1,13 +1,15 @@
-import { clampNumber } from '@/domain/geometry';
+import { clampNumber, normalizeAngleDeg, roundCoordinate } from '@/domain/geometry';
 import { LIMITS } from '@/types/limits.generated';
-import type { Room, Wall } from '@/types/plan';
+import type { PlacedItem, Room, Wall } from '@/types/plan';
 
 import {
   DEFAULT_FLOOR_COLOR,
+  DEFAULT_ITEM_COLOR,
   DEFAULT_WALL_COLOR,
   DEFAULT_WALL_HEIGHT_CM,
   DEFAULT_WALL_THICKNESS_CM,
 } from '../entities';
+import { areItemsEqual } from '../entityEquality';
 import { isValidColor, isValidCoordinate, MAX_LOCKED_LENGTH_CM, toStoredLabel } from '../validation';
 import { toStoredCoordinate } from './WallGraph';
 
@@ -72,4 +74,18 @@ export function normalizeRoom(room: Room): Room | null {
   const label = room.label === null ? null : toStoredLabel(room.label);
   const floorColor = normalizeColor(room.floorColor, DEFAULT_FLOOR_COLOR);
   return label === room.label && floorColor === room.floorColor ? room : { ...room, label, floorColor };
+}
+
+/** Rounds the position and the angle, and limits the elevation. Returns `null` when one of them is not finite. */
+export function normalizeItem(item: PlacedItem): PlacedItem | null {
+  if (!Number.isFinite(item.x + item.y + item.rotationDeg + item.elevationCm)) return null;
+  const normalized = {
+    ...item,
+    x: toStoredCoordinate(item.x),
+    y: toStoredCoordinate(item.y),
+    rotationDeg: roundCoordinate(normalizeAngleDeg(item.rotationDeg)) % 360,
+    elevationCm: roundCoordinate(clampNumber(item.elevationCm, 0, LIMITS.maxItemElevationCm)),
+    color: normalizeColor(item.color, DEFAULT_ITEM_COLOR),
+  };
+  return areItemsEqual(normalized, item) ? item : normalized;
 }

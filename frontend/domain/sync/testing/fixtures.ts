@@ -3,6 +3,7 @@ import {
   commitEdit,
   createChangeSet,
   createOpening,
+  createPlanFromLists,
   createWall,
   repairPlan,
   type AppliedEdit,
@@ -10,7 +11,6 @@ import {
 } from '@/domain/plan';
 import type { ChangeSet, Plan, Wall } from '@/types/plan';
 
-import { createPlanFromLists } from '../collections';
 import { createHistoryStep, type HistoryStep } from '../history';
 import { stampChanges } from '../stampChanges';
 
@@ -26,7 +26,7 @@ export function createRoomPlan(): Plan {
     createWall({ id: 'left', x1: 0, y1: 400, x2: 0, y2: 0, updatedAt: 1 }),
   ];
   const openings = [createOpening({ id: 'door', wallId: 'top', offsetCm: 400, updatedAt: 1 })];
-  return repairPlan(createPlanFromLists({ walls, openings, rooms: [] }));
+  return repairPlan(createPlanFromLists({ walls, openings, rooms: [], items: [] }));
 }
 
 export function requireApplied(result: EditResult | null): AppliedEdit {
