@@ -11,8 +11,6 @@ const transformedPackages = [
   'immer',
   'react-redux',
   'nanoid',
-  'flatbush',
-  'flatqueue',
   'polylabel',
   'tinyqueue',
   'culori',

@@ -13,12 +13,14 @@ async function saveScreenshot(page: Page, fileName: string): Promise<void> {
 /** A browser has no system font scale, so this scales the text that is on screen now. Icons keep their size. */
 function scaleText(page: Page, scale: number | null): Promise<void> {
   return page.evaluate((textScale) => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input')];
-    for (const element of elements) {
-      if (getComputedStyle(element).fontFamily.includes('ionicons')) continue;
-      const isNested = element.parentElement?.closest('[dir="auto"]');
-      if (isNested) continue;
-      const { fontSize, lineHeight } = getComputedStyle(element);
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] *, input')];
+    // Nested text inherits its size, so every size is read before any is written.
+    const measurements = elements.map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    });
+    for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
+      if (fontFamily.includes('ionicons')) continue;
       const factor = textScale ?? 1 / Number(element.dataset.textScale ?? 1);
       element.dataset.textScale = String(textScale ?? 1);
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;

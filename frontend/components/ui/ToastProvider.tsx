@@ -54,6 +54,7 @@ function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () =>
     <Animated.View
       entering={FadeInDown.duration(180)}
       exiting={FadeOut.duration(180)}
+      pointerEvents="box-none"
       style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <View
@@ -83,7 +84,7 @@ function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () =>
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   passThrough: { pointerEvents: 'none' },
   toast: {
     ...contentColumn,

@@ -75,6 +75,8 @@ export class WallGraph {
   /** Every edge ever added, removed ones included. */
   readonly edges: GraphEdge[] = [];
   edgeCount = 0;
+  /** Set once an edge has passed `MAX_MOVE_COUNT`. */
+  hasDroppedEdge = false;
   private readonly nodes = new PointMap<GraphNode>();
   private readonly index: GridIndex<GraphEdge>;
   private readonly queue: GraphEdge[] = [];
@@ -108,7 +110,11 @@ export class WallGraph {
   /** Adds and queues an edge, unless it has zero length. */
   addEdge(start: GraphNode, end: GraphNode, { source, absorbed, role, moveCount }: EdgeLineage): void {
     source.isModified = true;
-    if (start === end || moveCount > MAX_MOVE_COUNT) return;
+    if (start === end) return;
+    if (moveCount > MAX_MOVE_COUNT) {
+      this.hasDroppedEdge = true;
+      return;
+    }
     const edge = this.linkEdge(start, end, source, absorbed, role, moveCount);
     this.index.add(edge, edge.bounds);
     this.enqueueWithJoined(edge);

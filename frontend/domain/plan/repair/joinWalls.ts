@@ -34,14 +34,15 @@ export function joinAllWalls(
 
 /**
  * Joins the walls that an edit touched. `before` is repaired, `after` is the same walls with the edit applied,
- * and `editedIds` includes every id in which they differ. The result may exceed the wall limit.
+ * and `editedIds` includes every id in which they differ. The result may exceed the wall limit. It is
+ * `null` if the join rules settle only by dropping a wall.
  */
 export function joinEditedWalls(
   before: Walls,
   after: Walls,
   editedIds: readonly string[],
   createId: IdFactory,
-): Walls {
+): Walls | null {
   const reshapedIds = new Set(
     editedIds.filter((id) =>
       id in before && id in after ? !haveSameShape(before[id], after[id]) : id in before || id in after,
@@ -63,5 +64,5 @@ export function joinEditedWalls(
     }
   }
   settleGraph(graph);
-  return applyGraph(after, graph, sources, createId);
+  return graph.hasDroppedEdge ? null : applyGraph(after, graph, sources, createId);
 }
