@@ -33,7 +33,7 @@ export function getLimitMessage(reason: EditLimitReason, units: Units): string {
     case 'opening_overlaps':
       return 'That would overlap another door or window.';
     case 'rooms_overlap':
-      return 'A room or wall is already there. Try another position.';
+      return 'Another room or wall is in the way.';
     case 'locked_length_conflict':
       return 'That would change a length you typed.';
   }
