@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 
+import { previewFileCache } from './previewFileCache';
 import { createPreviewSocialSignIn } from './previewSocialSignIn';
 
 /** Stand-ins for the native modules that a browser lacks. */
@@ -11,6 +12,7 @@ export function createPreviewServices(deviceServices: Services): Services {
       setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
       removeItem: async (key) => localStorage.removeItem(`secure/${key}`),
     },
+    fileCache: previewFileCache,
     connectivity: {
       subscribe(listener) {
         const reportState = (): void => listener(navigator.onLine);

@@ -7,6 +7,8 @@ import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 
 import { disconnectedBilling } from './billing';
+import { deviceFileCache } from './fileCache';
+import { createSocialSignIn } from './socialSignIn';
 import type { Services } from './types';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -21,6 +23,7 @@ export function createDeviceServices(apiUrl: string): Services {
       setItem: SecureStore.setItemAsync,
       removeItem: SecureStore.deleteItemAsync,
     },
+    fileCache: deviceFileCache,
     connectivity: {
       subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     },
@@ -35,6 +38,7 @@ export function createDeviceServices(apiUrl: string): Services {
       playWarning: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
     },
     billing: disconnectedBilling,
+    socialSignIn: createSocialSignIn(apiUrl),
     getLocaleUnits: () => (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),
     createUuid: randomUUID,
     getTimeMs: Date.now,

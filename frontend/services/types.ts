@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import type { Units } from '@/types/plan';
 
 import type { Billing } from './billing';
+import type { SocialSignIn } from './socialSignIn';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -16,6 +17,24 @@ export interface KeyValueStorage {
 
 /** Storage for tokens: the keychain or keystore. Keys hold only letters, digits, ".", "-" and "_". */
 export type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;
+
+export interface CachedFile {
+  name: string;
+  /** An image source can read it. */
+  uri: string;
+  byteCount: number;
+  writtenAtMs: number;
+}
+
+/** Downloads kept in the app's own directories. The reads reject when there is no such file. */
+export interface FileCache {
+  listFiles(directoryName: string): Promise<CachedFile[]>;
+  readBytes(directoryName: string, name: string): Promise<ArrayBuffer>;
+  readText(directoryName: string, name: string): Promise<string>;
+  writeFile(directoryName: string, name: string, content: string | ArrayBuffer): Promise<CachedFile>;
+  deleteFile(directoryName: string, name: string): Promise<void>;
+  deleteDirectory(directoryName: string): Promise<void>;
+}
 
 /** Calls `listener` on every change and returns a function that unsubscribes it. */
 export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
@@ -34,12 +53,14 @@ export interface Services {
   httpAdapter?: AxiosAdapter;
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
+  fileCache: FileCache;
   /** Reports whether the device has a network connection, starting with the current state. */
   connectivity: { subscribe: Subscribe<boolean> };
   /** Reports whether the app is in the foreground. */
   appActivity: { subscribe: Subscribe<boolean> };
   haptics: Haptics;
   billing: Billing;
+  socialSignIn: SocialSignIn;
   getLocaleUnits(): Units;
   createUuid(): string;
   /** The device clock in epoch milliseconds. It may be wrong. */

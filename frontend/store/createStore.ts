@@ -12,6 +12,8 @@ import { createHttpClient, type HttpClient } from '@/services/http';
 import type { Services } from '@/services/types';
 
 import { baseApi } from './api';
+import { startCatalogListeners } from './catalog/catalogListeners';
+import type { ProductCache } from './catalog/productCache';
 import { rootReducer } from './rootReducer';
 import { startSessionListeners } from './session';
 import type { SyncEngine } from './sync/syncEngine';
@@ -21,6 +23,7 @@ export interface ThunkExtra extends Services {
   http: HttpClient;
   /** `engine` belongs to the signed-in account, and is `null` while there is none. */
   sync: { engine: SyncEngine | null };
+  catalog: { cache: ProductCache | null };
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -30,7 +33,12 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type StartAppListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;
 
 export function createStore(services: Services): AppStore {
-  const extra: ThunkExtra = { ...services, http: createHttpClient(services), sync: { engine: null } };
+  const extra: ThunkExtra = {
+    ...services,
+    http: createHttpClient(services),
+    sync: { engine: null },
+    catalog: { cache: null },
+  };
   const listeners = createListenerMiddleware({ extra });
   const store = configureStore({
     reducer: rootReducer,
@@ -47,6 +55,7 @@ export function createStore(services: Services): AppStore {
 
   const startAppListening = listeners.startListening.withTypes<RootState, AppDispatch, ThunkExtra>();
   startSessionListeners(startAppListening);
+  startCatalogListeners(startAppListening);
   startSyncListeners(startAppListening);
   return store;
 }

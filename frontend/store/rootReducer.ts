@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { baseApi } from './api';
 import { billingReducer } from './billing/billingSlice';
+import { catalogReducer } from './catalog/catalogSlice';
 import { editorReducer } from './editor';
 import { plansReducer } from './plans/plansSlice';
 import { preferencesReducer } from './preferences';
@@ -11,6 +12,7 @@ import { syncReducer } from './sync/syncSlice';
 export const rootReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   billing: billingReducer,
+  catalog: catalogReducer,
   editor: editorReducer,
   plans: plansReducer,
   preferences: preferencesReducer,

@@ -26,7 +26,11 @@ export function OfflineReadinessRow(): ReactElement {
       <ListRow
         icon="cloud-download-outline"
         title="Getting ready for offline use"
-        subtitle={`Plans on this phone: ${cachedPlanCount} of ${planCount}`}
+        subtitle={
+          cachedPlanCount === planCount && planCount > 0
+            ? 'Downloading your plans’ furniture'
+            : `Plans on this phone: ${cachedPlanCount} of ${planCount}`
+        }
       />
     );
   }

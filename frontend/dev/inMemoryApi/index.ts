@@ -2,11 +2,13 @@ import type { BillingOffers, BillingStatus, CreditHistoryEntry } from '@/types/b
 
 import { createInMemoryAccounts, type InMemoryAccounts } from './accounts';
 import { BILLING_OFFERS, createBillingStatus } from './billingFixtures';
+import { createInMemoryCatalog, type InMemoryCatalog } from './catalog';
 import { createInMemoryPlans, type InMemoryPlans } from './plans';
 import { createInMemoryTransport, type InMemoryTransport } from './transport';
 
 export { TEST_PASSWORD } from './accounts';
 export { createBillingStatus } from './billingFixtures';
+export { createProduct } from './catalog';
 export { RouteError, type Route } from './routing';
 
 const CREDIT_HISTORY_PAGE_SIZE = 20;
@@ -23,12 +25,14 @@ interface BillingData {
 export interface InMemoryApi
   extends InMemoryTransport, Omit<InMemoryAccounts, 'handlers'>, Omit<InMemoryPlans, 'handlers'> {
   billing: BillingData;
+  catalog: InMemoryCatalog;
 }
 
 /** The API's routes over data in memory. It has no tier or credit logic: tests script those refusals. */
 export function createInMemoryApi(): InMemoryApi {
   const { handlers: accountHandlers, ...accounts } = createInMemoryAccounts();
   const { handlers: planHandlers, ...plans } = createInMemoryPlans(accounts.requireUser);
+  const { handlers: catalogHandlers, catalog } = createInMemoryCatalog();
   const billing: BillingData = {
     status: createBillingStatus('free'),
     statusAfterPurchase: null,
@@ -39,6 +43,7 @@ export function createInMemoryApi(): InMemoryApi {
   const transport = createInMemoryTransport({
     ...accountHandlers,
     ...planHandlers,
+    ...catalogHandlers,
     'GET /billing/status': () => billing.status,
     'GET /billing/offers': () => billing.offers,
     'POST /billing/purchases': () => (billing.status = billing.statusAfterPurchase ?? billing.status),
@@ -51,5 +56,5 @@ export function createInMemoryApi(): InMemoryApi {
       };
     },
   });
-  return { ...transport, ...accounts, ...plans, billing };
+  return { ...transport, ...accounts, ...plans, billing, catalog };
 }

@@ -4,7 +4,9 @@ export type Schemas = components['schemas'];
 export type ErrorCode = Schemas['ErrorCode'];
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
-type Json<Message> = Message extends { content: { 'application/json': infer Body } } ? Body : void;
+type Json<Message> = Message extends { content: { 'application/json': infer Body } }
+  ? Body
+  : ArrayBuffer | void;
 
 /** Every operation of the real API, keyed like "PUT /plans/{plan_id}". */
 type Operations = {
@@ -45,6 +47,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   account_deleted: 401,
   plan_limit_reached: 402,
   subscription_required: 402,
+  product_locked: 402,
   plan_read_only: 403,
   wrong_password: 403,
   not_found: 404,
@@ -74,6 +77,8 @@ export class RouteError extends Error {
 
 /** Turns "put" and "/plans/<uuid>" into the route "PUT /plans/{plan_id}" and its path parameter. */
 export function parseRoute(method: string, url: string): { route: Route; pathId: string } {
+  const assetMatch = /^(\/catalog\/(?:models|thumbnails))\/([^?]+)/.exec(url);
+  if (assetMatch) return { route: `GET ${assetMatch[1]}/{model_key}` as Route, pathId: assetMatch[2] };
   const pathId = /^\/plans\/([^/]+)/.exec(url)?.[1] ?? '';
   const path = pathId ? url.replace(`/plans/${pathId}`, '/plans/{plan_id}') : url;
   return { route: `${method.toUpperCase()} ${path}` as Route, pathId };

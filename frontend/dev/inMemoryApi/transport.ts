@@ -26,7 +26,11 @@ export interface InMemoryTransport {
 }
 
 function createResponse(config: InternalAxiosRequestConfig, status: number, body: unknown): AxiosResponse {
-  return { config, status, statusText: '', headers: {}, data: JSON.stringify(body) };
+  const response = { config, status, statusText: '' };
+  if (body instanceof ArrayBuffer) return { ...response, headers: {}, data: body };
+  const text = JSON.stringify(body);
+  const data = config.responseType === 'arraybuffer' ? new TextEncoder().encode(text).buffer : text;
+  return { ...response, headers: { 'content-type': 'application/json' }, data };
 }
 
 export function createInMemoryTransport(initialHandlers: RouteHandlers): InMemoryTransport {

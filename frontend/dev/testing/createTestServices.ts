@@ -6,6 +6,7 @@ import type { User } from '@/types/account';
 import type { Tier } from '@/types/billing';
 
 import { createBillingStatus, createInMemoryApi, type InMemoryApi } from '../inMemoryApi';
+import { createMemoryFileCache } from './memoryFileCache';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 
 /** A boolean that a test sets and the app subscribes to. */
@@ -47,6 +48,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
     apiUrl: 'http://localhost',
     keyValueStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    fileCache: createMemoryFileCache(),
     connectivity: createFlag(true, { reportsInitialValue: true }),
     appActivity: createFlag(true),
     haptics: { playTick: () => undefined, playWarning: () => undefined },

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 
 import type { TokenPair } from '@/types/account';
 
@@ -19,6 +19,8 @@ export interface HttpRequest {
   isBackground?: boolean;
   /** Sent without a bearer token, whoever is signed in. */
   isPublic?: boolean;
+  /** The response body is an `ArrayBuffer`. */
+  isBinary?: boolean;
 }
 
 export interface HttpClient {
@@ -40,6 +42,16 @@ interface Session {
   pendingRefresh: Promise<void> | null;
 }
 
+const BINARY_OPTIONS: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  // An error keeps its JSON body, and a captive portal's page stays text.
+  transformResponse(data: ArrayBuffer, headers): unknown {
+    const contentType = String(headers['content-type']);
+    if (contentType.startsWith('application/json')) return JSON.parse(new TextDecoder().decode(data));
+    return contentType.startsWith('text/') ? new TextDecoder().decode(data) : data;
+  },
+};
+
 export function createHttpClient(
   services: Pick<Services, 'apiUrl' | 'httpAdapter' | 'secureStorage'>,
 ): HttpClient {
@@ -58,7 +70,7 @@ export function createHttpClient(
     const { method, url, data, params, signal } = request;
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
     const response = await transport
-      .request<Body>({ method, url, data, params, signal, headers })
+      .request<Body>({ method, url, data, params, signal, headers, ...(request.isBinary && BINARY_OPTIONS) })
       .catch((error) => {
         throw toApiError(error);
       });

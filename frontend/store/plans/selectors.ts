@@ -3,6 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { HistoryDirection, PlanReplica } from '@/domain/sync';
 
 import { selectCapabilities } from '../billing/billingSlice';
+import { selectArePlacedProductsCached } from '../catalog/selectors';
 import type { RootState } from '../createStore';
 import { selectIsOnline, type PlanListKind } from '../sync/syncSlice';
 import { countPendingChanges, isContentCurrent, isPlanDeleted, toPlanListItem } from './planRecord';
@@ -98,12 +99,16 @@ export const selectOfflineReadiness = createSelector(
     selectLiveRecords,
     (state: RootState) => selectCapabilities(state)?.hasOfflineAccess ?? false,
     (state: RootState) => selectPlanListStatus(state, 'live') === 'ready' && !state.sync.hasStorageFailure,
+    selectArePlacedProductsCached,
   ],
-  (records, hasOfflineAccess, isListStored): OfflineReadiness => {
+  (records, hasOfflineAccess, isListStored, areProductsCached): OfflineReadiness => {
     const counts = { cachedPlanCount: records.filter(isContentCurrent).length, planCount: records.length };
     if (!hasOfflineAccess) return { status: 'unavailable', ...counts };
     return {
-      status: isListStored && counts.cachedPlanCount === counts.planCount ? 'ready' : 'preparing',
+      status:
+        isListStored && areProductsCached && counts.cachedPlanCount === counts.planCount
+          ? 'ready'
+          : 'preparing',
       ...counts,
     };
   },

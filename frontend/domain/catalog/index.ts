@@ -1,0 +1,4 @@
+export * from './assets';
+export * from './eviction';
+export * from './offlineSearch';
+export * from './productText';

@@ -1,0 +1,35 @@
+import { CM_PER_INCH } from '@/domain/units';
+import type { Product } from '@/types/catalog';
+import type { Units } from '@/types/plan';
+
+export type ProductSize = Pick<Product, 'widthCm' | 'depthCm' | 'heightCm'>;
+
+/** Furniture is sold in centimetres or inches at any size. Only a thin part keeps a decimal. */
+function formatSizeNumber(sizeCm: number, units: Units, minWholeValue: number): string {
+  const value = units === 'metric' ? sizeCm : sizeCm / CM_PER_INCH;
+  return String(value < minWholeValue ? Math.round(value * 10) / 10 : Math.round(value));
+}
+
+function getUnitSuffix(units: Units): string {
+  return units === 'metric' ? 'cm' : 'in';
+}
+
+/** `220 cm` or `86.6 in`. */
+export function formatItemSize(sizeCm: number, units: Units): string {
+  return `${formatSizeNumber(sizeCm, units, Infinity)} ${getUnitSuffix(units)}`;
+}
+
+/** `220 × 92 × 84 cm` or `87 × 36 × 33 in`. */
+export function formatProductSize({ widthCm, depthCm, heightCm }: ProductSize, units: Units): string {
+  const numbers = [widthCm, depthCm, heightCm].map((sizeCm) => formatSizeNumber(sizeCm, units, 2));
+  return `${numbers.join(' × ')} ${getUnitSuffix(units)}`;
+}
+
+/** An imported product may have no brand. */
+export function getProductSubtitle(product: Product): string {
+  return product.brand ?? product.categoryName;
+}
+
+export function formatProductCount(productCount: number): string {
+  return `${productCount.toLocaleString('en-GB')} ${productCount === 1 ? 'product' : 'products'}`;
+}

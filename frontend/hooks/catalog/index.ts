@@ -1,0 +1,4 @@
+export { useHasFullCatalog } from './useHasFullCatalog';
+export { usePlanProducts, useProduct } from './useProducts';
+export { useProductSearch, type ProductSearch } from './useProductSearch';
+export { useThumbnailUri } from './useThumbnailUri';

@@ -1,0 +1,56 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getEntryFileName, getUseAssets, type Asset } from '@/domain/catalog';
+import type { Product, ProductEntry } from '@/types/catalog';
+
+import type { RootState } from '../createStore';
+
+export function selectProductEntry(state: RootState, productId: string): ProductEntry | undefined {
+  return state.catalog.entries[productId];
+}
+
+export function selectCachedFileUri(state: RootState, fileName: string): string | undefined {
+  return state.catalog.files[fileName]?.uri;
+}
+
+const selectEntries = (state: RootState) => state.catalog.entries;
+
+const selectProductUses = createSelector([(state: RootState) => state.catalog.usesByPlanId], (usesByPlanId) =>
+  Object.values(usesByPlanId).flat(),
+);
+
+export const selectPlacedProductIds = createSelector([selectProductUses], (uses) => [
+  ...new Set(uses.map(({ productId }) => productId)),
+]);
+
+/** The models and thumbnails of the placed products whose entries are known. */
+export const selectPlacedAssets = createSelector(
+  [selectProductUses, selectEntries],
+  (uses, entries): Asset[] =>
+    uses.flatMap((use) => {
+      const entry = entries[use.productId];
+      return entry ? getUseAssets(use, entry.product) : [];
+    }),
+);
+
+/** The files that are never evicted. */
+export const selectPlacedFileNames = createSelector(
+  [selectPlacedProductIds, selectPlacedAssets],
+  (productIds, assets) => [...productIds.map(getEntryFileName), ...assets.map(({ fileName }) => fileName)],
+);
+
+/** Whether the entry, model and thumbnail of every placed product is on the device. */
+export const selectArePlacedProductsCached = createSelector(
+  [(state: RootState) => state.catalog, selectPlacedProductIds, selectPlacedFileNames],
+  ({ isRestored, entries, files }, productIds, fileNames) =>
+    isRestored && productIds.every((id) => id in entries) && fileNames.every((name) => name in files),
+);
+
+/** What the catalogue offers with no connection. */
+export const selectCachedProducts = createSelector(
+  [(state: RootState) => state.catalog.seenProducts, selectEntries],
+  (seenProducts, entries): Product[] => [
+    ...Object.values(entries).flatMap((entry) => entry?.product ?? []),
+    ...seenProducts.filter(({ id }) => !(id in entries)),
+  ],
+);
