@@ -1,5 +1,5 @@
 import type { Point } from './types';
-import { getDistance } from './vector';
+import { getDirection, getDistance, getDotProduct, getLeftNormal } from './vector';
 
 // A ring is closed implicitly: its last point is not a copy of the first.
 
@@ -56,4 +56,26 @@ export function toPoints(pairs: readonly (readonly number[])[]): Point[] {
 
 export function toCoordinatePairs(points: readonly Point[]): [number, number][] {
   return points.map((point) => [point.x, point.y]);
+}
+
+/** The least overlap of the projections of both rings on a normal of an edge of `ring`. */
+function getEdgeOverlapDepth(ring: readonly Point[], otherRing: readonly Point[]): number {
+  let depth = Infinity;
+  for (let index = 0; index < ring.length && depth > 0; index++) {
+    const normal = getLeftNormal(getDirection(ring[index], ring[(index + 1) % ring.length]));
+    const positions = ring.map((point) => getDotProduct(point, normal));
+    const otherPositions = otherRing.map((point) => getDotProduct(point, normal));
+    depth = Math.min(
+      depth,
+      Math.max(...positions) - Math.min(...otherPositions),
+      Math.max(...otherPositions) - Math.min(...positions),
+    );
+  }
+  return depth;
+}
+
+/** The least distance that one of two convex rings must move to clear the other. It is 0 when they are apart. */
+export function getConvexOverlapDepth(ringA: readonly Point[], ringB: readonly Point[]): number {
+  const depth = getEdgeOverlapDepth(ringA, ringB);
+  return depth > 0 ? Math.max(0, Math.min(depth, getEdgeOverlapDepth(ringB, ringA))) : 0;
 }

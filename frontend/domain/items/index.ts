@@ -1,0 +1,12 @@
+export { addItem, duplicateItem, getDefaultItemCenter, type AddItemResult } from './addItem';
+export { getItemClearances, type ItemClearance } from './clearances';
+export * from './footprint';
+export { draftMoveItem, draftRotateItem, type ItemDraft } from './moveItem';
+export * from './products';
+export { CONTACT_TOLERANCE_CM, findItemsInBounds } from './queries';
+export { getItemSilhouette } from './silhouette';
+export type { ItemSnap } from './snapItem';
+export { compareStackingOrder, getStackingLevels } from './stacking';
+export { deleteItem, setItemVariant, updateItem, type ItemFields } from './updateItem';
+export { getMaxElevationCm } from './verticalPosition';
+export { describeItemWarning, findItemWarnings, getItemWarnings, type ItemWarning } from './warnings';
