@@ -1,5 +1,6 @@
 """Path-traces a product picture with a transparent background."""
 
+from collections.abc import Sequence
 from io import BytesIO
 from typing import Any
 
@@ -9,7 +10,7 @@ import pyoidn
 from PIL import Image
 
 from roomwright.catalog.modeling.materials import SURFACES, decode_color, encode_srgb
-from roomwright.catalog.modeling.mesh import FloatArray, Mesh, merge_meshes
+from roomwright.catalog.modeling.mesh import FloatArray, merge_meshes
 from roomwright.catalog.modeling.model import Model, Part
 from roomwright.catalog.modeling.studio import (
     FIELD_OF_VIEW_DEGREES,
@@ -24,18 +25,23 @@ mi: Any = mitsuba
 mi.set_variant("llvm_ad_rgb", "scalar_rgb")
 
 _SAMPLE_COUNT = 4
+_GLASS_OPACITY = 0.55
 _WEBP_QUALITY = 86
 
 
 def _get_surface_values(part: Part, primary_color: str) -> list[float]:
     surface = SURFACES[part.material.kind]
     color = decode_color(part.material.color or primary_color)
-    return [*color, max(surface.roughness, 0.15), surface.metallic, surface.opacity]
+    return [*color, max(surface.roughness, 0.15), surface.metallic]
 
 
-def _create_shape(model: Model, mesh: Mesh, color: str) -> Any:
+def _create_tensor(values: FloatArray) -> Any:
+    return mi.TensorXf(values.astype(np.float32, order="C"))
+
+
+def _create_shape(parts: Sequence[Part], color: str) -> Any:
     """Create one shape with materials as vertex attributes, so all models share one kernel."""
-    names = ("color", "roughness", "metallic", "opacity")
+    names = ("color", "roughness", "metallic")
     textures = {name: {"type": "mesh_attribute", "name": f"vertex_{name}"} for name in names}
     surface = {
         "type": "principled",
@@ -44,31 +50,21 @@ def _create_shape(model: Model, mesh: Mesh, color: str) -> Any:
         "metallic": textures["metallic"],
         "specular": 0.25,
     }
-    properties = mi.Properties()
-    properties["bsdf"] = mi.load_dict(
-        {
-            "type": "mask",
-            "opacity": textures["opacity"],
-            "surface": {"type": "twosided", "surface": surface},
-        }
+    mesh = merge_meshes(part.mesh for part in parts)
+    shape = mi.Mesh("model")
+    shape.from_fields(
+        faces=mi.TensorXu(mesh.faces.astype(np.uint32, order="C")),
+        positions=_create_tensor(mesh.vertices),
+        normals=_create_tensor(mesh.normals),
     )
-    shape = mi.Mesh(
-        "model", len(mesh.vertices), len(mesh.faces), props=properties, has_vertex_normals=True
-    )
-    buffers = mi.traverse(shape)
-    buffers["vertex_positions"] = mesh.vertices.astype(np.float32).ravel()
-    buffers["faces"] = mesh.faces.astype(np.uint32).ravel()
-    buffers.update()
-    # Updating the positions recomputes the normals, so they are written afterwards.
-    buffers["vertex_normals"] = mesh.normals.astype(np.float32).ravel()
-    buffers.update()
+    shape.set_bsdf(mi.load_dict({"type": "twosided", "surface": surface}))
     values = np.repeat(
-        np.array([_get_surface_values(part, color) for part in model.parts], dtype=np.float32),
-        [len(part.mesh.vertices) for part in model.parts],
+        np.array([_get_surface_values(part, color) for part in parts]),
+        [len(part.mesh.vertices) for part in parts],
         axis=0,
     )
-    for name, columns in zip(names, np.split(values, [3, 4, 5], axis=1), strict=True):
-        shape.add_attribute(f"vertex_{name}", columns.shape[1], columns.ravel().tolist())
+    for name, columns in zip(names, np.split(values, [3, 4], axis=1), strict=True):
+        shape.add_attribute(f"vertex_{name}", _create_tensor(columns))
     return shape
 
 
@@ -80,12 +76,13 @@ def _trace_paths(shape: Any, camera: Camera, width: int, height: int) -> FloatAr
             "model": shape,
             "light": {
                 "type": "envmap",
+                "visibility": "secondary",
                 "bitmap": mi.Bitmap(create_environment().astype(np.float32)),
             },
             "integrator": {
                 "type": "aov",
                 "aovs": "albedo:albedo,normal:sh_normal",
-                "image": {"type": "path", "max_depth": 4, "hide_emitters": True},
+                "image": {"type": "path", "max_depth": 3},
             },
             "sensor": {
                 "type": "perspective",
@@ -108,20 +105,30 @@ def _trace_paths(shape: Any, camera: Camera, width: int, height: int) -> FloatAr
     return np.array(mi.render(scene))
 
 
+def _render_parts(
+    parts: Sequence[Part], color: str, camera: Camera, width: int, height: int
+) -> FloatArray:
+    """Return premultiplied sRGB and alpha, with every material opaque."""
+    if not parts:
+        return np.zeros((height, width, 4))
+    channels = _trace_paths(_create_shape(parts, color), camera, width, height)
+    radiance, alpha, albedo, normal = np.split(channels, [3, 4, 7], axis=-1)
+    radiance = pyoidn.denoise(radiance, albedo.clip(0, 1), normal, hdr=True, quality="fast")
+    return np.concatenate([encode_srgb(radiance / np.maximum(alpha, 0.01)) * alpha, alpha], axis=-1)
+
+
 def render_image(model: Model, color: str, width: int, height: int) -> Image.Image:
     mesh = merge_meshes(part.mesh for part in model.parts)
     camera = create_camera(mesh, width / height)
-    channels = _trace_paths(_create_shape(model, mesh, color), camera, width, height)
-    radiance, alpha, albedo, normal = np.split(channels, [3, 4, 7], axis=-1)
-    guides = (albedo.clip(0, 1), normal)
-    radiance = pyoidn.denoise(radiance, *guides, hdr=True, quality="fast")
-    if any(SURFACES[part.material.kind].opacity < 1 for part in model.parts):
-        # Transparency is sampled at random, so the alpha channel is noisy too.
-        denoised = pyoidn.denoise(alpha.repeat(3, axis=-1), *guides, quality="fast")[..., :1]
-        alpha = np.where(normal.any(axis=-1, keepdims=True), (denoised * 1.04).clip(0, 1), 0)
-    shadow = draw_floor_shadow(mesh, camera, width, height)[..., None]
-    total_alpha = alpha + (1 - alpha) * shadow
-    rgb = encode_srgb(radiance / np.maximum(alpha, 0.01)) * alpha / np.maximum(total_alpha, 1e-4)
+    layer = _render_parts(model.parts, color, camera, width, height)
+    opaque_parts = [part for part in model.parts if part.material.kind != "glass"]
+    if len(opaque_parts) < len(model.parts):
+        # Blending two renders avoids the alpha noise of randomly sampled transparency.
+        behind_glass = _render_parts(opaque_parts, color, camera, width, height)
+        layer = _GLASS_OPACITY * layer + (1 - _GLASS_OPACITY) * behind_glass
+    alpha = layer[..., 3:]
+    total_alpha = alpha + (1 - alpha) * draw_floor_shadow(mesh, camera, width, height)[..., None]
+    rgb = layer[..., :3] / np.maximum(total_alpha, 1e-4)
     pixels = np.concatenate([rgb, total_alpha], axis=-1)
     return Image.fromarray((pixels * 255).round().astype(np.uint8))
 
