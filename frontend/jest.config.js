@@ -16,6 +16,8 @@ const transformedPackages = [
   'culori',
   'clipper2-ts',
   'standard-navigation',
+  'three',
+  'earcut',
 ];
 
 const sharedOptions = {
@@ -23,6 +25,8 @@ const sharedOptions = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+    '^three$': '<rootDir>/../node_modules/three/build/three.module.js',
+    '^expo-gl$': '<rootDir>/dev/testing/glStandIn.tsx',
   },
   transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
 };

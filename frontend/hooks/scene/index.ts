@@ -1,0 +1,2 @@
+export { useModelCache } from './useModelCache';
+export { useProductModel, type ProductModelState } from './useProductModel';

@@ -1,0 +1,88 @@
+import {
+  DirectionalLight,
+  Group,
+  HemisphereLight,
+  Mesh,
+  PlaneGeometry,
+  ShadowMaterial,
+  Vector3,
+} from 'three';
+
+/**
+ * Each intensity is the share of a surface's own colour that the light returns when it strikes head on.
+ * On a floor they add up to 1, and there is no tone mapping, so a surface matches its swatch.
+ */
+const LIGHTING = {
+  outdoors: { sky: 0.66, sun: 0.4, fill: 0.16, sunDirection: new Vector3(-0.42, 0.82, 0.39) },
+  // A ceiling blocks the sun, so the sky does the work and a lower sun reaches in through the windows.
+  indoors: { sky: 0.88, sun: 0.6, fill: 0.17, sunDirection: new Vector3(-0.56, 0.6, 0.57) },
+};
+const FILL_DIRECTION = new Vector3(0.85, 0.2, 0.45);
+const SHADOW_MAP_SIZE = 2048;
+const SHADOW_BLUR_METERS = 0.04;
+const MAX_SHADOW_BLUR_TEXELS = 6;
+
+/** A warm sun that casts soft shadows, a sky, and a fill that tells one wall from the next. */
+export class Daylight extends Group {
+  private readonly sky = new HemisphereLight('#FDFDFF', '#E2DAD0');
+  private readonly sun = new DirectionalLight('#FFF5E6');
+  private readonly fill = new DirectionalLight('#F7F9FF');
+  private lighting = LIGHTING.outdoors;
+  private radiusMeters = 1;
+
+  constructor() {
+    super();
+    this.sun.castShadow = true;
+    this.sun.shadow.autoUpdate = false;
+    this.sun.shadow.mapSize.set(SHADOW_MAP_SIZE, SHADOW_MAP_SIZE);
+    this.fill.position.copy(FILL_DIRECTION);
+    this.add(this.sky, this.sun, this.sun.target, this.fill);
+    this.updateLights();
+  }
+
+  setIndoors(isIndoors: boolean): void {
+    this.lighting = isIndoors ? LIGHTING.indoors : LIGHTING.outdoors;
+    this.updateLights();
+  }
+
+  /** Shadows are cast within this sphere. */
+  fitToSphere(center: Vector3, radiusMeters: number): void {
+    this.sun.target.position.copy(center);
+    this.radiusMeters = radiusMeters;
+    this.updateLights();
+  }
+
+  /** The shadow map is kept between frames until a caster changes. */
+  invalidateShadows(): void {
+    this.sun.shadow.needsUpdate = true;
+  }
+
+  private updateLights(): void {
+    const { sun, lighting, radiusMeters } = this;
+    // three divides irradiance by π.
+    this.sky.intensity = lighting.sky * Math.PI;
+    this.fill.intensity = lighting.fill * Math.PI;
+    sun.intensity = lighting.sun * Math.PI;
+    sun.position.copy(sun.target.position).addScaledVector(lighting.sunDirection, 2 * radiusMeters);
+
+    const { camera } = sun.shadow;
+    camera.left = camera.bottom = -radiusMeters;
+    camera.right = camera.top = radiusMeters;
+    camera.near = radiusMeters / 2;
+    camera.far = 5 * radiusMeters;
+    camera.updateProjectionMatrix();
+    const texelMeters = (2 * radiusMeters) / SHADOW_MAP_SIZE;
+    sun.shadow.radius = Math.max(1, Math.min(SHADOW_BLUR_METERS / texelMeters, MAX_SHADOW_BLUR_TEXELS));
+    sun.shadow.normalBias = sun.shadow.radius * texelMeters * 1.2;
+    this.invalidateShadows();
+  }
+}
+
+/** An invisible square at y = 0 that shows only the shadows that fall on it. */
+export function createShadowGround(sizeMeters: number, opacity = 0.16): Mesh {
+  const geometry = new PlaneGeometry(sizeMeters, sizeMeters).rotateX(-Math.PI / 2);
+  const ground = new Mesh(geometry, new ShadowMaterial({ opacity, depthWrite: false }));
+  ground.receiveShadow = true;
+  ground.renderOrder = -2;
+  return ground;
+}

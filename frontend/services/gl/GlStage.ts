@@ -1,0 +1,44 @@
+import type { GLSnapshot } from 'expo-gl';
+import { PerspectiveCamera, Scene } from 'three';
+
+/** A size in screen points. */
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
+export interface Frame extends ViewSize {
+  /** The time since the previous frame of the same animation. */
+  elapsedSeconds: number;
+}
+
+export interface StageRenderer {
+  requestFrame(): void;
+  takeSnapshot(backgroundColor: string): Promise<GLSnapshot>;
+}
+
+/** What a GL surface draws. It outlives the GL context, which the system may replace at any time. */
+export class GlStage {
+  readonly scene = new Scene();
+  readonly camera = new PerspectiveCamera();
+  private renderer: StageRenderer | null = null;
+
+  setRenderer(renderer: StageRenderer | null): void {
+    this.renderer = renderer;
+  }
+
+  /** Frames are drawn only on request. Requests before the next frame are coalesced. */
+  requestFrame(): void {
+    this.renderer?.requestFrame();
+  }
+
+  /** Runs before each frame. Returns `true` while an animation needs another frame. */
+  prepareFrame(_frame: Frame): boolean {
+    return false;
+  }
+
+  async takeSnapshot(backgroundColor: string): Promise<GLSnapshot> {
+    if (!this.renderer) throw new Error('takeSnapshot requires a GL context.');
+    return this.renderer.takeSnapshot(backgroundColor);
+  }
+}
