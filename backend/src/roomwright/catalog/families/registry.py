@@ -12,7 +12,13 @@ from roomwright.catalog.families.definition import Family, ProductDefinition
 from roomwright.catalog.modeling import Model, fit_model
 
 # Each package exports `FAMILIES` and `list_products()`.
-PACKAGES: tuple[str, ...] = ()
+PACKAGES: tuple[str, ...] = (
+    "seating",
+    "tables",
+    "beds",
+    "children",
+    "outdoor",
+)
 
 _CATALOG_DIRECTORY = Path(__file__).parents[1]
 _GENERATOR_DIRECTORIES = ("families", "modeling", "taxonomy")

@@ -1,0 +1,18 @@
+"""Children's beds, with small versions of chairs and tables."""
+
+from collections.abc import Iterator
+from pathlib import Path
+from typing import Any
+
+from roomwright.catalog.families import seating, tables
+from roomwright.catalog.families.children.beds import KIDS_BED
+from roomwright.catalog.families.definition import Family, ProductDefinition
+from roomwright.catalog.families.ranges import load_ranges
+
+FAMILIES: tuple[Family[Any], ...] = (KIDS_BED,)
+
+
+def list_products() -> Iterator[ProductDefinition]:
+    return load_ranges(
+        Path(__file__).parent / "ranges", FAMILIES + seating.FAMILIES + tables.FAMILIES
+    )
