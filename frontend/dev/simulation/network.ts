@@ -8,6 +8,8 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+import { COLLECTION_NAMES } from '@/domain/plan';
+
 /**
  * What happens next to a request. `delayResponse` reaches the server and stays in flight. `timeOut` fails for
  * the client and stays in flight, so that the server sees it late.
@@ -49,6 +51,13 @@ export function createNetwork(getServerTimeMs: () => number): Network {
   const statuses: number[] = [];
   const constantResponses = new Map<string, AxiosResponse>();
 
+  /** Replaces the two things in a response that vary between runs: the server's clock and its order of rows. */
+  function normalizeValue(key: string, value: unknown): unknown {
+    if (key === 'serverTimeMs') return getServerTimeMs();
+    const isEntityList = Array.isArray(value) && COLLECTION_NAMES.some((name) => name === key);
+    return isEntityList ? value.sort((a, b) => (a.id < b.id ? -1 : 1)) : value;
+  }
+
   async function fetchResponse(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const url = config.url ?? '';
     const constantResponse = constantResponses.get(url);
@@ -62,11 +71,7 @@ export function createNetwork(getServerTimeMs: () => number): Network {
     });
     statuses.push(response.status);
     if (CONSTANT_URLS.includes(url)) constantResponses.set(url, response);
-    // The server's clock is replaced by the simulated one.
-    return {
-      ...response,
-      data: response.data.replace(/"serverTimeMs":\d+/, `"serverTimeMs":${getServerTimeMs()}`),
-    };
+    return { ...response, data: JSON.stringify(JSON.parse(response.data, normalizeValue)) };
   }
 
   async function deliver(exchange: Exchange, delivery: Delivery): Promise<void> {

@@ -81,13 +81,13 @@ function matchesVersion(entity: Entity, version: Entity): boolean {
   if (entity.updatedAt !== version.updatedAt) return false;
   if (!MANUAL_FIELDS.every((field) => values[field] === expectedValues[field])) return false;
   if (!('x1' in entity && 'x1' in version)) return true;
-  // Repair shortens a wall or extends it over one that it overlaps, and shifts its ends, in more than one merge.
-  const toleranceCm = 2 * JOIN_DISTANCE_CM;
-  if (getSamplePoints(entity).every((point) => isNearWall(point, version, toleranceCm))) return true;
-  const isInLine = (point: Point): boolean =>
-    Math.abs(getSignedDistanceToLine(point, getWallStart(entity), getWallEnd(entity))) <= toleranceCm;
-  const points = getSamplePoints(version);
-  return points.every(isInLine) && points.some((point) => isNearWall(point, entity, toleranceCm));
+  // Repair extends a wall over one that it overlaps, splits it and shifts its ends, but keeps it in its line.
+  const isInLine = (a: Wall, b: Wall): boolean =>
+    getSamplePoints(a).every(
+      (point) =>
+        Math.abs(getSignedDistanceToLine(point, getWallStart(b), getWallEnd(b))) <= 2 * JOIN_DISTANCE_CM,
+    );
+  return isInLine(entity, version) || isInLine(version, entity);
 }
 
 export function createOracle(): Oracle {

@@ -117,6 +117,21 @@ describe.each([
     expect(getSpan(merged, 'window')).toEqual({ start: end, end: start });
   });
 
+  it('keeps a new opening on its own wall when the wall at its position is full', () => {
+    const base = editPlan(
+      ancestor,
+      { walls: [createWall({ id: 'free', x1: 0, y1: 900, x2: 500, y2: 900 })] },
+      5,
+    );
+    const walls = [
+      { ...base.walls.free, x2: 200 },
+      createWall({ id: 'short', x1: 300, y1: 900, x2: 420, y2: 900 }),
+    ];
+    const openings = [createOpening({ wallId: 'short', type: 'window', offsetCm: 0 })];
+    const merged = merge(addWindow(base, 'free', 300, 10), editPlan(base, { walls, openings }, 20), base);
+    expect(merged.openings.window).toMatchObject({ wallId: 'free', offsetCm: 80, widthCm: 120 });
+  });
+
   it('deletes a new opening with its deleted wall', () => {
     const merged = merge(
       addWindow(ancestor, 'left', 100, 20),

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/domain/geometry';
 import {
   applyChangeSet,
   areEntitiesEqual,
@@ -8,6 +9,7 @@ import {
   diffPlanRevisions,
   getCollection,
   getUpsertedIds,
+  getWallLength,
   keepOpeningPosition,
   repairPlan,
   type CollectionName,
@@ -60,6 +62,18 @@ function rejoinOverriddenWalls(ancestor: Plan, side: Plan, otherSide: Plan): Pla
   return applyChangeSet(side, createChangeSet({ walls: [...walls.values()], openings, deletedIds }));
 }
 
+/** Returns an opening that found no space at its position to its own wall, where there may be some. */
+function recoverOpenings(merged: Plan, repaired: Plan): Plan {
+  const openings = Object.values(merged.openings)
+    .filter(({ id, wallId }) => !(id in repaired.openings) && wallId in repaired.walls)
+    .map((opening) => {
+      const lengthCm = getWallLength(repaired.walls[opening.wallId]);
+      const widthCm = Math.min(opening.widthCm, lengthCm);
+      return { ...opening, widthCm, offsetCm: clampNumber(opening.offsetCm, 0, lengthCm - widthCm) };
+    });
+  return openings.length > 0 ? repairPlan(applyChangeSet(repaired, createChangeSet({ openings }))) : repaired;
+}
+
 /** Merges per entity: the later `updatedAt` wins and deletions win. The result is repaired. */
 export function mergePlans({ ancestor, local, remote }: MergeInput): Plan {
   const input = {
@@ -73,7 +87,8 @@ export function mergePlans({ ancestor, local, remote }: MergeInput): Plan {
       return ids.flatMap((id) => mergeEntity(name, id, input) ?? []);
     }),
   );
-  const repaired = repairPlan(reattachOpenings(merged, (opening) => getSourceWalls(opening, input)));
+  const reattached = reattachOpenings(merged, (opening) => getSourceWalls(opening, input));
+  const repaired = recoverOpenings(merged, repairPlan(reattached));
   const repairs = diffPlanRevisions(merged, repaired);
   return applyChangeSet(merged, stampChanges(merged, repairs, getUpsertedIds(repairs), 0));
 }
