@@ -17,6 +17,7 @@ from dev.database import (
 )
 from dev.seed import TEST_PASSWORD, get_test_email, seed_database
 from roomwright.billing.tiers import Tier
+from roomwright.catalog.seed import seed_catalog
 from roomwright.database import create_database_engine, create_session
 
 BACKEND_DIRECTORY = Path(__file__).parent.parent
@@ -27,6 +28,7 @@ def prepare_database(database_url: str) -> None:
     migrate_database(database_url)
     engine = create_database_engine(database_url)
     with create_session(engine) as session:
+        seed_catalog(session)
         seed_database(session)
         session.commit()
     engine.dispose()

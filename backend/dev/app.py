@@ -1,4 +1,4 @@
-"""The API with stand-ins for mail, social sign-in and the app stores."""
+"""The API with stand-ins for mail, media storage, social sign-in and the app stores."""
 
 import os
 
@@ -9,6 +9,7 @@ from sqlalchemy import make_url
 
 from dev.database import get_database_url, get_redis_url
 from dev.fake_store import FakeAppStoreVerifier
+from dev.media_directory import DirectoryMediaStorage, get_media_directory
 from dev.outbox_mailer import OutboxMailer
 from dev.social_provider import LocalSocialProvider
 from roomwright.app import create_app
@@ -37,13 +38,15 @@ def create_dev_settings(database_url: str) -> Settings:
 
 
 def create_dev_app() -> FastAPI:
+    settings = create_dev_settings(get_database_url())
     social_provider = LocalSocialProvider()
     services = Services(
         app_store_verifier=FakeAppStoreVerifier(),
         social_providers=social_provider.create_providers(),
         mailer=OutboxMailer(),
+        media_storage=DirectoryMediaStorage(get_media_directory()),
     )
-    app = create_app(create_dev_settings(get_database_url()), services)
+    app = create_app(settings, services)
     app.include_router(social_provider.create_router())
     app.add_middleware(
         CORSMiddleware,

@@ -33,6 +33,7 @@ def seed_database(session: Session) -> None:
     """Create the logins that are missing, and renew the tier of one that has dropped to free."""
     for tier, display_name in DISPLAY_NAME_BY_TIER.items():
         user = find_user_by_email(session, get_test_email(tier))
+        is_new = user is None
         if user is None:
             user = create_user(
                 session,
@@ -41,10 +42,10 @@ def seed_database(session: Session) -> None:
                 display_name=display_name,
                 units=Units.METRIC,
             )
-            if tier is not Tier.FREE:
-                _create_sample_flat(session, user.id)
         if tier is not Tier.FREE and get_tier(session, user.id) is Tier.FREE:
             grant_tier(session, user.id, tier, GRANT_DAYS)
+        if tier is not Tier.FREE and is_new:
+            _create_sample_flat(session, user.id)
 
 
 def _create_sample_flat(session: Session, user_id: UUID) -> None:

@@ -7,6 +7,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.database import create_temporary_database, get_redis_url
+from dev.media_directory import DirectoryMediaStorage
 from dev.outbox_mailer import OutboxMailer
 from roomwright.accounts.sessions import start_session
 from roomwright.app import create_app
@@ -65,8 +66,15 @@ def settings(engine, database_url):
 
 
 @pytest.fixture
-def services(tmp_path):
-    return Services(social_providers={}, mailer=OutboxMailer(tmp_path / "outbox"))
+def media_storage(tmp_path):
+    return DirectoryMediaStorage(tmp_path / "media")
+
+
+@pytest.fixture
+def services(tmp_path, media_storage):
+    return Services(
+        social_providers={}, mailer=OutboxMailer(tmp_path / "outbox"), media_storage=media_storage
+    )
 
 
 @pytest.fixture

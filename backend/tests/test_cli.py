@@ -28,6 +28,10 @@ def production_environment(monkeypatch, settings):
         "REDIS_URL": settings.redis_url,
         "SECRET_KEY": "s" * 32,
         "PUBLIC_URL": "https://api.example.com",
+        "S3_BUCKET": "roomwright",
+        "S3_ACCESS_KEY_ID": "test",
+        "S3_SECRET_ACCESS_KEY": "test",
+        "AWS_EC2_METADATA_DISABLED": "true",
         "SMTP_HOST": "127.0.0.1",
         "SMTP_SENDER": "roomwright@example.com",
     }.items():

@@ -11,7 +11,9 @@ from pydantic.alias_generators import to_camel
 
 from roomwright import health, limits
 from roomwright.accounts.router import router as accounts_router
+from roomwright.ar.router import router as ar_router
 from roomwright.billing.router import router as billing_router
+from roomwright.catalog.assets.service import CatalogAssets
 from roomwright.catalog.router import router as catalog_router
 from roomwright.database import create_database_engine
 from roomwright.error_handlers import add_error_handlers
@@ -22,7 +24,7 @@ from roomwright.redis_client import create_redis_client
 from roomwright.services import Services
 from roomwright.settings import Settings
 
-ROUTERS = (health.router, accounts_router, plans_router, billing_router, catalog_router)
+ROUTERS = (health.router, accounts_router, plans_router, billing_router, catalog_router, ar_router)
 
 
 @asynccontextmanager
@@ -31,6 +33,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     gc.freeze()
     yield
     gc.unfreeze()
+    app.state.catalog_assets.close()
     app.state.engine.dispose()
     app.state.redis.close()
 
@@ -59,6 +62,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.engine = create_database_engine(settings.database_url)
     app.state.redis = create_redis_client(settings.redis_url)
+    app.state.catalog_assets = CatalogAssets(services.media_storage, settings.asset_process_count)
     app.state.rate_limiter = RateLimiter(app.state.redis, settings.redis_key_prefix)
     return app
 

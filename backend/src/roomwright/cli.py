@@ -1,5 +1,6 @@
 """The `roomwright` command. Each subcommand reads only the settings that it uses."""
 
+import asyncio
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -15,8 +16,15 @@ from roomwright.app import create_openapi_document
 from roomwright.billing import grants
 from roomwright.billing.service import get_billing_status
 from roomwright.billing.tiers import Tier
+from roomwright.catalog import seed
+from roomwright.catalog.assets import prebuild
+from roomwright.catalog.schemas import ProductQuery
+from roomwright.catalog.service import list_products
 from roomwright.database import create_database_engine, create_session
+from roomwright.limits import MAX_SEARCH_QUERY_LENGTH
 from roomwright.main import create_production_app, create_production_worker
+from roomwright.media.s3 import S3MediaStorage, S3Settings
+from roomwright.media.storage import MediaStorage, MediaStorageError
 from roomwright.settings import DatabaseSettings, InvalidSettingsError, load_settings
 
 cli = typer.Typer(
@@ -41,20 +49,31 @@ def report_invalid_settings() -> Iterator[None]:
 
 
 @contextmanager
-def change_account(email: str) -> Iterator[tuple[Session, UUID]]:
-    """Yield a transaction and the id of the user with `email`, then print the resulting status."""
+def open_transaction() -> Iterator[Session]:
     with report_invalid_settings():
         engine = create_database_engine(load_settings(DatabaseSettings).database_url)
     try:
         with create_session(engine) as session:
-            user = find_user_by_email(session, email)
-            if user is None:
-                exit_with_error(f"No account has the e-mail address {email}.")
-            yield session, user.id
-            status = get_billing_status(session, user.id)
+            yield session
             session.commit()
     finally:
         engine.dispose()
+
+
+def create_media_storage() -> MediaStorage:
+    with report_invalid_settings():
+        return S3MediaStorage(load_settings(S3Settings))
+
+
+@contextmanager
+def change_account(email: str) -> Iterator[tuple[Session, UUID]]:
+    """Yield a transaction and the id of the user with `email`, then print the resulting status."""
+    with open_transaction() as session:
+        user = find_user_by_email(session, email)
+        if user is None:
+            exit_with_error(f"No account has the e-mail address {email}.")
+        yield session, user.id
+        status = get_billing_status(session, user.id)
     typer.echo(f"{user.email}: tier {status.tier}, {status.credits.balance} credits")
 
 
@@ -93,6 +112,48 @@ def grant_credits(email: str, count: Annotated[int, typer.Argument(min=1, max=10
     """Grant COUNT pack credits."""
     with change_account(email) as (session, user_id):
         grants.grant_pack_credits(session, user_id, count)
+
+
+@cli.command()
+def seed_catalog() -> None:
+    """Write the generated products to the database, unless it has their current version."""
+    with open_transaction() as session:
+        has_changed = seed.seed_catalog(session)
+    typer.echo("Seeded the catalogue." if has_changed else "The catalogue is up to date.")
+
+
+@cli.command()
+def search_catalog(queries: list[str]) -> None:
+    """Print the first results of each of QUERIES as one line of JSON."""
+    if any(len(query) > MAX_SEARCH_QUERY_LENGTH for query in queries):
+        exit_with_error(f"A query exceeds {MAX_SEARCH_QUERY_LENGTH} characters.")
+    with open_transaction() as session:
+        for query in queries:
+            page = list_products(session, ProductQuery(query=query))
+            typer.echo(json.dumps([product.model_dump() for product in page.products]))
+
+
+@cli.command()
+def build_catalog_assets(
+    category: Annotated[str | None, typer.Option(help="Only this category's products.")] = None,
+    processes: Annotated[int, typer.Option(min=1)] = 2,
+) -> None:
+    """Build every missing model, symbol and default thumbnail into media storage."""
+    storage = create_media_storage()
+    with open_transaction() as session:
+        sources = prebuild.list_current_sources(session, category)
+    if not sources:
+        exit_with_error("No product is listed. Run seed-catalog, and check --category.")
+    try:
+        with typer.progressbar(length=len(sources), label="Building") as progress:
+            errors = asyncio.run(
+                prebuild.build_assets(storage, sources, processes, lambda: progress.update(1))
+            )
+    except MediaStorageError as error:
+        exit_with_error(f"Media storage failed: {error}")
+    if errors:
+        exit_with_error("\n".join(errors))
+    typer.echo(f"Media storage has the assets of all {len(sources)} models.")
 
 
 @cli.command()

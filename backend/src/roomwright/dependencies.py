@@ -31,6 +31,13 @@ def get_session(request: Request) -> Iterator[Session]:
         session.commit()
 
 
+def open_short_session(request: Request) -> Session:
+    """Return a session that a dependency closes itself, for a handler that then waits for long."""
+    return create_session(request.app.state.engine)
+
+
+# The `max_concurrency` of a dependency that calls `open_short_session`.
+SHORT_SESSION_CONCURRENCY = 2
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppServices = Annotated[Services, Depends(get_services)]
 RedisClient = Annotated[Redis, Depends(get_redis)]

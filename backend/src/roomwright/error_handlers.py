@@ -12,6 +12,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from roomwright.errors import STATUS_BY_CODE, ApiError, ErrorCode
 from roomwright.limits import MAX_BODY_BYTES
+from roomwright.media.storage import MediaStorageError
 
 MAX_REPORTED_FIELD_COUNT = 20
 CODE_BY_FRAMEWORK_STATUS: dict[int, ErrorCode] = {
@@ -83,8 +84,9 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(sqlalchemy.exc.OperationalError)
     @app.exception_handler(sqlalchemy.exc.TimeoutError)
     @app.exception_handler(redis.RedisError)
+    @app.exception_handler(MediaStorageError)
     async def handle_unavailable_dependency(_: Request, error: Exception) -> Response:
-        logger.error("PostgreSQL or Redis failed.", exc_info=error)
+        logger.error("PostgreSQL, Redis or media storage failed.", exc_info=error)
         return create_error_response(
             ApiError(ErrorCode.SERVICE_UNAVAILABLE, "A dependency of the server is unavailable.")
         )

@@ -9,6 +9,7 @@ from roomwright.billing.stores.app_store import create_app_store_verifier
 from roomwright.billing.stores.play import create_play_verifier
 from roomwright.billing.stores.settings import StoreSettings
 from roomwright.mail.smtp import SmtpMailer, SmtpSettings
+from roomwright.media.s3 import S3MediaStorage, S3Settings
 from roomwright.services import Services
 from roomwright.settings import Settings, load_settings
 from roomwright.worker import create_worker
@@ -21,6 +22,7 @@ def create_production_services() -> Services:
         play_verifier=create_play_verifier(store_settings),
         social_providers=create_social_providers(load_settings(SocialSettings)),
         mailer=SmtpMailer(load_settings(SmtpSettings)),
+        media_storage=S3MediaStorage(load_settings(S3Settings)),
     )
 
 

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from roomwright.accounts.social.providers import SocialProvider, SocialProviderName
 from roomwright.billing.verification import AppStoreVerifier, PlayVerifier
 from roomwright.mail.mailer import Mailer
+from roomwright.media.storage import MediaStorage
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -16,3 +17,4 @@ class Services:
     # A provider that is not configured has no entry.
     social_providers: Mapping[SocialProviderName, SocialProvider]
     mailer: Mailer
+    media_storage: MediaStorage

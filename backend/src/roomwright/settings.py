@@ -60,6 +60,10 @@ class Settings(DatabaseSettings):
     password_reset_limit_per_address: RateLimit = "20/hour"
     # Each Play receipt costs a request from the app's Play Developer API quota.
     play_receipt_limit_per_account: RateLimit = "60/hour"
+    ar_link_limit_per_account: RateLimit = "120/hour"
+
+    # Worker processes of each API process, for models and again for thumbnails.
+    asset_process_count: int = Field(default=2, ge=1)
 
     def get_public_url(self, path: str) -> str:
         return str(self.public_url).rstrip("/") + path

@@ -4,6 +4,7 @@ from sqlmodel import SQLModel
 
 import roomwright.accounts.models
 import roomwright.billing.models
+import roomwright.catalog.models
 import roomwright.plans.models  # noqa: F401
 
 metadata = SQLModel.metadata

@@ -53,6 +53,7 @@ def create_changes(**overrides):
         "openings": [],
         "rooms": [],
         "deletedIds": [],
+        "items": [],
         "restoredIds": [],
     } | overrides
 

@@ -22,6 +22,7 @@ def test_stale_base_gets_conflict_with_changes_and_editors(device):
         "walls": [create_wall("theirs")],
         "openings": [],
         "rooms": [],
+        "items": [],
         "deletedIds": ["room"],
         "editors": [{"displayName": "Ada", "isCaller": True}],
     }

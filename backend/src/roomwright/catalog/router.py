@@ -1,46 +1,25 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 
-from roomwright.catalog.schemas import (
-    CatalogFacets,
-    ProductEntry,
-    ProductLookupRequest,
-    ProductPage,
-    ProductQuery,
-    ProductSymbol,
-)
-from roomwright.errors import ApiError, ErrorCode
+from roomwright.catalog import facets, service
+from roomwright.catalog.assets.router import router as assets_router
+from roomwright.catalog.schemas import CatalogFacets, ProductPage, ProductQuery
+from roomwright.dependencies import DatabaseSession
 
 router = APIRouter(prefix="/catalog", tags=["catalog"])
-UNAVAILABLE = ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The catalogue is not seeded.")
+router.include_router(assets_router)
 
 
 @router.get("/facets")
-def get_catalog_facets() -> CatalogFacets:
-    raise UNAVAILABLE
+def get_catalog_facets(session: DatabaseSession) -> CatalogFacets:
+    """List the rooms, categories and brands that have products."""
+    return facets.load_facets(session)
 
 
 @router.get("/products")
-def list_products(parameters: Annotated[ProductQuery, Query()]) -> ProductPage:
-    raise UNAVAILABLE
-
-
-@router.post("/products/lookup")
-def look_up_products(body: ProductLookupRequest) -> list[ProductEntry]:
-    raise UNAVAILABLE
-
-
-@router.get("/models/{model_key}", response_class=Response)
-def get_model(model_key: str) -> Response:
-    raise UNAVAILABLE
-
-
-@router.get("/thumbnails/{model_key}", response_class=Response)
-def get_thumbnail(model_key: str, color: str | None = None) -> Response:
-    raise UNAVAILABLE
-
-
-@router.get("/symbols/{model_key}")
-def get_symbol(model_key: str) -> ProductSymbol:
-    raise UNAVAILABLE
+def list_products(
+    session: DatabaseSession, parameters: Annotated[ProductQuery, Query()]
+) -> ProductPage:
+    """Return one page of the products that match the filters and `query`."""
+    return service.list_products(session, parameters)

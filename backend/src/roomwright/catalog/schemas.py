@@ -5,6 +5,7 @@ from enum import StrEnum
 from pydantic import Field
 
 from roomwright import limits
+from roomwright.accounts.models import Units
 from roomwright.schemas import ApiModel, Slug
 
 DEFAULT_PAGE_SIZE = 24
@@ -64,11 +65,21 @@ class Product(ApiModel):
     role: ProductRole
     credit: ProductCredit | None
 
+    @property
+    def model_keys(self) -> list[str]:
+        return [variant.model_key for variant in self.variants] or [self.model_key]
+
+    def find_variant(self, variant_id: str | None) -> "Product | ProductVariant | None":
+        """Return the product itself for a `variant_id` of None."""
+        if variant_id is None:
+            return self
+        return next((variant for variant in self.variants if variant.id == variant_id), None)
+
 
 class SymbolShape(ApiModel):
     """An even-odd polygon in the footprint, scaled to -0.5..0.5 with the front at +y.
 
-    A null `color` is the item's colour, and `shade` is a factor on its brightness.
+    A null `color` is the item's colour. `shade` multiplies its brightness: 1 leaves it as it is.
     """
 
     rings: list[list[tuple[float, float]]]
@@ -112,9 +123,13 @@ class CatalogFacets(ApiModel):
 
 
 class ProductQuery(ApiModel):
-    """`room`, `category` and `brand` are facet ids. `cursor` is a page's `nextCursor`."""
+    """`room`, `category` and `brand` are facet ids. `cursor` is a page's `nextCursor`.
+
+    `units` applies to a size in `query` that names none.
+    """
 
     query: str = Field(default="", max_length=limits.MAX_SEARCH_QUERY_LENGTH)
+    units: Units = Units.METRIC
     room: Slug | None = None
     category: Slug | None = None
     brand: Slug | None = None

@@ -32,7 +32,7 @@ class BatchEffect:
 
 
 def get_upserted_entities(changes: ChangeSet) -> list[Entity]:
-    return [*changes.walls, *changes.openings, *changes.rooms]
+    return [*changes.walls, *changes.openings, *changes.rooms, *changes.items]
 
 
 def get_referenced_ids(change_sets: Iterable[ChangeSet]) -> set[str]:

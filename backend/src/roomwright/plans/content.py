@@ -23,8 +23,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlmodel import Session, SQLModel
 
 from roomwright.plans.batch import BatchEffect, StoredContent
-from roomwright.plans.entities import Entity, Opening, Room, Wall, filter_by_type
-from roomwright.plans.models import OpeningRow, RoomRow, TombstoneRow, WallRow
+from roomwright.plans.entities import Entity, Opening, PlacedItem, Room, Wall, filter_by_type
+from roomwright.plans.models import ItemRow, OpeningRow, RoomRow, TombstoneRow, WallRow
 
 # Content is accessed through tables rather than ORM objects: a plan has thousands of rows.
 TOMBSTONE_TABLE = SQLModel.metadata.tables[TombstoneRow.__tablename__]
@@ -32,6 +32,7 @@ TABLE_BY_ENTITY_TYPE: Mapping[type[Entity], Table] = {
     Wall: SQLModel.metadata.tables[WallRow.__tablename__],
     Opening: SQLModel.metadata.tables[OpeningRow.__tablename__],
     Room: SQLModel.metadata.tables[RoomRow.__tablename__],
+    PlacedItem: SQLModel.metadata.tables[ItemRow.__tablename__],
 }
 ENTITY_TYPE_BY_TABLE_NAME = {table.name: key for key, table in TABLE_BY_ENTITY_TYPE.items()}
 CONTENT_TABLES = (*TABLE_BY_ENTITY_TYPE.values(), TOMBSTONE_TABLE)

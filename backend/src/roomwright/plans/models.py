@@ -4,8 +4,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKeyConstraint, Index
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, String
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
 from roomwright.database import create_enum_type
@@ -33,7 +33,10 @@ class Plan(SQLModel, table=True):
     wall_count: int = 0
     opening_count: int = 0
     room_count: int = 0
+    item_count: int = 0
     polygon_point_count: int = 0
+    # Every paid product that has been in the plan. These stay usable in it on any tier.
+    unlocked_product_ids: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
     created_at: datetime
     updated_at: datetime
     deleted_at: datetime | None = Field(default=None, index=True)
@@ -118,3 +121,21 @@ class RoomRow(ContentRow, table=True):
     label: str | None
     floor_color: str
     floor_material: FloorMaterial = Field(sa_type=create_enum_type(FloorMaterial))
+
+
+class ItemRow(ContentRow, table=True):
+    __tablename__ = "items"
+    __table_args__ = (Index("ix_items_plan_id_version", "plan_id", "version"),)
+
+    updated_at: int = Field(sa_type=BigInteger)
+    product_id: str = Field(foreign_key="catalog_products.id")
+    variant: str | None
+    x: float
+    y: float
+    rotation_deg: float
+    width_cm: float
+    depth_cm: float
+    height_cm: float
+    elevation_cm: float
+    color: str
+    locked: bool

@@ -31,7 +31,7 @@ class ChangeSet(ApiModel):
     walls: list[Wall] = Field(max_length=limits.MAX_WALL_COUNT, fail_fast=True)
     openings: list[Opening] = Field(max_length=limits.MAX_OPENING_COUNT, fail_fast=True)
     rooms: list[Room] = Field(max_length=limits.MAX_ROOM_COUNT, fail_fast=True)
-    items: list[PlacedItem] = Field(default=[], max_length=limits.MAX_ITEM_COUNT, fail_fast=True)
+    items: list[PlacedItem] = Field(max_length=limits.MAX_ITEM_COUNT, fail_fast=True)
     deleted_ids: list[EntityId] = Field(fail_fast=True)
     restored_ids: list[EntityId] = Field(fail_fast=True)
 

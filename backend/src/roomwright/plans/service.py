@@ -97,6 +97,8 @@ def duplicate_plan(
     copy.wall_count = source.wall_count
     copy.opening_count = source.opening_count
     copy.room_count = source.room_count
+    copy.item_count = source.item_count
+    copy.unlocked_product_ids = source.unlocked_product_ids
     copy.polygon_point_count = source.polygon_point_count
     copy_entities(session, source.id, copy.id, copy.version)
     # No device has seen the copied content, so it counts as the write of an unknown device.

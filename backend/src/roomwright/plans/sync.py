@@ -20,6 +20,7 @@ from roomwright.plans.access import (
 )
 from roomwright.plans.batch import compute_batch_effect, get_referenced_ids
 from roomwright.plans.entities import Opening, PlacedItem, Room, Wall, filter_by_type
+from roomwright.plans.items import admit_items
 from roomwright.plans.models import Plan, PlanWriter
 from roomwright.plans.schemas import (
     Operation,
@@ -147,6 +148,7 @@ def _apply_operations(
         update_counters(plan, effect)
         check_counters(plan)
         check_openings(stored, effect)
+        admit_items(session, plan, effect)
         content.write_batch_effect(session, plan.id, new_version, effect)
         plan.version = new_version
         plan.updated_at = datetime.now(UTC)

@@ -3,7 +3,7 @@
 from roomwright import limits
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.plans.batch import BatchEffect, StoredContent
-from roomwright.plans.entities import Entity, Opening, Room, Wall, filter_by_type
+from roomwright.plans.entities import Entity, Opening, PlacedItem, Room, Wall, filter_by_type
 from roomwright.plans.models import Plan
 
 MAX_PLAN_POLYGON_POINT_COUNT = 200_000
@@ -15,6 +15,7 @@ def update_counters(plan: Plan, effect: BatchEffect) -> None:
         plan.wall_count += sign * len(filter_by_type(entities, Wall))
         plan.opening_count += sign * len(filter_by_type(entities, Opening))
         plan.room_count += sign * len(rooms)
+        plan.item_count += sign * len(filter_by_type(entities, PlacedItem))
         plan.polygon_point_count += sign * sum(len(room.polygon) for room in rooms)
 
 
@@ -23,6 +24,7 @@ def check_counters(plan: Plan) -> None:
         ("walls", plan.wall_count, limits.MAX_WALL_COUNT),
         ("openings", plan.opening_count, limits.MAX_OPENING_COUNT),
         ("rooms", plan.room_count, limits.MAX_ROOM_COUNT),
+        ("items", plan.item_count, limits.MAX_ITEM_COUNT),
         ("room polygon points", plan.polygon_point_count, MAX_PLAN_POLYGON_POINT_COUNT),
     ):
         if count > max_count:

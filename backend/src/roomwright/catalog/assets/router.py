@@ -1,0 +1,122 @@
+"""Asset routes. Each ends its transaction before it waits for a build."""
+
+import asyncio
+from contextlib import suppress
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Query, Request, Response
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from roomwright.accounts.dependencies import get_current_user
+from roomwright.accounts.tokens import decode_access_token
+from roomwright.billing.entitlements import get_tier
+from roomwright.billing.tiers import CAPABILITIES_BY_TIER
+from roomwright.catalog.assets import keys
+from roomwright.catalog.assets.responses import (
+    AppCatalogAssets,
+    create_asset_response,
+    run_until_disconnect,
+)
+from roomwright.catalog.assets.service import CatalogAssets
+from roomwright.catalog.assets.sources import ModelSource, load_model_sources, require_model_source
+from roomwright.catalog.products import load_products
+from roomwright.catalog.schemas import Product, ProductEntry, ProductLookupRequest, ProductSymbol
+from roomwright.dependencies import SHORT_SESSION_CONCURRENCY, AppSettings, open_short_session
+from roomwright.errors import ApiError, ErrorCode
+from roomwright.schemas import Slug
+
+router = APIRouter()
+
+OptionalCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+ProductSources = list[tuple[Product, list[ModelSource]]]
+
+
+def get_model_source(request: Request, model_key: Slug) -> ModelSource:
+    with open_short_session(request) as session:
+        return require_model_source(session, model_key)
+
+
+RequestedModel = Annotated[
+    ModelSource, Depends(get_model_source, max_concurrency=SHORT_SESSION_CONCURRENCY)
+]
+
+
+def check_model_access(
+    request: Request,
+    settings: AppSettings,
+    source: RequestedModel,
+    credentials: OptionalCredentials,
+) -> None:
+    if source.is_free:
+        return
+    if credentials is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, f"Model {source.key} needs a bearer token.")
+    with open_short_session(request) as session:
+        user = get_current_user(decode_access_token(settings, credentials.credentials), session)
+        if not CAPABILITIES_BY_TIER[get_tier(session, user.id)].has_full_catalog:
+            raise ApiError(
+                ErrorCode.PRODUCT_LOCKED, f"Model {source.key} is outside the tier's catalogue."
+            )
+
+
+def get_product_sources(request: Request, body: ProductLookupRequest) -> ProductSources:
+    with open_short_session(request) as session:
+        products = load_products(session, body.ids).values()
+        sources = load_model_sources(
+            session, [key for product in products for key in product.model_keys]
+        )
+    return [(product, [sources[key] for key in product.model_keys]) for product in products]
+
+
+@router.post("/products/lookup")
+async def look_up_products(
+    assets: AppCatalogAssets,
+    product_sources: Annotated[
+        ProductSources, Depends(get_product_sources, max_concurrency=SHORT_SESSION_CONCURRENCY)
+    ],
+) -> list[ProductEntry]:
+    """Return the products that exist, listed or not, each with the symbols of its models."""
+    return await asyncio.gather(*(_create_entry(assets, *entry) for entry in product_sources))
+
+
+@router.get(
+    "/models/{model_key}",
+    response_class=Response,
+    dependencies=[Depends(check_model_access, max_concurrency=SHORT_SESSION_CONCURRENCY)],
+)
+async def get_model(assets: AppCatalogAssets, source: RequestedModel) -> Response:
+    """Return a GLB. A paid product's needs a tier with the full catalogue."""
+    content = await assets.load_glb(source)
+    return create_asset_response(content, keys.GLB_CONTENT_TYPE, is_public=source.is_free)
+
+
+@router.get("/symbols/{model_key}", response_model=ProductSymbol)
+async def get_symbol(assets: AppCatalogAssets, source: RequestedModel) -> Response:
+    content = await assets.load_symbol(source)
+    return create_asset_response(content, keys.SYMBOL_CONTENT_TYPE, is_public=True)
+
+
+@router.get("/thumbnails/{model_key}", response_class=Response)
+async def get_thumbnail(
+    request: Request,
+    assets: AppCatalogAssets,
+    source: RequestedModel,
+    color: Annotated[str | None, Query(pattern=r"^[0-9A-Fa-f]{6}$")] = None,
+) -> Response:
+    """Return a WebP picture in the swatch nearest to `color`, or in the product's default."""
+    content = await run_until_disconnect(request, assets.load_thumbnail(source, color))
+    return create_asset_response(content, keys.THUMBNAIL_CONTENT_TYPE, is_public=True)
+
+
+async def _create_entry(
+    assets: CatalogAssets, product: Product, sources: list[ModelSource]
+) -> ProductEntry:
+    symbols = {}
+    for source in sources:
+        # A retired product's generator can be gone, which must not fail the whole batch.
+        with suppress(ApiError):
+            content = await assets.load_symbol(source)
+            symbols[source.key] = ProductSymbol.model_validate_json(content)
+    return ProductEntry(product=product, symbols=symbols)

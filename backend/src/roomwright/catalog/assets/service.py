@@ -1,0 +1,78 @@
+"""The assets of a model: its GLB, its symbol and its thumbnails."""
+
+import math
+from collections.abc import Callable
+from functools import partial
+
+from roomwright.catalog.assets import builders, keys
+from roomwright.catalog.assets.cache import AssetCache
+from roomwright.catalog.assets.process_pool import ProcessPool
+from roomwright.catalog.assets.sources import ModelSource
+from roomwright.catalog.taxonomy import COLORS
+from roomwright.errors import ApiError, ErrorCode
+from roomwright.media.storage import MediaStorage
+
+NAMED_COLORS = tuple(color.hex for color in COLORS.values())
+
+
+class CatalogAssets:
+    def __init__(self, storage: MediaStorage, process_count: int) -> None:
+        # Separate pools, so that a model never waits behind a screen of thumbnails.
+        self.geometry = AssetCache(storage, ProcessPool(process_count))
+        self.thumbnails = AssetCache(storage, ProcessPool(process_count))
+
+    async def load_glb(self, source: ModelSource) -> bytes:
+        key = keys.get_glb_key(source.key)
+        return await self._load_asset(
+            self.geometry, key, keys.GLB_CONTENT_TYPE, source, builders.build_glb
+        )
+
+    async def load_symbol(self, source: ModelSource) -> bytes:
+        key = keys.get_symbol_key(source.key)
+        return await self._load_asset(
+            self.geometry, key, keys.SYMBOL_CONTENT_TYPE, source, builders.build_symbol
+        )
+
+    async def load_thumbnail(self, source: ModelSource, requested_color: str | None) -> bytes:
+        color = choose_thumbnail_color(source, requested_color)
+        key = keys.get_thumbnail_key(source.key, color)
+        build = partial(builders.build_thumbnail, color=color)
+        return await self._load_asset(
+            self.thumbnails, key, keys.THUMBNAIL_CONTENT_TYPE, source, build
+        )
+
+    async def load_model_input(self, source: ModelSource) -> builders.ModelInput:
+        model_input = source.spec or await self.geometry.read_cached(keys.get_glb_key(source.key))
+        if model_input is None:
+            raise ApiError(ErrorCode.NOT_FOUND, f"The file of model {source.key} is missing.")
+        return model_input
+
+    def close(self) -> None:
+        self.geometry.pool.close()
+        self.thumbnails.pool.close()
+
+    async def _load_asset(
+        self,
+        cache: AssetCache,
+        key: str,
+        content_type: str,
+        source: ModelSource,
+        build: Callable[[builders.ModelInput], bytes],
+    ) -> bytes:
+        if content := await cache.read_cached(key):
+            return content
+        model_input = await self.load_model_input(source)
+        return await cache.build_asset(key, content_type, partial(build, model_input))
+
+
+def choose_thumbnail_color(source: ModelSource, requested_color: str | None) -> str:
+    """Return the nearest swatch, which bounds the renders that a public URL can cause."""
+    swatches = (*source.colors, *NAMED_COLORS)
+    if requested_color is None:
+        return swatches[0]
+    target = _decode_color(requested_color)
+    return min(swatches, key=lambda swatch: math.dist(_decode_color(swatch), target))
+
+
+def _decode_color(color: str) -> bytes:
+    return bytes.fromhex(color.removeprefix("#"))

@@ -1,0 +1,59 @@
+"""Reads and writes product rows."""
+
+from collections.abc import Collection, Iterable, Mapping, Sequence
+from typing import Any
+
+from sqlalchemy import String, any_, bindparam, select, text
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlmodel import Session, SQLModel
+
+from roomwright.catalog.models import CatalogModel, CatalogProduct, CatalogWord
+from roomwright.catalog.schemas import Product
+
+# Products are accessed through tables rather than ORM objects: there are thousands of them.
+PRODUCTS = SQLModel.metadata.tables[CatalogProduct.__tablename__]
+MODELS = SQLModel.metadata.tables[CatalogModel.__tablename__]
+WORDS = SQLModel.metadata.tables[CatalogWord.__tablename__]
+
+PRODUCTS_BY_ID_QUERY = select(*(PRODUCTS.c[name] for name in Product.model_fields)).where(
+    PRODUCTS.c.id == any_(bindparam("ids", type_=ARRAY(String)))
+)
+INSERT_WORDS_STATEMENT = text(
+    """
+    INSERT INTO catalog_words
+    SELECT DISTINCT word
+    FROM catalog_products, unnest(tsvector_to_array(to_tsvector('simple', search_text))) AS word
+    WHERE is_listed
+    """
+)
+
+
+def load_products(session: Session, ids: Collection[str]) -> dict[str, Product]:
+    """Return the products with `ids` that exist, listed or not, in the order of `ids`."""
+    rows = session.connection().execute(PRODUCTS_BY_ID_QUERY, {"ids": list(ids)}).mappings()
+    products = {row["id"]: Product.model_validate(dict(row)) for row in rows}
+    return {product_id: products[product_id] for product_id in ids if product_id in products}
+
+
+def upsert_products(session: Session, rows: Sequence[Mapping[str, Any]]) -> None:
+    """Write `CatalogProduct` rows, which all have the same keys, without `search_vector`."""
+    if rows:
+        statement = insert(PRODUCTS)
+        new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
+        session.connection().execute(
+            statement.on_conflict_do_update(constraint=PRODUCTS.primary_key, set_=new_values), rows
+        )
+
+
+def insert_models(session: Session, rows: Iterable[Mapping[str, Any]]) -> None:
+    """Write the `CatalogModel` rows that do not exist yet."""
+    if new_rows := list(rows):
+        session.connection().execute(insert(MODELS).on_conflict_do_nothing(), new_rows)
+
+
+def refresh_search_index(session: Session) -> None:
+    """Rebuild the word list and the planner's statistics after products have changed."""
+    connection = session.connection()
+    connection.execute(WORDS.delete())
+    connection.execute(INSERT_WORDS_STATEMENT)
+    connection.execute(text("ANALYZE catalog_products, catalog_words"))

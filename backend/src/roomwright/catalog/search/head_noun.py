@@ -1,0 +1,69 @@
+"""Decides which kind of product a query asks for."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import groupby
+
+from roomwright.catalog.search.mentions import Mention
+from roomwright.catalog.search.vocabulary import Term, TermKind, get_vocabulary, normalize_word
+
+CLAUSE_SEPARATORS = (TermKind.CONNECTOR, TermKind.PART_CONNECTOR, TermKind.NEGATION)
+
+
+@dataclass(frozen=True)
+class HeadNoun:
+    term: Term
+    # The noun, then the word that narrowed it, if any.
+    mentions: tuple[Mention, ...]
+
+
+def find_head_noun(mentions: Sequence[Mention]) -> HeadNoun | None:
+    """Take the last noun of the first clause that has one: a "table lamp" is a lamp."""
+    certain_mentions = [mention for mention in mentions if not mention.is_guess]
+    for kind in (TermKind.NOUN, TermKind.NEED):
+        for candidates in (certain_mentions, mentions):
+            for clause in _split_clauses(candidates):
+                for mention in reversed(clause):
+                    if mention.term and mention.term.kind is kind:
+                        return _narrow_noun(mention, mention.term, mentions)
+    return None
+
+
+def _split_clauses(mentions: Sequence[Mention]) -> Iterator[list[Mention]]:
+    for is_separator, clause in groupby(
+        mentions,
+        lambda mention: mention.term is not None and mention.term.kind in CLAUSE_SEPARATORS,
+    ):
+        if not is_separator:
+            yield list(clause)
+
+
+def _narrow_noun(noun: Mention, term: Term, mentions: Sequence[Mention]) -> HeadNoun:
+    """Narrow a generic noun by another word: a "chair for my desk" is a desk chair."""
+    if term.is_generic:
+        others = [mention for mention in mentions if mention is not noun]
+        others.sort(key=lambda mention: abs(mention.span[0] - noun.span[0]))
+        for find_term in (_find_compound, _find_subtype):
+            for other in others:
+                if narrowed := find_term(other, noun, term):
+                    return HeadNoun(narrowed, (noun, other))
+    return HeadNoun(term, (noun,))
+
+
+def _find_compound(other: Mention, noun: Mention, _: Term) -> Term | None:
+    modifiers = ["".join(other.words)]
+    if other.term and other.term.kind is TermKind.ROOM:
+        modifiers.append(normalize_word(other.term.id))
+    for modifier in modifiers:
+        compound = get_vocabulary().terms.get(modifier + "".join(noun.words))
+        if compound and compound.kind is TermKind.NOUN:
+            return compound
+    return None
+
+
+def _find_subtype(other: Mention, _: Mention, term: Term) -> Term | None:
+    """Return the other word's term if it names one of the generic noun's categories."""
+    if other.term and other.term.categories and not other.term.is_generic and not other.is_guess:
+        covered = (*term.categories, *term.related_categories)
+        return other.term if other.term.categories[0] in covered else None
+    return None

@@ -1,0 +1,102 @@
+"""Splits a query into the longest phrases that the vocabulary knows, correcting typos."""
+
+from collections.abc import Sequence, Set
+from dataclasses import dataclass
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from roomwright.catalog.search.criteria import Span
+from roomwright.catalog.search.vocabulary import (
+    WORD_PATTERN,
+    Term,
+    TermKind,
+    get_vocabulary,
+    normalize_word,
+)
+
+MAX_PHRASE_WORD_COUNT = 4
+MIN_CORRECTED_WORD_LENGTH = 4
+MIN_LENGTH_FOR_TWO_EDITS = 8
+
+
+@dataclass(frozen=True)
+class Token:
+    word: str
+    span: Span
+    is_corrected: bool
+
+
+@dataclass(frozen=True)
+class Mention:
+    """Consecutive words of a query. `term` is None for a word outside the vocabulary."""
+
+    term: Term | None
+    words: tuple[str, ...]
+    span: Span
+    # True if the term rests on corrected words alone.
+    is_guess: bool
+
+    @property
+    def text(self) -> str:
+        return " ".join(self.words)
+
+
+def find_mentions(text: str, catalog_words: Set[str]) -> list[Mention]:
+    """Return the mentions in order. A word in `catalog_words` is never taken for a typo."""
+    tokens = [
+        _create_token(match[0], match.span(), catalog_words)
+        for match in WORD_PATTERN.finditer(text)
+    ]
+    unclaimed = set(range(len(tokens)))
+    mentions = []
+    for word_count in range(MAX_PHRASE_WORD_COUNT, 0, -1):
+        # From the right, where English puts the head of a compound.
+        for start in range(len(tokens) - word_count, -1, -1):
+            indices = range(start, start + word_count)
+            if unclaimed.issuperset(indices):
+                mention = _create_mention(tokens[start : indices.stop])
+                if mention.term or word_count == 1:
+                    mentions.append(mention)
+                    unclaimed.difference_update(indices)
+    return sorted(mentions, key=lambda mention: mention.span)
+
+
+def _create_mention(tokens: Sequence[Token]) -> Mention:
+    words = tuple(token.word for token in tokens)
+    return Mention(
+        term=get_vocabulary().terms.get("".join(words)),
+        words=words,
+        span=(tokens[0].span[0], tokens[-1].span[1]),
+        is_guess=all(token.is_corrected for token in tokens),
+    )
+
+
+def _create_token(text: str, span: Span, catalog_words: Set[str]) -> Token:
+    word = normalize_word(text)
+    if text.lower() in catalog_words or word in get_vocabulary().terms:
+        return Token(word, span, is_corrected=False)
+    corrected_word = _correct_word(word)
+    return Token(corrected_word, span, is_corrected=corrected_word != word)
+
+
+def _correct_word(word: str) -> str:
+    """Return the nearest vocabulary word with the same initial, or `word` if none is near."""
+    if len(word) < MIN_CORRECTED_WORD_LENGTH:
+        return word
+    vocabulary = get_vocabulary()
+    candidates = [
+        candidate
+        for candidate in vocabulary.words
+        if candidate[0] == word[0] and len(candidate) >= MIN_CORRECTED_WORD_LENGTH - 1
+    ]
+    max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    matches = process.extract(word, candidates, scorer=OSA.distance, score_cutoff=max_distance)
+    # Among equally near words, a product's noun is the likeliest.
+    ranked = sorted(matches, key=lambda match: (match[1], not _is_noun(match[0])))
+    return ranked[0][0] if ranked else word
+
+
+def _is_noun(word: str) -> bool:
+    term = get_vocabulary().terms.get(word)
+    return term is not None and term.kind is TermKind.NOUN
