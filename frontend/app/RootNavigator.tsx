@@ -11,6 +11,7 @@ import { IntroScreen } from '@/screens/IntroScreen';
 import { LegalScreen } from '@/screens/LegalScreen';
 import { NewPlanScreen } from '@/screens/NewPlanScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
+import { ProductPickerScreen } from '@/screens/ProductPickerScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
@@ -31,6 +32,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
           {/* The iOS back swipe would take drawing gestures from the canvas. */}
           <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="ProductPicker" component={ProductPickerScreen} />
           {/* A natively presented modal would cover the root's dialogs and toasts on iOS. */}
           <Stack.Screen
             name="Paywall"

@@ -1,10 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { ArPiece } from './ar';
+import type { PickedProduct } from './catalog';
+
 /** What the user tried to do before the Paywall opened. It selects the headline. */
-export type PaywallReason = 'plan_limit' | 'read_only_plan' | 'offline_limit' | 'credits' | 'ads' | 'browse';
+export type PaywallReason =
+  'plan_limit' | 'read_only_plan' | 'offline_limit' | 'credits' | 'full_catalog' | 'ar' | 'ads' | 'browse';
 
 export type TabParamList = {
   Plans: undefined;
+  Catalog: undefined;
   Account: undefined;
 };
 
@@ -16,7 +21,12 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewPlan: undefined;
   RecentlyDeleted: undefined;
-  Editor: { planId: string };
+  Editor: { planId: string; pickedProduct?: PickedProduct };
+  /** The route named `originRouteName` receives the `pickedProduct` parameter. */
+  ProductPicker: { planId: string; originRouteName: string };
+  /** Without a `piece` the first in the tray is shown. The items of `planId` lead the tray. */
+  ArView: { piece?: ArPiece; planId?: string };
+  ArProductPicker: undefined;
   Paywall: { reason: PaywallReason };
   CreditHistory: undefined;
   ChangePassword: undefined;

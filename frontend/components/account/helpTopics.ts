@@ -44,6 +44,29 @@ export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic
     ],
   },
   {
+    title: 'Furnishing',
+    topics: [
+      {
+        icon: 'search-outline',
+        title: 'Find a product',
+        answer:
+          'Browse the Catalogue by room, category or brand, or describe what you want, such as “green sofa under 220\u00a0cm”. What the search understood appears as chips: tap one to remove it. A padlock marks a product that needs a subscription.',
+      },
+      {
+        icon: 'bed-outline',
+        title: 'Place and adjust furniture',
+        answer:
+          'In a plan, tap Catalogue and choose a product. It lands in the middle of the view, ready to drag. Tap it to change its size, colour or shape: slide a size, or tap the number to type it. Lock keeps it from being dragged.',
+      },
+      {
+        icon: 'phone-portrait-outline',
+        title: 'The catalogue offline',
+        answer:
+          'Products that you have seen lately or placed stay on your phone, and you can search them by name. Professional also keeps the 3D model of everything in your plans.',
+      },
+    ],
+  },
+  {
     title: 'Your plans',
     topics: [
       {

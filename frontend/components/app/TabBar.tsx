@@ -9,6 +9,7 @@ import { OfflineBanner } from './OfflineBanner';
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selectedIcon: IconName }> = {
   Plans: { label: 'Plans', icon: 'grid-outline', selectedIcon: 'grid' },
+  Catalog: { label: 'Catalogue', icon: 'search-outline', selectedIcon: 'search' },
   Account: { label: 'Account', icon: 'person-outline', selectedIcon: 'person' },
 };
 

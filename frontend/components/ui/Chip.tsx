@@ -13,29 +13,42 @@ interface ChipProps {
   onPress: () => void;
   /** Defined for one choice among several, which screen readers announce as a radio button. */
   isSelected?: boolean;
+  /** `card` sits on the screen's ground. `removable` is an active filter, which a press removes. */
+  variant?: 'field' | 'card' | 'removable';
   icon?: IconName;
   isDisabled?: boolean;
   testID?: string;
 }
 
-export function Chip({ label, onPress, isSelected, icon, isDisabled, testID }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  variant = 'field',
+  icon,
+  isDisabled,
+  testID,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const foreground = isSelected ? 'accentText' : 'text';
+  const isRemovable = variant === 'removable';
+  const background = isSelected || isRemovable ? 'accentTint' : variant;
+  const foreground = background === 'accentTint' ? 'accentText' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={label}
+      aria-label={isRemovable ? `Remove ${label}` : label}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
       testID={testID}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, { backgroundColor: isSelected ? colors.accentTint : colors.field }]}>
+      <View style={[styles.chip, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={16} color={foreground} />}
         <AppText variant="label" color={foreground} numberOfLines={1}>
           {label}
         </AppText>
+        {isRemovable && <Icon name="close" size={15} color={foreground} />}
       </View>
     </Touchable>
   );

@@ -17,6 +17,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { ModalSheet, Sheet, type SheetProps } from './Sheet';
 export { SheetHeader } from './SheetHeader';
 export { Skeleton } from './Skeleton';
+export { Slider } from './Slider';
 export { StateView } from './StateView';
 export { TextField, type TextFieldProps } from './TextField';
 export * from './theme';

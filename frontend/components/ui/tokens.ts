@@ -36,6 +36,8 @@ export const lightColors = {
   backdrop: 'rgba(15, 23, 42, 0.42)',
   /** Behind the picture on a card. */
   thumbnail: '#F8FAFC',
+  /** Behind a product's picture. Black furniture must show on it in both themes. */
+  productGround: '#F8FAFC',
   canvas: '#F8FAFC',
   gridMinor: '#EDF1F6',
   gridMajor: '#DEE4ED',
@@ -79,6 +81,7 @@ export const darkColors: ThemeColors = {
   accentOnInverse: '#1D4ED8',
   backdrop: 'rgba(0, 0, 0, 0.62)',
   thumbnail: '#242428',
+  productGround: '#3D3E44',
   canvas: '#111113',
   gridMinor: '#19191C',
   gridMajor: '#26262B',

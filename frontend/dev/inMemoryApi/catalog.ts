@@ -17,7 +17,7 @@ const FOOTPRINT_SYMBOL: ProductSymbol = {
         ],
       ],
       color: null,
-      shade: 0,
+      shade: 1,
     },
   ],
 };

@@ -21,6 +21,7 @@ const ROUTE_NAMES: RouteName[] = [
   'NewPlan',
   'RecentlyDeleted',
   'Editor',
+  'ProductPicker',
   'Paywall',
   'CreditHistory',
   'ChangePassword',

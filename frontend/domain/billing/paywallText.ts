@@ -32,10 +32,20 @@ export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
     getMessage: () => 'Keep every plan on your phone, and edit for as long as you like with no signal.',
     isSolvedBy: (offered) => offered.hasOfflineAccess,
   },
+  full_catalog: {
+    headline: 'Unlock the whole catalogue',
+    getMessage: () => 'Every subscription includes every product, in every colour and size.',
+    isSolvedBy: (offered) => offered.hasFullCatalog,
+  },
   credits: {
     headline: 'More AI credits',
     getMessage: ({ credits }) => `You have ${formatCount(credits.balance, 'credit')}.`,
     isSolvedBy: (offered, current) => offered.monthlyCredits > current.monthlyCredits,
+  },
+  ar: {
+    headline: 'See it in your room',
+    getMessage: () => 'Stand any piece on your own floor at its true size, then walk around it.',
+    isSolvedBy: (offered) => offered.canUseAr,
   },
   ads: {
     headline: 'Plan without ads',

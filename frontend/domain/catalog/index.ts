@@ -1,4 +1,6 @@
 export * from './assets';
+export * from './browsing';
 export * from './eviction';
 export * from './offlineSearch';
 export * from './productText';
+export * from './sliderScale';

@@ -2,7 +2,17 @@ import { CM_PER_INCH } from '@/domain/units';
 import type { Product } from '@/types/catalog';
 import type { Units } from '@/types/plan';
 
-export type ProductSize = Pick<Product, 'widthCm' | 'depthCm' | 'heightCm'>;
+export const SIZE_DIMENSIONS = ['widthCm', 'depthCm', 'heightCm'] as const;
+
+export type ProductSize = Pick<Product, (typeof SIZE_DIMENSIONS)[number]>;
+export type ItemDimension = keyof ProductSize | 'elevationCm';
+
+export const ITEM_DIMENSION_LABELS: Record<ItemDimension, string> = {
+  widthCm: 'Width',
+  depthCm: 'Depth',
+  heightCm: 'Height',
+  elevationCm: 'Above floor',
+};
 
 /** Furniture is sold in centimetres or inches at any size. Only a thin part keeps a decimal. */
 function formatSizeNumber(sizeCm: number, units: Units, minWholeValue: number): string {

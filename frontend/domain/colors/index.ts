@@ -5,6 +5,7 @@ export {
   addRecentColor,
   findPaletteOfColor,
   getColorName,
+  getNearestColorName,
   getPalettes,
   getQuickColors,
   type Surface,

@@ -1,3 +1,4 @@
+import { toRgb } from './conversion';
 import { FLOOR_PALETTES } from './floorPalettes';
 import type { Palette } from './palette';
 import { WALL_PALETTES } from './wallPalettes';
@@ -19,6 +20,8 @@ const NAME_BY_HEX = new Map(
   ),
 );
 
+const NAMED_RGB_COLORS = [...NAME_BY_HEX].map(([hex, name]) => ({ name, rgb: toRgb(hex) }));
+
 export function getPalettes(surface: Surface): Palette[] {
   return PALETTES[surface];
 }
@@ -30,6 +33,13 @@ export function findPaletteOfColor(surface: Surface, color: string): Palette | u
 /** The palette name of `color`, or its hex code for a custom colour. */
 export function getColorName(color: string): string {
   return NAME_BY_HEX.get(color) ?? color;
+}
+
+/** The name of the palette colour closest to `color`, for a screen reader. */
+export function getNearestColorName(color: string): string {
+  const { r, g, b } = toRgb(color);
+  const distances = NAMED_RGB_COLORS.map(({ rgb }) => Math.hypot(rgb.r - r, rgb.g - g, rgb.b - b));
+  return NAMED_RGB_COLORS[distances.indexOf(Math.min(...distances))].name;
 }
 
 /** Moves `color` to the front, without duplicates. */

@@ -1,3 +1,4 @@
+import type { ItemDimension } from '@/domain/catalog';
 import { getCornerAngles, type RoomShape } from '@/domain/edits';
 import type { Point } from '@/domain/geometry';
 import { findJunctionAt, type WallSideReference } from '@/domain/plan';
@@ -45,6 +46,8 @@ export type EditorSheet =
   | { type: 'roomShape'; adjacentRoomId?: string }
   | { type: 'roomPlacement'; placement: RoomPlacement }
   | { type: 'solidBlock'; againstWall?: WallSideReference }
+  | SheetsOfTypes<'item' | 'itemColor', { itemId: string }>
+  | { type: 'itemSize'; itemId: string; dimension: ItemDimension }
   | { type: 'selectionStack'; candidates: Selection[] }
   | SheetsOfTypes<PlanSheetType>;
 
@@ -58,6 +61,8 @@ export function doesSelectionExist(plan: Plan, selection: Selection): boolean {
       return findJunctionAt(plan, selection.point) !== null;
     case 'opening':
       return selection.openingId in plan.openings;
+    case 'item':
+      return selection.itemId in plan.items;
     case 'room':
       return plan.rooms[selection.roomId]?.isEnclosed === true;
   }
@@ -67,6 +72,7 @@ export function doesSelectionExist(plan: Plan, selection: Selection): boolean {
 export function isSheetValid(plan: Plan, sheet: EditorSheet): boolean {
   if ('wallId' in sheet) return sheet.wallId in plan.walls;
   if ('openingId' in sheet) return sheet.openingId in plan.openings;
+  if ('itemId' in sheet) return sheet.itemId in plan.items;
   if ('roomId' in sheet) return doesSelectionExist(plan, { type: 'room', roomId: sheet.roomId });
   if ('angleIndex' in sheet) return sheet.angleIndex < getCornerAngles(plan, sheet.point).length;
   if ('point' in sheet) return doesSelectionExist(plan, { type: 'corner', point: sheet.point });
@@ -85,6 +91,7 @@ const VIEWING_SHEET_TYPES: ReadonlySet<EditorSheet['type']> = new Set([
   'corner',
   'opening',
   'room',
+  'item',
   'selectionStack',
   'menu',
   'summary',

@@ -1,4 +1,7 @@
+export { useCatalogQuery, type CatalogQuery } from './useCatalogQuery';
+export { useFacets, type FacetsResult } from './useFacets';
 export { useHasFullCatalog } from './useHasFullCatalog';
 export { usePlanProducts, useProduct } from './useProducts';
+export { useProductGuard } from './useProductGuard';
 export { useProductSearch, type ProductSearch } from './useProductSearch';
 export { useThumbnailUri } from './useThumbnailUri';

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 
 import { filterProductsByName } from '@/domain/catalog';
+import { useUnits } from '@/hooks/account';
 import { getErrorCode } from '@/services/http';
 import { productsSeen, selectCachedProducts, useGetProductsInfiniteQuery } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -31,8 +32,9 @@ export function isConnectionError(error: unknown): boolean {
 export function useProductSearch(productQuery: ProductQuery, hasFullCatalog: boolean): ProductSearch {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
+  const units = useUnits();
   const result = useGetProductsInfiniteQuery(
-    isOnline ? { ...productQuery, freeFirst: !hasFullCatalog } : skipToken,
+    isOnline ? { ...productQuery, freeFirst: !hasFullCatalog, units } : skipToken,
   );
   const { data, currentData, error, isError, isFetching, hasNextPage } = result;
   const hasFailed = isError && !isFetching;

@@ -4,6 +4,7 @@ import type { EditorSheet, EditorState, WallEndReference } from '@/domain/editor
 import type { Point } from '@/domain/geometry';
 import type { EditResult } from '@/domain/plan';
 import type { Selection, Tool } from '@/domain/tools/types';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan, Units } from '@/types/plan';
 
 export interface SheetNavigation {
@@ -35,6 +36,8 @@ export interface Editor extends SheetNavigation, EditSubmission, ViewControl {
   planId: string;
   planName: string;
   plan: Plan;
+  /** The known products of the plan's items. */
+  products: ProductIndex;
   units: Units;
   isReadOnly: boolean;
   tool: Tool;
@@ -42,6 +45,8 @@ export interface Editor extends SheetNavigation, EditSubmission, ViewControl {
   sheets: EditorSheet[];
   drawnWall: WallEndReference | null;
   placedOpeningId: string | null;
+  /** Shows `result` on the canvas without saving it, until called with `null`. Keeps its identity. */
+  previewEdit(result: EditResult | null): void;
   setUnits(units: Units): void;
   selectTool(toolName: Tool['name']): void;
   configureTool(tool: Tool): void;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import {
   createRoomPlacement,
@@ -13,10 +13,12 @@ import type { EditResult } from '@/domain/plan';
 import type { LengthTarget, Selection, Tool } from '@/domain/tools/types';
 import { useUnits } from '@/hooks/account';
 import { useBackHandler } from '@/hooks/app/useBackHandler';
+import { usePlanProducts } from '@/hooks/catalog';
 import type { PlanDocument } from '@/hooks/sync';
 import { loadEditorPreferences, recordToolUse } from '@/store/editor';
 import { useAppDispatch } from '@/store/hooks';
 import { unitsChanged } from '@/store/session';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan, Units } from '@/types/plan';
 
 import type { Editor, ViewControl } from './useEditor';
@@ -26,6 +28,7 @@ import { useEditSubmission } from './useEditSubmission';
 /** The props of the canvas that follow from the editor's state. */
 interface CanvasBinding {
   plan: Plan;
+  products: ProductIndex;
   units: Units;
   tool: Tool;
   selection: Selection | null;
@@ -65,6 +68,7 @@ export function useEditorController(
 ): EditorController {
   const { plan } = planDocument;
   const isReadOnly = planDocument.readOnlyReason !== null;
+  const products = usePlanProducts(plan);
   const units = useUnits();
   const storeDispatch = useAppDispatch();
   const { state, dispatch, navigation } = useEditorState(plan, isReadOnly);
@@ -72,9 +76,11 @@ export function useEditorController(
   const { placedOpeningId } = state;
   const tool = state.tools[state.toolName];
   const topSheet: EditorSheet | undefined = state.sheets[state.sheets.length - 1];
+  const [previewedEdit, previewEdit] = useState<EditResult | null>(null);
+  const shownPlan = previewedEdit?.status === 'applied' ? previewedEdit.plan : plan;
   const canvasContent = useMemo(
-    () => getCanvasContent(plan, topSheet, placedOpeningId),
-    [plan, topSheet, placedOpeningId],
+    () => getCanvasContent(shownPlan, topSheet, placedOpeningId),
+    [shownPlan, topSheet, placedOpeningId],
   );
   // The canvas reports a drawn wall before the plan that holds it has rendered.
   const editedPlanRef = useRef(plan);
@@ -95,6 +101,7 @@ export function useEditorController(
     planId,
     planName: planDocument.name,
     plan,
+    products,
     units,
     isReadOnly,
     tool,
@@ -102,6 +109,7 @@ export function useEditorController(
     sheets: state.sheets,
     drawnWall: state.drawnWall,
     placedOpeningId,
+    previewEdit,
     setUnits: (newUnits) => storeDispatch(unitsChanged(newUnits)),
     selectTool,
     configureTool: (configuredTool) => dispatch({ type: 'toolConfigured', tool: configuredTool }),
@@ -110,6 +118,7 @@ export function useEditorController(
 
   const editingBinding: CanvasBinding = {
     ...canvasContent,
+    products,
     units,
     tool,
     isReadOnly,

@@ -1,4 +1,5 @@
 import type { CatalogFacets, ProductPage, ProductQuery } from '@/types/catalog';
+import type { Units } from '@/types/plan';
 
 import { baseApi } from '../api';
 
@@ -10,7 +11,11 @@ export const { useGetFacetsQuery, useGetProductsInfiniteQuery } = baseApi.inject
       query: () => ({ url: '/catalog/facets', isPublic: true }),
       keepUnusedDataFor: FACETS_LIFETIME_SECONDS,
     }),
-    getProducts: build.infiniteQuery<ProductPage, ProductQuery & { freeFirst: boolean }, number>({
+    getProducts: build.infiniteQuery<
+      ProductPage,
+      ProductQuery & { freeFirst: boolean; units: Units },
+      number
+    >({
       infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextCursor },
       query: ({ queryArg, pageParam }) => ({
         url: '/catalog/products',

@@ -1,5 +1,4 @@
 import type { Asset } from '@/domain/catalog';
-import type { HttpRequest } from '@/services/http';
 
 import { selectCapabilities } from '../billing/billingSlice';
 import type { AppThunk, ThunkExtra } from '../createStore';
@@ -14,7 +13,7 @@ import { selectPlacedAssets, selectPlacedProductIds } from './selectors';
 export interface ProductCache {
   loadEntries: LoadEntries;
   /** Reads the asset's file, or downloads and stores it. Rejects with `ApiError`. */
-  loadAsset(asset: Asset, options?: Pick<HttpRequest, 'isPublic'>): Promise<ArrayBuffer>;
+  loadAsset(asset: Asset): Promise<ArrayBuffer>;
   /** Stores the placed products' entries and, with offline access, their assets. Never rejects. */
   cachePlacedProducts(): Promise<void>;
   saveManifest(): Promise<void>;
@@ -24,9 +23,10 @@ function createProductCache(context: CatalogContext, { fileCache, http }: ThunkE
   const { userId, getState, isActive } = context;
   const files = createAccountFiles(context, fileCache);
   const loadEntries = createEntryLoader(context, files, http);
+  const isPublic = userId === null;
   const runExclusive = createKeyedMutex();
 
-  const loadAsset: ProductCache['loadAsset'] = ({ fileName, url }, { isPublic = userId === null } = {}) =>
+  const loadAsset: ProductCache['loadAsset'] = ({ fileName, url }) =>
     runExclusive(fileName, async () => {
       await files.restore();
       const storedBytes = await files.readBytes(fileName);

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, spacing } from '@/components/ui';
 import { useOpenPaywall } from '@/hooks/billing';
@@ -8,10 +7,11 @@ import { useEditor } from '@/hooks/editor';
 import type { ReadOnlyReason } from '@/hooks/sync';
 
 import { ModeCard } from './ModeCard';
+import { PlanToolbar } from './PlanToolbar';
 import { QuickActions } from './QuickActions';
 import { ToolDock } from './ToolDock';
 
-const MAX_WIDTH = 480;
+const MAX_WIDTH = 504;
 
 interface BottomControlsProps {
   readOnlyReason: ReadOnlyReason | null;
@@ -58,7 +58,7 @@ export function BottomControls({
   onFitToScreen,
   onHeightChange,
 }: BottomControlsProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { planId, isReadOnly } = useEditor();
   return (
     <View style={styles.container}>
       <IconButton
@@ -68,11 +68,11 @@ export function BottomControls({
         onPress={onFitToScreen}
         style={styles.fitButton}
       />
-      <View
-        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-        style={[styles.controls, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-      >
-        <ModeControls readOnlyReason={readOnlyReason} />
+      <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)} style={styles.measured}>
+        <View style={styles.controls}>
+          <ModeControls readOnlyReason={readOnlyReason} />
+        </View>
+        <PlanToolbar planId={planId} isReadOnly={isReadOnly} />
       </View>
     </View>
   );
@@ -81,18 +81,20 @@ export function BottomControls({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
     bottom: 0,
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  fitButton: { alignSelf: 'flex-end' },
+  fitButton: { alignSelf: 'flex-end', marginRight: spacing.md },
+  measured: { gap: spacing.sm, pointerEvents: 'box-none' },
   controls: {
     width: '100%',
     maxWidth: MAX_WIDTH,
     alignSelf: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
 });

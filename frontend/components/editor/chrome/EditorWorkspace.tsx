@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncNotices } from '@/components/sync';
 import { spacing, useTheme } from '@/components/ui';
 import type { EditorSheet } from '@/domain/editor';
-import { EditorContext, useEditorController, useToolHint } from '@/hooks/editor';
+import { EditorContext, useEditorController, usePickedProduct, useToolHint } from '@/hooks/editor';
 import type { PlanDocument } from '@/hooks/sync';
 
 import { PlanCanvas, type PlanCanvasHandle } from '../canvas';
@@ -15,8 +15,8 @@ import { CanvasMessage } from './CanvasMessage';
 import { EditorHeader, HEADER_HEIGHT } from './EditorHeader';
 import { EmptyPlanHint } from './EmptyPlanHint';
 
-/** The canvas fits the plan on its first layout, before the dock has been measured. */
-const ESTIMATED_DOCK_HEIGHT = 74;
+/** The canvas fits the plan on its first layout, before the dock and the toolbar have been measured. */
+const ESTIMATED_CONTROLS_HEIGHT = 125;
 /** One line of a first-use hint, with its margin. */
 const HINT_HEIGHT = 42;
 
@@ -41,8 +41,9 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
   const [highlightedIds, setHighlightedIds] = useState<readonly string[]>([]);
   const [isDragging, setIsDragging] = useState(false);
   const [noticeHeight, setNoticeHeight] = useState(0);
-  const [controlsHeight, setControlsHeight] = useState(safeArea.bottom + ESTIMATED_DOCK_HEIGHT);
+  const [controlsHeight, setControlsHeight] = useState(safeArea.bottom + ESTIMATED_CONTROLS_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
+  usePickedProduct(editor);
   const toolHint = useToolHint(editor.tool.name);
 
   const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];

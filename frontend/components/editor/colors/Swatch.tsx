@@ -13,16 +13,23 @@ const SPECTRUM = ['#F87171', '#FBBF24', '#4ADE80', '#38BDF8', '#A78BFA'] as cons
 
 interface SwatchProps {
   color: string;
+  /** Defaults to the colour's name in the palettes. */
+  label?: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Swatch({ color, isSelected, onPress }: SwatchProps): ReactElement {
+export function Swatch({
+  color,
+  label = getColorName(color),
+  isSelected,
+  onPress,
+}: SwatchProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       role="radio"
-      aria-label={getColorName(color)}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
       pressedScale={0.9}

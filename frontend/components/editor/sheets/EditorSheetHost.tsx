@@ -7,7 +7,7 @@ import { useEditor } from '@/hooks/editor';
 import { SheetContent } from './SheetContent';
 
 const LIST_SHEET_TYPES: EditorSheet['type'][] = ['summary', 'outline', 'roomOutline', 'selectionStack'];
-/** A list leaves part of the plan in view. Other sheets are as tall as their controls need. */
+/** A list and the item inspector leave part of the plan in view. Other sheets are as tall as their controls need. */
 const LIST_HEIGHT_RATIO = 0.62;
 const FORM_HEIGHT_RATIO = 0.88;
 
@@ -28,7 +28,7 @@ export function EditorSheetHost({ sheet, onHeightChange }: EditorSheetHostProps)
       // Each list gets a sheet of its own, so that it opens scrolled to the top.
       key={isList ? sheetKey : 'form'}
       testID="editor-sheet"
-      maxHeightRatio={isList ? LIST_HEIGHT_RATIO : FORM_HEIGHT_RATIO}
+      maxHeightRatio={isList || sheet.type === 'item' ? LIST_HEIGHT_RATIO : FORM_HEIGHT_RATIO}
       onClose={closeSheets}
       onHeightChange={onHeightChange}
     >

@@ -3,19 +3,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, radii, spacing, Touchable, useTheme, type IconName } from '@/components/ui';
 
+const ACTION_COLORS = {
+  plain: { foreground: 'text', background: 'field' },
+  active: { foreground: 'accentText', background: 'accentTint' },
+  destructive: { foreground: 'dangerText', background: 'dangerTint' },
+} as const;
+
 interface SheetActionProps {
   label: string;
   icon: IconName;
   onPress: () => void;
   isDestructive?: boolean;
+  /** For a toggle that is on. */
+  isActive?: boolean;
+  isDisabled?: boolean;
 }
 
-export function SheetAction({ label, icon, onPress, isDestructive = false }: SheetActionProps): ReactElement {
+export function SheetAction({
+  label,
+  icon,
+  onPress,
+  isDestructive,
+  isActive,
+  isDisabled,
+}: SheetActionProps): ReactElement {
   const { colors } = useTheme();
-  const foreground = isDestructive ? 'dangerText' : 'text';
+  const { foreground, background } =
+    ACTION_COLORS[isDestructive ? 'destructive' : isActive ? 'active' : 'plain'];
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
-      <View style={[styles.disc, { backgroundColor: isDestructive ? colors.dangerTint : colors.field }]}>
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.action}>
+      <View style={[styles.disc, { backgroundColor: colors[background] }]}>
         <Icon name={icon} color={foreground} />
       </View>
       <AppText

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { EditorSheet } from '@/domain/editor';
 
+import { ItemColorSheet } from './item/ItemColorSheet';
+import { ItemInspector } from './item/ItemInspector';
+import { ItemSizeSheet } from './item/ItemSizeSheet';
 import { OpeningDistanceSheet } from './opening/OpeningDistanceSheet';
 import { OpeningSheet } from './opening/OpeningSheet';
 import { OpeningSizeSheet } from './opening/OpeningSizeSheet';
@@ -61,6 +64,12 @@ export function SheetContent({ sheet }: { sheet: EditorSheet }): ReactElement {
       return <OpeningSizeSheet sheet={sheet} />;
     case 'openingDistance':
       return <OpeningDistanceSheet sheet={sheet} />;
+    case 'item':
+      return <ItemInspector sheet={sheet} />;
+    case 'itemSize':
+      return <ItemSizeSheet sheet={sheet} />;
+    case 'itemColor':
+      return <ItemColorSheet sheet={sheet} />;
     case 'room':
       return <RoomSheet sheet={sheet} />;
     case 'roomName':

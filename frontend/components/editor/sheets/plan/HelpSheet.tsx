@@ -35,6 +35,12 @@ const TIPS: { icon: IconName; title: string; subtitle: string }[] = [
     subtitle: 'Split a wall, then drag one part out or in. Delete a part to open the room up.',
   },
   {
+    icon: 'bed-outline',
+    title: 'Furnish',
+    subtitle:
+      'Pick a product in the Catalogue, drag it into position, and tap it to change its size or colour.',
+  },
+  {
     icon: 'expand-outline',
     title: 'Look around',
     subtitle: 'Two fingers move and zoom the plan with any tool.',

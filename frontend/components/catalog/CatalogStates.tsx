@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, GRID_GAP, Skeleton, StateView, useGridLayout } from '@/components/ui';
+
+import { gridStyles } from './gridStyles';
+import { PRODUCT_IMAGE_ASPECT_RATIO } from './ProductImage';
+
+const CARD_DETAILS_HEIGHT = 86;
+
+export function GridSkeleton({ rowCount }: { rowCount: number }): ReactElement {
+  const { columnCount, cardWidth } = useGridLayout();
+  const size = { width: cardWidth, height: cardWidth / PRODUCT_IMAGE_ASPECT_RATIO + CARD_DETAILS_HEIGHT };
+  return (
+    <View accessible aria-label="Loading the catalogue" style={styles.grid}>
+      {Array.from({ length: rowCount * columnCount }, (_, index) => (
+        <Skeleton key={index} style={[gridStyles.card, size]} />
+      ))}
+    </View>
+  );
+}
+
+export function CatalogError({ onRetry }: { onRetry: () => void }): ReactElement {
+  return (
+    <StateView
+      icon="alert-circle-outline"
+      tone="warning"
+      title="We couldn’t load the catalogue"
+      message="Please try again in a moment."
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </StateView>
+  );
+}
+
+interface NoProductsProps {
+  isOffline: boolean;
+  isQueryEmpty: boolean;
+  onClearQuery: () => void;
+}
+
+export function NoProducts({ isOffline, isQueryEmpty, onClearQuery }: NoProductsProps): ReactElement {
+  if (isQueryEmpty) {
+    return (
+      <StateView
+        icon="bed-outline"
+        title="No products on this phone yet"
+        message="The ones you look at or place are kept here for when you have no signal."
+      />
+    );
+  }
+  return (
+    <StateView
+      icon="search"
+      title={isOffline ? 'Nothing on this phone matches' : 'Nothing matches'}
+      message={
+        isOffline
+          ? 'Try one word of its name, or reconnect to search the whole catalogue.'
+          : 'Say what it is or what it’s for, such as “armchair” or “somewhere to keep shoes”.'
+      }
+    >
+      <Button label="Start again" variant="tinted" onPress={onClearQuery} />
+    </StateView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP, padding: GRID_GAP / 2 },
+});

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+
+import { ModalSheet } from '@/components/ui';
+import { getProductSubtitle } from '@/domain/catalog';
+import type { ProductChoice } from '@/types/catalog';
+
+import { PlanChooser } from './PlanChooser';
+import { ProductDetails } from './ProductDetails';
+
+interface ProductSheetProps {
+  initialChoice: ProductChoice;
+  onAdd: (choice: ProductChoice, planId: string) => void;
+  onCreatePlan: () => void;
+  onClose: () => void;
+}
+
+/** A product's details, and then the question of which plan gets it. */
+export function ProductSheet({
+  initialChoice,
+  onAdd,
+  onCreatePlan,
+  onClose,
+}: ProductSheetProps): ReactElement {
+  const [choice, setChoice] = useState(initialChoice);
+  const [isChoosingPlan, setIsChoosingPlan] = useState(false);
+  const { product } = choice;
+
+  if (isChoosingPlan) {
+    return (
+      <ModalSheet
+        title="Add to which plan?"
+        subtitle={product.name}
+        onBack={() => setIsChoosingPlan(false)}
+        onClose={onClose}
+      >
+        <PlanChooser onChoose={(planId) => onAdd(choice, planId)} onCreatePlan={onCreatePlan} />
+      </ModalSheet>
+    );
+  }
+  return (
+    <ModalSheet title={product.name} subtitle={getProductSubtitle(product)} onClose={onClose}>
+      <ProductDetails choice={choice} onChange={setChoice} onAdd={() => setIsChoosingPlan(true)} />
+    </ModalSheet>
+  );
+}

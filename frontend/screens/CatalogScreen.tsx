@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { AdBanner } from '@/components/billing';
+import { CatalogBrowser } from '@/components/catalog/CatalogBrowser';
+import { ProductSheet } from '@/components/catalog/ProductSheet';
+import { Screen, ScreenHeader } from '@/components/ui';
+import { useBillingStatus } from '@/hooks/billing';
+import type { ProductChoice } from '@/types/catalog';
+
+export function CatalogScreen(): ReactElement {
+  const navigation = useNavigation();
+  const showsAds = useBillingStatus()?.capabilities.showsAds;
+  const [shownChoice, setShownChoice] = useState<ProductChoice | null>(null);
+
+  function addToPlan(choice: ProductChoice, planId: string): void {
+    setShownChoice(null);
+    navigation.navigate('Editor', { planId, pickedProduct: { ...choice, position: 'largestRoom' } });
+  }
+
+  function openNewPlan(): void {
+    setShownChoice(null);
+    navigation.navigate('NewPlan');
+  }
+
+  return (
+    <Screen
+      isInTab
+      isScrollable={false}
+      header={<ScreenHeader title="Catalogue" />}
+      footer={showsAds && <AdBanner />}
+    >
+      <CatalogBrowser onSelect={(product, color) => setShownChoice({ product, color, variant: null })} />
+      {shownChoice && (
+        <ProductSheet
+          initialChoice={shownChoice}
+          onAdd={addToPlan}
+          onCreatePlan={openNewPlan}
+          onClose={() => setShownChoice(null)}
+        />
+      )}
+    </Screen>
+  );
+}
