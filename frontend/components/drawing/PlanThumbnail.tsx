@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { drawThumbnail } from '@/domain/drawing';
+import { usePlanProducts } from '@/hooks/catalog';
 import type { Plan } from '@/types/plan';
 
 import { ShapeCanvas } from './ShapeCanvas';
@@ -18,7 +19,11 @@ export const PlanThumbnail = memo(function PlanThumbnail({
   width,
   height,
 }: PlanThumbnailProps): ReactElement {
-  const { shapes, transform } = useMemo(() => drawThumbnail(plan, { width, height }), [plan, width, height]);
+  const products = usePlanProducts(plan);
+  const { shapes, transform } = useMemo(
+    () => drawThumbnail(plan, { width, height }, products),
+    [plan, products, width, height],
+  );
   return (
     <View aria-hidden testID="plan-thumbnail">
       <ShapeCanvas shapes={shapes} transform={transform} width={width} height={height} />

@@ -1,7 +1,10 @@
 import { doBoundsIntersect, type Bounds } from '@/domain/geometry';
+import { EMPTY_PRODUCT_INDEX } from '@/domain/items';
 import { getOpeningsOfWall, getPlanGeometry, type WallGeometry } from '@/domain/plan';
+import type { ProductIndex } from '@/types/catalog';
 import type { Opening, Plan, Wall } from '@/types/plan';
 
+import { drawItems } from './drawItems';
 import { memoizeByEntity } from './entityCache';
 import { drawFloor, drawFloorTexture, getFloorBounds } from './floor';
 import { drawOpening } from './opening';
@@ -12,7 +15,9 @@ import { drawWallBody } from './wallBody';
 import { getFloorColor, getLineColor } from './wallFloors';
 
 export interface DrawPlanOptions {
-  /** Walls and openings to leave out. A hidden wall takes its openings with it. */
+  /** An item whose product is not among these is drawn as its footprint. */
+  products?: ProductIndex;
+  /** Walls, openings and items to leave out. A hidden wall takes its openings with it. */
   hiddenIds?: readonly string[];
   /** Rooms that reach into these bounds show their floor material. Without bounds no room does. */
   textureBounds?: Bounds | null;
@@ -39,11 +44,14 @@ const getWallShapes = memoizeByEntity(
 const getFloorShapes = memoizeByEntity(drawFloor);
 const getTextureShapes = memoizeByEntity(drawFloorTexture);
 
-/** The floors, walls and symbols of a repaired plan, merged by style and in painting order. */
-export function drawPlan(plan: Plan, { hiddenIds = [], textureBounds }: DrawPlanOptions = {}): Shape[] {
+/** The floors, items, walls and symbols of a repaired plan, merged by style and in painting order. */
+export function drawPlan(
+  plan: Plan,
+  { products = EMPTY_PRODUCT_INDEX, hiddenIds = [], textureBounds }: DrawPlanOptions = {},
+): Shape[] {
   const { walls, rooms } = getPlanGeometry(plan);
   const hiddenIdSet = new Set(hiddenIds);
-  const shapeLists: Shape[][] = [];
+  const shapeLists: Shape[][] = [drawItems(plan, products, hiddenIds)];
 
   rooms.forEach((geometry, roomId) => {
     const { floorRings } = geometry;

@@ -1,9 +1,11 @@
 import type { Point } from '@/domain/geometry';
+import { getItemFootprint } from '@/domain/items';
 import { getOpeningsOfWall, getPlanGeometry } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import type { Plan, WallSide } from '@/types/plan';
 
 import { getDoorSwingPolygons } from './doorSymbol';
+import { drawItemOutline } from './drawItems';
 import { drawAccentOpening } from './opening';
 import { getOpeningRing } from './openingFrame';
 import { getBandRing, getSideColor } from './paintBand';
@@ -60,12 +62,15 @@ export function drawSelection(plan: Plan, selection: Selection | null): Shape[] 
       return mergeShapes([drawSelectedOpening(plan, selection.openingId)]);
     case 'room':
       return mergeShapes([drawSelectedRoom(plan, selection.roomId)]);
+    case 'item':
+      return selection.itemId in plan.items ? drawItemOutline(plan.items[selection.itemId]) : [];
     default:
       return [];
   }
 }
 
 function formatEntityOutline(plan: Plan, id: string): string {
+  if (id in plan.items) return formatPolygon(getItemFootprint(plan.items[id]));
   if (id in plan.openings) {
     const opening = plan.openings[id];
     const wall = plan.walls[opening.wallId];

@@ -27,7 +27,7 @@ const MAX_TEXTURED_AREA_CM2 = 1000 * 100 * 100;
 const DARK_FLOOR_OPACITY_RATIO = 1.6;
 
 /** The angle, from -45° to 45°, that aligns a pattern with the longest edge of `ring`. */
-function getPatternRotationDeg(ring: readonly Point[]): number {
+export function getPatternRotationDeg(ring: readonly Point[]): number {
   const edges = ring.map((start, index) => ({ start, end: ring[(index + 1) % ring.length] }));
   const { start, end } = edges.reduce((longest, edge) =>
     getDistance(edge.start, edge.end) > getDistance(longest.start, longest.end) ? edge : longest,

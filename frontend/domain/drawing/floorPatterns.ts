@@ -9,12 +9,12 @@ export interface FloorPattern {
   opacity: number;
 }
 
-const PLANK_WIDTH_CM = 18;
-const PLANK_LENGTH_CM = 150;
-const PLANK_ROWS_PER_REPEAT = 5;
-const PARQUET_WIDTH_CM = 14;
-const PARQUET_LENGTH_CM = 70;
-const TILE_SIZE_CM = 30;
+export const PLANK_WIDTH_CM = 18;
+export const PLANK_LENGTH_CM = 150;
+export const PLANK_ROWS_PER_REPEAT = 5;
+export const PARQUET_WIDTH_CM = 14;
+export const PARQUET_LENGTH_CM = 70;
+export const TILE_SIZE_CM = 30;
 
 /** One dash is the long side of a block followed by the end of the next. */
 const PARQUET_DASH = { lengthCm: PARQUET_LENGTH_CM + PARQUET_WIDTH_CM, periodCm: 2 * PARQUET_LENGTH_CM };

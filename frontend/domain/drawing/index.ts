@@ -1,15 +1,17 @@
 export * from './detailRegion';
 export { getDoorSwingPolygons } from './doorSymbol';
+export { drawItemOutline, drawItemPreview, drawItemWarnings, drawWarningMarks } from './drawItems';
 export * from './drawPlan';
 export * from './drawPreview';
 export * from './drawSelection';
 export { drawFloorSample } from './floor';
 export * from './grid';
+export { getClearanceLabels } from './labels/clearanceLabels';
 export { createPillDimension, getDimensionPath, type DimensionOptions } from './labels/dimension';
 export { getDistanceLabelSide } from './labels/distanceLabels';
 export { findLabelAt, getLabelCenter } from './labels/findLabelAt';
 export * from './labels/layoutLabels';
-export type { Dimension, Label, LabelBox, LengthLabel, RoomLabel } from './labels/types';
+export type { ClearanceLabel, Dimension, Label, LabelBox, LengthLabel, RoomLabel } from './labels/types';
 export { getRoomLabelFonts, LABEL_FONTS, LOCK_MARK_WIDTH_PX } from './labels/typography';
 export * from './overlayShapes';
 export * from './scaleBar';

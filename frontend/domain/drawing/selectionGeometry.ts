@@ -1,13 +1,39 @@
-import { getBounds, type Bounds, type Point } from '@/domain/geometry';
+import {
+  getBounds,
+  getDirectionFromAngle,
+  mergeBounds,
+  scaleVector,
+  type Bounds,
+  type Point,
+} from '@/domain/geometry';
+import { getItemBounds, getItemFootprint } from '@/domain/items';
 import { getOpeningSpan, getPlanGeometry, getWallEnd, getWallStart } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
-import type { Plan, WallEnd } from '@/types/plan';
+import type { PlacedItem, Plan, WallEnd } from '@/types/plan';
 
 import { getDoorSwingPolygons } from './doorSymbol';
 import { getOpeningRing } from './openingFrame';
 
 export type SelectionHandle =
   { type: 'corner'; point: Point } | { type: 'openingEdge'; openingId: string; end: WallEnd; point: Point };
+
+/** A handle of constant screen size, centred at `anchor * scale + offsetPx`. */
+export interface RotationHandle {
+  anchor: Point;
+  offsetPx: Point;
+}
+
+const ROTATION_HANDLE_DISTANCE_PX = 22;
+
+/** Off the front right corner, which is clear of the wall behind the item and of its clearance lines. */
+export function getRotationHandle(item: PlacedItem): RotationHandle {
+  const offsetPx = scaleVector(getDirectionFromAngle(item.rotationDeg + 45), ROTATION_HANDLE_DISTANCE_PX);
+  return { anchor: getItemFootprint(item)[2], offsetPx };
+}
+
+export function findSelectedItem(plan: Plan, selection: Selection | null): PlacedItem | undefined {
+  return selection?.type === 'item' ? plan.items[selection.itemId] : undefined;
+}
 
 /** Empty when the selected entity is no longer in `plan`. */
 export function getSelectionHandles(plan: Plan, selection: Selection | null): SelectionHandle[] {
@@ -37,6 +63,8 @@ export function getSelectionIds(plan: Plan, selection: Selection | null): string
       return [selection.wallId];
     case 'room':
       return [selection.roomId];
+    case 'item':
+      return [selection.itemId];
     case 'opening': {
       const { openingId } = selection;
       return openingId in plan.openings ? [openingId, plan.openings[openingId].wallId] : [];
@@ -47,6 +75,7 @@ export function getSelectionIds(plan: Plan, selection: Selection | null): string
 }
 
 function getEntityPoints(plan: Plan, id: string): Point[] {
+  if (id in plan.items) return getItemFootprint(plan.items[id]);
   if (id in plan.openings) {
     const opening = plan.openings[id];
     const wall = plan.walls[opening.wallId];
@@ -63,6 +92,13 @@ function getEntityPoints(plan: Plan, id: string): Point[] {
 export function getEntityBounds(plan: Plan, ids: readonly string[]): Bounds | null {
   const points = ids.flatMap((id) => getEntityPoints(plan, id));
   return points.length > 0 ? getBounds(points) : null;
+}
+
+/** The bounds of the walls and items, or `null` for a plan with neither. */
+export function getContentBounds(plan: Plan): Bounds | null {
+  const wallBounds = getPlanGeometry(plan).bounds;
+  const boundsList = [...(wallBounds ? [wallBounds] : []), ...Object.values(plan.items).map(getItemBounds)];
+  return boundsList.length > 0 ? boundsList.reduce(mergeBounds) : null;
 }
 
 /** The bounds of an opening include its wall, along which its distances are shown. */

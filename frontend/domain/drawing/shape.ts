@@ -11,10 +11,12 @@ export const LAYERS = {
   threshold: 1,
   texture: 2,
   paint: 3,
-  infill: 4,
-  wall: 5,
-  symbol: 6,
-  overlay: 7,
+  /** Items take the fractions from here up to the next layer. */
+  item: 4,
+  infill: 5,
+  wall: 6,
+  symbol: 7,
+  overlay: 8,
 } as const;
 
 interface ShapeBase {

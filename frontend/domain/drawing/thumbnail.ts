@@ -1,11 +1,13 @@
 import { getBounds, toPoints, type Bounds } from '@/domain/geometry';
-import { createWall, getPlanGeometry } from '@/domain/plan';
+import { createWall } from '@/domain/plan';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan } from '@/types/plan';
 
 import { drawPlan } from './drawPlan';
 import { drawPreview } from './drawPreview';
 import { MIN_TEXTURE_SCALE } from './floor';
 import { createFill, createStroke } from './overlayShapes';
+import { getContentBounds } from './selectionGeometry';
 import { strokePath, type Shape } from './shape';
 import { getContentArea, getFitTransform, type ViewSize, type ViewTransform } from './viewTransform';
 
@@ -61,10 +63,10 @@ function thinStroke(shape: Shape): Shape {
   });
 }
 
-export function drawThumbnail(plan: Plan, size: ViewSize): Thumbnail {
-  const { bounds } = getPlanGeometry(plan);
+export function drawThumbnail(plan: Plan, size: ViewSize, products?: ProductIndex): Thumbnail {
+  const bounds = getContentBounds(plan);
   if (!bounds) return drawEmptyThumbnail(size);
   const transform = fitBounds(bounds, size, MARGIN_RATIO);
   const textureBounds = transform.scale > MIN_TEXTURE_SCALE ? bounds : null;
-  return { shapes: drawPlan(plan, { textureBounds }).map(thinStroke), transform };
+  return { shapes: drawPlan(plan, { products, textureBounds }).map(thinStroke), transform };
 }

@@ -19,11 +19,15 @@ function getMullionWidthCm(frame: OpeningFrame): number {
   return Math.min(MAX_MULLION_WIDTH_CM, frame.widthCm / 8);
 }
 
+export function getGlazedBayCount(widthCm: number): number {
+  return Math.ceil(widthCm / MAX_GLAZED_BAY_CM);
+}
+
 /** Glass from floor to ceiling has no sill: only a band of glazing between posts. */
 function drawFullHeightWindow(frame: OpeningFrame, frameColor: ShapeColor): Shape[] {
   const { widthCm, halfThicknessCm, toRectangle } = frame;
   const postCm = getMullionWidthCm(frame);
-  const bayCount = Math.ceil(widthCm / MAX_GLAZED_BAY_CM);
+  const bayCount = getGlazedBayCount(widthCm);
   const halfGlassCm = Math.min(MAX_PANE_THICKNESS_CM, halfThicknessCm * 0.6);
   const halfPostDepthCm = Math.min(halfThicknessCm, halfGlassCm * 1.7);
   const posts: Point[][] = [];

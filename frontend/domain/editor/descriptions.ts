@@ -1,5 +1,7 @@
+import { formatProductSize } from '@/domain/catalog';
 import { getCornerAngles } from '@/domain/edits';
 import { addPoints, scaleVector, type Point } from '@/domain/geometry';
+import { describeItemWarning, EMPTY_PRODUCT_INDEX, getItemName, getItemWarnings } from '@/domain/items';
 import {
   findJunctionAt,
   getOppositeSide,
@@ -9,6 +11,7 @@ import {
 } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import { formatAngle, formatArea, formatLength, formatSize } from '@/domain/units';
+import type { ProductIndex } from '@/types/catalog';
 import type { Opening, Plan, Room, Units } from '@/types/plan';
 
 import { OPENING_STYLE_LABELS, OPENING_TYPE_LABELS, ROOM_KIND_LABELS, WALL_KIND_LABELS } from './labels';
@@ -72,7 +75,12 @@ function getCornerTitle(plan: Plan, point: Point): string {
 }
 
 /** How lists and screen readers name `selection`, which must exist in `plan`. */
-export function describeSelection(plan: Plan, selection: Selection, units: Units): Description {
+export function describeSelection(
+  plan: Plan,
+  selection: Selection,
+  units: Units,
+  products: ProductIndex = EMPTY_PRODUCT_INDEX,
+): Description {
   switch (selection.type) {
     case 'wall': {
       const length = formatLength(getLabeledFace(plan, selection).clearLengthCm, units);
@@ -92,6 +100,16 @@ export function describeSelection(plan: Plan, selection: Selection, units: Units
       const opening = plan.openings[selection.openingId];
       const size = `${formatSize(opening.widthCm, units)} × ${formatSize(opening.heightCm, units)}`;
       return { title: getOpeningTitle(opening), subtitle: size };
+    }
+    case 'item': {
+      const item = plan.items[selection.itemId];
+      const warning = getItemWarnings(plan, products).get(item.id)?.[0];
+      const details = [
+        formatProductSize(item, units),
+        item.locked && 'Locked',
+        warning && describeItemWarning(plan, warning, products),
+      ];
+      return { title: getItemName(item, products), subtitle: details.filter(Boolean).join(' · ') };
     }
     case 'room': {
       const room = plan.rooms[selection.roomId];

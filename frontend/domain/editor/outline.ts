@@ -1,4 +1,5 @@
 import {
+  findRoomAt,
   getMeasuredFaces,
   getOpeningsOfWall,
   getPlanGeometry,
@@ -27,6 +28,14 @@ function listWallSelections(plan: Plan, sides: readonly WallSideReference[]): Se
   return [...selectionByKey.values()];
 }
 
+/** The items whose centre is in the room, or in no room for `null`, from the top of the plan down. */
+function listItemSelections(plan: Plan, roomId: string | null): Selection[] {
+  return Object.values(plan.items)
+    .filter((item) => (findRoomAt(plan, item)?.id ?? null) === roomId)
+    .sort((itemA, itemB) => itemA.y - itemB.y || itemA.x - itemB.x)
+    .map(({ id }) => ({ type: 'item', itemId: id }));
+}
+
 /** The enclosed rooms in alphabetical order. */
 export function listRooms(plan: Plan): Room[] {
   return Object.values(plan.rooms)
@@ -37,14 +46,15 @@ export function listRooms(plan: Plan): Room[] {
 export function listRoomSelections(plan: Plan, roomId: string): Selection[] {
   return [
     { type: 'room', roomId },
+    ...listItemSelections(plan, roomId),
     ...listWallSelections(plan, getPlanGeometry(plan).rooms.get(roomId)?.sides ?? []),
   ];
 }
 
-/** The walls that bound no room, with their openings and corners. */
+/** The items in no room, and the walls that bound none, with their openings and corners. */
 export function listSelectionsOutsideRooms(plan: Plan): Selection[] {
   const sides = [...getPlanGeometry(plan).walls]
     .filter(([, { left, right }]) => !left.roomId && !right.roomId)
     .map(([wallId, { left }]) => getMeasuredFaces(plan, wallId)[0] ?? left);
-  return listWallSelections(plan, sides);
+  return [...listItemSelections(plan, null), ...listWallSelections(plan, sides)];
 }

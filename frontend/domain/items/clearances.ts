@@ -4,6 +4,7 @@ import {
   getDotProduct,
   intersectSegments,
   movePoint,
+  roundCoordinate,
   scaleVector,
   type Point,
 } from '@/domain/geometry';
@@ -41,7 +42,7 @@ function findClearance(
   const gapCm = Math.min(...hitDistancesCm) - sizeCm / 2;
   if (gapCm === Infinity || gapCm < -CONTACT_TOLERANCE_CM) return [];
   const start = movePoint(center, direction, sizeCm / 2);
-  const distanceCm = Math.max(0, gapCm);
+  const distanceCm = roundCoordinate(Math.max(0, gapCm));
   return [{ side, start, end: movePoint(start, direction, distanceCm), distanceCm }];
 }
 

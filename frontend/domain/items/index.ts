@@ -9,4 +9,5 @@ export type { ItemSnap } from './snapItem';
 export { compareStackingOrder, getStackingLevels } from './stacking';
 export { deleteItem, setItemVariant, updateItem, type ItemFields } from './updateItem';
 export { getMaxElevationCm } from './verticalPosition';
+export { placeAgainstWall } from './wallPlacement';
 export { describeItemWarning, findItemWarnings, getItemWarnings, type ItemWarning } from './warnings';

@@ -1,5 +1,5 @@
 import type { Bounds, Point } from '@/domain/geometry';
-import { findWallsInBounds, getPlanGeometry, getWallNormal } from '@/domain/plan';
+import { findWallsInBounds, getPlanGeometry, getWallNormal, type WallFace } from '@/domain/plan';
 import type { Plan, Wall } from '@/types/plan';
 
 /** A side of a wall or railing that an item can stand against. */
@@ -12,7 +12,9 @@ export interface SolidFace {
   normal: Point;
 }
 
-const SIDES = ['left', 'right'] as const;
+export function toSolidFace(wall: Wall, { side, start, end }: WallFace): SolidFace {
+  return { key: `${wall.id} ${side}`, wall, start, end, normal: getWallNormal(wall, side) };
+}
 
 /** Both faces of every wall and railing that reaches into `bounds`. */
 export function findSolidFaces(plan: Plan, bounds: Bounds): SolidFace[] {
@@ -20,9 +22,6 @@ export function findSolidFaces(plan: Plan, bounds: Bounds): SolidFace[] {
   return findWallsInBounds(plan, bounds).flatMap((wall) => {
     const geometry = geometries.get(wall.id);
     if (wall.kind === 'divider' || !geometry) return [];
-    return SIDES.map((side) => {
-      const { start, end } = geometry[side];
-      return { key: `${wall.id} ${side}`, wall, start, end, normal: getWallNormal(wall, side) };
-    });
+    return [toSolidFace(wall, geometry.left), toSolidFace(wall, geometry.right)];
   });
 }

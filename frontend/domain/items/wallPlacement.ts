@@ -11,10 +11,11 @@ import {
   roundCoordinate,
   subtractPoints,
 } from '@/domain/geometry';
+import type { WallFace } from '@/domain/plan';
 import type { PlacedItem, Plan } from '@/types/plan';
 
 import { getItemAxes } from './footprint';
-import { findSolidFaces, type SolidFace } from './wallFaces';
+import { findSolidFaces, toSolidFace, type SolidFace } from './wallFaces';
 
 /** The cosine of 1°. */
 export const PARALLEL_COSINE = 0.99985;
@@ -46,6 +47,12 @@ function placeOnFace(item: PlacedItem, face: SolidFace, offsetCm: number): WallP
   const backCenter = movePoint(face.start, getDirection(face.start, face.end), offsetCm);
   const rotationDeg = normalizeAngleDeg(roundCoordinate(getAngleDeg(face.normal) - 90));
   return { face, item: { ...item, ...movePoint(backCenter, face.normal, item.depthCm / 2), rotationDeg } };
+}
+
+/** Turns `item` and moves it straight toward or away from `wallFace` until its back is on it. */
+export function placeAgainstWall(plan: Plan, item: PlacedItem, wallFace: WallFace): PlacedItem {
+  const face = toSolidFace(plan.walls[wallFace.wallId], wallFace);
+  return placeOnFace(item, face, getOffsetOnFace(face, item)).item;
 }
 
 /**

@@ -51,12 +51,27 @@ export function findItemWarnings(plan: Plan, item: PlacedItem, products: Product
 }
 
 interface ItemCacheEntry {
-  /** Everything that the warnings depend on. */
-  inputs: readonly object[];
+  plan: Pick<Plan, 'walls' | 'openings'>;
+  products: ProductIndex;
+  /** The nearby walls, openings and items, on which the warnings depend. */
+  structure: readonly object[];
+  neighbors: readonly PlacedItem[];
   warnings: readonly ItemWarning[];
 }
 
 const itemCache = new WeakMap<PlacedItem, ItemCacheEntry>();
+
+function haveSameMembers(a: readonly object[], b: readonly object[]): boolean {
+  return a === b || (a.length === b.length && a.every((member) => b.includes(member)));
+}
+
+function findNearbyStructure(plan: Plan, item: PlacedItem): object[] {
+  const structure: object[] = [];
+  for (const wall of findWallsInBounds(plan, expandBounds(getItemBounds(item), MAX_SWING_RADIUS_CM))) {
+    structure.push(wall, ...getOpeningsOfWall(plan, wall.id));
+  }
+  return structure;
+}
 
 function getCachedWarnings(
   plan: Plan,
@@ -64,15 +79,17 @@ function getCachedWarnings(
   neighbors: readonly PlacedItem[],
   products: ProductIndex,
 ): readonly ItemWarning[] {
-  const walls = findWallsInBounds(plan, expandBounds(getItemBounds(item), MAX_SWING_RADIUS_CM));
-  const inputs: object[] = [products, ...neighbors];
-  for (const wall of walls) inputs.push(wall, ...getOpeningsOfWall(plan, wall.id));
+  const { walls, openings } = plan;
   const cached = itemCache.get(item);
-  if (cached?.inputs.length === inputs.length && cached.inputs.every((input) => inputs.includes(input))) {
-    return cached.warnings;
-  }
-  const warnings = findItemWarnings(plan, item, products);
-  itemCache.set(item, { inputs, warnings });
+  const hasSameWalls = cached?.plan.walls === walls && cached.plan.openings === openings;
+  const structure = hasSameWalls ? cached.structure : findNearbyStructure(plan, item);
+  const isCurrent =
+    cached?.products === products &&
+    haveSameMembers(cached.structure, structure) &&
+    haveSameMembers(cached.neighbors, neighbors);
+  if (isCurrent && hasSameWalls) return cached.warnings;
+  const warnings = isCurrent ? cached.warnings : findItemWarnings(plan, item, products);
+  itemCache.set(item, { plan: { walls, openings }, products, structure, neighbors, warnings });
   return warnings;
 }
 

@@ -1,9 +1,11 @@
 import type { Bounds, Point } from '@/domain/geometry/types';
 import type { EditLimitReason, EditResult } from '@/domain/plan/types';
+import type { ProductIndex } from '@/types/catalog';
 import type {
   FloorMaterial,
   Opening,
   OpeningStyle,
+  PlacedItem,
   Plan,
   Units,
   Wall,
@@ -27,7 +29,8 @@ export type Selection =
   | { type: 'wall'; wallId: string; side: WallSide }
   | { type: 'corner'; point: Point }
   | { type: 'opening'; openingId: string }
-  | { type: 'room'; roomId: string };
+  | { type: 'room'; roomId: string }
+  | { type: 'item'; itemId: string };
 
 /** A length label on the canvas that opens the keypad when tapped. */
 export type LengthTarget =
@@ -37,6 +40,7 @@ export type LengthTarget =
 /** What a tool reads when it handles an event. All points are plan points. */
 export interface ToolContext {
   plan: Plan;
+  products: ProductIndex;
   units: Units;
   tool: Tool;
   selection: Selection | null;
@@ -82,6 +86,15 @@ export interface FloorPatch {
   color: string | null;
 }
 
+/** A dragged item, followed in `items` by those that stand on it. */
+export interface ItemPreview {
+  items: PlacedItem[];
+  isRotating: boolean;
+  /** The edges that touch a wall or a neighbour, two points each. */
+  snappedEdges: Point[][];
+  warningText: string | null;
+}
+
 /** Everything that the overlay draws for one frame of a drag. */
 export interface DragPreview {
   walls: Wall[];
@@ -100,6 +113,7 @@ export interface DragPreview {
   needsWall: boolean;
   snap: Snap | null;
   limitReason?: EditLimitReason;
+  itemPreview?: ItemPreview;
 }
 
 /** `end` is `null` between the two taps of a measurement. */

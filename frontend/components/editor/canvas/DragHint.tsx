@@ -13,15 +13,21 @@ interface DragHintProps {
   top: number;
   units: Units;
   isSnapping: boolean;
-  needsWall: boolean;
-  limitReason: EditLimitReason | undefined;
+  needsWall?: boolean;
+  limitReason?: EditLimitReason;
+  /** A value that the drag sets, such as an angle. It replaces the hint about snapping. */
+  valueText?: string;
+  warningText?: string | null;
 }
 
-function getHint({ units, isSnapping, needsWall, limitReason }: DragHintProps): {
+function getHint({ units, isSnapping, needsWall, limitReason, valueText, warningText }: DragHintProps): {
   text: string;
   background: ColorRole;
 } {
   if (limitReason) return { text: getLimitMessage(limitReason, units), background: 'warning' };
+  if (warningText)
+    return { text: valueText ? `${valueText} · ${warningText}` : warningText, background: 'warning' };
+  if (valueText) return { text: valueText, background: 'accent' };
   if (needsWall) return { text: 'Drag it onto a wall', background: 'inverse' };
   return isSnapping
     ? { text: 'Hold a second finger to turn snapping off', background: 'inverse' }
@@ -34,7 +40,7 @@ export const DragHint = memo(function DragHint(props: DragHintProps): ReactEleme
   return (
     <View style={[styles.row, { top: props.top + spacing.md }]}>
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
-        <AppText variant="caption" color="onInverse" align="center" style={styles.text}>
+        <AppText testID="drag-hint" variant="caption" color="onInverse" align="center" style={styles.text}>
           {text}
         </AppText>
       </View>

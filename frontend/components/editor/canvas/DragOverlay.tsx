@@ -13,9 +13,11 @@ import {
 } from '@/domain/tools';
 import type { ToolController } from '@/hooks/canvas/ToolController';
 import { useToolState } from '@/hooks/canvas/useToolController';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan, Units } from '@/types/plan';
 
 import { DragHint, HINT_AREA_HEIGHT } from './DragHint';
+import { ItemDragOverlay } from './ItemDragOverlay';
 import { Loupe } from './Loupe';
 import { SnapCaption } from './SnapCaption';
 
@@ -26,6 +28,7 @@ interface DragOverlayProps {
   controller: ToolController;
   viewport: Viewport;
   plan: Plan;
+  products: ProductIndex;
   units: Units;
   insets: ViewInsets;
   hiddenIds: readonly string[];
@@ -33,12 +36,16 @@ interface DragOverlayProps {
 
 /** The feedback of a drag. It renders on every frame, so that the plan under it does not have to. */
 export function DragOverlay(props: DragOverlayProps): ReactElement | null {
-  const { controller, viewport, plan, units, insets, hiddenIds } = props;
+  const { controller, viewport, plan, products, units, insets, hiddenIds } = props;
   const drag = useToolState(controller, (state) => (state.phase === 'dragging' ? state : null));
   const [loupeIndex, setLoupeIndex] = useState(0);
   if (!drag) return null;
 
   const { preview, tape } = drag.frame;
+  if (preview.itemPreview) {
+    return <ItemDragOverlay {...props} preview={preview.itemPreview} isSnapping={drag.pointer.isSnapping} />;
+  }
+
   const { focus, snap, hasLoupe, needsWall, limitReason } = preview;
   const { transform, size } = controller.getView();
   const shapes = drawDragPreview(preview, transform.scale);
@@ -71,6 +78,7 @@ export function DragOverlay(props: DragOverlayProps): ReactElement | null {
           focus={focus}
           viewScale={transform.scale}
           plan={plan}
+          products={products}
           hiddenIds={hiddenIds}
           previewShapes={tape ? [...shapes, ...drawTape(tape)] : shapes}
         />

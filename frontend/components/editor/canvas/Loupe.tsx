@@ -6,6 +6,7 @@ import { lightColors, useTheme } from '@/components/ui';
 import { createStroke, drawPlan, type Shape } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 import { LOUPE_RADIUS_PX } from '@/domain/tools';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan } from '@/types/plan';
 
 const DIAMETER = LOUPE_RADIUS_PX * 2;
@@ -19,6 +20,7 @@ interface LoupeProps {
   focus: Point;
   viewScale: number;
   plan: Plan;
+  products: ProductIndex;
   hiddenIds: readonly string[];
   previewShapes: Shape[];
 }
@@ -48,11 +50,12 @@ export function Loupe({
   focus,
   viewScale,
   plan,
+  products,
   hiddenIds,
   previewShapes,
 }: LoupeProps): ReactElement {
   const { colors } = useTheme();
-  const planShapes = useMemo(() => drawPlan(plan, { hiddenIds }), [plan, hiddenIds]);
+  const planShapes = useMemo(() => drawPlan(plan, { products, hiddenIds }), [plan, products, hiddenIds]);
   const scale = viewScale * MAGNIFICATION;
   const transform = {
     scale,

@@ -4,14 +4,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { PlanView, ScaleBar, useViewport, type PlanViewHandle } from '@/components/editor/viewport';
 import { spacing, useTheme } from '@/components/ui';
-import type { ViewInsets } from '@/domain/drawing';
+import { getContentBounds, type ViewInsets } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
-import { getPlanGeometry } from '@/domain/plan';
 import type { Selection, Tool } from '@/domain/tools';
 import type { CanvasCallbacks } from '@/hooks/canvas/types';
 import { useAutomaticFraming } from '@/hooks/canvas/useAutomaticFraming';
 import { useCanvasGesture } from '@/hooks/canvas/useCanvasGesture';
 import { useHiddenIds, useToolController, useToolState } from '@/hooks/canvas/useToolController';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan, Units } from '@/types/plan';
 
 import { DragOverlay } from './DragOverlay';
@@ -25,6 +25,7 @@ export interface PlanCanvasHandle {
 
 export interface PlanCanvasProps extends CanvasCallbacks {
   plan: Plan;
+  products: ProductIndex;
   units: Units;
   tool: Tool;
   selection: Selection | null;
@@ -37,7 +38,7 @@ export interface PlanCanvasProps extends CanvasCallbacks {
 
 /** The plan under the user's fingers: its drawing, the gestures and the feedback of the active tool. */
 export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
-  const { plan, units, selection, highlightedIds, insets } = props;
+  const { plan, products, units, selection, highlightedIds, isReadOnly, insets } = props;
   const { colors } = useTheme();
   const viewport = useViewport();
   const planViewRef = useRef<PlanViewHandle>(null);
@@ -51,8 +52,7 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
   const isDragging = useToolState(controller, ({ phase }) => phase === 'dragging');
   useAutomaticFraming(viewport, { plan, selection, highlightedIds, insets, isDragging });
 
-  const fitPlan = (isAnimated: boolean) =>
-    viewport.fitBounds(getPlanGeometry(plan).bounds, { insets, isAnimated });
+  const fitPlan = (isAnimated: boolean) => viewport.fitBounds(getContentBounds(plan), { insets, isAnimated });
   useImperativeHandle(ref, () => ({
     fitToScreen: () => fitPlan(true),
     getViewCenter: () => viewport.getViewCenter(insets),
@@ -77,6 +77,8 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
           <PlanView
             ref={planViewRef}
             plan={plan}
+            products={products}
+            isReadOnly={isReadOnly}
             units={units}
             viewport={viewport}
             selection={isDragging ? null : selection}
@@ -89,6 +91,7 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
             controller={controller}
             viewport={viewport}
             plan={plan}
+            products={products}
             units={units}
             insets={insets}
             hiddenIds={hiddenIds}

@@ -5,9 +5,11 @@ import Svg from 'react-native-svg';
 import { useTheme } from '@/components/ui';
 import {
   drawHighlights,
+  drawItemWarnings,
   drawPlan,
   drawSelection,
   findLabelAt,
+  findSelectedItem,
   getSelectionHandles,
   getSelectionIds,
   getTextureBounds,
@@ -15,12 +17,15 @@ import {
   needsDetailRegion,
 } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
+import { EMPTY_PRODUCT_INDEX } from '@/domain/items';
 import type { LengthTarget, Selection } from '@/domain/tools/types';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan, Units } from '@/types/plan';
 
 import { DimensionPaths } from './DimensionPaths';
 import { Grid } from './Grid';
 import { Handle } from './Handle';
+import { ItemHandle } from './ItemHandle';
 import { LabelLayer } from './LabelLayer';
 import { layerStyles } from './layerStyles';
 import { useDetailRegion } from './useDetailRegion';
@@ -34,12 +39,15 @@ export interface PlanViewHandle {
 
 export interface PlanViewProps {
   plan: Plan;
+  products?: ProductIndex;
   units: Units;
   viewport: Viewport;
   selection: Selection | null;
   /** Entities that an overlay draws instead. For a room only the label is hidden. */
   hiddenIds?: readonly string[];
   highlightedIds?: readonly string[];
+  /** Leaves out the selected item's rotation handle and the warnings, which call for an edit. */
+  isReadOnly?: boolean;
   ref?: Ref<PlanViewHandle>;
 }
 
@@ -48,21 +56,27 @@ const NO_IDS: readonly string[] = [];
 /** The grid, the plan, its labels and the selection. It fills its parent and takes no touches. */
 export const PlanView = memo(function PlanView({
   plan,
+  products = EMPTY_PRODUCT_INDEX,
   units,
   viewport,
   selection: requestedSelection,
   hiddenIds = NO_IDS,
   highlightedIds = NO_IDS,
+  isReadOnly = false,
   ref,
 }: PlanViewProps): ReactElement {
   const { colors } = useTheme();
   const region = useDetailRegion(viewport, needsDetailRegion(plan));
   const isSelectionHidden = getSelectionIds(plan, requestedSelection).some((id) => hiddenIds.includes(id));
   const selection = isSelectionHidden ? null : requestedSelection;
+  const selectedItem = findSelectedItem(plan, selection);
 
   const planShapes = useMemo(
-    () => drawPlan(plan, { hiddenIds, textureBounds: getTextureBounds(plan, region) }),
-    [plan, hiddenIds, region],
+    () => [
+      ...drawPlan(plan, { products, hiddenIds, textureBounds: getTextureBounds(plan, region) }),
+      ...(isReadOnly ? [] : drawItemWarnings(plan, products, hiddenIds)),
+    ],
+    [plan, products, hiddenIds, region, isReadOnly],
   );
   const shapes = useMemo(
     () => [...planShapes, ...drawHighlights(plan, highlightedIds), ...drawSelection(plan, selection)],
@@ -94,6 +108,7 @@ export const PlanView = memo(function PlanView({
       {getSelectionHandles(plan, selection).map(({ point }, index) => (
         <Handle key={index} viewport={viewport} point={point} testID="selection-handle" />
       ))}
+      {selectedItem && !isReadOnly && <ItemHandle viewport={viewport} item={selectedItem} />}
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { getRoomLabelFonts, type RoomLabel } from '@/domain/drawing';
@@ -16,6 +16,7 @@ export function RoomLabelText({
   const { nameFont, areaFont } = getRoomLabelFonts(label.name, label.isCompact);
   return (
     <AnchoredBox box={label} scale={scale} testID={label.key}>
+      {label.plateColor !== null && <View style={[styles.plate, { backgroundColor: label.plateColor }]} />}
       {label.name !== null && (
         <Text
           allowFontScaling={false}
@@ -37,6 +38,7 @@ export function RoomLabelText({
 }
 
 const styles = StyleSheet.create({
+  plate: { position: 'absolute', top: -1, right: 0, bottom: -1, left: 0, borderRadius: 6, opacity: 0.82 },
   name: { fontWeight: '600', maxWidth: '100%' },
   area: { fontWeight: '400' },
 });

@@ -24,7 +24,7 @@ const AVOIDANCE_STEPS = [0.25, 0.5, 0.75];
 const POLYLABEL_PRECISION_RATIO = 0.07;
 
 /** The least view scale at which a box centred on `center` crosses no edge of `rings`. */
-function getClearScale(center: Point, { widthPx, heightPx }: BoxSize, rings: Rings): number {
+export function getClearScale(center: Point, { widthPx, heightPx }: BoxSize, rings: Rings): number {
   // In units of the box's half size the box is a square, and the separating axes give its largest size.
   let clearance = Infinity;
   for (const ring of rings) {

@@ -1,9 +1,11 @@
+import { getWholeFace, type WholeFace } from '@/domain/edits';
 import { movePoint } from '@/domain/geometry';
 import {
   getBodyThickness,
   getMeasuredFaces,
   getOffsetOnWall,
   getOpeningsOfWall,
+  getOpeningSpan,
   getOppositeSide,
   getPlanGeometry,
   getWallDirection,
@@ -37,6 +39,8 @@ interface Placement {
   room: { floorColor: string; widthCm: number } | null;
 }
 
+type DoorSpan = Pick<Opening, 'offsetCm' | 'widthCm'>;
+
 /** The short side of the rectangle that has this room's area and perimeter. */
 function estimateRoomWidthCm({ floorAreaCm2, perimeterCm }: RoomGeometry): number {
   const quarterCm = perimeterCm / 4;
@@ -44,39 +48,72 @@ function estimateRoomWidthCm({ floorAreaCm2, perimeterCm }: RoomGeometry): numbe
 }
 
 /** Beyond the wall where that is outside the building, and otherwise in front of the face. */
-function getPlacement(plan: Plan, face: WallFace): Placement {
+function getPlacement(plan: Plan, face: WholeFace): Placement {
   const { walls, rooms } = getPlanGeometry(plan);
-  const farSide = getOppositeSide(face.side);
-  if (walls.get(face.wallId)?.[farSide].roomId === null) return { side: farSide, room: null };
+  const isOuterWall = face.segments.every(({ wallId, side }) => walls.get(wallId)?.[getOppositeSide(side)].roomId === null);
+  if (isOuterWall) return { side: getOppositeSide(face.side), room: null };
   const roomGeometry = face.roomId === null ? undefined : rooms.get(face.roomId);
   if (face.roomId === null || !roomGeometry) return { side: face.side, room: null };
   const { floorColor } = plan.rooms[face.roomId];
   return { side: face.side, room: { floorColor, widthCm: estimateRoomWidthCm(roomGeometry) } };
 }
 
-function getDimensionOptions(wall: Wall, face: WallFace, side: WallSide, units: Units): DimensionOptions {
-  const lock = wall.lockedLength;
+/** The longest segment carries the label of a whole face. */
+function getLabeledSegment({ segments }: WholeFace): WallFace {
+  return segments.reduce((longest, segment) => {
+    const differenceCm = segment.clearLengthCm - longest.clearLengthCm;
+    return differenceCm > 0 || (differenceCm === 0 && segment.wallId < longest.wallId) ? segment : longest;
+  });
+}
+
+function isFaceLocked(plan: Plan, face: WholeFace): boolean {
+  return face.segments.some(({ wallId, side }) => {
+    const lock = plan.walls[wallId].lockedLength;
+    return lock?.side === side && Math.abs(lock.lengthCm - face.clearLengthCm) <= LOCK_TOLERANCE_CM;
+  });
+}
+
+function getDimensionOptions(plan: Plan, face: WholeFace, side: WallSide, units: Units): DimensionOptions {
+  const wall = plan.walls[face.wallId];
   return {
     start: face.start,
     end: face.end,
     text: formatLength(face.clearLengthCm, units),
     side,
     clearanceCm: (side === face.side ? 0 : getBodyThickness(wall)) + getPaintBandWidthCm(wall, side),
-    isLocked: lock?.side === face.side && Math.abs(lock.lengthCm - face.clearLengthCm) <= LOCK_TOLERANCE_CM,
+    isLocked: isFaceLocked(plan, face),
   };
 }
 
-function toLengthLabel(dimension: Dimension, { wallId, side }: WallFace): LengthLabel {
+function toLengthLabel(dimension: Dimension, face: WholeFace): LengthLabel {
+  const { wallId, side } = getLabeledSegment(face);
   return {
     ...dimension,
     type: 'length',
     key: `length-label-${wallId}-${side}`,
-    target: { type: 'wallFace', wallId, side },
+    target: { type: 'wallFace', wallId: face.wallId, side: face.side },
   };
 }
 
+/** The doors of `face` that swing to `side`, as ascending offsets along the wall `face.wallId`. */
+function getDoorSpans(plan: Plan, face: WholeFace, side: WallSide): DoorSpan[] {
+  return face.segments
+    .flatMap((segment) => {
+      const swingSide = side === face.side ? segment.side : getOppositeSide(segment.side);
+      return getOpeningsOfWall(plan, segment.wallId).filter(
+        ({ type, style, swingDirection }) => type === 'door' && style !== 'doorway' && swingDirection === swingSide,
+      );
+    })
+    .map((door) => {
+      const { start, end } = getOpeningSpan(plan.walls[door.wallId], door);
+      const offsetsCm = [start, end].map((point) => getOffsetOnWall(plan.walls[face.wallId], point));
+      return { offsetCm: Math.min(...offsetsCm), widthCm: door.widthCm };
+    })
+    .sort((a, b) => a.offsetCm - b.offsetCm);
+}
+
 /** Moves the text to the middle of the longest part of the line that no door in `doors` swings over. */
-function avoidDoors(dimension: Dimension, wall: Wall, doors: readonly Opening[]): Dimension {
+function avoidDoors(dimension: Dimension, wall: Wall, doors: readonly DoorSpan[]): Dimension {
   if (doors.length === 0) return dimension;
   const lineStartCm = getOffsetOnWall(wall, dimension.line.start);
   const lineEndCm = getOffsetOnWall(wall, dimension.line.end);
@@ -95,15 +132,11 @@ function avoidDoors(dimension: Dimension, wall: Wall, doors: readonly Opening[])
 
 function createFaceLabel(
   wall: Wall,
-  face: WallFace,
-  { side, room }: Placement,
-  openings: readonly Opening[],
-  units: Units,
+  face: WholeFace,
+  { room }: Placement,
+  doors: readonly DoorSpan[],
+  options: DimensionOptions,
 ): LengthLabel {
-  const options = getDimensionOptions(wall, face, side, units);
-  const doors = openings.filter(
-    ({ type, style, swingDirection }) => type === 'door' && style !== 'doorway' && swingDirection === side,
-  );
   const dimension = avoidDoors(
     room
       ? createPlainDimension(
@@ -128,14 +161,17 @@ export function canWallHoldLabel({ left, right }: WallGeometry, scale: number): 
   return Math.max(left.clearLengthCm, right.clearLengthCm) * scale >= MIN_LABEL_WIDTH_PX;
 }
 
-/** A plain label for each measured face of a wall. */
-export function getFaceLabels(plan: Plan, wall: Wall, units: Units): LengthLabel[] {
-  const openings = getOpeningsOfWall(plan, wall.id);
+/** A plain label for each whole face that `wall` labels, unless one of its segments is in `skippedIds`. */
+export function getFaceLabels(plan: Plan, wall: Wall, units: Units, skippedIds: ReadonlySet<string>): LengthLabel[] {
   return getMeasuredFaces(plan, wall.id)
-    .filter((face) => face.clearLengthCm > 0)
+    .map((face) => getWholeFace(plan, face))
+    .filter((face) => face.clearLengthCm > 0 && getLabeledSegment(face).wallId === wall.id)
+    .filter(({ segments }) => !segments.some(({ wallId }) => skippedIds.has(wallId)))
     .map((face) => {
       const placement = getPlacement(plan, face);
-      const label = getCachedLabel[face.side](wall, face, placement, openings, units);
+      const doors = getDoorSpans(plan, face, placement.side);
+      const options = getDimensionOptions(plan, face, placement.side, units);
+      const label = getCachedLabel[face.side](wall, face, placement, doors, options);
       // Inside a room its width bounds the scale. Outside, any wall of the plan can be in the way.
       const clearanceScale = placement.room ? 0 : getWallClearanceScale(plan, wall.id, label);
       return clearanceScale > label.minScale ? { ...label, minScale: clearanceScale } : label;
@@ -145,8 +181,9 @@ export function getFaceLabels(plan: Plan, wall: Wall, units: Units): LengthLabel
 /** The pill of a selected wall. A side that is not measured shows the length of the side that is. */
 export function getSelectedFaceLabels(plan: Plan, wall: Wall, side: WallSide, units: Units): LengthLabel[] {
   const faces = getMeasuredFaces(plan, wall.id);
-  const face = faces.find((candidate) => candidate.side === side) ?? faces.at(0);
-  if (!face) return [];
-  const options = getDimensionOptions(wall, face, getPlacement(plan, face).side, units);
+  const measuredFace = faces.find((candidate) => candidate.side === side) ?? faces.at(0);
+  if (!measuredFace) return [];
+  const face = getWholeFace(plan, measuredFace);
+  const options = getDimensionOptions(plan, face, getPlacement(plan, face).side, units);
   return [toLengthLabel(createPillDimension(options), face)];
 }

@@ -6,11 +6,12 @@ import type { Plan, Units } from '@/types/plan';
 import type { DetailRegion } from '../detailRegion';
 import { getFloorBounds } from '../floor';
 import { MAX_SCALE } from '../viewTransform';
+import { getClearanceLabels } from './clearanceLabels';
 import { resolveCollisions } from './collision';
 import { getDistanceLabels } from './distanceLabels';
 import { canWallHoldLabel, getFaceLabels, getSelectedFaceLabels } from './faceLabels';
 import { canRoomHoldLabel, getRoomLabel } from './roomLabels';
-import type { Label, LengthLabel } from './types';
+import type { Label } from './types';
 
 export interface LabelLayoutOptions {
   units: Units;
@@ -22,7 +23,10 @@ export interface LabelLayoutOptions {
 
 export const MAX_REGION_LABEL_COUNT = 140;
 
-function getSelectionLabels(plan: Plan, selection: Selection | null, units: Units): LengthLabel[] {
+function getSelectionLabels(plan: Plan, selection: Selection | null, units: Units): Label[] {
+  if (selection?.type === 'item' && selection.itemId in plan.items) {
+    return getClearanceLabels(plan, plan.items[selection.itemId], units);
+  }
   if (selection?.type === 'wall' && selection.wallId in plan.walls) {
     return getSelectedFaceLabels(plan, plan.walls[selection.wallId], selection.side, units);
   }
@@ -50,7 +54,7 @@ function getEntityLabels(
   for (const wall of region ? findWallsInBounds(plan, region.bounds) : Object.values(plan.walls)) {
     const geometry = walls.get(wall.id);
     if (skippedIds.has(wall.id) || !geometry || !canWallHoldLabel(geometry, maxScale)) continue;
-    labels.push(...getFaceLabels(plan, wall, units));
+    labels.push(...getFaceLabels(plan, wall, units, skippedIds));
   }
   return labels.filter((label) => label.minScale <= maxScale);
 }

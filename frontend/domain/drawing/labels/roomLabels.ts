@@ -1,10 +1,20 @@
+import { expandBounds, getBounds } from '@/domain/geometry';
+import {
+  CONTACT_TOLERANCE_CM,
+  EMPTY_PRODUCT_INDEX,
+  findItemsInBounds,
+  getItemBounds,
+  getItemRole,
+} from '@/domain/items';
 import { getOpeningsOfWall, type RoomGeometry } from '@/domain/plan';
 import { formatArea } from '@/domain/units';
-import type { Opening, Plan, Room, Units, Wall } from '@/types/plan';
+import type { Opening, PlacedItem, Plan, Room, Units, Wall } from '@/types/plan';
 
 import { getDoorSwingPolygons } from '../doorSymbol';
 import { memoizeByEntity } from '../entityCache';
+import { getFloorBounds } from '../floor';
 import { getFloorInks } from '../floorInks';
+import { avoidObstacles, type LabelObstacle } from './avoidItems';
 import { findBoxPosition, OVERVIEW_SCALE, type BoxSize } from './boxPosition';
 import type { RoomLabel } from './types';
 import { estimateTextWidthPx, getRoomLabelFonts } from './typography';
@@ -20,6 +30,11 @@ const ROTATION_GAIN_RATIO = 0.7;
 /** The box of the shortest area text. A room with less floor on screen than this holds no label. */
 const MIN_LABEL_AREA_PX2 = 36 * 11;
 
+const RUG_WEIGHT = 0.35;
+const SWING_WEIGHT = 0.35;
+/** Among furniture, compact type is used if it lowers the cost of the label's position by more than this. */
+const COMPACT_TYPE_COST_CM = 100;
+
 function measureLabel(name: string | null, areaText: string, isCompact: boolean): BoxSize {
   const { nameFont, areaFont } = getRoomLabelFonts(name, isCompact);
   const nameWidthPx = name ? Math.min(MAX_NAME_WIDTH_PX, estimateTextWidthPx(name, nameFont)) : 0;
@@ -29,12 +44,20 @@ function measureLabel(name: string | null, areaText: string, isCompact: boolean)
   };
 }
 
+function getTurnedSize(size: BoxSize, angleDeg: number): BoxSize {
+  return angleDeg === 0 ? size : { widthPx: size.heightPx, heightPx: size.widthPx };
+}
+
 /** Regular type if it fits in an overview, otherwise compact type, turned if that helps much. */
 function chooseLayout(name: string | null, areaText: string, floorRings: Rings, swings: Rings): Layout {
   const createLayout = (isCompact: boolean, angleDeg: 0 | -90): Layout => {
     const size = measureLabel(name, areaText, isCompact);
-    const footprint = angleDeg === 0 ? size : { widthPx: size.heightPx, heightPx: size.widthPx };
-    return { ...size, ...findBoxPosition(footprint, floorRings, swings), angleDeg, isCompact };
+    return {
+      ...size,
+      ...findBoxPosition(getTurnedSize(size, angleDeg), floorRings, swings),
+      angleDeg,
+      isCompact,
+    };
   };
   const regular = createLayout(false, 0);
   if (regular.minScale <= OVERVIEW_SCALE) return regular;
@@ -58,7 +81,44 @@ const getCachedLabel = memoizeByEntity(
       areaText,
       color: inks.primary,
       areaColor: name === null ? inks.primary : inks.secondary,
+      plateColor: null,
     };
+  },
+);
+
+function toObstacle(item: PlacedItem): LabelObstacle {
+  return {
+    ...getItemBounds(item),
+    weight: getItemRole(item, EMPTY_PRODUCT_INDEX) === 'rug' ? RUG_WEIGHT : 1,
+  };
+}
+
+/** `label` moved to the clearest floor between `items`. */
+const getFurnishedLabel = memoizeByEntity(
+  (
+    label: RoomLabel,
+    floorColor: string,
+    floorRings: Rings,
+    swings: Rings,
+    items: PlacedItem[],
+  ): RoomLabel => {
+    const obstacles = [
+      ...items.map(toObstacle),
+      ...swings.map((swing) => ({ ...getBounds(swing), weight: SWING_WEIGHT })),
+    ];
+    const moveLabel = (sized: RoomLabel): { label: RoomLabel; costCm: number } => {
+      const size = getTurnedSize(sized, sized.angleDeg);
+      const { anchor, minScale, costCm } = avoidObstacles(sized, size, floorRings, obstacles);
+      return { label: { ...sized, anchor, minScale, plateColor: floorColor }, costCm };
+    };
+    const moved = moveLabel(label);
+    if (label.isCompact || moved.costCm <= COMPACT_TYPE_COST_CM) return moved.label;
+    const compact = moveLabel({
+      ...label,
+      ...measureLabel(label.name, label.areaText, true),
+      isCompact: true,
+    });
+    return compact.costCm + COMPACT_TYPE_COST_CM < moved.costCm ? compact.label : moved.label;
   },
 );
 
@@ -79,5 +139,9 @@ export function getRoomLabel(plan: Plan, room: Room, geometry: RoomGeometry, uni
       if (opening.swingDirection === side) swings.push(...getCachedSwings(opening, plan.walls[wallId]));
     }
   }
-  return getCachedLabel(room, geometry.floorRings, geometry.floorAreaCm2, swings, units);
+  const label = getCachedLabel(room, geometry.floorRings, geometry.floorAreaCm2, swings, units);
+  const items = findItemsInBounds(plan, expandBounds(getFloorBounds(geometry), -CONTACT_TOLERANCE_CM));
+  return items.length > 0
+    ? getFurnishedLabel(label, room.floorColor, geometry.floorRings, swings, items)
+    : label;
 }

@@ -40,6 +40,12 @@ export interface LengthLabel extends Dimension {
   readonly target: LengthTarget;
 }
 
+/** The gap between an item and a wall. */
+export interface ClearanceLabel extends Dimension {
+  readonly type: 'clearance';
+  readonly key: string;
+}
+
 export interface RoomLabel extends LabelBox {
   readonly type: 'room';
   readonly key: string;
@@ -49,6 +55,8 @@ export interface RoomLabel extends LabelBox {
   readonly areaColor: string;
   /** Set for a small room, whose label uses smaller type. */
   readonly isCompact: boolean;
+  /** The floor colour, for a plate that keeps the text readable over furniture. `null` in an empty room. */
+  readonly plateColor: string | null;
 }
 
-export type Label = LengthLabel | RoomLabel;
+export type Label = LengthLabel | ClearanceLabel | RoomLabel;

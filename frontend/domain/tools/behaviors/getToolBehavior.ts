@@ -1,15 +1,12 @@
 import { startRoomDrawing } from '../drags/drawRoom';
 import { startWallDrawing } from '../drags/drawWall';
-import type { ToolBehavior, ToolContext } from '../types';
+import type { Tool, ToolBehavior, ToolContext } from '../types';
 import { measureBehavior } from './measureBehavior';
 import { createOpeningBehavior } from './openingBehavior';
 import { createPaintBehavior } from './paintBehavior';
-import { selectBehavior } from './selectBehavior';
+import { selectBehavior, startSelectedItemDrag } from './selectBehavior';
 
-export function getToolBehavior({ tool, isReadOnly }: ToolContext): ToolBehavior {
-  if (tool.name === 'measure') return measureBehavior;
-  if (isReadOnly) return { ...selectBehavior, startDrag: () => null };
-
+function getEditingBehavior(tool: Exclude<Tool, { name: 'measure' }>): ToolBehavior {
   switch (tool.name) {
     case 'select':
       return selectBehavior;
@@ -26,4 +23,16 @@ export function getToolBehavior({ tool, isReadOnly }: ToolContext): ToolBehavior
     case 'paint':
       return createPaintBehavior(tool.color, tool.floorMaterial);
   }
+}
+
+/** A product can be added in any tool, so the selected item drags in all that edit. */
+export function getToolBehavior({ tool, isReadOnly }: ToolContext): ToolBehavior {
+  if (tool.name === 'measure') return measureBehavior;
+  if (isReadOnly) return { ...selectBehavior, startDrag: () => null };
+  const behavior = getEditingBehavior(tool);
+  return {
+    ...behavior,
+    startDrag: (context, point, tape) =>
+      startSelectedItemDrag(context, point) ?? behavior.startDrag(context, point, tape),
+  };
 }

@@ -1,12 +1,15 @@
+import { findSelectedItem } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 
 import { startCornerMove } from '../drags/moveCorner';
+import { startItemMove, startItemRotation } from '../drags/moveItem';
 import { startSolidBlockMove } from '../drags/moveSolidBlock';
 import { startWallMove } from '../drags/moveWall';
 import { startOpeningMove } from '../drags/positionOpening';
 import { startOpeningResize } from '../drags/resizeOpening';
 import { findHandle } from '../hitTesting/findHandle';
 import { findHits, getSelectionKey } from '../hitTesting/findHits';
+import { findItemHits, isOnRotationHandle } from '../hitTesting/findItemHits';
 import { resolveTap } from '../hitTesting/resolveTap';
 import type { Drag, Selection, ToolBehavior, ToolContext } from '../types';
 
@@ -30,6 +33,14 @@ export function startOpeningDrag(context: ToolContext, point: Point): Drag | nul
   return grabbed?.type === 'opening' ? startOpeningMove(point, grabbed.openingId) : null;
 }
 
+/** The drag that turns or moves the selected item. It wins over whatever else is under `point`. */
+export function startSelectedItemDrag(context: ToolContext, point: Point): Drag | null {
+  const item = findSelectedItem(context.plan, context.selection);
+  if (!item || item.locked) return null;
+  if (isOnRotationHandle(context, point)) return startItemRotation(point, item.id);
+  return findItemHits(context, point).some((hit) => hit.item === item) ? startItemMove(point, item.id) : null;
+}
+
 export const selectBehavior: ToolBehavior = {
   handleTap: (context, point) => ({ effects: [resolveTap(context, point)] }),
 
@@ -42,6 +53,9 @@ export const selectBehavior: ToolBehavior = {
     const grabbed = findGrabbedSelection(context, point);
     if (grabbed?.type === 'corner') return startCornerMove(point, grabbed.point);
     if (grabbed?.type === 'wall') return startWallMove(point, grabbed.wallId);
+    if (grabbed?.type === 'item') {
+      return context.plan.items[grabbed.itemId].locked ? null : startItemMove(point, grabbed.itemId);
+    }
     return grabbed?.type === 'room' ? startSolidBlockMove(point, grabbed.roomId) : null;
   },
 };

@@ -15,6 +15,7 @@ import type { Opening, Wall } from '@/types/plan';
 
 import { findNearbyWalls, getDistanceToWall } from '../snapping/snapTargets';
 import type { Selection, ToolContext } from '../types';
+import { findItemHits } from './findItemHits';
 import { getTouchedSide } from './wallSide';
 
 /** With the wall's own thickness this makes a target of about 44 points. */
@@ -32,7 +33,7 @@ export interface Hit {
   selection: Selection;
   /** 0 for a touch on the thing itself. */
   distancePx: number;
-  /** The wall whose body was touched, or `null` for a door swing or a floor. */
+  /** The wall whose body was touched, or `null` for an item, a door swing or a floor. */
   wall: Wall | null;
 }
 
@@ -44,6 +45,8 @@ export function getSelectionKey(selection: Selection): string {
       return selection.openingId;
     case 'room':
       return selection.roomId;
+    case 'item':
+      return selection.itemId;
     case 'corner':
       return `${selection.point.x},${selection.point.y}`;
   }
@@ -102,6 +105,9 @@ export function findHits(context: ToolContext, point: Point): Hit[] {
     wall,
   }));
   hits.push(...findSwingHits(context, point));
+  for (const { item, distancePx } of findItemHits(context, point)) {
+    hits.push({ selection: { type: 'item', itemId: item.id }, distancePx, wall: null });
+  }
   const room = findRoomAt(context.plan, point);
   if (room?.kind === 'solid')
     hits.push({ selection: { type: 'room', roomId: room.id }, distancePx: 0, wall: null });

@@ -1,7 +1,16 @@
-import { createFill, createStroke, drawPreview, type Shape } from '@/domain/drawing';
+import {
+  createFill,
+  createStroke,
+  drawItemOutline,
+  drawItemPreview,
+  drawPreview,
+  drawWarningMarks,
+  type Shape,
+} from '@/domain/drawing';
 import { movePoint } from '@/domain/geometry';
+import type { ProductIndex } from '@/types/catalog';
 
-import type { DragPreview, Tape } from '../types';
+import type { DragPreview, ItemPreview, Tape } from '../types';
 
 /** Longer than the diagonal of any screen. */
 const GUIDE_HALF_LENGTH_PX = 1800;
@@ -17,6 +26,18 @@ export function drawDragPreview(preview: DragPreview, scale: number): Shape[] {
     ...(tintedRing ? [createFill([tintedRing], 'accent', 0.12)] : []),
     ...drawPreview(preview),
     ...(guideLines.length > 0 ? [createStroke(guideLines, 'guide', { widthPx: 1.5, dashPx: [5, 4] })] : []),
+  ];
+}
+
+/** The shapes of a frame of an item's drag, in painting order. */
+export function drawItemDrag(
+  { items, snappedEdges, warningText }: ItemPreview,
+  products: ProductIndex,
+): Shape[] {
+  return [
+    ...drawItemPreview(items, products),
+    ...(warningText ? drawWarningMarks([items[0]], products) : drawItemOutline(items[0])),
+    ...(snappedEdges.length > 0 ? [createStroke(snappedEdges, 'guide', { widthPx: 3.5 })] : []),
   ];
 }
 

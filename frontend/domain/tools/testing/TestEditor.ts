@@ -1,4 +1,5 @@
 import { scaleVector, type Point } from '@/domain/geometry';
+import { EMPTY_PRODUCT_INDEX } from '@/domain/items';
 import { EMPTY_PLAN } from '@/domain/plan';
 import type { EditResult } from '@/domain/plan/types';
 
@@ -22,6 +23,7 @@ export class TestEditor {
   constructor(context: Partial<ToolContext> = {}) {
     this.context = {
       plan: EMPTY_PLAN,
+      products: EMPTY_PRODUCT_INDEX,
       units: 'metric',
       tool: { name: 'select' },
       selection: null,

@@ -62,7 +62,7 @@ export function RoomOutlineSheet({ sheet: { roomId } }: { sheet: SheetOfType<'ro
     <>
       <EditorSheetHeader
         title={getRoomName(plan.rooms[roomId])}
-        subtitle="Floor, walls, doors, windows and corners"
+        subtitle="Floor, furniture, walls, doors and windows"
       />
       <SelectionList selections={listRoomSelections(plan, roomId)} />
     </>
