@@ -1,10 +1,10 @@
 """Lists and searches the products."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from functools import reduce
 from operator import add
 
-from sqlalchemy import func, select
+from sqlalchemy import func, literal, select
 from sqlmodel import Session
 
 from roomwright.catalog.products import PRODUCTS, load_products
@@ -13,7 +13,7 @@ from roomwright.catalog.search.chips import create_chips
 from roomwright.catalog.search.criteria import SearchCriteria
 from roomwright.catalog.search.interpreter import interpret_query
 from roomwright.catalog.search.ranking import Condition, Ranking, create_ranking
-from roomwright.catalog.search.words import find_nearest_words
+from roomwright.catalog.search.words import find_known_words, find_nearest_words, split_words
 from roomwright.catalog.taxonomy import COLORS
 
 MAX_NEAREST_MATCH_COUNT = 48
@@ -22,19 +22,15 @@ MAX_NEAREST_MATCH_COUNT = 48
 def list_products(session: Session, parameters: ProductQuery) -> ProductPage:
     criteria, keywords = _understand_query(session, parameters)
     ranking = create_ranking(criteria, keywords)
-    conditions = [*_list_filters(parameters), *ranking.scope]
+    total_count, ids = _load_page(session, ranking, parameters)
 
-    is_understood = bool(criteria.understood) or not parameters.query.strip()
-    exact_conditions = [*conditions, *ranking.requirements]
-    total_count = _count_products(session, exact_conditions) if is_understood else 0
-    is_nearest_match = total_count == 0 and bool(parameters.query.strip())
+    is_nearest_match = bool(parameters.query.strip()) and not (total_count and criteria.understood)
     if is_nearest_match:
-        total_count = min(_count_products(session, conditions), MAX_NEAREST_MATCH_COUNT)
-    else:
-        conditions = exact_conditions
+        total_count, ids = _load_page(session, ranking.relax(), parameters)
+        total_count = min(total_count, MAX_NEAREST_MATCH_COUNT)
+        ids = ids[: max(0, total_count - parameters.cursor)]
 
-    end = min(parameters.cursor + parameters.limit, total_count)
-    ids = _load_page_ids(session, conditions, ranking, parameters, end)
+    end = parameters.cursor + len(ids)
     return ProductPage(
         products=list(load_products(session, ids).values()),
         total_count=total_count,
@@ -49,15 +45,17 @@ def _understand_query(
     session: Session, parameters: ProductQuery
 ) -> tuple[SearchCriteria, list[str]]:
     """Return the criteria and the keywords. A word that no product has is left out."""
-    nearest_words = find_nearest_words(session, parameters.query)
-    catalog_words = {typed for typed, word in nearest_words.items() if typed == word}
-    criteria = interpret_query(parameters.query, parameters.units, catalog_words)
+    query = parameters.query
+    known_words = find_known_words(session, split_words(query))
+    criteria = interpret_query(query, parameters.units, known_words)
+    words_by_span = {span: split_words(query[slice(*span)]) for span in criteria.keyword_spans}
+    unknown_words = {word for words in words_by_span.values() for word in words} - known_words
+    matches = {word: word for word in known_words} | find_nearest_words(session, unknown_words)
     keywords = []
-    for span in criteria.keyword_spans:
-        typed_words = parameters.query[slice(*span)].lower().split()
-        if text := " ".join(nearest_words.get(word, "") for word in typed_words).strip():
-            keywords.append(text)
-            criteria.add_understanding(SearchChipKind.KEYWORD, text.capitalize(), span)
+    for span, words in words_by_span.items():
+        if keyword := " ".join(matches[word] for word in words if word in matches):
+            keywords.append(keyword)
+            criteria.add_understanding(SearchChipKind.KEYWORD, keyword.capitalize(), span)
     return criteria, keywords
 
 
@@ -73,24 +71,24 @@ def _list_filters(parameters: ProductQuery) -> Iterator[Condition]:
         yield PRODUCTS.c.free_tier
 
 
-def _count_products(session: Session, conditions: Sequence[Condition]) -> int:
-    query = select(func.count()).select_from(PRODUCTS).where(*conditions)
-    return session.connection().execute(query).scalar_one()
-
-
-def _load_page_ids(
-    session: Session,
-    conditions: Sequence[Condition],
-    ranking: Ranking,
-    parameters: ProductQuery,
-    end: int,
-) -> Sequence[str]:
-    if end <= parameters.cursor:
-        return []
-    query = select(PRODUCTS.c.id).where(*conditions)
-    if ranking.scores:
-        query = query.order_by(reduce(add, ranking.scores).desc())
-    if parameters.free_first:
-        query = query.order_by(PRODUCTS.c.free_tier.desc())
-    query = query.order_by(PRODUCTS.c.display_order, PRODUCTS.c.id).slice(parameters.cursor, end)
-    return session.connection().execute(query).scalars().all()
+def _load_page(
+    session: Session, ranking: Ranking, parameters: ProductQuery
+) -> tuple[int, list[str]]:
+    """Return the number of matches and the ids of one page, from one scan of the products."""
+    score = reduce(add, ranking.scores, literal(0)).label("score")
+    matches = (
+        select(PRODUCTS.c.id, score, PRODUCTS.c.free_tier, PRODUCTS.c.display_order)
+        .where(*_list_filters(parameters), *ranking.scope, *ranking.requirements)
+        .cte()
+    )
+    free_first = [matches.c.free_tier.desc()] if parameters.free_first else []
+    page = (
+        select(matches.c.id)
+        .order_by(matches.c.score.desc(), *free_first, matches.c.display_order, matches.c.id)
+        .offset(parameters.cursor)
+        .limit(parameters.limit)
+    )
+    count = select(func.count()).select_from(matches)
+    query = select(count.scalar_subquery(), func.array(page.scalar_subquery()))
+    total_count, ids = session.connection().execute(query).one()
+    return total_count, ids

@@ -2,12 +2,17 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from itertools import groupby
+from itertools import groupby, product
 
 from roomwright.catalog.search.mentions import Mention
 from roomwright.catalog.search.vocabulary import Term, TermKind, get_vocabulary, normalize_word
 
-CLAUSE_SEPARATORS = (TermKind.CONNECTOR, TermKind.PART_CONNECTOR, TermKind.NEGATION)
+CLAUSE_SEPARATORS = (
+    TermKind.CONNECTOR,
+    TermKind.CONJUNCTION,
+    TermKind.PART_CONNECTOR,
+    TermKind.NEGATION,
+)
 
 
 @dataclass(frozen=True)
@@ -50,13 +55,13 @@ def _narrow_noun(noun: Mention, term: Term, mentions: Sequence[Mention]) -> Head
     return HeadNoun(term, (noun,))
 
 
-def _find_compound(other: Mention, noun: Mention, _: Term) -> Term | None:
-    modifiers = ["".join(other.words)]
+def _find_compound(other: Mention, noun: Mention, term: Term) -> Term | None:
+    modifiers = ["".join(other.words), other.words[-1]]
     if other.term and other.term.kind is TermKind.ROOM:
         modifiers.append(normalize_word(other.term.id))
-    for modifier in modifiers:
-        compound = get_vocabulary().terms.get(modifier + "".join(noun.words))
-        if compound and compound.kind is TermKind.NOUN:
+    for modifier, head in product(modifiers, ("".join(noun.words), term.id)):
+        compound = get_vocabulary().terms.get(modifier + head)
+        if compound and compound.kind is TermKind.NOUN and not compound.is_generic:
             return compound
     return None
 

@@ -104,7 +104,7 @@ def _apply_term(mention: Mention, term: Term, criteria: SearchCriteria) -> None:
         case TermKind.SMALL | TermKind.LARGE:
             criteria.relative_size = "small" if term.kind is TermKind.SMALL else "large"
             chip_kind = SearchChipKind.SIZE
-        case TermKind.BED_SIZE if BED_CATEGORIES.intersection(criteria.categories):
+        case TermKind.BED_SIZE if BED_CATEGORIES & {*criteria.categories} and not criteria.sizes:
             min_cm, max_cm = BED_WIDTHS_CM[term.id]
             criteria.sizes.append(SizeRange("width", min_cm, max_cm))
             criteria.phrases.append(mention.words[0])

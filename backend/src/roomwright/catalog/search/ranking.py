@@ -11,8 +11,8 @@ from roomwright.catalog.search.criteria import Dimension, SearchCriteria, SizeRa
 from roomwright.catalog.search.vocabulary import CATEGORIES_MEASURED_BY_HEIGHT, MATERIAL_GROUPS
 from roomwright.catalog.taxonomy import COLORS
 
-REQUIRED_WEIGHT = 8
-KEYWORD_WEIGHT = 4
+REQUIRED_WEIGHT = 12
+KEYWORD_WEIGHT = 6
 CATEGORY_WEIGHT = 5
 ATTRIBUTE_WEIGHT = 3
 COLOR_WEIGHT = 1
@@ -27,10 +27,16 @@ Condition = ColumnElement[bool]
 
 @dataclass(frozen=True)
 class Ranking:
-    # A result meets `scope` and `requirements`. A nearest match meets only `scope`.
+    """A result meets `scope` and `requirements`, and ranks by the sum of `scores`."""
+
     scope: list[Condition]
     requirements: list[Condition]
     scores: list[ColumnElement[Any]]
+
+    def relax(self) -> "Ranking":
+        """Return the ranking of nearest matches, in which a requirement only scores."""
+        scores = [_score(condition, REQUIRED_WEIGHT) for condition in self.requirements]
+        return Ranking(self.scope, [], [*scores, *self.scores])
 
 
 def create_ranking(criteria: SearchCriteria, keywords: Sequence[str]) -> Ranking:
@@ -38,13 +44,12 @@ def create_ranking(criteria: SearchCriteria, keywords: Sequence[str]) -> Ranking
     requirements = list(_list_requirements(criteria))
     attributes = list(_list_attributes(criteria))
     scores = [
-        *(_score(condition, REQUIRED_WEIGHT) for condition in requirements),
-        *(_score(condition, ATTRIBUTE_WEIGHT) for condition in attributes),
         *(_score(_match_text(text), KEYWORD_WEIGHT) for text in (*criteria.phrases, *keywords)),
         *_list_preferences(criteria),
     ]
     if criteria.categories:
         categories = (*criteria.categories, *criteria.related_categories)
+        scores += [_score(condition, ATTRIBUTE_WEIGHT) for condition in attributes]
         return Ranking([PRODUCTS.c.category.in_(categories)], requirements, scores)
     # Without a category, the other words have to select the products.
     if keywords:

@@ -95,7 +95,9 @@ def _infer_unit(lengths: list[Length], units: Units) -> str:
         return "m"
     if largest <= MAX_BARE_FEET:
         return "ft"
-    return "cm" if units is Units.METRIC else "in"
+    # Metric sides are round numbers, unlike "18x24".
+    are_odd_sides = len(lengths) > 1 and largest < 100 and any(side.value % 5 for side in lengths)
+    return "cm" if units is Units.METRIC and not are_odd_sides else "in"
 
 
 def _get_dimension(match: re.Match[str]) -> tuple[Dimension, str]:

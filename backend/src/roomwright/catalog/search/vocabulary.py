@@ -34,16 +34,18 @@ class TermKind(StrEnum):
     LARGE = auto()
     IGNORED = auto()
     CONNECTOR = auto()
+    CONJUNCTION = auto()
     PART_CONNECTOR = auto()
     NEGATION = auto()
 
 
 @dataclass(frozen=True)
 class Term:
-    """The meaning of a phrase. A noun or a need has `categories`, and other kinds have an `id`."""
+    """The meaning of a phrase. Only a noun or a need has `categories`."""
 
     kind: TermKind
     label: str = ""
+    # A key of the taxonomy, or the main phrase of a generic noun.
     id: str = ""
     categories: tuple[str, ...] = ()
     related_categories: tuple[str, ...] = ()
@@ -119,6 +121,7 @@ def _list_nouns() -> Entries:
         term = Term(
             TermKind.NOUN,
             noun["label"],
+            id=split_list(noun["phrases"])[0],
             categories=split_list(noun["categories"]),
             related_categories=split_list(noun["related"]),
             is_generic=True,
@@ -131,5 +134,6 @@ def _list_function_words() -> Entries:
     yield split_list(DATA["large"]), Term(TermKind.LARGE, "Large")
     yield split_list(DATA["ignored"]), Term(TermKind.IGNORED)
     yield split_list(DATA["connectors"]), Term(TermKind.CONNECTOR)
+    yield split_list(DATA["conjunctions"]), Term(TermKind.CONJUNCTION)
     yield split_list(DATA["part_connectors"]), Term(TermKind.PART_CONNECTOR)
     yield split_list(DATA["negations"]), Term(TermKind.NEGATION)
