@@ -18,6 +18,13 @@ PACKAGES: tuple[str, ...] = (
     "beds",
     "children",
     "outdoor",
+    "storage",
+    "kitchen",
+    "bathroom",
+    "lighting",
+    "textiles",
+    "decor",
+    "building",
 )
 
 _CATALOG_DIRECTORY = Path(__file__).parents[1]

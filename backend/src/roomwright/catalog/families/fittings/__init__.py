@@ -1,0 +1,1 @@
+"""Parts that the storage, kitchen, bathroom, lighting, textile and decor families share."""
