@@ -70,7 +70,7 @@ def write_contact_sheet(
         tile = draw_tile(model, product.colors[0], width, height)
         x, y = index % columns * width, index // columns * row_height
         sheet.paste(tile, (x, y), tile)
-        ImageDraw.Draw(sheet).text((x + 4, y + height), product.name[: width // 5], fill="black")
+        ImageDraw.Draw(sheet).text((x + 4, y + height), product.id[: width // 5], fill="black")
     sheet.save(output_path)
 
 

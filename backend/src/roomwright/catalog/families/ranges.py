@@ -15,10 +15,12 @@ from roomwright.catalog.families.definition import (
 )
 from roomwright.catalog.families.finishes import get_finish_colors, get_finish_materials
 from roomwright.catalog.taxonomy import create_slug
+from roomwright.catalog.taxonomy.terms import split_list
 
 _EMPTY_CELL = "-"
-_LISTING_COLUMNS = ("series", "tier", "label", "category", "variants", "name")
+_LISTING_COLUMNS = ("series", "tier", "label", "category", "variants", "keywords", "name")
 _FINISH_PARAMETERS = ("brand", "finish")
+_NATURAL_FINISHES = ("wood", "teak", "rattan", "marble", "concrete", "glass", "acrylic")
 
 
 def parse_table(text: str) -> list[dict[str, str]]:
@@ -45,9 +47,10 @@ def _define_range_product(
     model = family.parse_spec(parameters)
     brand, finish = model.parameters["brand"], model.parameters["finish"]
     colors = get_finish_colors(finish, brand)
-    # Paid ranges open on different swatches so that a list of them is varied.
     is_free = row["tier"] == "free"
-    first_index = 0 if is_free or finish == "wood" else zlib.crc32(row["series"].encode()) % 4
+    # Paid designs open on different swatches so that a list of them is varied.
+    is_rotated = not is_free and finish not in _NATURAL_FINISHES
+    first_index = zlib.crc32(row["series"].encode()) % 4 if is_rotated else 0
     variants = variant_sets[row["variants"]] if "variants" in row else {}
     return define_product(
         name=" ".join([row["series"], *row["name"].format(row.get("label", "")).split()]),
@@ -57,7 +60,8 @@ def _define_range_product(
         construction=get_construction(model),
         colors=colors[first_index:] + colors[:first_index],
         materials=get_finish_materials(finish, brand),
-        keywords=source.get("keywords", ()),
+        keywords=[*source.get("keywords", ()), *split_list(row.get("keywords", ""))],
+        resizable=source.get("resizable", True),
         free=is_free,
         variants=[
             Variant(create_slug(label), label, family.parse_spec(parameters | overrides))

@@ -13,7 +13,7 @@ def get_cell_centers(length: float, count: int) -> list[float]:
 
 def create_arc(radius: float, start_degrees: float, end_degrees: float, count: int) -> FloatArray:
     angles = np.radians(np.linspace(start_degrees, end_degrees, count))
-    return radius * np.column_stack([np.cos(angles), np.sin(angles)])
+    return np.column_stack([radius * np.cos(angles), radius * np.sin(angles)])
 
 
 def create_rectangle_outline(width: float, depth: float, radius: float = 0) -> FloatArray:

@@ -6,7 +6,6 @@ from typing import Any
 import numpy as np
 import trimesh
 from pydantic import TypeAdapter
-from trimesh.exchange import gltf
 
 from roomwright.catalog.modeling.materials import SURFACES, Material, decode_color
 from roomwright.catalog.modeling.mesh import Mesh
@@ -61,7 +60,11 @@ def export_glb(model: Model, color: str | None = None) -> bytes:
         for index, mesh in enumerate(tree["meshes"]):
             mesh["primitives"][0]["material"] = index
 
-    return bytes(gltf.export_glb(scene, include_normals=True, tree_postprocessor=attach_materials))
+    output = BytesIO()
+    scene.export(  # type: ignore[no-untyped-call]
+        output, "glb", include_normals=True, tree_postprocessor=attach_materials
+    )
+    return output.getvalue()
 
 
 def load_glb(data: bytes) -> Model:

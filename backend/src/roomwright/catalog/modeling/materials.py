@@ -60,10 +60,12 @@ def get_metal(brand_id: str) -> Material:
 def decode_color(hex_color: str) -> FloatArray:
     """Convert sRGB `#RRGGBB` to linear RGB."""
     channels = np.array(list(bytes.fromhex(hex_color[1:]))) / 255
-    return np.where(channels <= 0.04045, channels / 12.92, ((channels + 0.055) / 1.055) ** 2.4)
+    curve = ((channels + 0.055) / 1.055) ** 2.4
+    return np.asarray(np.where(channels <= 0.04045, channels / 12.92, curve))
 
 
 def encode_srgb(linear: FloatArray) -> FloatArray:
     """Convert linear RGB to sRGB in the range 0 to 1."""
     channels = linear.clip(0, 1)
-    return np.where(channels <= 0.0031308, channels * 12.92, 1.055 * channels ** (1 / 2.4) - 0.055)
+    curve = 1.055 * channels ** (1 / 2.4) - 0.055
+    return np.asarray(np.where(channels <= 0.0031308, channels * 12.92, curve))

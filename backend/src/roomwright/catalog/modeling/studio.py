@@ -11,7 +11,7 @@ from roomwright.catalog.modeling.mesh import FloatArray, Mesh, get_face_normals,
 FIELD_OF_VIEW_DEGREES = 24
 _AZIMUTH_DEGREES = 30
 _FRAME_FILL = 0.86
-_KEY_LIGHT_DIRECTION = normalize_vectors(np.array((-0.5, 0.85, 0.75)))
+_KEY_LIGHT_DIRECTION = normalize_vectors(np.array((-0.42, 0.8, 0.8)))
 # (greatest caster height in cm, blur radius as a fraction of the image width, opacity)
 _SHADOW_LAYERS = ((3, 0.005, 0.22), (25, 0.014, 0.14), (110, 0.026, 0.13))
 
@@ -42,7 +42,8 @@ def create_camera(mesh: Mesh, aspect_ratio: float) -> Camera:
     )
     right = np.array((math.cos(azimuth), 0, -math.sin(azimuth)))
     axes = np.array([right, np.cross(backward, right), backward])
-    local = mesh.vertices @ axes.T
+    # The footprint is framed too, since the shadow falls there.
+    local = np.vstack([mesh.vertices, mesh.vertices * (1, 0, 1)]) @ axes.T
     slopes = _get_half_width_slope() * _FRAME_FILL * np.array((1, 1 / aspect_ratio))
     # Each pair of frustum planes is moved in until it touches the mesh.
     upper = (local[:, :2] + local[:, 2:] * slopes).max(axis=0)
@@ -59,8 +60,8 @@ def create_environment() -> FloatArray:
     directions = np.stack(
         [np.sin(polar) * np.sin(azimuth), np.cos(polar), -np.sin(polar) * np.cos(azimuth)], axis=-1
     )
-    ambient = 0.52 + 0.1 * directions[..., 1]
-    softbox = 4.6 * np.exp(11 * (directions @ _KEY_LIGHT_DIRECTION - 1))
+    ambient = 0.42 + 0.12 * directions[..., 1]
+    softbox = 4.2 * np.exp(11 * (directions @ _KEY_LIGHT_DIRECTION - 1))
     return np.repeat((ambient + softbox)[..., None], 3, axis=-1)
 
 

@@ -33,7 +33,8 @@ class _Component:
     material: Material
     triangles: FloatArray
     area: float
-    top: float
+    # The mean height of the upward faces, weighted by their area.
+    elevation: float
 
 
 def _label_faces(mesh: Mesh) -> IndexArray:
@@ -55,7 +56,8 @@ def _list_components(part: Part, bounds: FloatArray) -> Iterator[_Component]:
     totals = np.bincount(labels + 1, weights=areas)[1:]
     for label in np.flatnonzero(totals > _MIN_VISIBLE_AREA):
         triangles = vertices[part.mesh.faces[labels == label]]
-        yield _Component(part.material, triangles[..., ::2], totals[label], triangles[..., 1].max())
+        elevation = triangles[..., 1].mean(axis=1) @ areas[labels == label] / totals[label]
+        yield _Component(part.material, triangles[..., ::2], totals[label], elevation)
 
 
 def _get_outline(component: _Component) -> BaseGeometry:
@@ -89,7 +91,7 @@ def create_symbol(model: Model) -> list[SymbolShape]:
     candidates = sorted(components, key=lambda entry: -entry.area)[:_MAX_CANDIDATE_COUNT]
     covered: BaseGeometry = shapely.Polygon()
     visible = []
-    for component in sorted(candidates, key=lambda entry: -entry.top):
+    for component in sorted(candidates, key=lambda entry: -entry.elevation):
         outline = _get_outline(component)
         visible_area = outline.difference(covered).area
         if visible_area >= max(_MIN_VISIBLE_AREA, 0.06 * outline.area):
@@ -97,10 +99,10 @@ def create_symbol(model: Model) -> list[SymbolShape]:
             covered = covered.union(outline)
     largest = sorted(visible, key=lambda entry: -entry[0])[:MAX_SHAPE_COUNT]
     # The largest visible surface has the true colour; backs and arms above it are darker.
-    reference_top = largest[0][1].top if largest else 0
+    reference_elevation = largest[0][1].elevation if largest else 0
     shapes = []
-    for _, component, outline in sorted(largest, key=lambda entry: entry[1].top):
-        shade = 1 - min(0.4 * abs(float(component.top - reference_top)), 0.14)
+    for _, component, outline in sorted(largest, key=lambda entry: entry[1].elevation):
+        shade = 1 - min(0.45 * abs(float(component.elevation - reference_elevation)), 0.14)
         shapes += _create_shapes(outline, component.material.color, shade)
     if shapes:
         return shapes

@@ -6,7 +6,7 @@ from typing import Any
 
 import mitsuba
 import numpy as np
-import pyoidn
+import pyoidn  # type: ignore[import-untyped]
 from PIL import Image
 
 from roomwright.catalog.modeling.materials import SURFACES, decode_color, encode_srgb
@@ -26,6 +26,8 @@ mi.set_variant("llvm_ad_rgb", "scalar_rgb")
 
 _SAMPLE_COUNT = 4
 _GLASS_OPACITY = 0.55
+_HIGHLIGHT_START = 0.5
+_HIGHLIGHT_RANGE = 0.38
 _WEBP_QUALITY = 86
 
 
@@ -105,6 +107,12 @@ def _trace_paths(shape: Any, camera: Camera, width: int, height: int) -> FloatAr
     return np.array(mi.render(scene))
 
 
+def _compress_highlights(radiance: FloatArray) -> FloatArray:
+    """Roll off bright values so that a white product stays distinct from a white page."""
+    excess = np.maximum(radiance - _HIGHLIGHT_START, 0)
+    return radiance - excess + _HIGHLIGHT_RANGE * np.tanh(excess / _HIGHLIGHT_RANGE)
+
+
 def _render_parts(
     parts: Sequence[Part], color: str, camera: Camera, width: int, height: int
 ) -> FloatArray:
@@ -113,8 +121,11 @@ def _render_parts(
         return np.zeros((height, width, 4))
     channels = _trace_paths(_create_shape(parts, color), camera, width, height)
     radiance, alpha, albedo, normal = np.split(channels, [3, 4, 7], axis=-1)
-    radiance = pyoidn.denoise(radiance, albedo.clip(0, 1), normal, hdr=True, quality="fast")
-    return np.concatenate([encode_srgb(radiance / np.maximum(alpha, 0.01)) * alpha, alpha], axis=-1)
+    # Dividing by coverage first keeps the denoiser from treating edge pixels as dark noise.
+    coverage = np.maximum(alpha, 0.01)
+    guides = ((albedo / coverage).clip(0, 1), normal / coverage)
+    radiance = pyoidn.denoise(radiance / coverage, *guides, hdr=True, quality="fast")
+    return np.concatenate([encode_srgb(_compress_highlights(radiance)) * alpha, alpha], axis=-1)
 
 
 def render_image(model: Model, color: str, width: int, height: int) -> Image.Image:

@@ -11,6 +11,7 @@ from roomwright.catalog.modeling.mesh import (
     create_grid_faces,
     create_smooth_mesh,
     merge_meshes,
+    pair_z,
 )
 
 PaddingStyle = Literal["plain", "channel", "ribbed", "tufted", "quilted"]
@@ -64,4 +65,9 @@ def create_flat_padding(style: PaddingStyle, width: float, depth: float, thickne
 
 def create_pillow(width: float, height: float, thickness: float) -> Mesh:
     """Create an upright pillow that thins to a seam at its edges."""
-    return create_cushion(width, height, thickness, 2, thickness * 0.36)
+    steps = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 11))
+    u, v = np.meshgrid(steps, steps)
+    x, y = u * (0.93 + 0.07 * v**2), v * (0.91 + 0.09 * u**2)
+    z = ((1 - u**2) * (1 - v**2)).clip(0, 1) ** 0.42
+    grid = np.stack([x, y + 1, z], axis=-1) * (width / 2, height / 2, thickness / 2)
+    return pair_z(create_smooth_mesh(grid.reshape(-1, 3), create_grid_faces(11, 11, False)))

@@ -1,6 +1,7 @@
 """Rooms, styles and materials, with the words that shoppers use for them."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 
 
@@ -15,7 +16,8 @@ Room = Term
 
 
 def create_slug(text: str) -> str:
-    return re.sub(r"[^a-z0-9]+", "-", text.lower()).strip("-")
+    unaccented = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+    return re.sub(r"[^a-z0-9]+", "-", unaccented.lower()).strip("-")
 
 
 def split_list(text: str) -> tuple[str, ...]:

@@ -51,7 +51,7 @@ def _add_base(builder: ModelBuilder, p: BedParameters) -> None:
         bottom, feet = 20, create_box(width - 40, 21, length - 44)
     else:
         bottom = 28 if p.finish == "metal" else 11 if p.base in ("bun", "block") else 18
-        thickness = {"bun": 11, "block": 8, "pin": 5}.get(p.base, 6.5)
+        thickness = {"bun": 11, "block": 8, "pin": 7}.get(p.base, 6.5)
         feet = create_legs(p.base, width - 2, length - 2, bottom + 1, thickness)
     frame = create_box(width, _RAIL_TOP - bottom, length, 3.5 if p.is_upholstered else 0.9)
     builder.add(p.primary, frame.translate(y=bottom, z=THICKNESS / 4))

@@ -2,8 +2,6 @@
 
 from typing import Literal
 
-import numpy as np
-
 from roomwright.catalog.families.definition import Family
 from roomwright.catalog.families.finishes import CANE, FinishedParameters
 from roomwright.catalog.families.seating.chair_backs import create_cane_webbing
@@ -12,6 +10,7 @@ from roomwright.catalog.modeling import (
     Mesh,
     Model,
     ModelBuilder,
+    create_arc,
     create_beam,
     create_box,
     create_cushion,
@@ -39,14 +38,16 @@ def _create_soft_board(style: SoftStyle, width: float, height: float) -> Mesh:
     match style:
         case "arch":
             rise = min(height * 0.42, width * 0.3)
-            crest = create_ellipse_outline(width, 2 * rise, 40, 2.3)[:21] + (0, height - rise)
+            crest = create_ellipse_outline(width, 2 * rise, 40, 2.3)[:21]
+            crest[:, 1] += height - rise
             return create_panel([(-width / 2, 0), (width / 2, 0), *crest], THICKNESS, 3)
         case "scallop":
             count = 2 * round(width / 44) + 1
             petals = []
             for x in get_cell_centers(width, count):
                 half, top = width / count / 2, height * (1 - 0.3 * (2 * x / width) ** 2)
-                crest = create_ellipse_outline(2 * half, 2 * half, 16)[:9] + (0, top - half)
+                crest = create_arc(half, 0, 180, 9)
+                crest[:, 1] += top - half
                 petals.append(
                     create_panel([(-half, 0), (half, 0), *crest], THICKNESS, 3).translate(x)
                 )

@@ -55,19 +55,27 @@ def _create_member(p: ChairParameters, start: tuple[float, ...], end: tuple[floa
     return create_beam(start, end, 3.7, 3.7, 0.75)
 
 
+def _get_overhang(p: ChairParameters) -> float:
+    """Return how far the leaning back reaches behind the seat."""
+    return max((p.height - p.seat_height) * 0.18 + 1.5, 4)
+
+
 def _create_underframe(p: ChairParameters, x: float, front: float, rear: float) -> Mesh:
     top, floor = p.seat_height - 3, 4.5 if p.has_rockers else 0.2
+    rake = min(_get_overhang(p), 7.5)
     if p.frame == "cantilever":
-        side = [(x, top, rear), (x, top, front), (x, 1.2, front), (x, 1.2, rear - 5)]
+        side = [(x, top, rear), (x, top, front), (x, 1.2, front), (x, 1.2, rear - rake)]
         path = [*side, *((-x, y, z) for _, y, z in reversed(side))]
         return create_tube(path, 1.2, bend_radius=6)
     inset = 3 if p.frame in ("round", "tube") else 0
     front_leg = _create_member(p, (x - inset, top, front - inset), (x, floor, front))
     if p.frame == "turned":
         front_leg = create_leg("turned", top - floor, 4.6).translate(x, floor, front)
-    rear_leg = _create_member(p, (x - 1, top + 1, rear), (x, floor, rear - 5))
+    rear_leg = _create_member(p, (x - 1, top + 1, rear), (x, floor, rear - rake))
     y = top * 0.42
-    stretcher = create_rod((x - inset / 2, y, front - inset / 2), (x - 0.5, y, rear - 3), 0.85)
+    stretcher = create_rod(
+        (x - inset / 2, y, front - inset / 2), (x - 0.5, y, rear - rake * 0.58), 0.85
+    )
     members = [pair_x(merge_meshes([front_leg, rear_leg]))]
     if p.frame != "square" or p.seat_height > _FOOTREST_SEAT_HEIGHT:
         members += [pair_x(stretcher), create_rod((1 - x, y, 0), (x - 1, y, 0), 0.85)]
@@ -119,8 +127,7 @@ def build_chair(p: ChairParameters) -> Model:
     if p.finish in ("acrylic", "plastic"):
         frame = p.primary
     back_height = p.height - p.seat_height
-    # The leaning back and the rear legs reach behind the seat.
-    overhang = max(back_height * 0.18 + 1.5, 4)
+    overhang = _get_overhang(p)
     depth = p.depth - overhang - (2 * _ROCKER_OVERHANG if p.has_rockers else 0)
     x, front, rear = p.width / 2 - 2.4, depth / 2 - 2.5, 2 - depth / 2
     builder.add(frame, _create_underframe(p, x, front, rear))

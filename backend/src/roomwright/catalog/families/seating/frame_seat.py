@@ -5,6 +5,7 @@ from typing import Literal
 from roomwright.catalog.families.definition import Family
 from roomwright.catalog.families.finishes import CANE, FinishedParameters
 from roomwright.catalog.families.seating.chair_backs import create_cane_webbing
+from roomwright.catalog.families.seating.sofa_parts import SEAM
 from roomwright.catalog.modeling import (
     Mesh,
     Model,
@@ -75,11 +76,11 @@ def build_frame_seat(p: FrameSeatParameters) -> Model:
     x, inner_width = p.width / 2 - bar / 2 - 1, p.width - 2 * bar - 3
     deck = create_box(2 * x, bar + 1, depth - 6).translate(y=_DECK_HEIGHT - bar - 1)
     builder.add(frame, pair_x(_create_side(p, bar, depth).translate(x)), deck)
-    back_height = p.height - _DECK_HEIGHT - 9
+    back_height = p.height - _DECK_HEIGHT - 12
     count = round(inner_width / 11)
     slat = create_box(bar * 0.8, back_height, 1.6)
-    back = [slat.translate(slat_x) for slat_x in get_cell_centers(inner_width, count)]
-    back.append(create_box(inner_width, bar, 2.6, 0.9).translate(y=back_height - 1))
+    back = [slat.translate(slat_x) for slat_x in get_cell_centers(inner_width - 2, count)]
+    back.append(create_box(inner_width - 6, bar, 2.6, 0.9).translate(y=back_height - 1))
     lean = min(14, 700 / back_height)
     builder.add(frame, merge_meshes(back).rotate_x(-lean).translate(0, 27, 14 - depth / 2))
     if p.side == "cane":
@@ -89,7 +90,7 @@ def build_frame_seat(p: FrameSeatParameters) -> Model:
         side = _create_woven_panel(depth - 1, 7, _ARM_HEIGHT - 1).rotate_y(90).translate(x - 0.6)
         apron = _create_woven_panel(2 * x, 7, _DECK_HEIGHT).translate(z=depth / 2 - 4)
         builder.add(CANE, pair_x(side), pair_z(apron))
-    seat_width = inner_width / p.seat_count
+    seat_width = inner_width / p.seat_count - SEAM
     seat = create_cushion(seat_width, 15, depth - 16, 4.5, 2).translate(0, _DECK_HEIGHT - 1, 7)
     padding = create_padding(p.back, seat_width, p.height - 41, 15).rotate_x(-lean)
     padding = padding.translate(y=p.height - padding.bounds[1, 1], z=19.5 - depth / 2)

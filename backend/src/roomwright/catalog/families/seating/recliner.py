@@ -6,6 +6,7 @@ from roomwright.catalog.families.definition import Family
 from roomwright.catalog.families.finishes import FinishedParameters
 from roomwright.catalog.families.seating.sofa_parts import (
     ARM_WIDTHS,
+    SEAM,
     ArmStyle,
     BaseStyle,
     create_arm,
@@ -63,7 +64,7 @@ def build_recliner(p: ReclinerParameters) -> Model:
         base = create_base(p.base, p.width, _BODY_DEPTH).translate(z=_BODY_DEPTH / 2)
         builder.add(p.get_leg_material(p.base), base)
     inner_width = p.width - 2 * ARM_WIDTHS[p.arm]
-    seat = _create_seat(p, inner_width / p.seat_count, bottom)
+    seat = _create_seat(p, inner_width / p.seat_count - SEAM, bottom)
     deck = create_box(inner_width + 8, 33 - bottom, _BODY_DEPTH - 8, 2)
     builder.add(
         p.primary,

@@ -99,11 +99,14 @@ def _create_shell(p: ShellChairParameters, bottom: float, thickness: float, flar
 def _add_base(builder: ModelBuilder, p: ShellChairParameters, height: float) -> None:
     width, depth = p.width - 5, p.depth - 6
     diameter = min(width, depth)
+    # Short legs stand closer in, so that their angle stays that of long ones.
+    spread = min(0.62 + 0.5 * height / diameter, 1)
+    stance = (spread * (width - 2), spread * (depth - 2), height)
     match p.base:
         case "dowel":
-            builder.add(p.wood, create_splayed_legs(width - 2, depth - 2, height, 2))
+            builder.add(p.wood, create_splayed_legs(*stance, 2.1, 0.62 / spread))
         case "pin":
-            builder.add(p.metal, create_splayed_legs(width - 2, depth - 2, height, 1.15))
+            builder.add(p.metal, create_splayed_legs(*stance, 1.25, 0.62 / spread))
         case "wire":
             low, high = (width * 0.39, height * 0.45, depth * 0.39), (0, height, depth * 0.2)
             braces = create_tube([high, low, (width * 0.2, height, 0)], 0.4, segments=6)
@@ -142,7 +145,7 @@ def build_shell_chair(p: ShellChairParameters) -> Model:
     thickness = 11 if is_lounge else 5 if p.is_upholstered else 1.6
     seat_thickness = 20 if is_lounge else 9 if p.is_upholstered else 3.5
     bottom = 4 if p.base == "plinth" else p.seat_height - seat_thickness
-    flare = 2 if p.shell in ("barrel", "band", "fluted") else 3.5
+    flare = 3.5 if p.shell in ("wing", "petal") else 2
     width, depth = p.width - 2 * flare - thickness / 2, p.depth - 2 * flare - thickness / 2
     if p.shell == "band":
         shell_bottom = p.seat_height + (p.height - p.seat_height) * 0.42
@@ -156,7 +159,8 @@ def build_shell_chair(p: ShellChairParameters) -> Model:
     builder.add(p.primary, _create_shell(p, shell_bottom, thickness, flare))
     # The seat reaches forward to the product's full depth.
     reach = (p.depth - depth) / 2
-    outline = create_ellipse_outline(width, depth + reach, 40, _OUTLINE_EXPONENT) + (0, reach / 2)
+    outline = create_ellipse_outline(width, depth + reach, 40, _OUTLINE_EXPONENT)
+    outline[:, 1] += reach / 2
     cushion_height = 13 if is_lounge else seat_thickness
     cushion = create_slab(outline, cushion_height, cushion_height * 0.42)
     builder.add(p.primary, cushion.translate(y=p.seat_height - cushion_height))

@@ -9,6 +9,7 @@ from roomwright.catalog.families.seating.sofa_parts import (
     ARM_WIDTHS,
     BACK_THICKNESS,
     DECK_HEIGHT,
+    SEAM,
     ArmStyle,
     BackStyle,
     BaseStyle,
@@ -88,14 +89,15 @@ def _create_section(
     seat_width = inner_length / cushion_count
     for index, x in enumerate(get_cell_centers(inner_length, cushion_count)):
         front = p.depth if index in chaise_indices else depth
-        cushion = create_cushion(seat_width, _SEAT_THICKNESS, front - 16, 4.5, 2)
+        cushion = create_cushion(seat_width - SEAM, _SEAT_THICKNESS, front - 16, 4.5, 2)
         meshes.append(cushion.translate(center + x, DECK_HEIGHT - 1, front / 2 + 8))
         if index in chaise_indices:
             extension = front - depth + 6
             offset = (center + x, 0, front - 1 - extension / 2)
             body = create_box(seat_width, DECK_HEIGHT - bottom + 1, extension, 2.5)
             meshes.append(body.translate(y=bottom).translate(*offset))
-            bases.append(create_base(p.base, seat_width, extension).translate(*offset))
+            base = create_base(p.base, seat_width, front - 2)
+            bases.append(base.translate(center + x, z=front / 2))
     if p.arm != "none":
         arm = create_arm(p.arm, depth - 1, bottom, get_frame_height(p.back, p.height))
         right_arm = arm.translate(length / 2)

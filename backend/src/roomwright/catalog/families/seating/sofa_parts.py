@@ -32,6 +32,8 @@ ARM_WIDTHS: dict[ArmStyle, float] = {
 }  # fmt: skip
 BACK_THICKNESS = 14
 DECK_HEIGHT = 30
+# The gap between cushions, which makes each a separate shape in the plan symbol.
+SEAM = 0.2
 _ARM_HEIGHT = 61
 _LOW_BASE_HEIGHTS = {"plinth": 4, "block": 5, "bun": 8, "cylinder": 9, "skirt": 14, "turned": 13}
 
@@ -62,7 +64,7 @@ def create_arm(style: ArmStyle, depth: float, bottom: float, frame_height: float
             arm = create_box(width, min(frame_height, 80) - bottom, depth, 3.5)
         case "rolled":
             roll = create_cylinder(width / 2, depth, bevel=2.2, segments=20).rotate_x(90)
-            post = create_box(13, height - 4, depth - 1.5, 2.5).translate(x=-2.5)
+            post = create_box(16, height - 4, depth - 1.5, 2.5).translate(x=-1.4)
             arm = merge_meshes([post, roll.translate(y=height - 4, z=-depth / 2)])
         case "sloped":
             end, rear_height = depth / 2, min(frame_height, 78) - bottom
@@ -99,14 +101,14 @@ def create_back_padding(style: BackStyle, length: float, seat_count: int, height
     padding_height = height - 40
     match style:
         case "cushions":
-            cushion = create_cushion(length / seat_count, padding_height - 1, 19, 5, 3.2)
+            cushion = create_cushion(length / seat_count - SEAM, padding_height - 1, 19, 5, 3.2)
             cushion = _lean(cushion, height, 25, 12)
             return merge_meshes(cushion.translate(x) for x in get_cell_centers(length, seat_count))
         case "scatter":
             count = max(round(length / 44), 1)
-            pillow = _lean(create_pillow(length / count + 2, padding_height, 19), height, 0, 15)
+            pillow = _lean(create_pillow(length / count + 4, padding_height, 22), height, 0, 15)
             return merge_meshes(
-                pillow.rotate_y(7 if count > 1 else 0).translate(x, -2 * (index % 2), 27)
+                pillow.rotate_y(7 if count > 1 else 0).translate(x, -2 * (index % 2), 29)
                 for index, x in enumerate(get_cell_centers(length - 4, count))
             )
         case "camel":
@@ -129,8 +131,8 @@ def create_base(style: BaseStyle, length: float, depth: float) -> Mesh:
         case "plinth":
             return create_box(length - 8, height, depth - 8)
         case "skirt":
-            panel = create_box(length / 2 - 1, height + 3, depth - 1.5, 0.9)
-            return pair_x(panel.translate(length / 4 - 0.3))
+            panel = create_box(length / 2 - 2, height + 3, depth - 1.5, 0.9)
+            return pair_x(panel.translate(length / 4 - 0.8))
         case "sled":
             runner = create_rectangular_loop(depth - 10, height + 1, 1.4, 4).rotate_y(90)
             return pair_x(runner.translate(length / 2 - 10))

@@ -131,7 +131,11 @@ def build_table(p: TableParameters) -> Model:
         apron = merge_meshes([pair_z(long_rail), pair_x(short_rail)])
         builder.add(material, apron.translate(y=underside - height))
     if p.feature in ("shelf", "storage"):
-        shelf = create_shelf(width, depth, p.top == "ellipse" and p.base != "frame")
+        shelf = create_shelf(
+            width * (0.82 if p.base == "panel" else 1),
+            depth,
+            p.top == "ellipse" and p.base != "frame",
+        )
         builder.add(p.primary, shelf.translate(y=min(underside * 0.3, 15)))
     if rim_height:
         opening = outline * (1 - 2.6 / p.width, 1 - 2.6 / p.depth)
