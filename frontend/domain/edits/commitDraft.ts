@@ -12,7 +12,14 @@ import {
 import type { Plan, Wall } from '@/types/plan';
 
 import { fixPosition } from './lengths/constraints';
-import { getLocks, getWallsInheritingLocks, getWallsWithMovedLabel, hasClearLength } from './lengths/locks';
+import {
+  getIntactLocks,
+  getLocks,
+  getWallsInheritingLocks,
+  getWallsWithMovedLabel,
+  hasClearLength,
+  isSameLockedFace,
+} from './lengths/locks';
 import { solveLayout } from './lengths/solveLayout';
 import { isOpeningBetweenCorners } from './openings/openingFit';
 import { combineEdits, createDraft, refuseEdit } from './results';
@@ -24,7 +31,7 @@ export function extendEdit(plan: Plan, edit: AppliedEdit, draft: EditDraft): App
   return result.status === 'refused' ? edit : combineEdits(plan, edit, result);
 }
 
-function extendEditWithWalls(plan: Plan, edit: AppliedEdit, walls: Wall[]): AppliedEdit {
+export function extendEditWithWalls(plan: Plan, edit: AppliedEdit, walls: Wall[]): AppliedEdit {
   return walls.length === 0 ? edit : extendEdit(plan, edit, createDraft({ walls }));
 }
 
@@ -58,9 +65,13 @@ function restoreLockedLengths(
   fixedWallIds: string[],
 ): AppliedEdit {
   // A lock that was already wrong, as one can be after a merge, is not a reason to move walls.
-  const locks = getLocks(edit.plan).filter(({ wallId }) => {
-    const originalLock = plan.walls[wallId]?.lockedLength;
-    return !originalLock || hasClearLength(plan, { wallId, ...originalLock });
+  const locks = getLocks(edit.plan).filter((lock) => {
+    const originalLock = plan.walls[lock.wallId]?.lockedLength;
+    if (!originalLock) return true;
+    return (
+      hasClearLength(plan, { wallId: lock.wallId, ...originalLock }) &&
+      isSameLockedFace(plan, edit.plan, lock)
+    );
   });
   const brokenLock = locks.find((lock) => !hasClearLength(edit.plan, lock));
   if (!brokenLock) return edit;
@@ -95,9 +106,10 @@ export function commitKeepingLocks(plan: Plan, draft: EditDraft, fixedWallIds: s
   const result = commitEdit(plan, draft);
   if (result.status === 'refused') return result;
   const addsWalls = draft.changes.walls.some(({ id }) => !(id in plan.walls));
-  const relockedWalls = addsWalls
-    ? [...getWallsWithMovedLabel(plan, result.plan), ...getWallsInheritingLocks(plan, result.plan)]
-    : [];
+  const relockedWalls = [
+    ...(addsWalls ? getWallsWithMovedLabel(plan, result.plan) : []),
+    ...getWallsInheritingLocks(plan, result.plan, getIntactLocks(plan)),
+  ];
   const edit = extendEditWithWalls(plan, result, relockedWalls);
   return finishEdit(plan, restoreLockedLengths(plan, edit, draft, fixedWallIds));
 }

@@ -40,6 +40,7 @@ export { updateRoom } from './rooms/updateRoom';
 export * from './surfaces/areaSummary';
 export { paintRoomWalls, paintWallSide } from './surfaces/paint';
 export { findNearestFace } from './topology/faces';
+export { getWholeFace, type WholeFace } from './topology/wholeFaces';
 export { draftAddWall, findDrawnWall } from './walls/addWall';
 export { deleteWall } from './walls/deleteWalls';
 export * from './walls/moveCorner';

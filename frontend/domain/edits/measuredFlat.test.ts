@@ -52,7 +52,7 @@ it.each([
       fc.property(fc.shuffledSubarray(MEASUREMENTS, { minLength: MEASUREMENTS.length }), (measurements) => {
         const flat = measurements.reduce((plan, { x, y, lengthCm }) => {
           const reference = getSideAt(sketch, x, y);
-          const movingEnd = getDefaultMovingEnd(plan, reference.wallId);
+          const movingEnd = getDefaultMovingEnd(plan, reference);
           return getEditedPlan(setWallLength(plan, { ...reference, lengthCm, movingEnd }));
         }, sketch);
         expect([getFloorAreas(flat), isEveryWallAxisAligned(flat)]).toEqual([expectedAreas, true]);

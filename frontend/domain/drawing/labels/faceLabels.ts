@@ -50,7 +50,9 @@ function estimateRoomWidthCm({ floorAreaCm2, perimeterCm }: RoomGeometry): numbe
 /** Beyond the wall where that is outside the building, and otherwise in front of the face. */
 function getPlacement(plan: Plan, face: WholeFace): Placement {
   const { walls, rooms } = getPlanGeometry(plan);
-  const isOuterWall = face.segments.every(({ wallId, side }) => walls.get(wallId)?.[getOppositeSide(side)].roomId === null);
+  const isOuterWall = face.segments.every(
+    ({ wallId, side }) => walls.get(wallId)?.[getOppositeSide(side)].roomId === null,
+  );
   if (isOuterWall) return { side: getOppositeSide(face.side), room: null };
   const roomGeometry = face.roomId === null ? undefined : rooms.get(face.roomId);
   if (face.roomId === null || !roomGeometry) return { side: face.side, room: null };
@@ -101,7 +103,8 @@ function getDoorSpans(plan: Plan, face: WholeFace, side: WallSide): DoorSpan[] {
     .flatMap((segment) => {
       const swingSide = side === face.side ? segment.side : getOppositeSide(segment.side);
       return getOpeningsOfWall(plan, segment.wallId).filter(
-        ({ type, style, swingDirection }) => type === 'door' && style !== 'doorway' && swingDirection === swingSide,
+        ({ type, style, swingDirection }) =>
+          type === 'door' && style !== 'doorway' && swingDirection === swingSide,
       );
     })
     .map((door) => {
@@ -162,7 +165,12 @@ export function canWallHoldLabel({ left, right }: WallGeometry, scale: number): 
 }
 
 /** A plain label for each whole face that `wall` labels, unless one of its segments is in `skippedIds`. */
-export function getFaceLabels(plan: Plan, wall: Wall, units: Units, skippedIds: ReadonlySet<string>): LengthLabel[] {
+export function getFaceLabels(
+  plan: Plan,
+  wall: Wall,
+  units: Units,
+  skippedIds: ReadonlySet<string>,
+): LengthLabel[] {
   return getMeasuredFaces(plan, wall.id)
     .map((face) => getWholeFace(plan, face))
     .filter((face) => face.clearLengthCm > 0 && getLabeledSegment(face).wallId === wall.id)

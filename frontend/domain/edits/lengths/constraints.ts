@@ -8,11 +8,13 @@ import {
   subtractPoints,
   type Point,
 } from '@/domain/geometry';
-import type { Junction, WallSideReference } from '@/domain/plan';
-import type { Plan } from '@/types/plan';
+import { getWallGeometries, getWallNormal, type Junction, type WallSideReference } from '@/domain/plan';
+import type { Plan, Wall } from '@/types/plan';
 
-import { getWallJunctions } from '../topology/branches';
+import { setWallEndpoints } from '../movement/moveJunctions';
+import { getBranches, getBranchesOnSide, getWallJunctions } from '../topology/branches';
 import { getRunEnds, type Run } from '../topology/runs';
+import { getWholeFace, getWholeFaceJunctions, type WholeFace } from '../topology/wholeFaces';
 
 /** A trial position of the junctions. */
 export interface Layout {
@@ -28,6 +30,7 @@ export interface Linearization {
 
 export type Constraint = (layout: Layout) => Linearization;
 
+/** The length of the whole face that this wall side is part of. */
 export interface FaceLength extends WallSideReference {
   lengthCm: number;
 }
@@ -86,8 +89,29 @@ export function fixStraightness(run: Run): Constraint[] {
   });
 }
 
+/** Measures the segments of `face` as one wall, so the result holds when a corner passes a far-side junction. */
+function measureWholeFace(plan: Plan, face: WholeFace, layout: Layout): number {
+  if (face.segments.length === 1) return layout.getClearLength(face);
+  const wall = plan.walls[face.wallId];
+  const junctions = getWholeFaceJunctions(plan, face);
+  const neighbors = junctions.flatMap((junction) => {
+    const nearBranches = getBranchesOnSide(plan, junction, getWallNormal(wall, face.side));
+    return (nearBranches.length > 0 ? nearBranches : getBranches(plan, junction))
+      .map((branch) => branch.wall)
+      .filter(({ id }) => !face.segments.some(({ wallId }) => wallId === id));
+  });
+  const stretchWall = (source: Wall, [start, end]: Junction[]): Wall =>
+    setWallEndpoints(source, layout.getPosition(start), layout.getPosition(end));
+  const geometries = getWallGeometries([
+    stretchWall(wall, junctions),
+    ...neighbors.map((neighbor) => stretchWall(neighbor, getWallJunctions(plan, neighbor.id))),
+  ]);
+  return geometries.get(wall.id)?.[face.side].clearLengthCm ?? 0;
+}
+
 export function fixClearLength(plan: Plan, faceLength: FaceLength): Constraint {
-  const [start, end] = getWallJunctions(plan, faceLength.wallId);
+  const face = getWholeFace(plan, faceLength);
+  const [start, end] = getWholeFaceJunctions(plan, face);
   return (layout) => {
     const direction = getDirection(layout.getPosition(start), layout.getPosition(end));
     return {
@@ -95,7 +119,7 @@ export function fixClearLength(plan: Plan, faceLength: FaceLength): Constraint {
         [start, scaleVector(direction, -1)],
         [end, direction],
       ],
-      errorCm: faceLength.lengthCm - layout.getClearLength(faceLength),
+      errorCm: faceLength.lengthCm - measureWholeFace(plan, face, layout),
     };
   };
 }

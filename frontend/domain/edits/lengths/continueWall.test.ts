@@ -64,7 +64,12 @@ function dragAndType({ plan, end }: Outline, offset: Point, lengthCm: number): O
   const { wallId } = findDrawnWall(drawn, draft.changes.walls[0])!;
   const [{ side }] = getMeasuredFaces(drawn.plan, wallId);
   const typed = getEditedPlan(
-    setWallLength(drawn.plan, { wallId, side, lengthCm, movingEnd: getDefaultMovingEnd(drawn.plan, wallId) }),
+    setWallLength(drawn.plan, {
+      wallId,
+      side,
+      lengthCm,
+      movingEnd: getDefaultMovingEnd(drawn.plan, { wallId, side }),
+    }),
   );
   return { plan: typed, end: { x: typed.walls[wallId].x2, y: typed.walls[wallId].y2 } };
 }

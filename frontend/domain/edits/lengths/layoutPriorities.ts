@@ -4,6 +4,7 @@ import type { Plan, Wall } from '@/types/plan';
 
 import { arePerpendicular, getBranches, getWallsWithNeighbors } from '../topology/branches';
 import { getRunEnds, getRuns, type Run } from '../topology/runs';
+import { getWholeFace } from '../topology/wholeFaces';
 import {
   fixClearLength,
   fixDirection,
@@ -77,7 +78,8 @@ export function createLayoutProblem(
   const heldWallEnds = heldSeparations.flatMap(({ junctions }) =>
     junctions.flatMap(({ wallEnds }) => wallEnds),
   );
-  const constrainedIds = [...wallIds, ...[...locks, ...heldWallEnds].map(({ wallId }) => wallId)];
+  const lockedSegments = locks.flatMap((lock) => getWholeFace(plan, lock).segments);
+  const constrainedIds = [...wallIds, ...[...lockedSegments, ...heldWallEnds].map(({ wallId }) => wallId)];
   const runs = sortFarthestFirst(getRuns(plan, getWallsWithNeighbors(plan, constrainedIds)), (run) => {
     const [first, last] = getRunEnds(run);
     // Of two runs that meet at the origin, the one that the edit measures counts as farther, so it turns last.

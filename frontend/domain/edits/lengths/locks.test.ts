@@ -71,10 +71,10 @@ describe('a lock', () => {
     expect(getWallAt(dragWall(430, 150), 200, 0).lockedLength).toBeNull();
   });
 
-  it('passes to the opposite wall when another room splits its own', () => {
+  it('passes to the opposite wall when a wall inside the room splits its face', () => {
     const plan = applyDraft(
       locked,
-      draftAddWall(locked, { start: { x: 200, y: 0 }, end: { x: 200, y: -200 }, kind: 'wall' }),
+      draftAddWall(locked, { start: { x: 200, y: 0 }, end: { x: 200, y: 100 }, kind: 'wall' }),
     );
     expect(getWallAt(plan, 200, 310).lockedLength).toEqual({ side: 'right', lengthCm: 420 });
   });

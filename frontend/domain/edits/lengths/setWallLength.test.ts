@@ -262,7 +262,7 @@ describe('a room beside another', () => {
   });
 
   it('prefers to move the end that leaves the other room alone', () => {
-    expect(getDefaultMovingEnd(rooms, getWallAt(rooms, 200, 0).id)).toBe('start');
+    expect(getDefaultMovingEnd(rooms, getSideAt(rooms, 200, 1))).toBe('start');
   });
 });
 
@@ -274,5 +274,5 @@ it('prefers to move a free end', () => {
       [400, 300],
     ],
   ]);
-  expect(getDefaultMovingEnd(plan, getWallAt(plan, 200, 0).id)).toBe('start');
+  expect(getDefaultMovingEnd(plan, getSideAt(plan, 200, 1))).toBe('start');
 });

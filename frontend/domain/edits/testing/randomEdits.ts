@@ -1,17 +1,21 @@
 import fc from 'fast-check';
 
 import { addPoints, type Point } from '@/domain/geometry';
+import * as items from '@/domain/items';
 import {
+  commitEdit,
+  createItem,
   getPlanGeometry,
   getPointOnWall,
   getWallLength,
   type EditResult,
   type WallSideReference,
 } from '@/domain/plan';
+import { CHAIR, DINING_TABLE, SOFA } from '@/domain/templates/furniture/products';
 import type { Plan } from '@/types/plan';
 
 import * as edits from '..';
-import { createUnchangedResult } from '../results';
+import { createDraft, createUnchangedResult } from '../results';
 
 /**
  * Plain data that names no entity, so that it applies to any plan and shrinks well. `index` selects the
@@ -31,6 +35,8 @@ type EditFunction = (plan: Plan, edit: EditParameters) => EditResult;
 
 const COLORS = ['#CF3F36', '#8FAE8B', '#A9BAD6'];
 const WALL_KINDS = ['wall', 'wall', 'wall', 'divider', 'railing'] as const;
+const PRODUCTS = [SOFA, DINING_TABLE, CHAIR];
+const NO_PRODUCTS = items.EMPTY_PRODUCT_INDEX;
 const WALL_ENDS = ['start', 'end'] as const;
 
 function pickItem<Item>(items: readonly Item[], index: number): Item {
@@ -77,6 +83,9 @@ const editOpening = createTargetedEdit((plan) =>
     const { x, y } = getPointOnWall(plan.walls[wallId], offsetCm);
     return [x, y];
   }).map(({ id }) => id),
+);
+const editItem = createTargetedEdit((plan) =>
+  sortByPosition(Object.values(plan.items), ({ x, y, widthCm }) => [x, y, widthCm]).map(({ id }) => id),
 );
 
 function getOffsetOnTarget(plan: Plan, wallId: string, { sizeCm }: EditParameters): number {
@@ -200,6 +209,23 @@ const EDIT_FUNCTIONS = {
   ),
   duplicateOpening: editOpening((plan, openingId) => edits.duplicateOpening(plan, { openingId })),
   deleteOpening: editOpening((plan, openingId) => edits.deleteOpening(plan, { openingId })),
+  addItem: (plan, { point, variant }) =>
+    commitEdit(plan, createDraft({ items: [createItem({ ...pickItem(PRODUCTS, variant), ...point })] })),
+  moveItem: editItem((plan, itemId, { point, variant }) =>
+    edits.commitDraft(
+      plan,
+      items.draftMoveItem(plan, { itemId, center: point, snapDistanceCm: variant }, NO_PRODUCTS),
+    ),
+  ),
+  updateItem: editItem((plan, itemId, { variant }) =>
+    items.updateItem(
+      plan,
+      { itemId, rotationDeg: 15 * variant, color: pickItem(COLORS, variant), locked: variant % 5 === 0 },
+      NO_PRODUCTS,
+    ),
+  ),
+  duplicateItem: editItem((plan, itemId) => items.duplicateItem(plan, { itemId }, NO_PRODUCTS)),
+  deleteItem: editItem((plan, itemId) => items.deleteItem(plan, { itemId }, NO_PRODUCTS)),
 } satisfies Record<string, EditFunction>;
 
 /** Mostly on a 50 cm grid, where walls meet exactly, and sometimes off it, where they nearly meet. */
@@ -217,6 +243,7 @@ const FREQUENT_EDIT_NAMES: RandomEdit['name'][] = [
   'addOpening',
   'moveWall',
   'setWallLength',
+  'addItem',
 ];
 
 export const randomEditArbitrary: fc.Arbitrary<RandomEdit> = fc.record({

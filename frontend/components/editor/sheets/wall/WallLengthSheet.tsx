@@ -3,13 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { Button, SegmentedControl } from '@/components/ui';
 import {
   getEndsOnScreen,
-  getWallFace,
   isFreeEnd,
   WALL_KIND_LABELS,
   WALL_LENGTH_RANGE,
   type SheetOfType,
 } from '@/domain/editor';
-import { getDefaultMovingEnd, setWallLength, type ConflictResolution, type MovingEnd } from '@/domain/edits';
+import {
+  getDefaultMovingEnd,
+  getWholeFace,
+  setWallLength,
+  type ConflictResolution,
+  type MovingEnd,
+} from '@/domain/edits';
 import { useEditor, useKeypadField } from '@/hooks/editor';
 
 import { Keypad } from '../../keypad/Keypad';
@@ -20,10 +25,10 @@ export function WallLengthSheet({ sheet }: { sheet: SheetOfType<'wallLength'> })
   const { plan, units, tryEdit, popSheet, replaceSheet } = useEditor();
   const { wallId, side, drawnEnd } = sheet;
   const wall = plan.walls[wallId];
-  const face = getWallFace(plan, sheet);
+  const face = getWholeFace(plan, sheet);
   const openEnd = drawnEnd && isFreeEnd(plan, { wallId, end: drawnEnd }) ? drawnEnd : null;
   const field = useKeypadField({ kind: 'wallLength', units });
-  const [movingEnd, setMovingEnd] = useState<MovingEnd>(() => openEnd ?? getDefaultMovingEnd(plan, wallId));
+  const [movingEnd, setMovingEnd] = useState<MovingEnd>(() => openEnd ?? getDefaultMovingEnd(plan, sheet));
   const [hasConflict, setHasConflict] = useState(false);
   const lengthCm = field.typedValue;
 
