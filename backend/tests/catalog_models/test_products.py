@@ -1,8 +1,5 @@
-import json
 import re
-import subprocess
 from collections import Counter
-from pathlib import Path
 
 import pytest
 
@@ -12,7 +9,8 @@ from roomwright.catalog.families.ranges import get_construction, parse_table
 from roomwright.catalog.families.registry import build_unfitted_model, get_families
 from roomwright.catalog.families.seating.sofa import SOFA
 from roomwright.catalog.modeling.glb import export_glb
-from roomwright.catalog.taxonomy import MATERIALS, ROOMS, STYLES
+from roomwright.catalog.taxonomy import CATEGORIES, MATERIALS, ROOMS, STYLES
+from tests.catalog_models.gltf_validator import validate_glb_files
 
 PRODUCTS = list(list_product_definitions())
 SAMPLES = select_samples(PRODUCTS, 3)
@@ -28,6 +26,10 @@ def find_duplicates(values):
 
 def test_product_ids_are_unique():
     assert find_duplicates(product.id for product in PRODUCTS) == []
+
+
+def test_every_category_has_products():
+    assert {product.category for product in PRODUCTS} == set(CATEGORIES)
 
 
 def test_products_use_only_taxonomy_terms():
@@ -74,8 +76,7 @@ def test_sample_of_every_family_passes_gltf_validator(tmp_path):
         model = build_model(product.model.family, product.model.parameters)
         (tmp_path / f"{product.id}.glb").write_bytes(export_glb(model))
 
-    script_path = Path(__file__).with_name("validate_glb.mjs")
-    report = json.loads(subprocess.check_output(["node", script_path, tmp_path]))
+    report = validate_glb_files(tmp_path)
 
     assert report == {"fileCount": len(products), "problems": []}
 

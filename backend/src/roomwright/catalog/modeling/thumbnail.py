@@ -123,8 +123,12 @@ def _render_parts(
     radiance, alpha, albedo, normal = np.split(channels, [3, 4, 7], axis=-1)
     # Dividing by coverage first keeps the denoiser from treating edge pixels as dark noise.
     coverage = np.maximum(alpha, 0.01)
-    guides = ((albedo / coverage).clip(0, 1), normal / coverage)
-    radiance = pyoidn.denoise(radiance / coverage, *guides, hdr=True, quality="fast")
+    images = (radiance / coverage, (albedo / coverage).clip(0, 1), normal / coverage)
+    # The denoiser's cost grows with the pixel count, so it gets only rows and columns in use.
+    region = np.ix_(alpha.any(axis=(1, 2)), alpha.any(axis=(0, 2)))
+    if alpha.any():
+        cropped = (image[region] for image in images)
+        radiance[region] = pyoidn.denoise(*cropped, hdr=True, quality="fast")
     return np.concatenate([encode_srgb(_compress_highlights(radiance)) * alpha, alpha], axis=-1)
 
 
