@@ -5,17 +5,25 @@ import { AdBanner } from '@/components/billing';
 import { CatalogBrowser } from '@/components/catalog/CatalogBrowser';
 import { ProductSheet } from '@/components/catalog/ProductSheet';
 import { Screen, ScreenHeader } from '@/components/ui';
+import { createPiece } from '@/domain/ar';
+import { useOpenAr } from '@/hooks/ar';
 import { useBillingStatus } from '@/hooks/billing';
 import type { ProductChoice } from '@/types/catalog';
 
 export function CatalogScreen(): ReactElement {
   const navigation = useNavigation();
+  const openAr = useOpenAr();
   const showsAds = useBillingStatus()?.capabilities.showsAds;
   const [shownChoice, setShownChoice] = useState<ProductChoice | null>(null);
 
   function addToPlan(choice: ProductChoice, planId: string): void {
     setShownChoice(null);
     navigation.navigate('Editor', { planId, pickedProduct: { ...choice, position: 'largestRoom' } });
+  }
+
+  function viewInAr(choice: ProductChoice): void {
+    setShownChoice(null);
+    openAr({ piece: createPiece(choice) });
   }
 
   function openNewPlan(): void {
@@ -35,6 +43,7 @@ export function CatalogScreen(): ReactElement {
         <ProductSheet
           initialChoice={shownChoice}
           onAdd={addToPlan}
+          onViewInAr={viewInAr}
           onCreatePlan={openNewPlan}
           onClose={() => setShownChoice(null)}
         />

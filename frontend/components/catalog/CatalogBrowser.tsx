@@ -39,6 +39,7 @@ export function CatalogBrowser({ onSelect }: CatalogBrowserProps): ReactElement 
   function showFacets(newKind: FacetKind): void {
     setKind(newKind);
     query.clearQuery();
+    if (facetsResult.status === 'offline') facetsResult.retry();
   }
 
   function selectProduct(product: Product, color: string): void {

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, GRID_GAP, Skeleton, StateView, useGridLayout } from '@/components/ui';
+import { Button, GRID_GAP, Skeleton, spacing, StateView, useGridLayout } from '@/components/ui';
 
 import { gridStyles } from './gridStyles';
 import { PRODUCT_IMAGE_ASPECT_RATIO } from './ProductImage';
@@ -20,16 +20,24 @@ export function GridSkeleton({ rowCount }: { rowCount: number }): ReactElement {
   );
 }
 
+function GridState(props: ComponentProps<typeof StateView>): ReactElement {
+  return (
+    <View style={styles.state}>
+      <StateView {...props} />
+    </View>
+  );
+}
+
 export function CatalogError({ onRetry }: { onRetry: () => void }): ReactElement {
   return (
-    <StateView
+    <GridState
       icon="alert-circle-outline"
       tone="warning"
       title="We couldn’t load the catalogue"
       message="Please try again in a moment."
     >
       <Button label="Try again" onPress={onRetry} />
-    </StateView>
+    </GridState>
   );
 }
 
@@ -42,7 +50,7 @@ interface NoProductsProps {
 export function NoProducts({ isOffline, isQueryEmpty, onClearQuery }: NoProductsProps): ReactElement {
   if (isQueryEmpty) {
     return (
-      <StateView
+      <GridState
         icon="bed-outline"
         title="No products on this phone yet"
         message="The ones you look at or place are kept here for when you have no signal."
@@ -50,7 +58,7 @@ export function NoProducts({ isOffline, isQueryEmpty, onClearQuery }: NoProducts
     );
   }
   return (
-    <StateView
+    <GridState
       icon="search"
       title={isOffline ? 'Nothing on this phone matches' : 'Nothing matches'}
       message={
@@ -60,10 +68,11 @@ export function NoProducts({ isOffline, isQueryEmpty, onClearQuery }: NoProducts
       }
     >
       <Button label="Start again" variant="tinted" onPress={onClearQuery} />
-    </StateView>
+    </GridState>
   );
 }
 
 const styles = StyleSheet.create({
+  state: { paddingHorizontal: GRID_GAP / 2, paddingTop: spacing.xl },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP, padding: GRID_GAP / 2 },
 });

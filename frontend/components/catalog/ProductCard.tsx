@@ -36,7 +36,7 @@ export function ProductCard({ product, color, width, isLocked, onPress }: Produc
         <AppText variant="label" numberOfLines={2} style={styles.name}>
           {product.name}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        <AppText variant="caption" color="secondaryText">
           {subtitle}
         </AppText>
         <AppText variant="caption" color="secondaryText">

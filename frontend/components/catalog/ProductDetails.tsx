@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, Button, radii, useTheme } from '@/components/ui';
+import { AppText, Button, radii, spacing, useTheme } from '@/components/ui';
 import { getVariantModel } from '@/domain/catalog';
 import type { ProductChoice } from '@/types/catalog';
 
@@ -18,9 +18,10 @@ interface ProductDetailsProps {
   choice: ProductChoice;
   onChange: (choice: ProductChoice) => void;
   onAdd: () => void;
+  onViewInAr: () => void;
 }
 
-export function ProductDetails({ choice, onChange, onAdd }: ProductDetailsProps): ReactElement {
+export function ProductDetails({ choice, onChange, onAdd, onViewInAr }: ProductDetailsProps): ReactElement {
   const { colors } = useTheme();
   const { product, color, variant } = choice;
   const model = getVariantModel(product, variant);
@@ -49,7 +50,10 @@ export function ProductDetails({ choice, onChange, onAdd }: ProductDetailsProps)
           onChange={(newVariant) => onChange({ ...choice, variant: newVariant })}
         />
       </View>
-      <Button label="Add to a plan" icon="add" onPress={onAdd} />
+      <View style={styles.actions}>
+        <Button label="View in AR" variant="tinted" onPress={onViewInAr} style={styles.action} />
+        <Button label="Add to a plan" onPress={onAdd} style={styles.action} />
+      </View>
       {product.credit && (
         <AppText variant="caption" color="secondaryText" align="center">
           Model by {product.credit.author} · {product.credit.license}
@@ -61,4 +65,6 @@ export function ProductDetails({ choice, onChange, onAdd }: ProductDetailsProps)
 
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', borderRadius: radii.md, overflow: 'hidden' },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

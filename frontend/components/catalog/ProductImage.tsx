@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui';
-import { useThumbnailUri } from '@/hooks/catalog';
+import { useThumbnail } from '@/hooks/catalog';
 import type { Product } from '@/types/catalog';
 
 export const PRODUCT_IMAGE_ASPECT_RATIO = 4 / 3;
@@ -27,7 +27,7 @@ export function ProductImage({
   width,
   height = Math.round(width / PRODUCT_IMAGE_ASPECT_RATIO),
 }: ProductImageProps): ReactElement {
-  const uri = useThumbnailUri(modelKey, color ?? product.colors[0]);
+  const { uri, attemptIndex, reportFailure } = useThumbnail(modelKey, color ?? product.colors[0]);
   // Keyed by product, because a list recycles this component for other products.
   const [loadedProductId, setLoadedProductId] = useState<string | null>(null);
   return (
@@ -36,13 +36,17 @@ export function ProductImage({
         <Icon name="cube-outline" size={Math.min(28, height / 2)} color="outline" />
       )}
       <Image
+        key={attemptIndex}
         source={{ uri }}
         recyclingKey={product.id}
         contentFit="contain"
         cachePolicy="memory-disk"
         transition={FADE_DURATION_MS}
         onLoad={() => setLoadedProductId(product.id)}
-        onError={() => setLoadedProductId(null)}
+        onError={() => {
+          setLoadedProductId(null);
+          reportFailure();
+        }}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -10,6 +10,7 @@ import { ProductDetails } from './ProductDetails';
 interface ProductSheetProps {
   initialChoice: ProductChoice;
   onAdd: (choice: ProductChoice, planId: string) => void;
+  onViewInAr: (choice: ProductChoice) => void;
   onCreatePlan: () => void;
   onClose: () => void;
 }
@@ -18,6 +19,7 @@ interface ProductSheetProps {
 export function ProductSheet({
   initialChoice,
   onAdd,
+  onViewInAr,
   onCreatePlan,
   onClose,
 }: ProductSheetProps): ReactElement {
@@ -39,7 +41,12 @@ export function ProductSheet({
   }
   return (
     <ModalSheet title={product.name} subtitle={getProductSubtitle(product)} onClose={onClose}>
-      <ProductDetails choice={choice} onChange={setChoice} onAdd={() => setIsChoosingPlan(true)} />
+      <ProductDetails
+        choice={choice}
+        onChange={setChoice}
+        onAdd={() => setIsChoosingPlan(true)}
+        onViewInAr={() => onViewInAr(choice)}
+      />
     </ModalSheet>
   );
 }

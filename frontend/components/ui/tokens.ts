@@ -39,6 +39,8 @@ export const lightColors = {
   /** Behind a product's picture. Black furniture must show on it in both themes. */
   productGround: '#F8FAFC',
   canvas: '#F8FAFC',
+  /** The lower end of the gradient behind a 3D view. */
+  sceneGround: '#DFE6EF',
   gridMinor: '#EDF1F6',
   gridMajor: '#DEE4ED',
   wall: '#1E293B',
@@ -81,8 +83,9 @@ export const darkColors: ThemeColors = {
   accentOnInverse: '#1D4ED8',
   backdrop: 'rgba(0, 0, 0, 0.62)',
   thumbnail: '#242428',
-  productGround: '#3D3E44',
+  productGround: '#CBCED4',
   canvas: '#111113',
+  sceneGround: '#2B2E35',
   gridMinor: '#19191C',
   gridMajor: '#26262B',
   wall: '#7C8AA0',

@@ -26,9 +26,11 @@ export function groupFacets(facets: readonly Facet[]): FacetRow[] {
   });
 }
 
-/** The categories whose cover belongs in the room, so that none of them is empty there. */
+/** The categories whose cover belongs in the room, so that none is empty there. Its own come first. */
 export function getRoomCategories(facets: CatalogFacets, roomId: string): Facet[] {
-  return facets.categories.filter(({ cover }) => cover.roomTags.includes(roomId));
+  const categories = facets.categories.filter(({ cover }) => cover.roomTags.includes(roomId));
+  const isPrimary = ({ cover }: Facet): boolean => cover.roomTags[0] === roomId;
+  return [...categories.filter(isPrimary), ...categories.filter((category) => !isPrimary(category))];
 }
 
 export function isProductLocked(product: Product, hasFullCatalog: boolean): boolean {

@@ -1,7 +1,7 @@
 import { createProduct } from '@/dev/inMemoryApi';
 import type { Facet } from '@/types/catalog';
 
-import { getProductSwatches, groupFacets } from './browsing';
+import { getProductSwatches, getRoomCategories, groupFacets } from './browsing';
 import { addSeenProducts, findEvictableFileNames, MAX_SEEN_PRODUCT_COUNT } from './eviction';
 import { filterProductsByName } from './offlineSearch';
 import { formatItemSize, formatProductSize } from './productText';
@@ -9,6 +9,18 @@ import { getSliderRatio, getSliderValue, stepSliderValue } from './sliderScale';
 
 const sofa = createProduct();
 const lamp = createProduct({ id: 'lamp', name: 'Hale floor lamp', categoryName: 'Floor lamps' });
+
+function createFacet(fields: Partial<Facet>): Facet {
+  return {
+    id: 'sofas',
+    name: 'Sofas',
+    group: null,
+    description: null,
+    productCount: 1,
+    cover: sofa,
+    ...fields,
+  };
+}
 
 describe('sizes', () => {
   test.each([
@@ -89,14 +101,7 @@ test('the offline search matches every word in any order and letter case', () =>
 });
 
 test('each group of facets gets one heading', () => {
-  const facets = ['Seating', 'Seating', 'Beds'].map((group, index): Facet => ({
-    id: `${index}`,
-    name: '',
-    group,
-    description: null,
-    productCount: 1,
-    cover: sofa,
-  }));
+  const facets = ['Seating', 'Seating', 'Beds'].map((group, index) => createFacet({ id: `${index}`, group }));
   expect(groupFacets(facets).map((row) => (row.type === 'heading' ? row.title : row.facet.id))).toEqual([
     'Seating',
     '0',
@@ -104,6 +109,16 @@ test('each group of facets gets one heading', () => {
     'Beds',
     '2',
   ]);
+});
+
+test('a room offers its own categories before those that it shares', () => {
+  const categories = Object.entries({
+    armchairs: ['living', 'bedroom'],
+    baths: ['bathroom'],
+    beds: ['bedroom'],
+  }).map(([id, roomTags]) => createFacet({ id, cover: createProduct({ roomTags }) }));
+  const facets = { productCount: 3, rooms: [], brands: [], categories };
+  expect(getRoomCategories(facets, 'bedroom').map(({ id }) => id)).toEqual(['beds', 'armchairs']);
 });
 
 test('a custom colour leads the swatches without lengthening the row', () => {

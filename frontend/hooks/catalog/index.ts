@@ -4,4 +4,4 @@ export { useHasFullCatalog } from './useHasFullCatalog';
 export { usePlanProducts, useProduct } from './useProducts';
 export { useProductGuard } from './useProductGuard';
 export { useProductSearch, type ProductSearch } from './useProductSearch';
-export { useThumbnailUri } from './useThumbnailUri';
+export { useThumbnail } from './useThumbnail';

@@ -1,9 +1,12 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BarItem, contentColumn, spacing, useTheme } from '@/components/ui';
+import { useOpenAr } from '@/hooks/ar';
+import { useEditor } from '@/hooks/editor';
+import { useOpenScene } from '@/hooks/scene';
 
 interface PlanToolbarProps {
   planId: string;
@@ -16,6 +19,9 @@ export function PlanToolbar({ planId, isReadOnly }: PlanToolbarProps): ReactElem
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const route = useRoute();
+  const { viewType } = useEditor();
+  const openScene = useOpenScene(planId);
+  const openAr = useOpenAr();
   return (
     <View
       style={[
@@ -30,6 +36,16 @@ export function PlanToolbar({ planId, isReadOnly }: PlanToolbarProps): ReactElem
           isDisabled={isReadOnly}
           onPress={() => navigation.navigate('ProductPicker', { planId, originRouteName: route.name })}
         />
+        {viewType === '2d' ? (
+          <BarItem label="3D" icon="cube-outline" onPress={openScene} />
+        ) : (
+          <BarItem
+            label="2D"
+            icon="map-outline"
+            onPress={() => navigation.dispatch(StackActions.popTo('Editor', { planId }))}
+          />
+        )}
+        <BarItem label="AR" icon="scan-outline" onPress={() => openAr({ planId })} />
       </View>
     </View>
   );

@@ -106,6 +106,8 @@ function createViewport(): Viewport {
       cancelAnimation(offsetY);
     },
     setSize: (nextSize) => {
+      // A screen under another route can be laid out with no size, and is used before its next layout.
+      if (nextSize.width === 0 || nextSize.height === 0) return;
       currentSize = { width: nextSize.width, height: nextSize.height };
       size.set(currentSize);
     },

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { createItemPiece } from '@/domain/ar';
 import { deleteItem, duplicateItem, updateItem } from '@/domain/items';
+import { useOpenAr } from '@/hooks/ar';
 import { useProductGuard } from '@/hooks/catalog';
 import { useEditor } from '@/hooks/editor';
 import type { Product } from '@/types/catalog';
@@ -17,8 +19,9 @@ interface ItemActionsProps {
 }
 
 export function ItemActions({ item, product }: ItemActionsProps): ReactElement {
-  const { plan, products, applyEdit, replaceSheet } = useEditor();
+  const { planId, plan, products, applyEdit, replaceSheet } = useEditor();
   const runIfUnlocked = useProductGuard();
+  const openAr = useOpenAr();
   const itemId = item.id;
 
   function duplicateAndSelect(): void {
@@ -52,6 +55,13 @@ export function ItemActions({ item, product }: ItemActionsProps): ReactElement {
         isActive={item.locked}
         onPress={() => applyEdit(updateItem(plan, { itemId, locked: !item.locked }, products))}
       />
+      {product && (
+        <SheetAction
+          label="View in AR"
+          icon="scan-outline"
+          onPress={() => openAr({ planId, piece: createItemPiece(item, product) })}
+        />
+      )}
       <SheetAction
         label="Delete"
         icon="trash-outline"
