@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { usePreference } from '@/hooks/app/usePreference';
+import { ArProductPickerScreen } from '@/screens/ArProductPickerScreen';
+import { ArViewScreen } from '@/screens/ArViewScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePasswordScreen';
 import { CreditHistoryScreen } from '@/screens/CreditHistoryScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
@@ -14,6 +16,7 @@ import { PaywallScreen } from '@/screens/PaywallScreen';
 import { ProductPickerScreen } from '@/screens/ProductPickerScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
+import { SceneScreen } from '@/screens/SceneScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -32,7 +35,14 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
           {/* The iOS back swipe would take drawing gestures from the canvas. */}
           <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen
+            name="Scene"
+            component={SceneScreen}
+            options={{ gestureEnabled: false, animation: 'fade' }}
+          />
           <Stack.Screen name="ProductPicker" component={ProductPickerScreen} />
+          <Stack.Screen name="ArView" component={ArViewScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="ArProductPicker" component={ArProductPickerScreen} />
           {/* A natively presented modal would cover the root's dialogs and toasts on iOS. */}
           <Stack.Screen
             name="Paywall"

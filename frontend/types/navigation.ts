@@ -5,11 +5,20 @@ import type { PickedProduct } from './catalog';
 
 /** What the user tried to do before the Paywall opened. It selects the headline. */
 export type PaywallReason =
-  'plan_limit' | 'read_only_plan' | 'offline_limit' | 'credits' | 'full_catalog' | 'ar' | 'ads' | 'browse';
+  | 'plan_limit'
+  | 'read_only_plan'
+  | 'offline_limit'
+  | 'credits'
+  | 'full_catalog'
+  | 'scene'
+  | 'ar'
+  | 'ads'
+  | 'browse';
 
 export type TabParamList = {
   Plans: undefined;
   Catalog: undefined;
+  Ar: undefined;
   Account: undefined;
 };
 
@@ -22,6 +31,7 @@ export type RootStackParamList = {
   NewPlan: undefined;
   RecentlyDeleted: undefined;
   Editor: { planId: string; pickedProduct?: PickedProduct };
+  Scene: { planId: string; pickedProduct?: PickedProduct };
   /** The route named `originRouteName` receives the `pickedProduct` parameter. */
   ProductPicker: { planId: string; originRouteName: string };
   /** Without a `piece` the first in the tray is shown. The items of `planId` lead the tray. */

@@ -1,4 +1,4 @@
-import type { ExpoWebGLRenderingContext, GLSnapshot } from 'expo-gl';
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { Component } from 'react';
 
 /** What all stand-in contexts have been asked to do. */
@@ -56,10 +56,6 @@ export function createGlStandIn(): ExpoWebGLRenderingContext {
 
 /** Stands in for expo-gl's view in Jest. */
 export class GLView extends Component<{ onContextCreate(gl: ExpoWebGLRenderingContext): void }> {
-  static async takeSnapshotAsync(): Promise<GLSnapshot> {
-    return { uri: 'file:///snapshot.png', localUri: 'file:///snapshot.png', width: 390, height: 844 };
-  }
-
   override componentDidMount(): void {
     this.props.onContextCreate(createGlStandIn());
   }

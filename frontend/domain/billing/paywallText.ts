@@ -47,6 +47,11 @@ export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
     getMessage: () => 'Stand any piece on your own floor at its true size, then walk around it.',
     isSolvedBy: (offered) => offered.canUseAr,
   },
+  scene: {
+    headline: 'See your plan in 3D',
+    getMessage: () => 'Look around from any angle, and walk through it room by room.',
+    isSolvedBy: (offered) => offered.canUse3d,
+  },
   ads: {
     headline: 'Plan without ads',
     getMessage: () => 'Every subscription removes them.',

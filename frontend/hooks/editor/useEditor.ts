@@ -26,6 +26,7 @@ export interface EditSubmission {
 }
 
 export interface ViewControl {
+  viewType: '2d' | '3d';
   getViewCenter(): Point;
   /** Brings the whole plan into view once the open sheets have closed. */
   fitPlanAfterSheets(): void;

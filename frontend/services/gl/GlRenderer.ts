@@ -1,4 +1,4 @@
-import { GLView, type ExpoWebGLRenderingContext, type GLSnapshot } from 'expo-gl';
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { WebGLRenderer } from 'three';
 
 import type { GlStage, StageRenderer, ViewSize } from './GlStage';
@@ -51,14 +51,6 @@ export class GlRenderer implements StageRenderer {
     else this.requestFrame();
   }
 
-  takeSnapshot(backgroundColor: string): Promise<GLSnapshot> {
-    this.renderer.setClearColor(backgroundColor, 1);
-    this.renderStage(0);
-    this.renderer.setClearColor(0x000000, 0);
-    // The frame is read before it is presented, because presenting leaves the buffer undefined.
-    return GLView.takeSnapshotAsync(this.gl, { format: 'png' }).finally(() => this.stage.requestFrame());
-  }
-
   dispose(): void {
     this.cancelFrame();
     this.stage.setRenderer(null);
@@ -72,17 +64,15 @@ export class GlRenderer implements StageRenderer {
     this.previousFrameTimeMs = null;
   }
 
-  private renderStage(elapsedSeconds: number): boolean {
-    const isAnimating = this.stage.prepareFrame({ ...this.size, elapsedSeconds });
-    this.renderer.render(this.stage.scene, this.stage.camera);
-    return isAnimating;
-  }
-
   private drawFrame(timeMs: number): void {
     this.frameRequestId = null;
     const elapsedSeconds =
       this.previousFrameTimeMs === null ? FIRST_FRAME_SECONDS : (timeMs - this.previousFrameTimeMs) / 1000;
-    const isAnimating = this.renderStage(Math.min(elapsedSeconds, MAX_FRAME_SECONDS));
+    const isAnimating = this.stage.prepareFrame({
+      ...this.size,
+      elapsedSeconds: Math.min(elapsedSeconds, MAX_FRAME_SECONDS),
+    });
+    this.renderer.render(this.stage.scene, this.stage.camera);
     this.gl.endFrameEXP();
     this.previousFrameTimeMs = isAnimating ? timeMs : null;
     if (isAnimating) this.requestFrame();

@@ -1,4 +1,3 @@
-import type { GLSnapshot } from 'expo-gl';
 import { PerspectiveCamera, Scene } from 'three';
 
 /** A size in screen points. */
@@ -14,7 +13,6 @@ export interface Frame extends ViewSize {
 
 export interface StageRenderer {
   requestFrame(): void;
-  takeSnapshot(backgroundColor: string): Promise<GLSnapshot>;
 }
 
 /** What a GL surface draws. It outlives the GL context, which the system may replace at any time. */
@@ -35,10 +33,5 @@ export class GlStage {
   /** Runs before each frame. Returns `true` while an animation needs another frame. */
   prepareFrame(_frame: Frame): boolean {
     return false;
-  }
-
-  async takeSnapshot(backgroundColor: string): Promise<GLSnapshot> {
-    if (!this.renderer) throw new Error('takeSnapshot requires a GL context.');
-    return this.renderer.takeSnapshot(backgroundColor);
   }
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { DEFAULT_PHONE_HEIGHT_CM } from '@/domain/ar/phoneHeight';
 import type { PlanSortOrder } from '@/domain/planList';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -9,6 +10,9 @@ export interface Preferences {
   theme: ThemePreference;
   hasSeenIntro: boolean;
   planSortOrder: PlanSortOrder;
+  isSceneInsetOpen: boolean;
+  /** How far above the floor the user holds the phone in AR. */
+  phoneHeightCm: number;
 }
 
 export interface PreferencesState {
@@ -18,7 +22,13 @@ export interface PreferencesState {
 
 const initialState: PreferencesState = {
   isLoaded: false,
-  values: { theme: 'system', hasSeenIntro: false, planSortOrder: 'lastEdited' },
+  values: {
+    theme: 'system',
+    hasSeenIntro: false,
+    planSortOrder: 'lastEdited',
+    isSceneInsetOpen: false,
+    phoneHeightCm: DEFAULT_PHONE_HEIGHT_CM,
+  },
 };
 
 const preferencesSlice = createSlice({

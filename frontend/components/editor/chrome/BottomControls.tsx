@@ -16,6 +16,8 @@ const MAX_WIDTH = 504;
 interface BottomControlsProps {
   readOnlyReason: ReadOnlyReason | null;
   onFitToScreen: () => void;
+  /** Absent while the 3D inset is open or has nothing to show. */
+  onOpenSceneInset?: () => void;
   onHeightChange: (height: number) => void;
 }
 
@@ -52,22 +54,27 @@ function ModeControls({ readOnlyReason }: Pick<BottomControlsProps, 'readOnlyRea
   );
 }
 
-/** Everything below the plan while no sheet is open. The reported height leaves out the fit button. */
+/** Everything below the plan while no sheet is open. The reported height leaves out the view buttons. */
 export function BottomControls({
   readOnlyReason,
   onFitToScreen,
+  onOpenSceneInset,
   onHeightChange,
 }: BottomControlsProps): ReactElement {
   const { planId, isReadOnly } = useEditor();
   return (
     <View style={styles.container}>
-      <IconButton
-        icon="expand-outline"
-        label="Fit to screen"
-        variant="floating"
-        onPress={onFitToScreen}
-        style={styles.fitButton}
-      />
+      <View style={styles.viewButtons}>
+        {onOpenSceneInset && (
+          <IconButton
+            icon="cube-outline"
+            label="Show a 3D preview"
+            variant="floating"
+            onPress={onOpenSceneInset}
+          />
+        )}
+        <IconButton icon="expand-outline" label="Fit to screen" variant="floating" onPress={onFitToScreen} />
+      </View>
       <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)} style={styles.measured}>
         <View style={styles.controls}>
           <ModeControls readOnlyReason={readOnlyReason} />
@@ -87,7 +94,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
-  fitButton: { alignSelf: 'flex-end', marginRight: spacing.md },
+  viewButtons: { flexDirection: 'row', gap: spacing.sm, alignSelf: 'flex-end', marginRight: spacing.md },
   measured: { gap: spacing.sm, pointerEvents: 'box-none' },
   controls: {
     width: '100%',

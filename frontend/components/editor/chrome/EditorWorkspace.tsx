@@ -2,10 +2,12 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SceneInset } from '@/components/scene/SceneInset';
 import { SyncNotices } from '@/components/sync';
 import { spacing, useTheme } from '@/components/ui';
 import type { EditorSheet } from '@/domain/editor';
 import { EditorContext, useEditorController, usePickedProduct, useToolHint } from '@/hooks/editor';
+import { useSceneInset } from '@/hooks/scene';
 import type { PlanDocument } from '@/hooks/sync';
 
 import { PlanCanvas, type PlanCanvasHandle } from '../canvas';
@@ -33,6 +35,7 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
   const canvasRef = useRef<PlanCanvasHandle>(null);
   const isFitPendingRef = useRef(false);
   const { editor, canvasBinding, messageText } = useEditorController(planId, planDocument, {
+    viewType: '2d',
     getViewCenter: () => canvasRef.current?.getViewCenter() ?? { x: 0, y: 0 },
     fitPlanAfterSheets: () => {
       isFitPendingRef.current = true;
@@ -44,6 +47,7 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
   const [controlsHeight, setControlsHeight] = useState(safeArea.bottom + ESTIMATED_CONTROLS_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
   usePickedProduct(editor);
+  const sceneInset = useSceneInset();
   const toolHint = useToolHint(editor.tool.name);
 
   const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];
@@ -80,6 +84,14 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
             {messageText && !isDragging && <CanvasMessage text={messageText} isWarning />}
             {!messageText && shownToolHint && <CanvasMessage text={shownToolHint} />}
           </View>
+          {sceneInset.isShown && !isEmpty && (
+            <SceneInset
+              planId={planId}
+              plan={canvasBinding.plan}
+              products={editor.products}
+              onClose={sceneInset.close}
+            />
+          )}
         </View>
         {sheet ? (
           <EditorSheetHost sheet={sheet} onHeightChange={setSheetHeight} />
@@ -87,6 +99,7 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
           <BottomControls
             readOnlyReason={planDocument.readOnlyReason}
             onFitToScreen={() => canvasRef.current?.fitToScreen()}
+            onOpenSceneInset={sceneInset.isShown || isEmpty ? undefined : sceneInset.open}
             onHeightChange={setControlsHeight}
           />
         )}

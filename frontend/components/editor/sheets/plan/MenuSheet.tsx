@@ -16,7 +16,8 @@ const UNIT_OPTIONS = [
 ] as const;
 
 export function MenuSheet(): ReactElement {
-  const { planId, planName, plan, units, isReadOnly, setUnits, selectTool, pushSheet } = useEditor();
+  const { planId, planName, plan, units, isReadOnly, viewType, setUnits, selectTool, pushSheet } =
+    useEditor();
   const { renamePlan } = usePlanCommands();
   const [isRenaming, setIsRenaming] = useState(false);
   const hasWalls = Object.values(plan.walls).some(({ kind }) => kind === 'wall');
@@ -43,10 +44,18 @@ export function MenuSheet(): ReactElement {
         </TileRow>
       )}
       <View>
-        <ListRow icon="glyph-tape" title="Measuring tape" onPress={() => selectTool('measure')} />
+        {viewType === '2d' && (
+          <ListRow icon="glyph-tape" title="Measuring tape" onPress={() => selectTool('measure')} />
+        )}
         <ListRow icon="pie-chart-outline" title="Summary" onPress={() => pushSheet({ type: 'summary' })} />
         <ListRow icon="list-outline" title="Rooms and walls" onPress={() => pushSheet({ type: 'outline' })} />
-        <ListRow icon="help-circle-outline" title="How to draw" onPress={() => pushSheet({ type: 'help' })} />
+        {viewType === '2d' && (
+          <ListRow
+            icon="help-circle-outline"
+            title="How to draw"
+            onPress={() => pushSheet({ type: 'help' })}
+          />
+        )}
       </View>
       {isRenaming && (
         <RenamePlanDialog

@@ -1,0 +1,15 @@
+export { findWallBehindItem, getSideFacing, writeCutPositions } from './cutaway';
+export { createFloorPixels, FLOOR_TEXTURE_SIZE_PX, MAX_FLOOR_BRIGHTNESS } from './floorTextures';
+export { MATERIALS, type MaterialDescription } from './materials';
+export { CameraController } from './CameraController';
+export { type ViewArea, type Volume } from './orbit';
+export type { OrbitDrag } from './OrbitController';
+export { getPlanMeshes } from './planMeshes';
+export { createSelectionMeshes } from './selectionMesh';
+export type * from './types';
+export { METERS_PER_CM } from './units';
+export { getFocusVolume, getPlanVolume, isPlanEmpty } from './volumes';
+export type { Walker } from './walk';
+export { SLAB_DEPTH_CM } from './wallBody';
+export { WallCuts } from './WallCuts';
+export { describeScene, getTapSheets } from './interaction';

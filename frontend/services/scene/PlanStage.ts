@@ -1,0 +1,210 @@
+import { MeshBasicMaterial, Raycaster, Vector2 } from 'three';
+
+import type { Point } from '@/domain/geometry';
+import {
+  CameraController,
+  createSelectionMeshes,
+  getFocusVolume,
+  getPlanVolume,
+  METERS_PER_CM,
+  SLAB_DEPTH_CM,
+  WallCuts,
+  type CameraPose,
+  type SpacePoint,
+  type ViewArea,
+  type ViewMode,
+  type Walker,
+} from '@/domain/scene';
+import { getSelectionKey } from '@/domain/tools/hitTesting/findHits';
+import type { Selection } from '@/domain/tools/types';
+import { createShadowGround, Daylight, GlStage, type Frame, type ModelCache } from '@/services/gl';
+import type { ProductIndex } from '@/types/catalog';
+import type { Plan } from '@/types/plan';
+
+import { getBoundingSphere, toSceneVector } from './coordinates';
+import { ItemLayer } from './ItemLayer';
+import { MergedMesh } from './MergedMesh';
+import { findSelection, intersectBox, intersectLevel } from './picking';
+import { Sky } from './Sky';
+import { StructureLayer } from './StructureLayer';
+
+export interface StageContent {
+  plan: Plan;
+  products: ProductIndex;
+  selection: Selection | null;
+  selectionColor: string;
+  area: ViewArea;
+  mode: ViewMode;
+  isMotionReduced: boolean;
+}
+
+export interface StageListener {
+  onModelCountsChange(counts: { loadingCount: number; failedCount: number }): void;
+  onWalkerMove?(walker: Walker): void;
+}
+
+const MIN_NEAR_METERS = 0.08;
+/** How far the ground and the shadows on it reach beyond the plan. */
+const GROUND_MARGIN_METERS = 2.5;
+const SELECTION_ENTITY = { type: 'room', id: '' } as const;
+
+/** A plan in 3D: its layers, its light and its camera. */
+export class PlanStage extends GlStage {
+  private readonly cameraController: CameraController;
+  private readonly wallCuts = new WallCuts();
+  private readonly structure = new StructureLayer();
+  private readonly items: ItemLayer;
+  private readonly selectionOutline = new MergedMesh(new MeshBasicMaterial({ vertexColors: true }));
+  private readonly daylight = new Daylight();
+  private readonly ground = createShadowGround(2, 0.11);
+  private readonly sky = new Sky();
+  private shownPlan: Plan;
+  private hasDrawnFrame = false;
+
+  constructor(
+    public content: StageContent,
+    modelCache: ModelCache,
+    private readonly listener: StageListener,
+  ) {
+    super();
+    this.shownPlan = content.plan;
+    this.cameraController = new CameraController(content.plan, content.area);
+    this.items = new ItemLayer(modelCache, () => this.handleModelStatus());
+    this.sky.visible = false;
+    this.scene.add(this.sky, this.daylight, this.ground, this.structure, this.items, this.selectionOutline);
+  }
+
+  /** Nothing is built or loaded before the first call. */
+  setContent(content: StageContent): void {
+    const previous = this.content;
+    const { plan, area, selection, mode } = content;
+    const { cameraController } = this;
+    this.content = content;
+
+    cameraController.orbitController.isMotionReduced = content.isMotionReduced;
+    if (plan !== previous.plan || area !== previous.area) cameraController.setLayout(plan, area);
+    if (mode !== cameraController.mode) cameraController.setMode(mode);
+    if (
+      (selection && getSelectionKey(selection)) !==
+      (previous.selection && getSelectionKey(previous.selection))
+    ) {
+      cameraController.orbitController.setFocus(getFocusVolume(plan, selection));
+    }
+
+    const { center, radius } = getBoundingSphere(getPlanVolume(plan));
+    this.daylight.fitToSphere(center, radius + GROUND_MARGIN_METERS / 2);
+    this.ground.position.set(center.x, -SLAB_DEPTH_CM * METERS_PER_CM, center.z);
+    this.ground.scale.setScalar(radius + GROUND_MARGIN_METERS);
+    this.showPreview(null);
+    this.handleModelStatus();
+  }
+
+  /** Shows the plan as it would be after a drag, or with `null` the plan itself. */
+  showPreview(previewPlan: Plan | null): void {
+    const { plan, products, selection, selectionColor } = this.content;
+    this.shownPlan = previewPlan ?? plan;
+    this.structure.setPlan(this.shownPlan);
+    this.items.setPlan(this.shownPlan, products);
+    const outlineMeshes = createSelectionMeshes(this.shownPlan, selection, selectionColor);
+    this.selectionOutline.setParts(outlineMeshes.map((mesh) => ({ entity: SELECTION_ENTITY, mesh })));
+    this.selectionOutline.visible = outlineMeshes.length > 0;
+    this.daylight.invalidateShadows();
+    this.requestFrame();
+  }
+
+  moveCamera(applyMove: (cameraController: CameraController) => void): void {
+    applyMove(this.cameraController);
+    this.requestFrame();
+  }
+
+  findSelectionAt(screenPoint: Point): Selection | null {
+    const objects = [...this.items.getVisibleNodes(), ...this.structure.getSolidMeshes()];
+    return findSelection(this.shownPlan, this.createRaycaster(screenPoint), objects);
+  }
+
+  /** Where `screenPoint` meets the item's box, so that a table can be grabbed between its legs. */
+  findPointOnItem(screenPoint: Point, itemId: string): SpacePoint | null {
+    const node = this.items.getVisibleNodes().find(({ item }) => item.id === itemId);
+    return node ? intersectBox(this.createRaycaster(screenPoint), node) : null;
+  }
+
+  /** The plan point under `screenPoint` at `heightCm` above the floor. */
+  findLevelPoint(screenPoint: Point, heightCm: number): Point | null {
+    return intersectLevel(this.createRaycaster(screenPoint), heightCm);
+  }
+
+  getViewCenter(): Point {
+    const { x, y } = this.cameraController.getPose().target;
+    return { x, y };
+  }
+
+  retryModels(): void {
+    this.items.retryModels();
+    this.handleModelStatus();
+  }
+
+  releaseModels(): void {
+    this.items.removeItems();
+  }
+
+  override prepareFrame({ elapsedSeconds }: Frame): boolean {
+    const { plan, selection, mode, isMotionReduced } = this.content;
+    const isCameraMoving = this.cameraController.advanceTime(elapsedSeconds);
+    const pose = this.cameraController.getPose();
+    this.applyPose(pose);
+    this.setIndoors(mode === 'walk' && pose.position.heightCm < Math.max(getPlanVolume(plan).heightCm, 200));
+    const { walker } = this.cameraController;
+    if (walker && mode === 'walk') this.listener.onWalkerMove?.(walker);
+
+    const cutSeconds = isMotionReduced || !this.hasDrawnFrame ? Infinity : elapsedSeconds;
+    const areWallsMoving = this.wallCuts.advanceTime(
+      plan,
+      mode === 'orbit' ? pose : null,
+      selection,
+      cutSeconds,
+    );
+    if (this.structure.applyCuts(this.wallCuts.heightsCm)) this.daylight.invalidateShadows();
+    this.items.applyCuts(this.wallCuts.heightsCm, selection?.type === 'item' ? selection.itemId : null);
+    this.hasDrawnFrame = true;
+    return isCameraMoving || areWallsMoving;
+  }
+
+  private handleModelStatus(): void {
+    this.listener.onModelCountsChange({
+      loadingCount: this.items.countItems('loading'),
+      failedCount: this.items.countItems('failed'),
+    });
+    this.daylight.invalidateShadows();
+    this.requestFrame();
+  }
+
+  private setIndoors(isIndoors: boolean): void {
+    if (isIndoors === this.sky.visible) return;
+    this.sky.visible = isIndoors;
+    this.structure.setCeilingsShown(isIndoors);
+    this.daylight.setIndoors(isIndoors);
+  }
+
+  private applyPose({ position, target, verticalFovDeg }: CameraPose): void {
+    const { camera } = this;
+    const { width, height } = this.content.area;
+    camera.position.copy(toSceneVector(position));
+    camera.lookAt(toSceneVector(target));
+    camera.fov = verticalFovDeg;
+    // The clipping planes hug the plan, because Android guarantees only 16 bits of depth.
+    const { center, radius } = getBoundingSphere(getPlanVolume(this.content.plan));
+    const distance = camera.position.distanceTo(center);
+    const reach = radius + GROUND_MARGIN_METERS;
+    camera.near = Math.max(MIN_NEAR_METERS, distance - reach, (position.heightCm * METERS_PER_CM - 2) / 20);
+    camera.far = distance + reach;
+    camera.setViewOffset(width, height, 0, this.cameraController.viewShift, width, height);
+    this.sky.position.copy(camera.position);
+  }
+
+  private createRaycaster({ x, y }: Point): Raycaster {
+    const { width, height } = this.content.area;
+    const raycaster = new Raycaster();
+    raycaster.setFromCamera(new Vector2((2 * x) / width - 1, 1 - (2 * y) / height), this.camera);
+    return raycaster;
+  }
+}

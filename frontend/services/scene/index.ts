@@ -1,0 +1,2 @@
+export { PlanStage, type StageContent, type StageListener } from './PlanStage';
+export { SceneTouchHandler } from './SceneTouchHandler';
