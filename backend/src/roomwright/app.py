@@ -1,5 +1,6 @@
 """Assembles the API."""
 
+import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -31,7 +32,9 @@ ROUTERS = (health.router, accounts_router, plans_router, billing_router, catalog
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Keeps the objects created at import out of full collections, which would stall a request.
     gc.freeze()
+    warm_up = asyncio.create_task(app.state.catalog_assets.warm_up())
     yield
+    warm_up.cancel()
     gc.unfreeze()
     app.state.catalog_assets.close()
     app.state.engine.dispose()

@@ -1,5 +1,6 @@
 import asyncio
 import os
+import signal
 from concurrent.futures.process import BrokenProcessPool
 from functools import partial
 
@@ -101,3 +102,14 @@ async def test_pool_recovers_from_a_crashed_process():
     pool.close()
 
     assert process_id != os.getpid()
+
+
+async def test_closing_the_pool_ends_a_running_function():
+    pool = ProcessPool(1)
+    task = asyncio.create_task(pool.run_function(signal.pause))
+    await asyncio.sleep(0)
+
+    pool.close()
+
+    with pytest.raises(BrokenProcessPool):
+        await task

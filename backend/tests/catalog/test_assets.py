@@ -3,12 +3,14 @@ from io import BytesIO
 
 import pytest
 from PIL import Image
+from typer.testing import CliRunner
 
 from roomwright.billing.tiers import Tier
 from roomwright.catalog.assets import keys, prebuild
 from roomwright.catalog.families import get_model_key, list_product_definitions
 from roomwright.catalog.modeling.glb import load_glb
 from roomwright.catalog.taxonomy import COLORS
+from roomwright.cli import cli
 from tests.catalog.sample_products import FREE_SOFA, PAID_SOFA, RUG, define_sample, seed_samples
 from tests.helpers import get_error
 
@@ -44,6 +46,15 @@ def test_uncached_model_is_built_at_its_listed_size(client, real_product):
     response = client.get(f"/catalog/models/{get_key(real_product.model)}")
 
     assert load_glb(response.content).size == pytest.approx(real_product.size, abs=1)
+
+
+def test_build_command_without_products_names_the_remedy(engine, database_url):
+    variables = dict.fromkeys(("S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"), "test")
+    variables |= {"DATABASE_URL": database_url, "AWS_EC2_METADATA_DISABLED": "true"}
+
+    result = CliRunner().invoke(cli, ["build-catalog-assets"], env=variables)
+
+    assert (result.exit_code, "seed-catalog" in result.stderr) == (1, True)
 
 
 def test_prebuild_stores_every_asset(session, media_storage, real_product):

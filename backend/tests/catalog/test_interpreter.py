@@ -23,6 +23,7 @@ def interpret(query, units=Units.METRIC, catalog_words=frozenset()):
         ("desk with chair", "desks"),
         ("armchair and footstool", "armchairs"),
         ("lighting for the ceiling", "flush-mount-lights"),
+        ("light and airy curtains", "curtains"),
         ("mirror above the sofa", "mirrors"),
         ("lamp for my desk", "table-lamps"),
         ("patio rattan chair", "outdoor-chairs"),
@@ -79,6 +80,12 @@ def test_bare_size_is_in_the_users_units():
     [size] = interpret("sofa under 80", Units.IMPERIAL).sizes
 
     assert size.max_cm == pytest.approx(203.2)
+
+
+def test_number_is_a_keyword_only_with_the_word_that_it_counts():
+    query = "6-drawer chest 2024"
+
+    assert [query[slice(*span)] for span in interpret(query).keyword_spans] == ["6-drawer"]
 
 
 def test_attributes_are_understood():

@@ -44,6 +44,11 @@ class AssetCache:
                 pending.task.cancel()
                 del self._builds[key]
 
+    async def build_uncached(self, description: str, build: Callable[[], bytes]) -> bytes:
+        """Run the picklable `build` in a worker process, without storing its result."""
+        async with self.pool.slots:
+            return await self._call_builder(description, build)
+
     def _queue_build(self, key: str, content_type: str, build: Callable[[], bytes]) -> PendingBuild:
         if len(self._builds) >= MAX_PENDING_BUILD_COUNT:
             raise ApiError(

@@ -1,5 +1,6 @@
 """The assets of a model: its GLB, its symbol and its thumbnails."""
 
+import asyncio
 import math
 from collections.abc import Callable
 from functools import partial
@@ -13,6 +14,8 @@ from roomwright.errors import ApiError, ErrorCode
 from roomwright.media.storage import MediaStorage
 
 NAMED_COLORS = tuple(color.hex for color in COLORS.values())
+# Leaves the CPU to the first requests, and spares a process that is soon restarted.
+WARM_UP_DELAY_SECONDS = 30
 
 
 class CatalogAssets:
@@ -46,6 +49,12 @@ class CatalogAssets:
         if model_input is None:
             raise ApiError(ErrorCode.NOT_FOUND, f"The file of model {source.key} is missing.")
         return model_input
+
+    async def warm_up(self) -> None:
+        """Start the workers, so that the first uncached asset does not wait for their imports."""
+        await asyncio.sleep(WARM_UP_DELAY_SECONDS)
+        await self.thumbnails.pool.warm_up(builders.load_renderer)
+        await self.geometry.pool.warm_up(builders.load_generators)
 
     def close(self) -> None:
         self.geometry.pool.close()

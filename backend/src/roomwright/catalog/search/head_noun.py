@@ -1,18 +1,13 @@
 """Decides which kind of product a query asks for."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import groupby, product
+from itertools import product
 
 from roomwright.catalog.search.mentions import Mention
 from roomwright.catalog.search.vocabulary import Term, TermKind, get_vocabulary, normalize_word
 
-CLAUSE_SEPARATORS = (
-    TermKind.CONNECTOR,
-    TermKind.CONJUNCTION,
-    TermKind.PART_CONNECTOR,
-    TermKind.NEGATION,
-)
+CLAUSE_SEPARATORS = (TermKind.CONNECTOR, TermKind.PART_CONNECTOR, TermKind.NEGATION)
 
 
 @dataclass(frozen=True)
@@ -34,13 +29,18 @@ def find_head_noun(mentions: Sequence[Mention]) -> HeadNoun | None:
     return None
 
 
-def _split_clauses(mentions: Sequence[Mention]) -> Iterator[list[Mention]]:
-    for is_separator, clause in groupby(
-        mentions,
-        lambda mention: mention.term is not None and mention.term.kind in CLAUSE_SEPARATORS,
-    ):
-        if not is_separator:
-            yield list(clause)
+def _split_clauses(mentions: Sequence[Mention]) -> list[list[Mention]]:
+    """Split at each preposition, and at an "and" before a noun, as in "table and chairs"."""
+    clauses: list[list[Mention]] = [[]]
+    previous_kind = None
+    for mention in mentions:
+        kind = mention.term.kind if mention.term else None
+        is_second_noun = previous_kind is TermKind.CONJUNCTION and kind is TermKind.NOUN
+        if kind in CLAUSE_SEPARATORS or is_second_noun:
+            clauses.append([])
+        clauses[-1].append(mention)
+        previous_kind = kind
+    return clauses
 
 
 def _narrow_noun(noun: Mention, term: Term, mentions: Sequence[Mention]) -> HeadNoun:

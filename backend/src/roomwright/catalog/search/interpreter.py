@@ -33,7 +33,22 @@ def interpret_query(query: str, units: Units, catalog_words: Set[str]) -> Search
             criteria.keyword_spans.append(mention.span)
         else:
             _apply_term(mention, mention.term, criteria)
+    criteria.keyword_spans = _attach_numbers(query, criteria.keyword_spans)
     return criteria
+
+
+def _attach_numbers(query: str, spans: Sequence[Span]) -> list[Span]:
+    """Join a number to the keyword after it, as in "6 drawer", and drop any other number."""
+    keyword_spans = []
+    number_span = None
+    for start, end in sorted(spans):
+        if query[start:end].isdigit():
+            number_span = (start, end)
+        elif number_span and not query[number_span[1] : start].strip(" -"):
+            keyword_spans.append((number_span[0], end))
+        else:
+            keyword_spans.append((start, end))
+    return keyword_spans
 
 
 def _blank_span(text: str, span: Span) -> str:
