@@ -9,6 +9,8 @@ from dev.fake_store import FakeAppStoreVerifier
 from dev.seed import seed_database
 from roomwright.accounts.models import User
 from roomwright.billing.entitlements import get_tier
+from roomwright.catalog.families import list_product_definitions
+from roomwright.catalog.seed import write_definitions
 from roomwright.plans.models import Plan
 from tests.billing.helpers import PLUS, PROFESSIONAL, get_time_after, submit_receipt
 
@@ -30,6 +32,9 @@ def submit_fake_receipt(account, product_id):
 
 
 def test_repeated_seed_leaves_one_login_per_tier_and_one_flat_per_paid_login(session):
+    free_products = [product for product in list_product_definitions() if product.free]
+    write_definitions(session, free_products, "free")
+
     seed_database(session)
     seed_database(session)
 

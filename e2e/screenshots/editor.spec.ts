@@ -1,13 +1,13 @@
 import { createPlanFromWalls } from '@/domain/plan';
-import { createTwoBedroomFlat } from '@/domain/templates';
 
 import { Editor, openEditor } from '../support/editor';
 import { EditorSheet } from '../support/editorSheet';
 import { expect, test, TestAccount } from '../support/fixtures';
+import { createUnfurnishedFlat } from '../support/furniture';
 import { captureAllSizes, captureScreenshot } from '../support/screenshots';
 
 test('dock, tool options and menu', async ({ phone }) => {
-  const { editor } = await openEditor(phone, { plan: createTwoBedroomFlat() });
+  const { editor } = await openEditor(phone, { plan: createUnfurnishedFlat() });
   const sheet = new EditorSheet(phone);
   await captureScreenshot(phone, 'editor-select');
   await editor.selectTool('door');
@@ -40,7 +40,7 @@ test('dock, tool options and menu', async ({ phone }) => {
 });
 
 test('wall sheets', async ({ phone }) => {
-  const { editor } = await openEditor(phone, { plan: createTwoBedroomFlat() });
+  const { editor } = await openEditor(phone, { plan: createUnfurnishedFlat() });
   const sheet = new EditorSheet(phone);
   await editor.tapAt([455, 190]);
   await captureAllSizes(phone, 'editor-wall');
@@ -68,7 +68,7 @@ test('wall sheets', async ({ phone }) => {
 });
 
 test('door, window and room sheets', async ({ phone }) => {
-  const { editor } = await openEditor(phone, { plan: createTwoBedroomFlat() });
+  const { editor } = await openEditor(phone, { plan: createUnfurnishedFlat() });
   const sheet = new EditorSheet(phone);
   await editor.tapAt([520, 380]);
   await captureAllSizes(phone, 'editor-door');
@@ -135,8 +135,8 @@ test('the selection stack', async ({ phone }) => {
 
 test('a read-only plan', async ({ phone }) => {
   const account = await TestAccount.create({ tier: 'starter' });
-  await account.createPlan('Maple Street', createTwoBedroomFlat());
-  await account.createPlan('Newer plan', createTwoBedroomFlat());
+  await account.createPlan('Maple Street', createUnfurnishedFlat());
+  await account.createPlan('Newer plan', createUnfurnishedFlat());
   await account.setTier('free');
   await phone.signIn(account);
   await phone.openPlan('Maple Street');
@@ -148,7 +148,7 @@ test('a read-only plan', async ({ phone }) => {
 
 test('a plan that does not load', async ({ phone }) => {
   const account = await TestAccount.create();
-  const planId = await account.createPlan('Maple Street', createTwoBedroomFlat());
+  const planId = await account.createPlan('Maple Street', createUnfurnishedFlat());
   let failRequests = (): void => undefined;
   const failure = new Promise<void>((resolve) => (failRequests = resolve));
   await phone.page.route(`**/plans/${planId}*`, async (route) => {

@@ -1,8 +1,8 @@
-import { createTwoBedroomFlat } from '@/domain/templates';
 import { createTestPlan } from '@/domain/tools/testing/plans';
 
 import { openEditor } from '../support/editor';
 import { test } from '../support/fixtures';
+import { createUnfurnishedFlat } from '../support/furniture';
 import type { Phone } from '../support/phone';
 import { captureScreenshot } from '../support/screenshots';
 
@@ -37,7 +37,7 @@ test('drawing walls and rooms', async ({ phone }) => {
 });
 
 test('changing a flat', async ({ phone }) => {
-  const { editor } = await openEditor(phone, { plan: createTwoBedroomFlat() });
+  const { editor } = await openEditor(phone, { plan: createUnfurnishedFlat() });
   await editor.startDrag([700, 380], [700, 290]);
   await captureAndCancel(phone, 'move-wall');
   await editor.startDrag([320, 700], [120, 700]);

@@ -1,9 +1,9 @@
 import { getWallLength } from '@/domain/plan';
-import { createTwoBedroomFlat } from '@/domain/templates';
 import type { Plan } from '@/types/plan';
 
 import { openEditor, type Editor } from '../support/editor';
 import { expect, test } from '../support/fixtures';
+import { createUnfurnishedFlat } from '../support/furniture';
 import { captureAllSizes, captureScreenshot } from '../support/screenshots';
 import { editElsewhere, fillStorage, OFFLINE_EDIT_LIMIT, toggleLastEdit } from '../support/syncScenarios';
 
@@ -16,7 +16,7 @@ async function paintFloor(editor: Editor, plan: Plan): Promise<void> {
 }
 
 test('pending and conflict', async ({ phone }) => {
-  const plan = createTwoBedroomFlat();
+  const plan = createUnfurnishedFlat();
   const { editor, account, planId } = await openEditor(phone, { tier: 'plus', plan });
   await phone.setAirplaneMode(true);
   await paintFloor(editor, plan);
@@ -40,7 +40,7 @@ test('pending and conflict', async ({ phone }) => {
 });
 
 test('refused edits', async ({ phone }) => {
-  const plan = createTwoBedroomFlat();
+  const plan = createUnfurnishedFlat();
   const { editor, account } = await openEditor(phone, { tier: 'starter', plan });
   await account.createPlan('Lake house');
   await account.setTier('free');
@@ -55,7 +55,7 @@ test('refused edits', async ({ phone }) => {
 });
 
 test('offline limit and full device', async ({ phone }) => {
-  const plan = createTwoBedroomFlat();
+  const plan = createUnfurnishedFlat();
   const { editor } = await openEditor(phone, { tier: 'plus', plan });
   await phone.setAirplaneMode(true);
   await paintFloor(editor, plan);

@@ -57,10 +57,10 @@ test('the selection stack selects the chosen row', async () => {
   const { plan } = getCanvasProps();
   const floor = { type: 'room', roomId: Object.keys(plan.rooms)[0] } as const;
   act(() =>
-    getCanvasProps().onAmbiguousTap([
-      { type: 'wall', wallId: Object.keys(plan.walls)[0], side: 'right' },
-      floor,
-    ]),
+    getCanvasProps().onAmbiguousTap(
+      [{ type: 'wall', wallId: Object.keys(plan.walls)[0], side: 'right' }, floor],
+      { x: 0, y: 0 },
+    ),
   );
   expect(screen.getByText('Two things are under your finger')).toBeOnTheScreen();
   await pressControls('Study floor');

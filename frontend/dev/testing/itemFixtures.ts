@@ -23,6 +23,7 @@ export const TEST_PRODUCTS = {
       { id: 'chaise', label: 'Chaise', widthCm: 240, depthCm: 160, heightCm: 84, modelKey: 'chaise-model' },
     ],
   }),
+  bed: defineProduct('bed', 'Double bed', [140, 200, 100], { role: 'bed' }),
   chair: defineProduct('chair', 'Dining chair', [44, 50, 82], { role: 'seat' }),
   table: defineProduct('table', 'Dining table', [140, 80, 75], { role: 'table' }),
   coffeeTable: defineProduct('coffeeTable', 'Coffee table', [80, 60, 42], { role: 'table' }),

@@ -14,6 +14,9 @@ import { formatPolygon } from './path';
 import { fillPath, LAYERS, mergeShapes, strokePath, type Shape } from './shape';
 
 const BATCH_SIZE = 20;
+// Floors and furniture keep their colours in both themes, and so does a mark over them.
+const WARNING_COLOR = '#B45309';
+const WARNING_HALO_COLOR = '#FEF3C7';
 
 const getItemShapes = memoizeByEntity(drawItem);
 const getBatchShapes = memoizeByEntity((_firstItem: PlacedItem, shapeLists: Shape[][]) =>
@@ -67,7 +70,8 @@ export function drawWarningMarks(items: readonly PlacedItem[], products: Product
   const path = items.map((item) => formatPolygon(getItemSilhouette(item, products))).join('');
   return [
     fillPath(path, LAYERS.overlay, 'highlight', 0.22),
-    strokePath(path, LAYERS.overlay, 'highlight', { widthPx: 2, dashPx: [5, 3] }),
+    strokePath(path, LAYERS.overlay, WARNING_HALO_COLOR, { widthPx: 3 }),
+    strokePath(path, LAYERS.overlay, WARNING_COLOR, { widthPx: 2, dashPx: [4, 3] }),
   ];
 }
 

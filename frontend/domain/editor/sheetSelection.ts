@@ -1,4 +1,4 @@
-import { findSolidBlockOfWall } from '@/domain/edits';
+import { findSolidBlockOfWall, getWholeFace, type WholeFace } from '@/domain/edits';
 import { getMeasuredFaces, getPlanGeometry, type WallFace, type WallSideReference } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import type { Plan, Wall, WallSide } from '@/types/plan';
@@ -11,10 +11,10 @@ export function getWallFace(plan: Plan, { wallId, side }: WallSideReference): Wa
   return geometry[side];
 }
 
-/** The face whose length is shown for a wall side: that side if it has a label, else the one that has. */
-export function getLabeledFace(plan: Plan, reference: WallSideReference): WallFace {
+/** The whole face whose length is shown for a wall side: that side if it has a label, else the one that has. */
+export function getLabeledFace(plan: Plan, reference: WallSideReference): WholeFace {
   const faces = getMeasuredFaces(plan, reference.wallId);
-  return faces.find(({ side }) => side === reference.side) ?? faces[0] ?? getWallFace(plan, reference);
+  return getWholeFace(plan, faces.find(({ side }) => side === reference.side) ?? faces[0] ?? reference);
 }
 
 /** What the canvas shows as selected while `sheet` is on top. */
@@ -25,6 +25,7 @@ export function getSheetSelection(plan: Plan, sheet: EditorSheet): Selection | n
   }
   if ('wallId' in sheet) return { type: 'wall', wallId: sheet.wallId, side: sheet.side };
   if ('openingId' in sheet) return { type: 'opening', openingId: sheet.openingId };
+  if ('itemId' in sheet) return { type: 'item', itemId: sheet.itemId };
   if ('roomId' in sheet) return { type: 'room', roomId: sheet.roomId };
   if ('point' in sheet) return { type: 'corner', point: sheet.point };
   return null;

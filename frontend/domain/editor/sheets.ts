@@ -48,7 +48,7 @@ export type EditorSheet =
   | { type: 'solidBlock'; againstWall?: WallSideReference }
   | SheetsOfTypes<'item' | 'itemColor', { itemId: string }>
   | { type: 'itemSize'; itemId: string; dimension: ItemDimension }
-  | { type: 'selectionStack'; candidates: Selection[] }
+  | { type: 'selectionStack'; candidates: Selection[]; tapPoint: Point }
   | SheetsOfTypes<PlanSheetType>;
 
 export type SheetOfType<Type extends EditorSheet['type']> = Extract<EditorSheet, { type: Type }>;

@@ -83,6 +83,18 @@ describe('a moved item', () => {
   });
 });
 
+describe('a bed with its side toward a wall', () => {
+  const bed = createTestItem('bed', 200, 150);
+
+  it('stands along the wall when it touches it', () => {
+    expect(moveItem([bed], 85, 150).items.bed).toMatchObject({ x: 75, rotationDeg: 0 });
+  });
+
+  it('turns its head to the wall when it is pushed into it', () => {
+    expect(moveItem([bed], 40, 150).items.bed).toMatchObject({ x: 105, rotationDeg: 270 });
+  });
+});
+
 it('brings a rug up to a wall without turning it', () => {
   expect(moveItem([createTestItem('rug', 200, 150)], 60, 150).items.rug).toMatchObject({
     x: 120,

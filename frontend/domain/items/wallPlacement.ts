@@ -22,6 +22,9 @@ export const PARALLEL_COSINE = 0.99985;
 /** A shorter face, such as a column's, takes only an item that is no wider than it. */
 const MIN_BACKING_LENGTH_CM = 60;
 
+/** A deeper item, such as a bed, often stands with its side along a wall. */
+const MAX_FREELY_TURNING_DEPTH_CM = 120;
+
 export interface WallPlacement {
   item: PlacedItem;
   face: SolidFace;
@@ -55,6 +58,13 @@ export function placeAgainstWall(plan: Plan, item: PlacedItem, wallFace: WallFac
   return placeOnFace(item, face, getOffsetOnFace(face, item)).item;
 }
 
+/** The distance from `face` within which the centre of `item` is taken. A deep item turns only when pushed in. */
+function getBackingReachCm(face: SolidFace, item: PlacedItem, maxGapCm: number): number {
+  const isSideOn = Math.abs(getDotProduct(face.normal, getItemAxes(item).right)) >= PARALLEL_COSINE;
+  const isDeep = item.depthCm > Math.max(item.widthCm, MAX_FREELY_TURNING_DEPTH_CM);
+  return isSideOn && isDeep ? item.widthCm / 2 - maxGapCm : item.depthCm / 2 + maxGapCm;
+}
+
 /**
  * Turns `item` and moves its back onto a face that would be at most `maxGapCm` behind it. In a corner, the
  * face that it need not turn for wins.
@@ -65,7 +75,11 @@ export function snapBackToWall(plan: Plan, item: PlacedItem, maxGapCm: number): 
     .filter((face) => {
       const offsetCm = getOffsetOnFace(face, item);
       const isBesideFace = offsetCm >= 0 && offsetCm <= getDistance(face.start, face.end);
-      return isBesideFace && canFaceBackItem(face, item) && getDistanceFromFace(face, item) <= reachCm;
+      return (
+        isBesideFace &&
+        canFaceBackItem(face, item) &&
+        getDistanceFromFace(face, item) <= getBackingReachCm(face, item, maxGapCm)
+      );
     })
     .sort((a, b) => getDistanceFromFace(a, item) - getDistanceFromFace(b, item));
   const { front } = getItemAxes(item);

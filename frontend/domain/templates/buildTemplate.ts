@@ -18,6 +18,8 @@ import {
 } from '@/domain/plan';
 import type { Opening, Plan, Room, Wall } from '@/types/plan';
 
+import { furnishPlan, type TemplateItem } from './furniture/furnishPlan';
+
 /** Centimetres. Walls are given by their centre lines. */
 type Coordinates = readonly [x: number, y: number];
 
@@ -33,6 +35,7 @@ export interface TemplateDefinition {
   openings: (OpeningFields & { position: Coordinates; hinge?: Coordinates })[];
   accentWalls: { position: Coordinates; color: string }[];
   solidBlocks?: (SolidBlockSize & { position: Coordinates; isAgainstWall: boolean })[];
+  items: readonly TemplateItem[];
 }
 
 function toPoint([x, y]: Coordinates): Point {
@@ -68,6 +71,7 @@ export function buildTemplate({
   openings,
   accentWalls,
   solidBlocks = [],
+  items,
 }: TemplateDefinition): Plan {
   let plan = createPlanFromWalls(
     walls.flatMap(({ path, ...fields }) =>
@@ -91,5 +95,5 @@ export function buildTemplate({
   const changes = createChangeSet({
     openings: openings.map((opening) => createTemplateOpening(plan, opening)),
   });
-  return getEditedPlan(commitEdit(plan, { changes }));
+  return furnishPlan(getEditedPlan(commitEdit(plan, { changes })), items);
 }

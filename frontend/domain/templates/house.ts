@@ -1,6 +1,7 @@
 import type { Plan } from '@/types/plan';
 
 import { buildTemplate } from './buildTemplate';
+import { HOUSE_FURNITURE } from './furniture/houseFurniture';
 import {
   BATHROOM_FLOOR,
   CARPET_FLOOR,
@@ -74,5 +75,6 @@ export function createHouse(): Plan {
       { position: [1079, 200], color: PAINTS.cornflower },
     ],
     solidBlocks: [{ position: [1, 680], isAgainstWall: true, widthCm: 140, depthCm: 40 }],
+    items: HOUSE_FURNITURE,
   });
 }

@@ -1,6 +1,7 @@
 import type { Plan } from '@/types/plan';
 
 import { buildTemplate } from './buildTemplate';
+import { OFFICE_FURNITURE } from './furniture/officeFurniture';
 import {
   BATHROOM_FLOOR,
   CARPET_FLOOR,
@@ -61,5 +62,6 @@ export function createOffice(): Plan {
       { position: [359, 720], color: PAINTS.clay },
     ],
     solidBlocks: [{ position: [540, 290], isAgainstWall: false, widthCm: 35, depthCm: 35 }],
+    items: OFFICE_FURNITURE,
   });
 }

@@ -1,6 +1,7 @@
 import type { Plan } from '@/types/plan';
 
 import { buildTemplate } from './buildTemplate';
+import { STUDIO_FURNITURE } from './furniture/studioFurniture';
 import {
   BATHROOM_FLOOR,
   DIVIDER,
@@ -43,5 +44,6 @@ export function createStudio(): Plan {
       { ...SMALL_WINDOW, position: [1, 560] },
     ],
     accentWalls: [{ position: [1, 220], color: PAINTS.clay }],
+    items: STUDIO_FURNITURE,
   });
 }

@@ -1,7 +1,8 @@
 import { getColorName } from '@/domain/colors';
 import { getAreaSummary } from '@/domain/edits';
 import { findOpeningViolation } from '@/domain/edits/openings/openingFit';
-import { findPlanViolation, getPlanGeometry, repairPlan } from '@/domain/plan';
+import { EMPTY_PRODUCT_INDEX, getItemWarnings } from '@/domain/items';
+import { findPlanViolation, findRoomAt, getPlanGeometry, repairPlan } from '@/domain/plan';
 
 import { createTwoBedroomFlat, PLAN_TEMPLATES } from '.';
 
@@ -35,6 +36,14 @@ describe.each(PLAN_TEMPLATES)('the $id template', ({ createPlan }) => {
 
   it('keeps every opening clear of the corners and of the others', () => {
     expect(Object.values(plan.openings).filter((opening) => findOpeningViolation(plan, opening))).toEqual([]);
+  });
+
+  it('has every item inside a room', () => {
+    expect(Object.values(plan.items).filter((item) => !findRoomAt(plan, item))).toEqual([]);
+  });
+
+  it('keeps every item clear of the walls and doors', () => {
+    expect([...getItemWarnings(plan, EMPTY_PRODUCT_INDEX).keys()].map((id) => plan.items[id])).toEqual([]);
   });
 
   it('uses only named colours', () => {

@@ -1,6 +1,7 @@
 import type { Plan } from '@/types/plan';
 
 import { buildTemplate } from './buildTemplate';
+import { FLAT_FURNITURE } from './furniture/flatFurniture';
 import {
   BATHROOM_FLOOR,
   CARPET_FLOOR,
@@ -61,5 +62,6 @@ export function createTwoBedroomFlat(): Plan {
       { position: [819, 190], color: PAINTS.cornflower },
       { position: [819, 750], color: PAINTS.clay },
     ],
+    items: FLAT_FURNITURE,
   });
 }

@@ -126,7 +126,7 @@ export type ToolEffect =
   /** `acceptedEffects` run only if the store accepts the edit. */
   | { type: 'edit'; result: EditResult; acceptedEffects: ToolEffect[] }
   | { type: 'select'; selection: Selection | null }
-  | { type: 'ambiguousTap'; candidates: Selection[] }
+  | { type: 'ambiguousTap'; candidates: Selection[]; point: Point }
   | { type: 'lengthPress'; target: LengthTarget }
   | { type: 'wallDrawn'; wallId: string; end: Point }
   | { type: 'snapChanged' }

@@ -11,7 +11,7 @@ export function runToolEffect(effect: ToolEffect, callbacks: CanvasCallbacks, ha
     case 'select':
       return callbacks.onSelect(effect.selection);
     case 'ambiguousTap':
-      return callbacks.onAmbiguousTap(effect.candidates);
+      return callbacks.onAmbiguousTap(effect.candidates, effect.point);
     case 'lengthPress':
       return callbacks.onLengthPress(effect.target);
     case 'wallDrawn':

@@ -25,7 +25,7 @@ export interface CanvasCallbacks {
    */
   onEdit(result: EditResult): boolean;
   onSelect(selection: Selection | null): void;
-  onAmbiguousTap(candidates: Selection[]): void;
+  onAmbiguousTap(candidates: Selection[], point: Point): void;
   onLengthPress(target: LengthTarget): void;
   onWallDrawn(wall: { wallId: string; end: Point }): void;
   /** Reports a tool's drag, never a pan. */

@@ -32,10 +32,11 @@ interface CanvasBinding {
   units: Units;
   tool: Tool;
   selection: Selection | null;
+  markedPoint: Point | undefined;
   isReadOnly: boolean;
   onEdit(result: EditResult): boolean;
   onSelect(selection: Selection | null): void;
-  onAmbiguousTap(candidates: Selection[]): void;
+  onAmbiguousTap(candidates: Selection[], tapPoint: Point): void;
   onLengthPress(target: LengthTarget): void;
   onWallDrawn(wall: { wallId: string; end: Point }): void;
 }
@@ -118,6 +119,7 @@ export function useEditorController(
 
   const editingBinding: CanvasBinding = {
     ...canvasContent,
+    markedPoint: topSheet?.type === 'selectionStack' ? topSheet.tapPoint : undefined,
     products,
     units,
     tool,
@@ -137,7 +139,8 @@ export function useEditorController(
       navigation.showSheet(getSelectionSheet(plan, selection));
       void storeDispatch(recordToolUse('select'));
     },
-    onAmbiguousTap: (candidates) => navigation.showSheet({ type: 'selectionStack', candidates }),
+    onAmbiguousTap: (candidates, tapPoint) =>
+      navigation.showSheet({ type: 'selectionStack', candidates, tapPoint }),
     onLengthPress: (target) => {
       if (target.type === 'wallFace') return navigation.showSheet({ ...target, type: 'wallLength' });
       if (hasSheet) navigation.showSheet({ type: 'opening', openingId: target.openingId });

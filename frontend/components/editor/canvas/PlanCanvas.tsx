@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { PlanView, ScaleBar, useViewport, type PlanViewHandle } from '@/components/editor/viewport';
+import { Handle, PlanView, ScaleBar, useViewport, type PlanViewHandle } from '@/components/editor/viewport';
 import { spacing, useTheme } from '@/components/ui';
 import { getContentBounds, type ViewInsets } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
@@ -29,6 +29,8 @@ export interface PlanCanvasProps extends CanvasCallbacks {
   units: Units;
   tool: Tool;
   selection: Selection | null;
+  /** Where the finger was, while the user chooses among the things under it. */
+  markedPoint?: Point;
   highlightedIds?: readonly string[];
   /** Allows only pan, zoom, select and measure. */
   isReadOnly: boolean;
@@ -38,7 +40,7 @@ export interface PlanCanvasProps extends CanvasCallbacks {
 
 /** The plan under the user's fingers: its drawing, the gestures and the feedback of the active tool. */
 export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
-  const { plan, products, units, selection, highlightedIds, isReadOnly, insets } = props;
+  const { plan, products, units, selection, markedPoint, highlightedIds, isReadOnly, insets } = props;
   const { colors } = useTheme();
   const viewport = useViewport();
   const planViewRef = useRef<PlanViewHandle>(null);
@@ -50,7 +52,7 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
   const gesture = useCanvasGesture(viewport, controller);
   const hiddenIds = useHiddenIds(controller);
   const isDragging = useToolState(controller, ({ phase }) => phase === 'dragging');
-  useAutomaticFraming(viewport, { plan, selection, highlightedIds, insets, isDragging });
+  useAutomaticFraming(viewport, { plan, selection, markedPoint, highlightedIds, insets, isDragging });
 
   const fitPlan = (isAnimated: boolean) => viewport.fitBounds(getContentBounds(plan), { insets, isAnimated });
   useImperativeHandle(ref, () => ({
@@ -85,7 +87,10 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
             hiddenIds={hiddenIds}
             highlightedIds={highlightedIds}
           />
-          {!selection && <ScaleBar viewport={viewport} units={units} bottom={insets.bottom + spacing.md} />}
+          {markedPoint && <Handle viewport={viewport} point={markedPoint} variant="marker" />}
+          {!selection && !markedPoint && (
+            <ScaleBar viewport={viewport} units={units} bottom={insets.bottom + spacing.md} />
+          )}
           <TapeOverlay controller={controller} viewport={viewport} units={units} />
           <DragOverlay
             controller={controller}

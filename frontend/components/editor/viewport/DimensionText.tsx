@@ -23,8 +23,8 @@ export function DimensionText({ dimension, scale, testID }: DimensionTextProps):
   const { colors } = useTheme();
   const color = useShapeColor(dimension.color);
   const backgroundColor = useShapeColor(dimension.backgroundColor);
-  const isPill = dimension.variant === 'pill';
-  const textColor = isPill ? colors.onAccent : color;
+  const textColor = dimension.variant === 'plain' ? color : colors.onAccent;
+  const font = dimension.variant === 'pill' ? LABEL_FONTS.pill : LABEL_FONTS.length;
   return (
     <AnchoredBox box={dimension} scale={scale} testID={testID} style={[styles.box, { backgroundColor }]}>
       {dimension.isLocked && (
@@ -32,11 +32,7 @@ export function DimensionText({ dimension, scale, testID }: DimensionTextProps):
           <Path d={LOCK_MARK_PATH} fill={textColor} fillRule="evenodd" fillOpacity={0.75} />
         </Svg>
       )}
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.text, isPill ? LABEL_FONTS.pill : LABEL_FONTS.length, { color: textColor }]}
-      >
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, font, { color: textColor }]}>
         {dimension.text}
       </Text>
     </AnchoredBox>

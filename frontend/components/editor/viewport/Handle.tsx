@@ -16,19 +16,24 @@ const BOX = { offsetPx: { x: 0, y: 0 }, angleDeg: 0, widthPx: HALO_SIZE, heightP
 export interface HandleProps {
   viewport: Viewport;
   point: Point;
-  /** `active` adds a halo that shows around the finger. `snap` is the dot on a point that was snapped to. */
-  variant?: 'handle' | 'active' | 'snap';
+  /**
+   * `active` adds a halo that shows around the finger. `snap` is the dot on a point that was snapped to, and
+   * `marker` a dot with a halo where the finger was.
+   */
+  variant?: 'handle' | 'active' | 'snap' | 'marker';
   testID?: string;
 }
 
 export function Handle({ viewport, point, variant = 'handle', testID }: HandleProps): ReactElement {
   const { colors } = useTheme();
+  const hasHalo = variant === 'active' || variant === 'marker';
+  const isDot = variant === 'snap' || variant === 'marker';
   return (
     <PanLayer viewport={viewport}>
       <AnchoredBox box={{ ...BOX, anchor: point }} scale={viewport.scale} testID={testID}>
-        {variant === 'active' && <View style={[styles.halo, { backgroundColor: colors.accent }]} />}
-        {variant === 'snap' ? (
-          <View style={[styles.dot, { backgroundColor: colors.guide }]} />
+        {hasHalo && <View style={[styles.halo, { backgroundColor: colors.accent }]} />}
+        {isDot ? (
+          <View style={[styles.dot, { backgroundColor: hasHalo ? colors.accent : colors.guide }]} />
         ) : (
           <View style={[styles.ring, { backgroundColor: colors.handle, borderColor: colors.accent }]} />
         )}

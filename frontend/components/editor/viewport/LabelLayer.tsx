@@ -13,7 +13,7 @@ import type { Viewport } from './useViewport';
 const LabelView = memo(
   function LabelView({ label, scale }: { label: Label; scale: SharedValue<number> }): ReactElement {
     if (label.type === 'room') return <RoomLabelText label={label} scale={scale} />;
-    return label.variant === 'pill' ? (
+    return label.variant !== 'plain' ? (
       <PillDimension dimension={label} scale={scale} testID={label.key} />
     ) : (
       <DimensionText dimension={label} scale={scale} testID={label.key} />

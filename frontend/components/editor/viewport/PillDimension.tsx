@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useShapeColor } from '@/components/drawing';
 import type { Dimension } from '@/domain/drawing';
-import { getDistance, getMidpoint, scaleVector } from '@/domain/geometry';
+import { getAngleDeg, getDistance, getMidpoint, scaleVector, subtractPoints } from '@/domain/geometry';
 
 import { DimensionText } from './DimensionText';
 import { layerStyles } from './layerStyles';
@@ -25,7 +25,7 @@ export function PillDimension({ dimension, scale, testID }: PillDimensionProps):
   const lengthCm = getDistance(start, end);
   const { x, y } = getMidpoint(start, end);
   const { x: shiftX, y: shiftY } = scaleVector(normal, distancePx);
-  const rotate = `${dimension.angleDeg}deg`;
+  const rotate = `${getAngleDeg(subtractPoints(end, start))}deg`;
   const animatedStyle = useAnimatedStyle(() => {
     const width = lengthCm * scale.get() + LINE_WIDTH;
     return {

@@ -17,8 +17,6 @@ export interface LabelObstacle extends Bounds {
   weight: number;
 }
 
-/** The scale at which a flat fills a phone. */
-const TYPICAL_SCALE = 0.36;
 const SEARCH_RADIUS_CM = 300;
 const STEP_COUNT = 16;
 /** A label moves this far to uncover all of itself, and proportionally less for less. */
@@ -41,7 +39,7 @@ function getSteps(min: number, max: number): number[] {
 }
 
 /**
- * The position near `position` where the box covers the least of `obstacles` and still fits on the floor.
+ * The position near `position` where the box fits on the floor and covers the least of `obstacles` at `viewScale`.
  * `costCm` weighs how far it has moved and how much of it is still covered.
  */
 export function avoidObstacles(
@@ -49,9 +47,10 @@ export function avoidObstacles(
   size: BoxSize,
   floorRings: Rings,
   obstacles: readonly LabelObstacle[],
+  viewScale: number,
 ): BoxPosition & { costCm: number } {
   const { anchor } = position;
-  const scale = Math.max(position.minScale, TYPICAL_SCALE);
+  const scale = Math.max(position.minScale, viewScale);
   const halfSize = { x: size.widthPx / scale / 2, y: size.heightPx / scale / 2 };
   const searchBounds = getBoundsAround(anchor, SEARCH_RADIUS_CM);
   const reach = expandBounds(searchBounds, Math.max(halfSize.x, halfSize.y));

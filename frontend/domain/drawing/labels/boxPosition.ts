@@ -17,6 +17,8 @@ export interface BoxPosition {
 
 /** The scale at which a house fills a phone. A label that fits at this scale needs no compromise. */
 export const OVERVIEW_SCALE = 0.28;
+/** The scale at which a flat fills a phone. */
+export const TYPICAL_SCALE = 0.36;
 /** A box moves off the obstacles if that raises its minimum scale by no more than this ratio. */
 const MAX_AVOIDANCE_COST_RATIO = 1.15;
 /** Fractions of the way from the middle of the floor to the point furthest from every obstacle. */

@@ -6,7 +6,7 @@ import {
   getItemBounds,
   getItemRole,
 } from '@/domain/items';
-import { getOpeningsOfWall, type RoomGeometry } from '@/domain/plan';
+import { getOpeningsOfWall, getPlanGeometry, type RoomGeometry } from '@/domain/plan';
 import { formatArea } from '@/domain/units';
 import type { Opening, PlacedItem, Plan, Room, Units, Wall } from '@/types/plan';
 
@@ -15,7 +15,7 @@ import { memoizeByEntity } from '../entityCache';
 import { getFloorBounds } from '../floor';
 import { getFloorInks } from '../floorInks';
 import { avoidObstacles, type LabelObstacle } from './avoidItems';
-import { findBoxPosition, OVERVIEW_SCALE, type BoxSize } from './boxPosition';
+import { findBoxPosition, OVERVIEW_SCALE, TYPICAL_SCALE, type BoxSize } from './boxPosition';
 import type { RoomLabel } from './types';
 import { estimateTextWidthPx, getRoomLabelFonts } from './typography';
 
@@ -30,6 +30,7 @@ const ROTATION_GAIN_RATIO = 0.7;
 /** The box of the shortest area text. A room with less floor on screen than this holds no label. */
 const MIN_LABEL_AREA_PX2 = 36 * 11;
 
+const MAX_FLAT_WIDTH_CM = 950;
 const RUG_WEIGHT = 0.35;
 const SWING_WEIGHT = 0.35;
 /** Among furniture, compact type is used if it lowers the cost of the label's position by more than this. */
@@ -86,6 +87,12 @@ const getCachedLabel = memoizeByEntity(
   },
 );
 
+/** About the scale at which `plan` opens on a phone. It has two values, so that edits rarely move the labels. */
+function getFittedScale(plan: Plan): number {
+  const { minX = 0, maxX = 0 } = getPlanGeometry(plan).bounds ?? {};
+  return maxX - minX > MAX_FLAT_WIDTH_CM ? OVERVIEW_SCALE : TYPICAL_SCALE;
+}
+
 function toObstacle(item: PlacedItem): LabelObstacle {
   return {
     ...getItemBounds(item),
@@ -101,6 +108,7 @@ const getFurnishedLabel = memoizeByEntity(
     floorRings: Rings,
     swings: Rings,
     items: PlacedItem[],
+    viewScale: number,
   ): RoomLabel => {
     const obstacles = [
       ...items.map(toObstacle),
@@ -108,7 +116,7 @@ const getFurnishedLabel = memoizeByEntity(
     ];
     const moveLabel = (sized: RoomLabel): { label: RoomLabel; costCm: number } => {
       const size = getTurnedSize(sized, sized.angleDeg);
-      const { anchor, minScale, costCm } = avoidObstacles(sized, size, floorRings, obstacles);
+      const { anchor, minScale, costCm } = avoidObstacles(sized, size, floorRings, obstacles, viewScale);
       return { label: { ...sized, anchor, minScale, plateColor: floorColor }, costCm };
     };
     const moved = moveLabel(label);
@@ -142,6 +150,6 @@ export function getRoomLabel(plan: Plan, room: Room, geometry: RoomGeometry, uni
   const label = getCachedLabel(room, geometry.floorRings, geometry.floorAreaCm2, swings, units);
   const items = findItemsInBounds(plan, expandBounds(getFloorBounds(geometry), -CONTACT_TOLERANCE_CM));
   return items.length > 0
-    ? getFurnishedLabel(label, room.floorColor, geometry.floorRings, swings, items)
+    ? getFurnishedLabel(label, room.floorColor, geometry.floorRings, swings, items, getFittedScale(plan))
     : label;
 }

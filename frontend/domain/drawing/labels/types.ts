@@ -26,7 +26,7 @@ export interface DimensionLine {
 export interface Dimension extends LabelBox {
   readonly text: string;
   readonly line: DimensionLine;
-  readonly variant: 'plain' | 'pill';
+  readonly variant: 'plain' | 'pill' | 'smallPill';
   /** Of the line, and of plain text. */
   readonly color: ShapeColor;
   /** Behind plain text this is the colour of the ground, which masks every line that crosses the text. */

@@ -58,5 +58,5 @@ export function resolveTap(context: ToolContext, point: Point): ToolEffect {
     .filter((hit) => !(isItemHit(nearest) && hit.wall && !isRivalHit(nearest, hit)))
     .map(({ selection }) => selection);
   if (floor && !candidates.map(getSelectionKey).includes(getSelectionKey(floor))) candidates.push(floor);
-  return { type: 'ambiguousTap', candidates };
+  return { type: 'ambiguousTap', candidates, point };
 }
