@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { TabBar } from '@/components/app/TabBar';
 import { AccountScreen } from '@/screens/AccountScreen';
+import { ArScreen } from '@/screens/ArScreen';
 import { CatalogScreen } from '@/screens/CatalogScreen';
 import { PlansScreen } from '@/screens/PlansScreen';
 import type { TabParamList } from '@/types/navigation';
@@ -14,6 +15,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Plans" component={PlansScreen} />
       <Tab.Screen name="Catalog" component={CatalogScreen} />
+      <Tab.Screen name="Ar" component={ArScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 
+import { previewArServices } from './previewAr';
 import { previewFileCache } from './previewFileCache';
 import { createPreviewSocialSignIn } from './previewSocialSignIn';
 
@@ -7,6 +8,7 @@ import { createPreviewSocialSignIn } from './previewSocialSignIn';
 export function createPreviewServices(deviceServices: Services): Services {
   return {
     ...deviceServices,
+    ...previewArServices,
     secureStorage: {
       getItem: async (key) => localStorage.getItem(`secure/${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),

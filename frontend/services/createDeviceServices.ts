@@ -4,8 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
+import { deviceCamera } from './ar/deviceCamera';
+import { deviceMotion } from './ar/deviceMotion';
 import { disconnectedBilling } from './billing';
 import { deviceFileCache } from './fileCache';
 import { createSocialSignIn } from './socialSignIn';
@@ -37,6 +39,9 @@ export function createDeviceServices(apiUrl: string): Services {
       playTick: () => void Haptics.selectionAsync(),
       playWarning: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
     },
+    camera: deviceCamera,
+    motion: deviceMotion,
+    linking: { openUrl: (url) => Linking.openURL(url), openSettings: () => Linking.openSettings() },
     billing: disconnectedBilling,
     socialSignIn: createSocialSignIn(apiUrl),
     getLocaleUnits: () => (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { Units } from '@/types/plan';
 
+import type { Camera, Motion } from './ar/types';
 import type { Billing } from './billing';
 import type { SocialSignIn } from './socialSignIn';
 
@@ -59,6 +60,10 @@ export interface Services {
   /** Reports whether the app is in the foreground. */
   appActivity: { subscribe: Subscribe<boolean> };
   haptics: Haptics;
+  camera: Camera;
+  motion: Motion;
+  /** Both leave the app. `openSettings` shows its page in the device's settings. */
+  linking: { openUrl(url: string): Promise<void>; openSettings(): Promise<void> };
   billing: Billing;
   socialSignIn: SocialSignIn;
   getLocaleUnits(): Units;

@@ -67,6 +67,29 @@ export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic
     ],
   },
   {
+    title: 'AR',
+    topics: [
+      {
+        icon: 'scan-outline',
+        title: 'See a piece in your room',
+        answer:
+          'Choose a piece in the AR tab, or tap View in AR on any product. Point your phone at the floor and tap to place it. Drag to move it, and twist with two fingers to turn it.',
+      },
+      {
+        icon: 'walk-outline',
+        title: 'Check that it really fits',
+        answer:
+          'The preview is approximate: it works from how high you hold your phone, which you can adjust, and it can’t follow your steps. “Walk around it” opens the same piece in your phone’s own AR viewer, which finds the floor and keeps the piece at its true size as you move.',
+      },
+      {
+        icon: 'camera-outline',
+        title: 'Allow the camera',
+        answer:
+          'AR needs the camera to show your room, and records nothing. If you turned it down, open AR and tap Open Settings to allow it.',
+      },
+    ],
+  },
+  {
     title: 'Your plans',
     topics: [
       {

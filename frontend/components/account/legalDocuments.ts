@@ -65,6 +65,10 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
         text: 'If you sign in with Apple or Google, they tell us your name, your e-mail address and an identifier. If you buy something, we check the receipt with the store. Password e-mails pass through a mail server. None of them gets your plans.',
       },
       {
+        heading: 'Camera and motion',
+        text: 'AR uses the camera and the motion sensors only while it is open. Their pictures and readings stay on your phone and are never recorded or sent. “Walk around it” opens Apple’s or Google’s AR viewer, which gets the name and model of that one piece and follows its maker’s privacy policy.',
+      },
+      {
         heading: 'Ads and tracking',
         text: 'The free tier shows our own offers. The app contains no advertising network, analytics or tracker.',
       },

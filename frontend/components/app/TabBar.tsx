@@ -10,6 +10,7 @@ import { OfflineBanner } from './OfflineBanner';
 const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selectedIcon: IconName }> = {
   Plans: { label: 'Plans', icon: 'grid-outline', selectedIcon: 'grid' },
   Catalog: { label: 'Catalogue', icon: 'search-outline', selectedIcon: 'search' },
+  Ar: { label: 'AR', icon: 'cube-outline', selectedIcon: 'cube' },
   Account: { label: 'Account', icon: 'person-outline', selectedIcon: 'person' },
 };
 

@@ -52,6 +52,13 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
     connectivity: createFlag(true, { reportsInitialValue: true }),
     appActivity: createFlag(true),
     haptics: { playTick: () => undefined, playWarning: () => undefined },
+    camera: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      Feed: () => null,
+    },
+    motion: { isAvailable: async () => false, subscribe: () => () => undefined },
+    linking: { openUrl: async () => undefined, openSettings: async () => undefined },
     billing: disconnectedBilling,
     socialSignIn: { requestGrant: async () => null },
     getLocaleUnits: () => 'metric',

@@ -1,0 +1,150 @@
+import { Group, MathUtils, Vector3 } from 'three';
+
+import {
+  ArSession,
+  DIMENSIONS,
+  getBearingDeg,
+  getDimensionLines,
+  getFocalLength,
+  getVerticalFieldOfViewDeg,
+  projectToScreen,
+  type Dimension,
+  type Placement,
+  type TrackingStatus,
+} from '@/domain/ar';
+import type { Point } from '@/domain/geometry';
+import { METERS_PER_CM } from '@/domain/scene/units';
+import type { ArPiece } from '@/types/ar';
+
+import {
+  ContactShadows,
+  createShadowGround,
+  Daylight,
+  GlStage,
+  ProductMesh,
+  type Frame,
+  type ProductModel,
+} from '../gl';
+import { createFootprintMarker, createReticle, DimensionMarker } from './markers';
+
+/** The screen point of each dimension line that is in front of the camera. */
+export type LabelPoints = Partial<Record<Dimension, Point | null>>;
+
+export interface ArFrameReport {
+  status: TrackingStatus;
+  labelPoints: LabelPoints;
+}
+
+const RETICLE_RADIUS_POINTS = 44;
+const LINE_RADIUS_POINTS = 0.9;
+const SHADOW_OPACITY = 0.24;
+/** Holds the shadow of the largest item. */
+const SHADOW_GROUND_SIZE_METERS = 30;
+
+/** Draws an `ArSession`: the reticle, then the piece with its shadow and dimension lines. */
+export class ArStage extends GlStage {
+  private readonly session = new ArSession();
+  private readonly daylight = new Daylight();
+  /** Has the position and rotation of the piece, or of the reticle before placement. */
+  private readonly anchor = new Group();
+  private readonly reticle = createReticle();
+  private readonly footprint = createFootprintMarker();
+  private readonly contactShadows = new ContactShadows();
+  private readonly dimensionMarkers = DIMENSIONS.map(() => new DimensionMarker());
+  private mesh: ProductMesh | null = null;
+  /** The placement for which the shadow map was drawn. */
+  private litPlacement: Placement | null = null;
+
+  constructor(private readonly onFrame: (report: ArFrameReport) => void) {
+    super();
+    const ground = createShadowGround(SHADOW_GROUND_SIZE_METERS, SHADOW_OPACITY);
+    this.anchor.add(ground, this.reticle, this.footprint, this.contactShadows);
+    this.scene.add(this.daylight, this.anchor, ...this.dimensionMarkers);
+  }
+
+  /** Applies `change` and draws its effect. */
+  updateSession<Result>(change: (session: ArSession) => Result): Result {
+    this.requestFrame();
+    return change(this.session);
+  }
+
+  /** Without a `model` the piece's footprint stands in for it. */
+  setPiece(piece: ArPiece, model: ProductModel | null): void {
+    this.mesh?.removeFromParent().dispose();
+    this.mesh = model && new ProductMesh(model);
+    if (this.mesh) {
+      this.mesh.setSize(piece);
+      this.mesh.setColor(piece.color);
+      this.anchor.add(this.mesh);
+    }
+    this.footprint.scale.set(piece.widthCm * METERS_PER_CM, 1, piece.depthCm * METERS_PER_CM);
+    this.contactShadows.setFootprints([{ ...piece, x: 0, y: 0, rotationDeg: 0, elevationCm: 0 }]);
+    this.session.size = piece;
+    this.litPlacement = null;
+    this.requestFrame();
+  }
+
+  override prepareFrame({ width, height, elapsedSeconds }: Frame): boolean {
+    const isMoving = this.session.advanceFrame({ width, height }, elapsedSeconds);
+    this.updateCamera();
+    this.updateAnchor();
+    this.updateDaylight();
+    this.onFrame({ status: this.session.getStatus(), labelPoints: this.updateDimensions() });
+    return isMoving;
+  }
+
+  private updateCamera(): void {
+    const { rotation, heightCm, screenSize } = this.session.pose;
+    this.camera.position.y = heightCm * METERS_PER_CM;
+    this.camera.quaternion.copy(rotation);
+    this.camera.fov = getVerticalFieldOfViewDeg(screenSize);
+    this.camera.updateProjectionMatrix();
+  }
+
+  private updateAnchor(): void {
+    const isPlaced = this.session.placement !== null;
+    const placement = this.session.placement ?? this.session.findAimedPlacement();
+    const showsModel = isPlaced && this.mesh !== null;
+    this.anchor.visible = placement !== null;
+    this.reticle.visible = !isPlaced;
+    this.footprint.visible = !showsModel;
+    this.contactShadows.visible = showsModel;
+    if (this.mesh) this.mesh.visible = isPlaced;
+    if (!placement) return;
+    this.anchor.position.set(placement.x, 0, placement.y).multiplyScalar(METERS_PER_CM);
+    this.anchor.rotation.y = -MathUtils.degToRad(placement.rotationDeg);
+    this.reticle.scale.setScalar(RETICLE_RADIUS_POINTS * this.getCmPerPoint(placement) * METERS_PER_CM);
+  }
+
+  /** The room's real light is unknown, so the sun stands behind the user's shoulder. */
+  private updateDaylight(): void {
+    const { placement, size } = this.session;
+    if (!placement || placement === this.litPlacement) return;
+    this.litPlacement = placement;
+    const center = new Vector3(0, size.heightCm / 2, -Math.hypot(placement.x, placement.y));
+    const radiusCm = 0.6 * Math.hypot(size.widthCm, size.depthCm, size.heightCm);
+    this.daylight.rotation.y = -MathUtils.degToRad(getBearingDeg(placement));
+    this.daylight.fitToSphere(center.multiplyScalar(METERS_PER_CM), radiusCm * METERS_PER_CM);
+  }
+
+  private updateDimensions(): LabelPoints {
+    const { placement, pose, size } = this.session;
+    for (const marker of this.dimensionMarkers) marker.visible = placement !== null;
+    if (!placement) return {};
+    const lines = getDimensionLines(placement, size);
+    const labelPoints: LabelPoints = {};
+    DIMENSIONS.forEach((dimension, index) => {
+      this.dimensionMarkers[index].setLine(
+        lines[dimension],
+        LINE_RADIUS_POINTS * this.getCmPerPoint(placement),
+      );
+      labelPoints[dimension] = projectToScreen(pose, lines[dimension].getCenter(new Vector3()));
+    });
+    return labelPoints;
+  }
+
+  private getCmPerPoint(floorPoint: Point): number {
+    const { heightCm, screenSize } = this.session.pose;
+    return Math.hypot(floorPoint.x, floorPoint.y, heightCm) / getFocalLength(screenSize);
+  }
+}

@@ -1,0 +1,1 @@
+export { useCreateArLinksMutation, useGetRecentPiecesQuery, useSaveRecentPieceMutation } from './arApi';
