@@ -4,6 +4,7 @@ import asyncio
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 from typing import Annotated, NoReturn
 from uuid import UUID
 
@@ -18,6 +19,7 @@ from roomwright.billing.service import get_billing_status
 from roomwright.billing.tiers import Tier
 from roomwright.catalog import seed
 from roomwright.catalog.assets import prebuild
+from roomwright.catalog.importing.entries import SourceError
 from roomwright.catalog.schemas import ProductQuery
 from roomwright.catalog.service import list_products
 from roomwright.database import create_database_engine, create_session
@@ -120,6 +122,29 @@ def seed_catalog() -> None:
     with open_transaction() as session:
         has_changed = seed.seed_catalog(session)
     typer.echo("Seeded the catalogue." if has_changed else "The catalogue is up to date.")
+
+
+@cli.command()
+def import_catalog(sources: Annotated[list[Path], typer.Argument(exists=True)]) -> None:
+    """Import SOURCES: directories of GLB files with a manifest.csv, or .sh3f libraries."""
+    # Imported here because it loads the mesh libraries, which no other command needs.
+    from roomwright.catalog.importing import service as importing
+
+    storage = create_media_storage()
+    has_failures = False
+    for source in sources:
+        try:
+            with open_transaction() as session:
+                report = importing.import_catalog(session, storage, source)
+        except SourceError as error:
+            exit_with_error(str(error))
+        except MediaStorageError as error:
+            exit_with_error(f"Media storage failed: {error}")
+        for failure in report.failures:
+            typer.echo(f"{source}: {failure.location}: {failure.reason}", err=True)
+        typer.echo(f"{source}: {len(report.product_ids)} imported, {len(report.failures)} failed.")
+        has_failures |= bool(report.failures)
+    raise typer.Exit(1 if has_failures else 0)
 
 
 @cli.command()

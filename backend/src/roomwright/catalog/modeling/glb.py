@@ -39,7 +39,7 @@ def _describe_material(material: Material, primary_color: str) -> dict[str, Any]
     }
 
 
-def export_glb(model: Model, color: str | None = None) -> bytes:
+def export_glb(model: Model, color: str | None = None, is_double_sided: bool = False) -> bytes:
     """Export one mesh per material; the material named `primary` gets `color`."""
     scene = trimesh.Scene()
     for part in model.parts:
@@ -55,7 +55,9 @@ def export_glb(model: Model, color: str | None = None) -> bytes:
     # trimesh's own materials hold 8 bits per linear channel, too coarse for dark colours.
     def attach_materials(tree: dict[str, Any]) -> None:
         tree["materials"] = [
-            _describe_material(part.material, color or _UNTINTED_COLOR) for part in model.parts
+            _describe_material(part.material, color or _UNTINTED_COLOR)
+            | {"doubleSided": is_double_sided}
+            for part in model.parts
         ]
         for index, mesh in enumerate(tree["meshes"]):
             mesh["primitives"][0]["material"] = index

@@ -8,8 +8,8 @@ from roomwright.catalog.families.bathroom.sanitaryware import BASIN, BATH, TOILE
 from roomwright.catalog.families.bathroom.showers import SHOWER
 from roomwright.catalog.families.definition import Family, ProductDefinition
 from roomwright.catalog.families.fittings.designs import load_designs
-from roomwright.catalog.families.kitchen import COUNTER
-from roomwright.catalog.families.storage import CABINET
+from roomwright.catalog.families.kitchen.counters import COUNTER
+from roomwright.catalog.families.storage.cabinets import CABINET
 
 FAMILIES: tuple[Family[Any], ...] = (BATH, BASIN, TOILET, SHOWER)
 

@@ -35,6 +35,8 @@ from roomwright.catalog.modeling import (
 
 _TAP_HEIGHT = 15
 _SEAT_HEIGHT = 40
+# The width, depth, y and z of a horizontal cross-section.
+Section = tuple[float, float, float, float]
 
 
 class FixtureParameters(BrandedParameters):
@@ -56,11 +58,11 @@ class ToiletParameters(FixtureParameters):
     is_wall_hung: bool = False
 
 
-def _create_column(sections: Iterable[tuple[float, float, float, float]], exponent: float) -> Mesh:
-    """Loft sections given as (width, depth, y, z)."""
+def _create_column(sections: Iterable[Section], exponent: float) -> Mesh:
     return create_loft(
         [
-            create_level_ring(create_ellipse_outline(width, depth, 32, exponent) + (0, z), y)
+            create_level_ring(create_ellipse_outline(width, depth, 32, exponent), y)
+            + np.array((0, 0, z))
             for width, depth, y, z in sections
         ]
     )
@@ -93,8 +95,8 @@ def build_bath(bath: BathParameters) -> Model:
         return builder.build()
 
     lift, rise = 12 if bath.has_feet else 0, _TAP_HEIGHT if bath.style == "slipper" else 0
-    shell = create_bowl(width - 1, rim - lift - 1, depth - 1, bath.exponent, 1.2, 11)
-    lining = create_bowl(width, rim - lift - 4, depth, bath.exponent, 4.5, 14)
+    shell = create_bowl(width, rim - lift - 1, depth, bath.exponent, 1.2, 11)
+    lining = create_bowl(width - 1.6, rim - lift - 4, depth - 1.6, bath.exponent, 4.5, 14)
     builder.add(PRIMARY_CERAMIC, _raise_backrest(shell, rise).translate(y=lift))
     builder.add(PORCELAIN, _raise_backrest(lining, rise).translate(y=lift + 4))
     tap = create_swan_tap(_TAP_HEIGHT, 12).rotate_y(-90)
@@ -113,6 +115,7 @@ def build_basin(basin: BasinParameters) -> Model:
     builder.add(PRIMARY_CERAMIC, bowl, ledge)
     builder.add(basin.metal, create_mixer_tap(_TAP_HEIGHT).translate(y=rim, z=back + 4))
     builder.add(CHROME, create_cylinder(2.2, 3.8, segments=12).translate(y=rim - 15, z=3))
+    sections: list[Section]
     match basin.support:
         case "pedestal":
             sections = [(23, 20, 0, -4), (18, 16, 10, -4), (16, 15, 45, -4), (22, 20, rim - 13, -2)]

@@ -36,7 +36,7 @@ def _get_front_edge(shower: ShowerParameters) -> FloatArray:
     x, z = shower.width / 2, shower.depth / 2
     match shower.style:
         case "quadrant":
-            corner = create_arc(52, 90, 0, 11) + (x - 52, z - 52)
+            corner = create_arc(52, 90, 0, 11) + np.array((x - 52, z - 52))
         case "pentagon":
             corner = np.array([(x - 42, z), (x, z - 42)])
         case _:

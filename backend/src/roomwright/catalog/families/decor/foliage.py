@@ -70,12 +70,13 @@ def _create_frond(species: Species) -> Mesh:
 def _grow_canopy(species: Species, generator: random.Random) -> Growth:
     leaf, fork = _create_leaf(species, 4), np.array((0, species.trunk_height, 0))
     radius = (1 - species.trunk_height) / 2
-    trunk = smooth_path([(0, 0, 0), fork / 2 + (0.015, 0, 0.01), fork + (0, radius, 0)], 8)
+    center = fork + np.array((0, radius, 0))
+    trunk = smooth_path([(0, 0, 0), fork / 2 + (0.015, 0, 0.01), center], 8)
     growth = Growth([], [create_tube(trunk, 0.014)])
     for index in range(species.leaf_count):
         direction = np.array([generator.gauss(0, 1) for _ in range(3)])
         reach = radius * generator.uniform(0.45, 1) / np.linalg.norm(direction)
-        point = fork + (0, radius, 0) + direction * reach * 0.9
+        point = center + direction * reach * 0.9
         azimuth = np.degrees(np.arctan2(direction[0], direction[2])) + generator.uniform(-50, 50)
         growth.leaves.append(
             leaf.rotate_x(generator.uniform(40, 140)).rotate_y(azimuth).translate(*point)

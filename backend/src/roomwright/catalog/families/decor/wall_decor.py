@@ -17,6 +17,7 @@ from roomwright.catalog.families.fittings.outlines import (
     OutlineShape,
     create_outline,
     get_outline_points,
+    inset_outline,
 )
 from roomwright.catalog.families.fittings.parameters import BrandedParameters
 from roomwright.catalog.families.fittings.patterns import Pattern, paint_pattern
@@ -66,7 +67,7 @@ class ClockParameters(BrandedParameters):
 
 
 def _create_moulding(outline: shapely.Polygon, border: float, depth: float) -> Mesh:
-    opening = get_outline_points(outline.buffer(-border))
+    opening = get_outline_points(inset_outline(outline, border))
     moulding = create_panel(get_outline_points(outline), depth, min(border / 4, 0.9), [opening])
     return moulding.translate(z=depth / 2)
 
@@ -83,11 +84,11 @@ def build_mirror(mirror: MirrorParameters) -> Model:
     border = {"wide": 6, "beaded": 4, "window": 3}.get(mirror.frame, 1.4)
     thickness = min(depth, 3.5) - (mirror.frame == "beaded")
     builder.add(material, _create_moulding(outline, border, thickness))
-    builder.add(MIRROR, create_flat_shape(outline.buffer(-0.5)).translate(z=1.2))
-    builder.add(IRON, create_flat_shape(outline.buffer(-0.5)).translate(z=-0.2).mirror_z())
+    builder.add(MIRROR, create_flat_shape(inset_outline(outline, 0.5)).translate(z=1.2))
+    builder.add(IRON, create_flat_shape(inset_outline(outline, 0.5)).translate(z=-0.2).mirror_z())
     match mirror.frame:
         case "beaded":
-            track = outline.buffer(-2).exterior
+            track = inset_outline(outline, 2).exterior
             count, bead = round(track.length / 4), create_ball(4, 8)
             points = (track.interpolate(index / count, True) for index in range(count))
             builder.add(
@@ -99,7 +100,7 @@ def build_mirror(mirror: MirrorParameters) -> Model:
                 shapely.box(-width, y - 0.7, width, y + 0.7)
                 for y in get_cell_centers(height * 0.75, 3)
             ]
-            grid = shapely.union_all(bars).intersection(outline.buffer(-1))
+            grid = shapely.union_all(bars).intersection(inset_outline(outline, 1))
             builder.add(material, create_flat_shape(grid).translate(z=2))
         case "sunburst":
             for length, angle in ((0.23, 0), (0.16, 5)):
@@ -108,7 +109,7 @@ def build_mirror(mirror: MirrorParameters) -> Model:
                 )
                 builder.add(material, _repeat_around_dial(ray.rotate_z(angle), 36))
         case "lit":
-            strip = outline.buffer(-4).difference(outline.buffer(-6.5))
+            strip = inset_outline(outline, 4).difference(inset_outline(outline, 6.5))
             builder.add(OPAL, create_flat_shape(strip).translate(z=1.8))
         case "shelf":
             builder.add(
@@ -149,7 +150,7 @@ def build_clock(clock: ClockParameters) -> Model:
                 PRIMARY_PAINT,
                 _create_moulding(outline, radius * (0.15 if is_station else 0.06), depth),
             )
-            dial = create_panel(get_outline_points(outline.buffer(-0.5)), face_z, 0)
+            dial = create_panel(get_outline_points(inset_outline(outline, 0.5)), face_z, 0)
             builder.add(WHITE_PAINT if is_station else PRIMARY_PAINT, dial.translate(z=face_z / 2))
             builder.add(IRON, _repeat_around_dial(marker, 12))
             if is_station:

@@ -1,6 +1,6 @@
 """Named flat outlines for rugs, mirrors, frames and clocks, centred on the origin."""
 
-from typing import Literal
+from typing import Literal, cast
 
 import numpy as np
 import shapely
@@ -42,6 +42,11 @@ def create_outline(shape: OutlineShape, width: float, height: float) -> shapely.
             points = circle * (1 + 0.08 * np.abs(np.sin(6 * angles)))
     normalized = (points - points.min(axis=0)) / np.ptp(points, axis=0) - 0.5
     return shapely.Polygon(normalized * (width, height))
+
+
+def inset_outline(outline: shapely.Polygon, distance: float) -> shapely.Polygon:
+    """Shrink an outline that has no waist, and so stays in one piece."""
+    return cast(shapely.Polygon, outline.buffer(-distance))
 
 
 def get_outline_points(polygon: shapely.Polygon) -> FloatArray:

@@ -8,6 +8,7 @@ import numpy as np
 import shapely
 from shapely import Geometry, Polygon, affinity
 
+from roomwright.catalog.families.fittings.outlines import inset_outline
 from roomwright.catalog.families.fittings.shapes import create_flat_shape
 from roomwright.catalog.modeling import Material, Mesh, get_cell_centers
 
@@ -21,7 +22,7 @@ Pattern = Literal[
 ]  # fmt: skip
 
 
-def _create_circle(x: float, y: float, radius: float) -> Polygon:
+def _create_circle(x: float, y: float, radius: float) -> Polygon | shapely.MultiPolygon:
     return shapely.Point(x, y).buffer(radius, quad_segs=12 if radius > 9 else 4)
 
 
@@ -89,7 +90,7 @@ def _paint_kilim(area: Polygon, width: float, height: float) -> Layers:
 
 def _paint_medallion(area: Polygon, width: float, height: float) -> Layers:
     unit = min(width, height) / 16
-    track = area.buffer(-unit * 1.45).exterior
+    track = inset_outline(area, unit * 1.45).exterior
     motif_count = round(track.length / unit / 1.7)
     points = (track.interpolate(index / motif_count, True) for index in range(motif_count))
     motifs = [_create_diamond(point.x, point.y, unit * 0.5, unit * 0.5) for point in points]
@@ -172,7 +173,7 @@ _PAINTERS: dict[Pattern, Painter] = {
     "kilim": _paint_kilim,
     "medallion": _paint_medallion,
     "braided": lambda area, *size: [
-        _create_bands(area, *((inset, inset + 2.2) for inset in range(4, int(min(size) / 2), 8)))
+        _create_bands(area, *((inset, inset + 3) for inset in range(4, int(min(size) / 2), 9)))
     ],
     "dotted": lambda _, width, height: [
         _join(_create_circle(x, y, 4.5) for x, y in _list_grid_points(width, height, 24))

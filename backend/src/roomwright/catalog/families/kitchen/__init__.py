@@ -10,7 +10,7 @@ from roomwright.catalog.families.kitchen.appliances import APPLIANCE, LAUNDRY_MA
 from roomwright.catalog.families.kitchen.counters import COUNTER
 from roomwright.catalog.families.kitchen.hoods import HOOD
 from roomwright.catalog.families.kitchen.televisions import TELEVISION
-from roomwright.catalog.families.storage import CABINET
+from roomwright.catalog.families.storage.cabinets import CABINET
 
 FAMILIES: tuple[Family[Any], ...] = (
     APPLIANCE,

@@ -2,6 +2,8 @@
 
 from typing import Literal
 
+import numpy as np
+
 from roomwright.catalog.families.definition import Family, Size
 from roomwright.catalog.families.fittings.cases import CaseParameters, add_case
 from roomwright.catalog.families.fittings.finishes import (
@@ -77,7 +79,7 @@ def _add_sinks(builder: ModelBuilder, counter: CounterParameters, top: float) ->
         builder.add(material, bowl.translate(x, top + rim - height, z))
         builder.add(GRAPHITE, create_cylinder(3.5, 3.4).translate(x, top + rim - height, z))
     hole = create_ellipse_outline(width - 3, depth - 3.4, 48, 14)
-    return [hole + (x, z) for x in centers]
+    return [hole + np.array((x, z)) for x in centers]
 
 
 def _add_basins(builder: ModelBuilder, counter: CounterParameters, top: float) -> list[FloatArray]:
@@ -94,7 +96,9 @@ def _add_basins(builder: ModelBuilder, counter: CounterParameters, top: float) -
         builder.add(PORCELAIN, bowl.translate(x, bottom, 3))
         builder.add(CHROME, create_cylinder(2.2, 2.8, segments=12).translate(x, bottom, 3))
         if counter.fixture == "basin":
-            holes.append(create_ellipse_outline(width - 2, depth - 2, 48, exponent) + (x, 3))
+            holes.append(
+                create_ellipse_outline(width - 2, depth - 2, 48, exponent) + np.array((x, 3))
+            )
     return holes
 
 

@@ -2,6 +2,8 @@
 
 from typing import Literal
 
+import numpy as np
+
 from roomwright.catalog.families.definition import Family
 from roomwright.catalog.families.fittings.finishes import (
     BLACK_GLASS,
@@ -44,8 +46,9 @@ def build_hood(hood: HoodParameters) -> Model:
         builder.add(GRAPHITE, *(create_ring(width / 2, 0.3).translate(y=y) for y in (3, 9)))
         return builder.build()
     if hood.style != "slimline":
-        flue = create_box(_FLUE_SIZE, height - 5, _FLUE_SIZE)
-        builder.add(PRIMARY_METAL, flue.translate(y=5, z=flue_z))
+        flue_y = 36 if hood.style == "angled" else 5
+        flue = create_box(_FLUE_SIZE, height - flue_y, _FLUE_SIZE)
+        builder.add(PRIMARY_METAL, flue.translate(y=flue_y, z=flue_z))
     if hood.style == "angled":
         back, front = -depth / 2, depth / 2 - 2
         body = create_panel([(back, 0), (back + 8, 0), (front, 36), (back, 40)], width - 4)
@@ -74,7 +77,7 @@ def build_hood(hood: HoodParameters) -> Model:
                 ),
                 y,
             )
-            + (0, 0, flue_z * ratio)
+            + np.array((0, 0, flue_z * ratio))
             for ratio, y in smooth_path(profile, 9)
         ]
         builder.add(PRIMARY_METAL, create_loft(rings))

@@ -23,6 +23,7 @@ from roomwright.catalog.modeling import (
     create_tube,
     get_cell_centers,
     merge_meshes,
+    pair_x,
     repeat_radially,
     smooth_path,
 )
@@ -77,7 +78,7 @@ def _create_base(style: str, radius: float, height: float) -> Mesh:
             return merge_meshes([create_cylinder(radius * 0.68, 2.2, bevel=0.9), stem])
         case "tripod":
             leg = create_rod((0, 0.2, radius * 0.92), (0, height, 1.5), 0.9, 0.9 + height / 160)
-            return repeat_radially(leg, 3)
+            return repeat_radially(leg, 3, start_degrees=60)
         case _:
             profile = smooth_path(_BASE_PROFILES[style], 36) * (radius, height)
             return create_lathe([(0, 0), *profile, (0, height)])
@@ -137,11 +138,10 @@ def build_wall_light(light: WallLightParameters) -> Model:
         tube = create_rod(
             (1 - width / 2, 0, 0), (width / 2 - 1, 0, 0), height / 2 - 0.3, segments=16
         )
-        caps = [create_box(2, height, depth).translate(x, 0, depth / 2) for x in (-1, 1)]
+        cap = create_box(2, height, depth).translate(width / 2 - 1, 0, depth / 2)
         builder.add(OPAL, tube.translate(y=height / 2, z=depth - height / 2))
         builder.add(PRIMARY_METAL, create_plate(width, height, 1.5).translate(y=height / 2))
-        builder.add(PRIMARY_METAL, caps[0].translate(x=2 - width / 2))
-        builder.add(PRIMARY_METAL, caps[1].translate(x=width / 2 - 2))
+        builder.add(PRIMARY_METAL, pair_x(cap))
         return builder.build()
 
     diameter = width if light.light_count == 1 else depth - 4

@@ -40,9 +40,15 @@ def _create_stand(rack: CoatRackParameters) -> list[Mesh]:
             collar = create_ring(5, 1).translate(y=height * 0.625)
             return [repeat_radially(stave, 4), collar]
         case "bentwood":
-            foot = smooth_path([(reach, 1, 0), (reach * 0.6, 16, 0), (8, 45, 0), (2, 80, 0)], 12)
-            hook = smooth_path([(2, -40, 0), (12, -34, 0), (reach, -16, 0), (reach - 6, -2, 0)], 12)
-            arms = merge_meshes([create_tube(foot, 1.2), create_tube(hook, 1).translate(y=height)])
+            foot_path = smooth_path(
+                [(reach, 1, 0), (reach * 0.6, 16, 0), (8, 45, 0), (2, 80, 0)], 12
+            )
+            hook_path = smooth_path(
+                [(2, -40, 0), (12, -34, 0), (reach, -16, 0), (reach - 6, -2, 0)], 12
+            )
+            arms = merge_meshes(
+                [create_tube(foot_path, 1.2), create_tube(hook_path, 1).translate(y=height)]
+            )
             return [pole, repeat_radially(arms, 4), create_ring(13, 1).translate(y=24)]
         case "disc":
             hook = create_tube([(0, 0, 0), (13, 0, 0), (15, 7, 0)], 0.7, 3)

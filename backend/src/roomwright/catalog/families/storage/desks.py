@@ -105,13 +105,12 @@ def _add_upper(builder: ModelBuilder, desk: DeskParameters) -> None:
             builder.add(MIRROR, create_disc(rise / 2 - 1, 1.4, 32).translate(*center))
             builder.add(desk.metal, create_box(20, 2, 7).translate(0, _DESK_HEIGHT, back + 5))
         case "triple mirror":
-            for material, create_leaf in (
-                (body, lambda w, h: create_frame(w, h, 2, 3)),
-                (MIRROR, lambda w, h: create_plate(w - 2, h - 2, 1)),
+            for material, leaf, wing in (
+                (body, create_frame(42, rise, 2, 3), create_frame(22, rise - 10, 2, 3)),
+                (MIRROR, create_plate(40, rise - 2, 1), create_plate(20, rise - 12, 1)),
             ):
-                wing = create_leaf(22, rise - 10).translate(x=11, y=-5).rotate_y(-25)
-                leaves = (create_leaf(42, rise), pair_x(wing.translate(x=21)))
-                builder.add(material, *(leaf.translate(*center) for leaf in leaves))
+                wings = pair_x(wing.translate(x=11, y=-5).rotate_y(-25).translate(x=21))
+                builder.add(material, leaf.translate(*center), wings.translate(*center))
 
 
 def _create_top(desk: DeskParameters) -> Mesh:

@@ -83,12 +83,12 @@ def build_blind(blind: BlindParameters) -> Model:
             fold = create_box(width - 1, 14, 2.4, 1.1).rotate_x(12)
             builder.add(material, *(fold.translate(0, 7 * step, step - 2.5) for step in range(4)))
         case "venetian":
-            slat = create_box(width - 2, 0.3, 5, 0).rotate_x(38)
-            builder.add(material, repeat_along_y(slat, drop, int(drop / 4.4)).translate(y=drop / 2))
-            builder.add(LINEN, pair_x(create_box(3, drop, 4.4, 0).translate(x=width * 0.32)))
+            slat = create_box(width - 2, 0.3, 5, 0).rotate_x(8)
+            builder.add(material, repeat_along_y(slat, drop, int(drop / 5.5)).translate(y=drop / 2))
+            builder.add(LINEN, pair_x(create_box(3, drop, 5.2, 0).translate(x=width * 0.32)))
         case "vertical":
-            vane = create_box(9, drop, 0.2, 0).rotate_y(32)
-            builder.add(material, repeat_along_x(vane, width, round(width / 9)))
+            vane = create_box(8.9, drop, 0.2, 0).rotate_y(42)
+            builder.add(material, repeat_along_x(vane, width, round(width / 11)))
         case "pleated":
             pleat = create_box(width - 2, 2.8, 2.8, 0).translate(y=-1.4).rotate_x(45)
             builder.add(
@@ -97,7 +97,7 @@ def build_blind(blind: BlindParameters) -> Model:
         case "shutter":
             leaf_count = max(round(width / 45), 2)
             frame = create_frame(width / leaf_count - 0.4, drop, 3, 5).translate(z=-1.5)
-            louvre = create_box(width - 4, 0.9, 6, 0).rotate_x(50)
+            louvre = create_box(width - 4, 0.9, 6, 0).rotate_x(25)
             louvres = repeat_along_y(louvre, drop - 10, int(drop / 7))
             leaves = repeat_along_x(frame.scale(z=1.7), width, leaf_count)
             builder.add(material, leaves.translate(y=drop / 2), louvres.translate(y=drop / 2))

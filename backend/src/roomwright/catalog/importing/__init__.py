@@ -1,0 +1,1 @@
+"""Imports models made elsewhere as catalogue products."""
