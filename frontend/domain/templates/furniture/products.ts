@@ -44,9 +44,9 @@ export const TV_STAND = defineProduct('ystad-tv-stand-with-open-shelf-150-cm', [
 export const TELEVISION = defineProduct('vector-55-inch-television', [123, 24, 78], COLORS.black, 48);
 export const BOOKCASE = defineProduct('njord-5-shelf-bookcase-80-cm', [80, 30, 190], COLORS.oak);
 export const SIDEBOARD = defineProduct('halden-3-door-sideboard-150-cm', [150, 42, 76], COLORS.oak);
-export const SMALL_RUG = defineProduct('birka-bordered-rug-120-x-170-cm', [170, 120, 1.2], COLORS.ivory);
-export const RUG = defineProduct('birka-bordered-rug-160-x-230-cm', [230, 160, 1.2], COLORS.ivory);
-export const LARGE_RUG = defineProduct('birka-bordered-rug-200-x-300-cm', [300, 200, 1.2], COLORS.ivory);
+export const SMALL_RUG = defineProduct('birka-bordered-rug-120-170-cm', [170, 120, 1.2], COLORS.ivory);
+export const RUG = defineProduct('birka-bordered-rug-160-230-cm', [230, 160, 1.2], COLORS.ivory);
+export const LARGE_RUG = defineProduct('birka-bordered-rug-200-300-cm', [300, 200, 1.2], COLORS.ivory);
 export const FLOOR_LAMP = defineProduct(
   'hovik-tripod-floor-lamp-with-drum-shade',
   [50, 50, 150],

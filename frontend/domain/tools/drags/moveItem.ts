@@ -1,7 +1,7 @@
 import { commitDraft } from '@/domain/edits';
 import { addPoints, getSignedAngleDeg, subtractPoints, type Point } from '@/domain/geometry';
 import { describeItemWarning, draftMoveItem, draftRotateItem, findItemWarnings } from '@/domain/items';
-import type { EditDraft } from '@/domain/plan';
+import { findRoomAt, type EditDraft } from '@/domain/plan';
 
 import { createEditOutcome } from '../outcomes';
 import { createPreview } from '../preview/draftPreview';
@@ -20,12 +20,15 @@ function createItemFrame(
   fields: Pick<ItemPreview, 'isRotating' | 'snappedEdges'>,
 ): DragFrame {
   const { items } = draft.changes;
-  const hiddenIds = items.map(({ id }) => id);
+  const itemIds = items.map(({ id }) => id);
   const warning = findItemWarnings(plan, items[0], products).find(
-    (candidate) => candidate.type !== 'item' || !hiddenIds.includes(candidate.itemId),
+    (candidate) => candidate.type !== 'item' || !itemIds.includes(candidate.itemId),
   );
   const warningText = warning ? describeItemWarning(plan, warning, products) : null;
   const focus = { x: items[0].x, y: items[0].y };
+  // The room's label would lie under the clearances.
+  const room = findRoomAt(plan, focus);
+  const hiddenIds = room ? [...itemIds, room.id] : itemIds;
   return {
     preview: createPreview({ focus, hiddenIds, snap, itemPreview: { ...fields, items, warningText } }),
     finish: () => createEditOutcome(commitDraft(plan, draft)),
