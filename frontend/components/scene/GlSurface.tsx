@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Component, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
@@ -30,6 +31,8 @@ class ContextErrorBoundary extends Component<{ onError: () => void; children: Re
 
 /** Draws `stage` over its parent, on a transparent ground. Touches pass through it. */
 export function GlSurface({ stage, onUnavailable }: GlSurfaceProps): ReactElement {
+  // Android destroys the context of a covered screen without telling JavaScript.
+  const isFocused = useIsFocused();
   const [size, setSize] = useState<ViewSize>({ width: 0, height: 0 });
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -40,7 +43,7 @@ export function GlSurface({ stage, onUnavailable }: GlSurfaceProps): ReactElemen
 
   return (
     <View testID="gl-surface" pointerEvents="none" style={StyleSheet.absoluteFill} onLayout={updateSize}>
-      {size.width > 0 && size.height > 0 && (
+      {isFocused && size.width > 0 && size.height > 0 && (
         <ContextErrorBoundary key={`${size.width}x${size.height}`} onError={onUnavailable}>
           <GlContextView stage={stage} size={size} onUnavailable={onUnavailable} />
         </ContextErrorBoundary>

@@ -4,29 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { CanvasMessage } from '@/components/editor/chrome/CanvasMessage';
 import { Button, contentColumn, Notice, spacing } from '@/components/ui';
 import { useIsOnline } from '@/hooks/sync';
+import type { ModelCounts } from '@/services/scene';
 
-interface ModelNoticeProps {
-  loadingCount: number;
-  failedCount: number;
+interface ModelNoticeProps extends ModelCounts {
   onRetry: () => void;
 }
 
 /** Says why some items show as boxes. */
-export function ModelNotice({ loadingCount, failedCount, onRetry }: ModelNoticeProps): ReactElement | null {
+export function ModelNotice({
+  unknownCount,
+  loadingCount,
+  failedCount,
+  onRetry,
+}: ModelNoticeProps): ReactElement | null {
   const isOnline = useIsOnline();
-  if (loadingCount > 0 && isOnline) return <CanvasMessage text="Loading furniture…" />;
-  const boxCount = failedCount + loadingCount;
-  if (boxCount === 0) return null;
-  if (!isOnline) return <CanvasMessage text="Some furniture shows as boxes until you’re online" />;
+  if (loadingCount > 0) return <CanvasMessage text="Loading furniture…" />;
+  if (!isOnline && unknownCount + failedCount > 0)
+    return <CanvasMessage text="Some furniture shows as boxes while you’re offline" />;
+  if (failedCount === 0) return null;
   return (
     <View style={contentColumn}>
       <Notice
         icon="cube-outline"
         tone="warning"
         message={
-          boxCount === 1
+          failedCount === 1
             ? 'One piece didn’t load, so it shows as a box of its size.'
-            : `${boxCount} pieces didn’t load, so they show as boxes of their size.`
+            : `${failedCount} pieces didn’t load, so they show as boxes of their size.`
         }
       >
         <View style={styles.action}>

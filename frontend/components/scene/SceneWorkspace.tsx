@@ -51,7 +51,7 @@ export function SceneWorkspace({ planId, planDocument, onShowEditor }: SceneWork
   const top = safeArea.top + HEADER_HEIGHT;
   const bottom = sheetHeight ?? safeArea.bottom + TOOLBAR_HEIGHT + MODE_ROW_HEIGHT;
   const area = useMemo(() => ({ width, height, top, bottom }), [width, height, top, bottom]);
-  const { stage, walker, ...modelCounts } = usePlanStage({
+  const { stage, walker, modelCounts } = usePlanStage({
     plan,
     products,
     selection,

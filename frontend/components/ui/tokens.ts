@@ -85,7 +85,7 @@ export const darkColors: ThemeColors = {
   thumbnail: '#242428',
   productGround: '#CBCED4',
   canvas: '#111113',
-  sceneGround: '#2B2E35',
+  sceneGround: '#3A3F49',
   gridMinor: '#19191C',
   gridMajor: '#26262B',
   wall: '#7C8AA0',

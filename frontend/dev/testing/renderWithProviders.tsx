@@ -1,4 +1,9 @@
-import { createNavigationContainerRef, NavigationContainer, type Route } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  StackActions,
+  type Route,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
@@ -47,6 +52,7 @@ interface RenderOptions extends TestServicesOptions {
 export interface RenderResult extends TestServices {
   store: AppStore;
   getCurrentRoute(): Route<string> | undefined;
+  pushRoute(name: RouteName): Promise<void>;
 }
 
 /** Renders `element` in the app's providers, on the in-memory API, after the first sync. */
@@ -78,5 +84,10 @@ export async function renderWithProviders(
   );
   // Lets the requests and font loads that mounting started settle inside `act`.
   await act(async () => undefined);
-  return { ...testServices, store, getCurrentRoute: () => navigationRef.getCurrentRoute() };
+  return {
+    ...testServices,
+    store,
+    getCurrentRoute: () => navigationRef.getCurrentRoute(),
+    pushRoute: (name) => act(async () => navigationRef.dispatch(StackActions.push(name))),
+  };
 }

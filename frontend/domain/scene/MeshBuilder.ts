@@ -16,7 +16,6 @@ export interface Span {
 
 const MIN_EDGE_LENGTH_CM = 0.001;
 const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
-const QUAD_CORNER_COUNT = 4;
 
 function triangulateRings(rings: readonly Ring[], points: Ring): number[] {
   const coordinates: number[] = [];
@@ -38,8 +37,14 @@ export class MeshBuilder {
 
   constructor(private readonly material: MaterialName) {}
 
-  /** An upright rectangle that faces to the left of the direction from `start` to `end`. */
-  addFace(start: Point, end: Point, { bottomCm, topCm }: Span, color: LinearColor, endColor = color): void {
+  /** An upright rectangle that faces to the left of the direction from `start` to `end`. It fades to `endAlpha`. */
+  addFace(
+    start: Point,
+    end: Point,
+    { bottomCm, topCm }: Span,
+    color: LinearColor,
+    endAlpha = color[3],
+  ): void {
     const lengthCm = Math.hypot(end.x - start.x, end.y - start.y);
     if (lengthCm < MIN_EDGE_LENGTH_CM) return;
     const x1 = start.x * METERS_PER_CM;
@@ -53,12 +58,21 @@ export class MeshBuilder {
     this.positions.push(x2, y1, z2, x1, y1, z1, x1, y2, z1, x2, y1, z2, x1, y2, z1, x2, y2, z2);
     this.normals.push(x, 0, z, x, 0, z, x, 0, z, x, 0, z, x, 0, z, x, 0, z);
     this.partBottoms.push(y1, y1, y1, y1, y1, y1);
-    this.addColor(endColor);
-    this.addColor(color);
-    this.addColor(color);
-    this.addColor(endColor);
-    this.addColor(color);
-    this.addColor(endColor);
+    const r = color[0];
+    const g = color[1];
+    const b = color[2];
+    const a = color[3];
+    // prettier-ignore
+    this.colors.push(
+      r, g, b, endAlpha, r, g, b, a, r, g, b, a,
+      r, g, b, endAlpha, r, g, b, a, r, g, b, endAlpha,
+    );
+  }
+
+  /** The outward faces of a clockwise `ring`. */
+  addSides(ring: Ring, span: Span, color: LinearColor): void {
+    for (let index = 0; index < ring.length; index++)
+      this.addFace(ring[index], ring[(index + 1) % ring.length], span, color);
   }
 
   /** The top of the part that fills `span` over `rings`: an outer ring and its holes. */
@@ -73,15 +87,13 @@ export class MeshBuilder {
   /** A solid over a convex four-cornered `ring` of either direction. On the floor it has no underside. */
   addBox(ring: Ring, span: Span, color: LinearColor): void {
     const corners = getSignedArea(ring) > 0 ? ring : [...ring].reverse();
-    for (let index = 0; index < QUAD_CORNER_COUNT; index++) {
-      this.addFace(corners[index], corners[(index + 1) % QUAD_CORNER_COUNT], span, color);
-    }
+    this.addSides(corners, span, color);
     this.addLevelTriangles(corners, QUAD_INDICES, span.topCm, span.bottomCm, 1, color);
     if (span.bottomCm > 0)
       this.addLevelTriangles(corners, QUAD_INDICES, span.bottomCm, span.bottomCm, -1, color);
   }
 
-  /** A level rectangle that fades from `color` along `corners[0]` to `corners[1]` to `farColor` opposite. */
+  /** A level rectangle with `color` at its first two corners and `farColor` at the other two. */
   addGradient(corners: readonly SpacePoint[], color: LinearColor, farColor: LinearColor): void {
     for (let index = 0; index < QUAD_INDICES.length; index++) {
       const { x, y, heightCm } = corners[QUAD_INDICES[index]];

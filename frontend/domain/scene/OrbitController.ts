@@ -28,6 +28,8 @@ export class OrbitController {
   private inertia: { drag: OrbitDrag; velocity: Point } | null = null;
   private focusVolume: Volume | null = null;
   private isFraming = true;
+  /** The view that the user had chosen before the current focus. */
+  private chosenOrbit: Orbit | null = null;
 
   constructor(
     private planVolume: Volume,
@@ -42,14 +44,23 @@ export class OrbitController {
     if (this.isFraming) this.startFraming(this.transition?.to ?? this.orbit);
   }
 
-  /** Frames `volume`. With `null` it returns to the whole plan, unless the user has panned or zoomed since. */
+  /** Frames `volume`. With `null` it returns to the earlier view, unless the user has panned or zoomed since. */
   setFocus(volume: Volume | null): void {
     this.focusVolume = volume;
-    if (volume || this.isFraming) this.startFraming(this.orbit);
+    if (!this.isFraming) this.chosenOrbit = this.orbit;
+    if (volume || !this.chosenOrbit) return this.startFraming(this.orbit);
+    const { azimuthDeg, elevationDeg } = this.orbit;
+    this.transition = {
+      from: this.orbit,
+      to: { ...this.chosenOrbit, azimuthDeg, elevationDeg },
+      elapsedSeconds: 0,
+    };
+    this.isFraming = false;
   }
 
   resetView(): void {
     this.focusVolume = null;
+    this.chosenOrbit = null;
     this.startFraming(DEFAULT_ORBIT_ANGLES);
   }
 

@@ -72,6 +72,16 @@ describe('orbit', () => {
     expect(controller.orbit).toEqual(orbit);
   });
 
+  it('returns to the zoom that the user chose when a selection ends', () => {
+    const controller = new OrbitController(VOLUME, AREA);
+    controller.zoomBy(2);
+    controller.setFocus({ ...VOLUME, maxX: 100, maxY: 100 });
+    countFrames(controller);
+    controller.setFocus(null);
+    countFrames(controller);
+    expect(controller.orbit.distanceCm).toBeCloseTo(orbit.distanceCm / 2);
+  });
+
   it('keeps a zoom that the user chose when the plan changes', () => {
     const controller = new OrbitController(VOLUME, AREA);
     controller.zoomBy(2);
@@ -115,7 +125,8 @@ describe('cutaway', () => {
   });
 
   it('leaves no lintel over a door in a cut wall', () => {
-    const [body] = getPlanMeshes(createRoomPlan({}, {})).find(({ id }) => id === 'top')!.meshes;
+    const meshes = getPlanMeshes(createRoomPlan({}, {})).find(({ id }) => id === 'top')!.meshes;
+    const body = meshes.find(({ material }) => material === 'wallTop')!;
     const positions = new Float32Array(body.positions.length);
     writeCutPositions(body, 14, positions);
     const topXs: number[] = [];

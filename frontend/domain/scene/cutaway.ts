@@ -58,7 +58,8 @@ export function findWallBehindItem(plan: Plan, item: PlacedItem): Wall | undefin
 /** Writes the positions of `mesh`, cut off at `cutHeightCm`, into `output`. Parts above the cut shrink to a point. */
 export function writeCutPositions(mesh: SceneMesh, cutHeightCm: number, output: Float32Array): void {
   const { positions, partBottoms } = mesh;
-  const cutHeight = (cutHeightCm - (mesh.material === 'wall' ? 0 : TRIM_CUT_DROP_CM)) * METERS_PER_CM;
+  const isWall = mesh.material === 'wall' || mesh.material === 'wallTop';
+  const cutHeight = (cutHeightCm - (isWall ? 0 : TRIM_CUT_DROP_CM)) * METERS_PER_CM;
   output.set(positions);
   for (let index = 0; index < partBottoms.length; index++) {
     const offset = index * 3;

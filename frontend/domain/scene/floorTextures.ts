@@ -15,11 +15,12 @@ export interface FloorTexture {
   heightCm: number;
   /** The turn of the repeat from the room's longest edge. */
   angleDeg: number;
+  /** The side of the square image. Its cost is paid on the phone, pixel by pixel. */
+  sizePx: number;
   /** The factor on the floor's colour at a point of the repeat. It averages about 1. */
   getBrightness(xCm: number, yCm: number): number;
 }
 
-export const FLOOR_TEXTURE_SIZE_PX = 256;
 /** The brightness that a pixel value of 255 stands for. */
 export const MAX_FLOOR_BRIGHTNESS = 1.25;
 
@@ -28,7 +29,7 @@ const PLANK_ROW_COUNT = 2 * PLANK_ROWS_PER_REPEAT;
 const PLANK_STAGGER_STEPS = 3;
 const PARQUET_BLOCK_CELLS = PARQUET_LENGTH_CM / PARQUET_WIDTH_CM;
 const PARQUET_REPEAT_CELLS = 2 * PARQUET_BLOCK_CELLS;
-const TILES_PER_REPEAT = 3;
+const TILES_PER_REPEAT = 2;
 
 /** A repeatable value from -0.5 to 0.5 for two integers. */
 function getHash(a: number, b: number): number {
@@ -60,7 +61,8 @@ function getBoardBrightness(
   jointCoverage: number,
 ): number {
   const tone = 0.17 * getHash(boardIndex, 1);
-  const grain = 0.11 * getNoise(alongCm / 40 + boardIndex * 7, acrossCm / 0.9, Infinity);
+  const grain =
+    0.09 * getHash(boardIndex, Math.floor(acrossCm / 0.7)) * Math.sin(alongCm / 28 + acrossCm / 3);
   return (1.01 + tone + grain) * (1 - 0.4 * jointCoverage);
 }
 
@@ -112,30 +114,35 @@ export const FLOOR_TEXTURES: Record<FloorPatternName, FloorTexture> = {
     widthCm: PLANK_LENGTH_CM,
     heightCm: PLANK_ROW_COUNT * PLANK_WIDTH_CM,
     angleDeg: 0,
+    sizePx: 256,
     getBrightness: getPlankBrightness,
   },
   herringbone: {
     widthCm: 2 * PARQUET_LENGTH_CM,
     heightCm: 2 * PARQUET_LENGTH_CM,
     angleDeg: 45,
+    sizePx: 256,
     getBrightness: getHerringboneBrightness,
   },
   tiles: {
     widthCm: TILES_PER_REPEAT * TILE_SIZE_CM,
     heightCm: TILES_PER_REPEAT * TILE_SIZE_CM,
     angleDeg: 0,
+    sizePx: 128,
     getBrightness: getTileBrightness,
   },
   carpet: {
-    widthCm: 96,
-    heightCm: 96,
+    widthCm: 64,
+    heightCm: 64,
+    sizePx: 128,
     angleDeg: 0,
     getBrightness: (x, y) =>
-      1 + 0.26 * getHash(Math.floor(x * 2), Math.floor(y * 2)) + 0.07 * getNoise(x / 4, y / 4, 24),
+      1 + 0.26 * getHash(Math.floor(x * 2), Math.floor(y * 2)) + 0.07 * getNoise(x / 4, y / 4, 16),
   },
   concrete: {
     widthCm: 240,
     heightCm: 240,
+    sizePx: 128,
     angleDeg: 0,
     getBrightness: (x, y) =>
       1 + 0.12 * getNoise(x / 40, y / 40, 6) + 0.07 * getHash(Math.floor(x), Math.floor(y)),
@@ -144,8 +151,7 @@ export const FLOOR_TEXTURES: Record<FloorPatternName, FloorTexture> = {
 
 /** Square, row by row, as grey linear RGBA. */
 export function createFloorPixels(pattern: FloorPatternName): Uint8Array {
-  const { widthCm, heightCm, getBrightness } = FLOOR_TEXTURES[pattern];
-  const size = FLOOR_TEXTURE_SIZE_PX;
+  const { widthCm, heightCm, sizePx: size, getBrightness } = FLOOR_TEXTURES[pattern];
   const pixels = new Uint8Array(size * size * 4).fill(255);
   for (let row = 0, offset = 0; row < size; row++) {
     for (let column = 0; column < size; column++, offset += 4) {

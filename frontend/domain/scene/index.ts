@@ -1,5 +1,5 @@
 export { findWallBehindItem, getSideFacing, writeCutPositions } from './cutaway';
-export { createFloorPixels, FLOOR_TEXTURE_SIZE_PX, MAX_FLOOR_BRIGHTNESS } from './floorTextures';
+export { createFloorPixels, FLOOR_TEXTURES, MAX_FLOOR_BRIGHTNESS } from './floorTextures';
 export { MATERIALS, type MaterialDescription } from './materials';
 export { CameraController } from './CameraController';
 export { type ViewArea, type Volume } from './orbit';

@@ -13,12 +13,15 @@ export interface MaterialDescription {
   kind: 'solid' | 'glass' | 'occlusion';
   roughness: number;
   pattern?: FloorPatternName;
+  /** Faces inside a joint reach the surface along its seam, and must lose the depth test there. */
+  hasBuriedFaces?: boolean;
   /** Shown only from inside the plan. */
   isCeiling?: boolean;
 }
 
 export const MATERIALS: Record<MaterialName, MaterialDescription> = {
-  wall: { kind: 'solid', roughness: 1 },
+  wall: { kind: 'solid', roughness: 1, hasBuriedFaces: true },
+  wallTop: { kind: 'solid', roughness: 1 },
   trim: { kind: 'solid', roughness: 0.7 },
   glass: { kind: 'glass', roughness: 0 },
   ceiling: { kind: 'solid', roughness: 1, isCeiling: true },

@@ -34,7 +34,7 @@ export interface ViewArea {
 }
 
 export const ORBIT_FOV_DEG = 38;
-export const DEFAULT_ORBIT_ANGLES = { azimuthDeg: 64, elevationDeg: 52 };
+export const DEFAULT_ORBIT_ANGLES = { azimuthDeg: 70, elevationDeg: 53 };
 const MIN_ELEVATION_DEG = 8;
 const MAX_ELEVATION_DEG = 88;
 const MIN_DISTANCE_CM = 150;

@@ -19,6 +19,7 @@ export interface RoomWall {
   face: WallFace;
 }
 
+const CEILING_SLAB_CM = 20;
 const ORIGIN = { x: 0, y: 0 };
 
 /** Groups the rings into polygons. Thick walls can pinch a floor into several, each with its own outer ring. */
@@ -50,7 +51,7 @@ function createFloor(room: Room, floorRings: Rings): SceneMesh[] {
   return floor.build().map((mesh) => mapFloorPattern(mesh, floorRings[0]));
 }
 
-/** The ceiling reaches to the centre lines, so no daylight comes in along the faces. */
+/** The ceiling is a slab that reaches to the centre lines, so no daylight comes in along the faces. */
 function createCeiling(
   room: Room,
   floorRings: Rings,
@@ -59,7 +60,11 @@ function createCeiling(
 ): SceneMesh[] {
   const ceiling = new MeshBuilder('ceiling');
   const holes = floorRings.filter((ring) => getSignedArea(ring) < 0);
-  ceiling.addUnderside([toPoints(room.polygon), ...holes], heightCm, FIXED_COLORS.ceiling);
+  const outline = toPoints(room.polygon);
+  const span = { bottomCm: heightCm, topCm: heightCm + CEILING_SLAB_CM };
+  ceiling.addUnderside([outline, ...holes], heightCm, FIXED_COLORS.ceiling);
+  ceiling.addTop([outline, ...holes], span, FIXED_COLORS.ceiling);
+  ceiling.addSides(outline, span, FIXED_COLORS.ceiling);
   const shade = new MeshBuilder('ceilingOcclusion');
   for (const { wall, face } of roomWalls)
     if (wall.heightCm === heightCm) addEdgeShade(shade, wall, face, heightCm);
@@ -68,7 +73,7 @@ function createCeiling(
 
 /** A solid block is its walls and this top. */
 function createBlockTop(floorRings: Rings, heightCm: number): SceneMesh[] {
-  const top = new MeshBuilder('wall');
+  const top = new MeshBuilder('wallTop');
   for (const rings of groupRings(floorRings))
     top.addTop(rings, { bottomCm: 0, topCm: heightCm }, FIXED_COLORS.wallTop);
   return top.build();

@@ -3,7 +3,7 @@ import type { FloorMaterial } from '@/types/plan';
 export type FloorPatternName = Exclude<FloorMaterial, 'plain'>;
 
 export type MaterialName =
-  'wall' | 'trim' | 'glass' | 'ceiling' | 'occlusion' | 'ceilingOcclusion' | FloorMaterial;
+  'wall' | 'wallTop' | 'trim' | 'glass' | 'ceiling' | 'occlusion' | 'ceilingOcclusion' | FloorMaterial;
 
 /** Unindexed triangles in metres with Y up, counter-clockwise seen from the front. */
 export interface SceneMesh {

@@ -12,8 +12,18 @@ export const SLAB_DEPTH_CM = 12;
 export const SLAB_SPAN: Span = { bottomCm: -SLAB_DEPTH_CM, topCm: 0 };
 const CENTER_LINE_TOLERANCE_CM = 0.01;
 
+export interface BodyBuilders {
+  faces: MeshBuilder;
+  tops: MeshBuilder;
+}
+
 /** Each face takes the colour of its side of the centre line, so mitres and reveals match the paint. */
-function addPaintedPrism(builder: MeshBuilder, wall: Wall, ring: readonly Point[], span: Span): void {
+function addPaintedPrism(
+  { faces, tops }: BodyBuilders,
+  wall: Wall,
+  ring: readonly Point[],
+  span: Span,
+): void {
   const normal = getWallNormal(wall, 'left');
   const leftColor = toLinearColor(wall.colorLeft);
   const rightColor = toLinearColor(wall.colorRight);
@@ -24,39 +34,32 @@ function addPaintedPrism(builder: MeshBuilder, wall: Wall, ring: readonly Point[
     const endOffset = (end.x - wall.x1) * normal.x + (end.y - wall.y1) * normal.y;
     if (startOffset * endOffset < -CENTER_LINE_TOLERANCE_CM && leftColor !== rightColor) {
       const middle = interpolatePoints(start, end, startOffset / (startOffset - endOffset));
-      builder.addFace(start, middle, span, startOffset > 0 ? leftColor : rightColor);
-      builder.addFace(middle, end, span, endOffset > 0 ? leftColor : rightColor);
+      faces.addFace(start, middle, span, startOffset > 0 ? leftColor : rightColor);
+      faces.addFace(middle, end, span, endOffset > 0 ? leftColor : rightColor);
     } else {
-      builder.addFace(start, end, span, startOffset + endOffset > 0 ? leftColor : rightColor);
+      faces.addFace(start, end, span, startOffset + endOffset > 0 ? leftColor : rightColor);
     }
   }
-  builder.addTop([ring], span, FIXED_COLORS.wallTop);
+  tops.addTop([ring], span, FIXED_COLORS.wallTop);
 }
 
 /** The piers between the openings, and the wall below and above each opening. */
 export function addWallBody(
-  builder: MeshBuilder,
+  builders: BodyBuilders,
   wall: Wall,
   outline: readonly Point[],
   openings: readonly Opening[],
 ): void {
   for (const pier of cutOpenings(wall, outline, openings)) {
-    addPaintedPrism(builder, wall, pier, { bottomCm: 0, topCm: wall.heightCm });
+    addPaintedPrism(builders, wall, pier, { bottomCm: 0, topCm: wall.heightCm });
   }
   for (const opening of openings) {
     const corners = getOpeningRing(wall, opening);
     const ring = getSignedArea(corners) > 0 ? corners : corners.reverse();
     const headCm = opening.sillCm + opening.heightCm;
-    if (opening.sillCm > 0) addPaintedPrism(builder, wall, ring, { bottomCm: 0, topCm: opening.sillCm });
+    if (opening.sillCm > 0) addPaintedPrism(builders, wall, ring, { bottomCm: 0, topCm: opening.sillCm });
     if (headCm >= wall.heightCm) continue;
-    addPaintedPrism(builder, wall, ring, { bottomCm: headCm, topCm: wall.heightCm });
-    builder.addUnderside([ring], headCm, toLinearColor(DEFAULT_WALL_COLOR));
-  }
-}
-
-/** The edge of the slab, under the outline of a wall or railing. */
-export function addSlabEdge(builder: MeshBuilder, outline: readonly Point[]): void {
-  for (let index = 0; index < outline.length; index++) {
-    builder.addFace(outline[index], outline[(index + 1) % outline.length], SLAB_SPAN, FIXED_COLORS.plinth);
+    addPaintedPrism(builders, wall, ring, { bottomCm: headCm, topCm: wall.heightCm });
+    builders.faces.addUnderside([ring], headCm, toLinearColor(DEFAULT_WALL_COLOR));
   }
 }

@@ -15,7 +15,7 @@ import type { MeshBuilder } from './MeshBuilder';
 const SKIRTING_SPAN = { bottomCm: 0, topCm: 8 };
 const SKIRTING_DEPTH_CM = 1.2;
 
-const CLEAR: LinearColor = [0, 0, 0, 0];
+const CLEAR: LinearColor = [0.02, 0.012, 0.008, 0];
 const EDGE_SHADE: LinearColor = [0.02, 0.012, 0.008, 0.13];
 const CORNER_SHADE: LinearColor = [0.02, 0.012, 0.008, 0.08];
 const EDGE_SHADE_WIDTH_CM = 34;
@@ -76,8 +76,8 @@ export function addCornerShades(
   const addShade = (corner: Point, widthCm: number): void => {
     const near = movePoint(corner, normal, SHADE_GAP_CM);
     const far = movePoint(near, direction, widthCm);
-    if ((face.side === 'left') === widthCm > 0) builder.addFace(near, far, span, CORNER_SHADE, CLEAR);
-    else builder.addFace(far, near, span, CLEAR, CORNER_SHADE);
+    if ((face.side === 'left') === widthCm > 0) builder.addFace(near, far, span, CORNER_SHADE, 0);
+    else builder.addFace(far, near, span, CLEAR, CORNER_SHADE[3]);
   };
 
   const startCm = getOffsetOnWall(wall, face.start);

@@ -7,7 +7,7 @@ import { FIXED_COLORS } from './materials';
 import { MeshBuilder } from './MeshBuilder';
 import { addRailing } from './railing';
 import type { EntityMeshes } from './types';
-import { addSlabEdge, addWallBody, SLAB_SPAN } from './wallBody';
+import { addWallBody, SLAB_SPAN } from './wallBody';
 import { addCornerShades, addEdgeShade, addSkirting } from './wallFinish';
 import { addWindow } from './window';
 
@@ -25,15 +25,18 @@ export function createWallMeshes(
   sideKinds: SideKinds,
 ): EntityMeshes {
   const body = new MeshBuilder('wall');
+  const tops = new MeshBuilder('wallTop');
   const occlusion = new MeshBuilder('occlusion');
   const joinery = { trim: new MeshBuilder('trim'), glass: new MeshBuilder('glass') };
   const isExterior = sideKinds.left !== 'indoor' || sideKinds.right !== 'indoor';
 
   if (sideKinds.left === null || sideKinds.right === null) {
     const hasFloor = sideKinds.left !== sideKinds.right;
-    addSlabEdge(
-      body,
-      wall.kind === 'divider' && hasFloor ? [getWallStart(wall), getWallEnd(wall)] : geometry.outline,
+    const isFloorEdge = wall.kind === 'divider' && hasFloor;
+    body.addSides(
+      isFloorEdge ? [getWallStart(wall), getWallEnd(wall)] : geometry.outline,
+      SLAB_SPAN,
+      FIXED_COLORS.plinth,
     );
   }
   if (wall.kind === 'railing') {
@@ -43,7 +46,7 @@ export function createWallMeshes(
   if (wall.kind === 'wall') {
     const isSlabExposed = bodyOutline !== geometry.outline || openings.some(({ sillCm }) => sillCm === 0);
     if (isSlabExposed) body.addTop([geometry.outline], SLAB_SPAN, FIXED_COLORS.threshold);
-    addWallBody(body, wall, bodyOutline, openings);
+    addWallBody({ faces: body, tops }, wall, bodyOutline, openings);
     for (const opening of openings) {
       if (opening.type === 'door') addDoor(joinery, wall, opening, isExterior);
       else addWindow(joinery, wall, opening);
@@ -55,6 +58,6 @@ export function createWallMeshes(
       addCornerShades(occlusion, wall, geometry[side], openings);
     }
   }
-  const meshes = [body, joinery.trim, joinery.glass, occlusion].flatMap((builder) => builder.build());
+  const meshes = [body, tops, joinery.trim, joinery.glass, occlusion].flatMap((builder) => builder.build());
   return { type: 'wall', id: wall.id, meshes };
 }

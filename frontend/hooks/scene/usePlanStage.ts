@@ -1,16 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useReducedMotion, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 
 import type { Walker } from '@/domain/scene';
-import { PlanStage, type StageContent } from '@/services/scene';
+import { PlanStage, type ModelCounts, type StageContent } from '@/services/scene';
 
 import { useModelCache } from './useModelCache';
 
 export interface PlanStageState {
   stage: PlanStage;
-  /** The numbers of items that show as a box. */
-  loadingCount: number;
-  failedCount: number;
+  modelCounts: ModelCounts;
   walker: SharedValue<Walker | null>;
 }
 
@@ -20,15 +19,12 @@ export function usePlanStage(content: Omit<StageContent, 'isMotionReduced'>): Pl
   const isMotionReduced = useReducedMotion();
   const modelCache = useModelCache();
   const walker = useSharedValue<Walker | null>(null);
-  const [loadingCount, setLoadingCount] = useState(0);
-  const [failedCount, setFailedCount] = useState(0);
+  const [modelCounts, setModelCounts] = useState({ unknownCount: 0, loadingCount: 0, failedCount: 0 });
   const [stage] = useState(
     () =>
       new PlanStage({ ...content, isMotionReduced }, modelCache, {
-        onModelCountsChange: (counts) => {
-          setLoadingCount(counts.loadingCount);
-          setFailedCount(counts.failedCount);
-        },
+        onModelCountsChange: (counts) =>
+          setModelCounts((previous) => (shallowEqual(previous, counts) ? previous : counts)),
         onWalkerMove: (movedWalker) => walker.set(movedWalker),
       }),
   );
@@ -38,5 +34,5 @@ export function usePlanStage(content: Omit<StageContent, 'isMotionReduced'>): Pl
   }, [stage, plan, products, selection, selectionColor, area, mode, isMotionReduced]);
   useEffect(() => () => stage.releaseModels(), [stage]);
 
-  return { stage, loadingCount, failedCount, walker };
+  return { stage, modelCounts, walker };
 }

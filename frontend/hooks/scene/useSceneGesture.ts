@@ -14,6 +14,8 @@ export interface SceneGestureHandlers {
 }
 
 const DRAG_THRESHOLD = 8;
+/** The view has no long press, so a slow tap is still a tap. */
+const MAX_TAP_DURATION_MS = 3000;
 
 /** One finger turns the view or moves the selected item; two pan and pinch. three runs on the JavaScript thread. */
 export function useSceneGesture(stage: PlanStage, { onTap, onEdit }: SceneGestureHandlers): ComposedGesture {
@@ -49,6 +51,7 @@ export function useSceneGesture(stage: PlanStage, { onTap, onEdit }: SceneGestur
       .runOnJS(true)
       .withTestId('scene-tap')
       .maxDistance(DRAG_THRESHOLD)
+      .maxDuration(MAX_TAP_DURATION_MS)
       .onEnd(({ x, y }, isCompleted) => {
         if (isCompleted && touchHandler.isSingleTouch) onTap(stage.findSelectionAt({ x, y }));
       })

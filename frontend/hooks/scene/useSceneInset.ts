@@ -5,7 +5,7 @@ import { usePreference } from '@/hooks/app/usePreference';
 import { useCanUse3d, useSceneGuard } from './useOpenScene';
 
 export interface SceneInsetState {
-  /** `false` while another screen covers the editor, so that the inset holds no GL context then. */
+  /** `false` while another screen covers the editor, so that the inset builds no meshes then. */
   isShown: boolean;
   open(): void;
   close(): void;

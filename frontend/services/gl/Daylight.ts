@@ -13,20 +13,20 @@ import {
  * On a floor they add up to 1, and there is no tone mapping, so a surface matches its swatch.
  */
 const LIGHTING = {
-  outdoors: { sky: 0.66, sun: 0.4, fill: 0.16, sunDirection: new Vector3(-0.42, 0.82, 0.39) },
+  outdoors: { sky: 0.64, sun: 0.44, fill: 0.24, sunDirection: new Vector3(0.57, 0.81, 0.14) },
   // A ceiling blocks the sun, so the sky does the work and a lower sun reaches in through the windows.
-  indoors: { sky: 0.88, sun: 0.6, fill: 0.17, sunDirection: new Vector3(-0.56, 0.6, 0.57) },
+  indoors: { sky: 0.9, sun: 0.6, fill: 0.22, sunDirection: new Vector3(0.62, 0.6, 0.5) },
 };
-const FILL_DIRECTION = new Vector3(0.85, 0.2, 0.45);
+const FILL_DIRECTION = new Vector3(-0.45, 0.2, 0.87);
 const SHADOW_MAP_SIZE = 2048;
 const SHADOW_BLUR_METERS = 0.04;
 const MAX_SHADOW_BLUR_TEXELS = 6;
 
 /** A warm sun that casts soft shadows, a sky, and a fill that tells one wall from the next. */
 export class Daylight extends Group {
-  private readonly sky = new HemisphereLight('#FDFDFF', '#E2DAD0');
+  private readonly sky = new HemisphereLight('#FEFEFF', '#E0DCD3');
   private readonly sun = new DirectionalLight('#FFF5E6');
-  private readonly fill = new DirectionalLight('#F7F9FF');
+  private readonly fill = new DirectionalLight('#FFFDF8');
   private lighting = LIGHTING.outdoors;
   private radiusMeters = 1;
 

@@ -2,6 +2,7 @@ import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { WebGLRenderer } from 'three';
 
 import type { GlStage, StageRenderer, ViewSize } from './GlStage';
+import './polyfillFinalizationRegistry';
 import { releaseGpuObjects } from './releaseGpuObjects';
 
 const FIRST_FRAME_SECONDS = 1 / 60;

@@ -17,6 +17,12 @@ export type ItemSize = Pick<PlacedItem, 'widthCm' | 'depthCm' | 'heightCm'>;
 /** Keeps the scale finite for a model that is flat on one axis. */
 const MIN_MODEL_SIZE = new Vector3(1e-4, 1e-4, 1e-4);
 
+/** Darkens a surface as it turns away from the eye, which keeps rounded forms legible in flat light. */
+const GLOW_AND_FORM_SHADING = `
+  totalEmissiveRadiance += 0.6 * vFinish.z * diffuseColor.rgb;
+  diffuseColor.rgb *= mix(0.6, 1.08, sqrt(saturate(dot(normal, normalize(vViewPosition)))));
+`;
+
 /** Applies the `finish` attribute of a `ProductModel`. */
 function applyVertexFinish(shader: WebGLProgramParametersWithUniforms): void {
   shader.vertexShader = shader.vertexShader.replace(
@@ -30,10 +36,7 @@ function applyVertexFinish(shader: WebGLProgramParametersWithUniforms): void {
       'diffuseColor = vec4(mix(vColor.rgb, diffuse, vFinish.x), vColor.a);',
     )
     .replace('#include <specularmap_fragment>', 'float specularStrength = vFinish.y;')
-    .replace(
-      '#include <emissivemap_fragment>',
-      'totalEmissiveRadiance += 0.6 * vFinish.z * diffuseColor.rgb;',
-    );
+    .replace('#include <emissivemap_fragment>', GLOW_AND_FORM_SHADING);
 }
 
 function createPart(

@@ -5,11 +5,12 @@ import { METERS_PER_CM } from '@/domain/scene';
 import { ProductMesh, releaseGpuObjects, type ModelCache } from '@/services/gl';
 import type { PlacedItem } from '@/types/plan';
 
-export type ModelStatus = 'loading' | 'ready' | 'failed';
+/** `unknown` means that the item's product is not on the device. */
+export type ModelStatus = 'unknown' | 'loading' | 'ready' | 'failed';
 
 /** A placed item: its model, or until that has loaded a translucent box of its size. */
 export class ItemNode extends Group {
-  status: ModelStatus = 'loading';
+  status: ModelStatus = 'unknown';
   private readonly box = new Mesh(
     new BoxGeometry().translate(0, 0.5, 0),
     new MeshLambertMaterial({ transparent: true, opacity: 0.55 }),
@@ -51,7 +52,7 @@ export class ItemNode extends Group {
     this.product = null;
     if (this.request) this.modelCache.release(this.request.modelKey);
     this.request = null;
-    this.status = 'loading';
+    this.status = 'unknown';
     this.add(this.box);
   }
 
@@ -60,6 +61,7 @@ export class ItemNode extends Group {
     if (modelKey === null) return;
     const request = { modelKey };
     this.request = request;
+    this.status = 'loading';
     void this.modelCache
       .acquire(modelKey)
       .catch(() => null)

@@ -142,16 +142,28 @@ describe('items', () => {
       jest.fn(() => new Promise(() => undefined)),
     );
     expect(measureSofaCm(stage)).toEqual([220, 84, 90]);
-    expect(onModelCountsChange).toHaveBeenLastCalledWith({ loadingCount: 1, failedCount: 0 });
+    expect(onModelCountsChange).toHaveBeenLastCalledWith({
+      unknownCount: 0,
+      loadingCount: 1,
+      failedCount: 0,
+    });
   });
 
   it('loads a failed model again on retry', async () => {
     const loadBytes = jest.fn(async () => createTestGlb()).mockRejectedValueOnce(new Error('Offline'));
     const { stage, onModelCountsChange } = await openView(addSofas(createRoomPlan(), 2), {}, loadBytes);
-    expect(onModelCountsChange).toHaveBeenLastCalledWith({ loadingCount: 0, failedCount: 2 });
+    expect(onModelCountsChange).toHaveBeenLastCalledWith({
+      unknownCount: 0,
+      loadingCount: 0,
+      failedCount: 2,
+    });
     stage.retryModels();
     await jest.runAllTimersAsync();
-    expect(onModelCountsChange).toHaveBeenLastCalledWith({ loadingCount: 0, failedCount: 0 });
+    expect(onModelCountsChange).toHaveBeenLastCalledWith({
+      unknownCount: 0,
+      loadingCount: 0,
+      failedCount: 0,
+    });
   });
 });
 

@@ -38,8 +38,15 @@ export interface StageContent {
   isMotionReduced: boolean;
 }
 
+/** The numbers of items that show as a box, by the reason for it. */
+export interface ModelCounts {
+  unknownCount: number;
+  loadingCount: number;
+  failedCount: number;
+}
+
 export interface StageListener {
-  onModelCountsChange(counts: { loadingCount: number; failedCount: number }): void;
+  onModelCountsChange(counts: ModelCounts): void;
   onWalkerMove?(walker: Walker): void;
 }
 
@@ -56,7 +63,7 @@ export class PlanStage extends GlStage {
   private readonly items: ItemLayer;
   private readonly selectionOutline = new MergedMesh(new MeshBasicMaterial({ vertexColors: true }));
   private readonly daylight = new Daylight();
-  private readonly ground = createShadowGround(2, 0.11);
+  private readonly ground = createShadowGround(2, 0.09);
   private readonly sky = new Sky();
   private shownPlan: Plan;
   private hasDrawnFrame = false;
@@ -117,6 +124,10 @@ export class PlanStage extends GlStage {
     this.requestFrame();
   }
 
+  stopInertia(): void {
+    this.cameraController.orbitController.stopInertia();
+  }
+
   findSelectionAt(screenPoint: Point): Selection | null {
     const objects = [...this.items.getVisibleNodes(), ...this.structure.getSolidMeshes()];
     return findSelection(this.shownPlan, this.createRaycaster(screenPoint), objects);
@@ -171,6 +182,7 @@ export class PlanStage extends GlStage {
 
   private handleModelStatus(): void {
     this.listener.onModelCountsChange({
+      unknownCount: this.items.countItems('unknown'),
       loadingCount: this.items.countItems('loading'),
       failedCount: this.items.countItems('failed'),
     });

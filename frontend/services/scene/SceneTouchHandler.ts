@@ -26,7 +26,7 @@ export class SceneTouchHandler {
 
   beginTouch(screenPoint: Point): void {
     this.touchDownPoint = screenPoint;
-    this.stage.moveCamera(({ orbitController }) => orbitController.stopInertia());
+    this.stage.stopInertia();
   }
 
   setTouchCount(touchCount: number): void {

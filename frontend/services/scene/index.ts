@@ -1,2 +1,2 @@
-export { PlanStage, type StageContent, type StageListener } from './PlanStage';
+export { PlanStage, type ModelCounts, type StageContent } from './PlanStage';
 export { SceneTouchHandler } from './SceneTouchHandler';

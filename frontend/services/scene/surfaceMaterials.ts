@@ -11,7 +11,7 @@ import {
 
 import {
   createFloorPixels,
-  FLOOR_TEXTURE_SIZE_PX,
+  FLOOR_TEXTURES,
   MAX_FLOOR_BRIGHTNESS,
   type FloorPatternName,
   type MaterialDescription,
@@ -20,14 +20,15 @@ import { createOcclusionMaterial } from '@/services/gl';
 
 const FLOOR_ANISOTROPY = 8;
 /** Stands in for the daylight that the floor reflects upward. */
-const CEILING_GLOW = '#77777B';
+const CEILING_GLOW = '#85868A';
 
 // The pixels take long to compute and little room to keep.
 const pixelsByPattern: Partial<Record<FloorPatternName, Uint8Array>> = {};
 
 function createFloorTexture(pattern: FloorPatternName): DataTexture {
   const pixels = (pixelsByPattern[pattern] ??= createFloorPixels(pattern));
-  const texture = new DataTexture(pixels, FLOOR_TEXTURE_SIZE_PX, FLOOR_TEXTURE_SIZE_PX);
+  const { sizePx } = FLOOR_TEXTURES[pattern];
+  const texture = new DataTexture(pixels, sizePx, sizePx);
   texture.wrapS = texture.wrapT = RepeatWrapping;
   texture.magFilter = LinearFilter;
   texture.minFilter = LinearMipmapLinearFilter;
@@ -37,7 +38,12 @@ function createFloorTexture(pattern: FloorPatternName): DataTexture {
   return texture;
 }
 
-export function createSurfaceMaterial({ kind, pattern, isCeiling }: MaterialDescription): Material {
+export function createSurfaceMaterial({
+  kind,
+  pattern,
+  isCeiling,
+  hasBuriedFaces,
+}: MaterialDescription): Material {
   if (kind === 'occlusion') return createOcclusionMaterial();
   if (kind === 'glass')
     return new MeshBasicMaterial({ vertexColors: true, transparent: true, depthWrite: false });
@@ -46,6 +52,8 @@ export function createSurfaceMaterial({ kind, pattern, isCeiling }: MaterialDesc
     material.map = createFloorTexture(pattern);
     material.color.setScalar(MAX_FLOOR_BRIGHTNESS);
   }
+  if (hasBuriedFaces)
+    material.setValues({ polygonOffset: true, polygonOffsetFactor: 1, polygonOffsetUnits: 1 });
   if (isCeiling) {
     material.emissive.set(CEILING_GLOW);
     material.shadowSide = DoubleSide;

@@ -75,7 +75,10 @@ export function BottomControls({
         )}
         <IconButton icon="expand-outline" label="Fit to screen" variant="floating" onPress={onFitToScreen} />
       </View>
-      <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)} style={styles.measured}>
+      <View // A screen under another route can be laid out with no size.
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
+        style={styles.measured}
+      >
         <View style={styles.controls}>
           <ModeControls readOnlyReason={readOnlyReason} />
         </View>
