@@ -14,15 +14,20 @@ const room = createPlanFromWalls([
   { x1: 0, y1: 400, x2: 0, y2: 0, thicknessCm: 10 },
 ]);
 
-test('a sofa found from the editor is placed, and resized by keypad and slider', async ({ phone }) => {
+test('a sofa found from the editor lands at the centre, and is resized by keypad and slider', async ({
+  phone,
+}) => {
   const { account, planId } = await openEditor(phone, { plan: room });
   const catalog = new Catalog(phone);
   const sheet = new EditorSheet(phone);
-  const getWidthCm = async () => (await account.getPlanContent(planId)).items[0]?.widthCm;
+  const getItem = async () => (await account.getPlanContent(planId)).items[0];
+  const getWidthCm = async () => (await getItem()).widthCm;
 
   await phone.getButton('Catalogue').tap();
   await catalog.search(SOFA_NAME);
   await catalog.getCard(SOFA_NAME).tap();
+  await expect.poll(async () => (await getItem())?.x).toBeCloseTo(300, -1);
+  expect((await getItem()).y).toBeCloseTo(200, -2);
   await sheet.tap('Width');
   await sheet.pressKeys(...'240', 'submit');
   await expect.poll(getWidthCm).toBe(240);
