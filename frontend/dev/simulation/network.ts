@@ -38,6 +38,8 @@ export interface Network {
 const MAX_DRAINED_REQUEST_COUNT = 1000;
 /** Their responses cannot change during a run, so the server is asked once. */
 const CONSTANT_URLS = ['/account', '/billing/status'];
+/** Sync must not depend on the download of products and models, so those requests are never answered. */
+const CATALOG_URL_PREFIX = '/catalog/';
 const sendToServer = axios.getAdapter('http');
 const httpAgent = new Agent({ keepAlive: true, timeout: 2000 });
 
@@ -104,7 +106,10 @@ export function createNetwork(getServerTimeMs: () => number): Network {
     exchanges,
     statuses,
     createAdapter: (senderId) => (config) =>
-      new Promise((resolve, reject) => exchanges.push({ senderId, config, response: null, resolve, reject })),
+      new Promise((resolve, reject) => {
+        if (config.url?.startsWith(CATALOG_URL_PREFIX)) return;
+        exchanges.push({ senderId, config, response: null, resolve, reject });
+      }),
     deliver,
     async drain() {
       await waitUntilIdle();

@@ -3,7 +3,14 @@ import { isPointInFootprint } from '@/domain/items';
 import { createRoomPlan } from '@/domain/tools/testing/plans';
 import type { PlacedItem } from '@/types/plan';
 
-import { drawItemWarnings, drawPlan, getContentBounds, layoutLabels, type DrawPlanOptions } from '.';
+import {
+  drawItemWarnings,
+  drawPlan,
+  getContentBounds,
+  groupShapeRuns,
+  layoutLabels,
+  type DrawPlanOptions,
+} from '.';
 
 const RED = '#CC3333';
 const GREEN = '#33CC33';
@@ -32,6 +39,13 @@ it.each([
 it('merges items of one colour that do not overlap into one path', () => {
   const chairs = [60, 160, 260].map((x) => createTestItem('chair', x, 100, { id: `chair${x}`, color: RED }));
   expect(listItemColors(chairs)).toEqual([RED]);
+});
+
+it('puts the outlines of stacked items in one run, in painting order', () => {
+  const shapes = drawPlan(addTestItems(room, ...diningSet), { products });
+  const runs = groupShapeRuns(shapes);
+  expect(runs.filter(({ stroke }) => stroke)).toHaveLength(1);
+  expect(runs.flatMap((run) => run.shapes)).toEqual(shapes);
 });
 
 it('leaves out a hidden item', () => {

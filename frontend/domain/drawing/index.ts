@@ -16,6 +16,7 @@ export { getRoomLabelFonts, LABEL_FONTS, LOCK_MARK_WIDTH_PX } from './labels/typ
 export * from './overlayShapes';
 export * from './scaleBar';
 export * from './selectionGeometry';
+export * from './shapeRuns';
 export { getStrokeOpacity } from './shape';
 export type { ColorRole, FillShape, Shape, ShapeColor, StrokeShape } from './shape';
 export * from './thumbnail';

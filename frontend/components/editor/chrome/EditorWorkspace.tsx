@@ -52,6 +52,7 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
 
   const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];
   const isEmpty = Object.keys(editor.plan.walls).length === 0;
+  const hasItems = Object.keys(editor.plan.items).length > 0;
   const showsHints = !sheet && !isDragging && !editor.isReadOnly;
   const shownToolHint = showsHints && !isEmpty ? toolHint : null;
   const top = safeArea.top + HEADER_HEIGHT + noticeHeight + (shownToolHint ? HINT_HEIGHT : 0);
@@ -74,7 +75,7 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
           insets={insets}
           onDragStateChange={setIsDragging}
         />
-        {showsHints && isEmpty && <EmptyPlanHint toolName={editor.tool.name} insets={insets} />}
+        {showsHints && isEmpty && !hasItems && <EmptyPlanHint toolName={editor.tool.name} insets={insets} />}
         <View style={styles.top}>
           <EditorHeader planDocument={planDocument} onBack={onBack} />
           <View style={styles.notices} onLayout={(event) => setNoticeHeight(event.nativeEvent.layout.height)}>

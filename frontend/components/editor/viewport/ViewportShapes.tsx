@@ -1,33 +1,41 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 
 import { getStrokeProps, ShapePath } from '@/components/drawing';
-import type { Shape, StrokeShape } from '@/domain/drawing';
+import { groupShapeRuns, type Shape, type StrokeShape } from '@/domain/drawing';
 
 import { AnimatedGroup, getGroupTransformProps } from './animatedSvg';
 import type { Viewport } from './useViewport';
 
-function ScaledStroke({ shape, scale }: { shape: StrokeShape; scale: SharedValue<number> }): ReactElement {
-  // The worklet must not capture `shape`, whose path would be copied to the UI thread.
-  const { widthPx, dashPx, opacity, minScale } = shape;
+interface StrokeGroupProps {
+  stroke: StrokeShape;
+  scale: SharedValue<number>;
+  children: ReactNode;
+}
+
+/** Gives the strokes among `children` the screen width, dashes and opacity of `stroke`. */
+function StrokeGroup({ stroke, scale, children }: StrokeGroupProps): ReactElement {
+  // The worklet must not capture `stroke`, whose path would be copied to the UI thread.
+  const { widthPx, dashPx, opacity, minScale } = stroke;
   const animatedProps = useAnimatedProps(() =>
     getStrokeProps({ widthPx, dashPx, opacity, minScale }, scale.get()),
   );
-  return (
-    <AnimatedGroup animatedProps={animatedProps}>
-      <ShapePath shape={shape} />
-    </AnimatedGroup>
-  );
+  return <AnimatedGroup animatedProps={animatedProps}>{children}</AnimatedGroup>;
 }
 
 /** Keys follow the style, so that an edit which adds a colour does not update the paths after it. */
-function getShapeKeys(shapes: readonly Shape[]): string[] {
+function getStyleKeys(entries: readonly { styleKey: string }[]): string[] {
   const countsByStyle = new Map<string, number>();
-  return shapes.map(({ styleKey }) => {
+  return entries.map(({ styleKey }) => {
     const count = countsByStyle.get(styleKey) ?? 0;
     countsByStyle.set(styleKey, count + 1);
     return `${styleKey} ${count}`;
   });
+}
+
+function renderPaths(shapes: readonly Shape[]): ReactElement[] {
+  const keys = getStyleKeys(shapes);
+  return shapes.map((shape, index) => <ShapePath key={keys[index]} shape={shape} />);
 }
 
 interface ViewportShapesProps {
@@ -44,14 +52,17 @@ export const ViewportShapes = memo(function ViewportShapes({
   const animatedProps = useAnimatedProps(() =>
     getGroupTransformProps(scale.get(), offsetX.get(), offsetY.get()),
   );
-  const keys = getShapeKeys(shapes);
+  const runs = groupShapeRuns(shapes);
+  const keys = getStyleKeys(runs);
   return (
     <AnimatedGroup animatedProps={animatedProps} testID="viewport-shapes">
-      {shapes.map((shape, index) =>
-        shape.type === 'fill' ? (
-          <ShapePath key={keys[index]} shape={shape} />
+      {runs.map((run, index) =>
+        run.stroke ? (
+          <StrokeGroup key={keys[index]} stroke={run.stroke} scale={scale}>
+            {renderPaths(run.shapes)}
+          </StrokeGroup>
         ) : (
-          <ScaledStroke key={keys[index]} shape={shape} scale={scale} />
+          renderPaths(run.shapes)
         ),
       )}
     </AnimatedGroup>
