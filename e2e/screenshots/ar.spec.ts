@@ -1,6 +1,7 @@
 import { createTwoBedroomFlat } from '@/domain/templates';
 
 import { Ar } from '../support/ar';
+import { Catalog } from '../support/catalog';
 import { openEditor } from '../support/editor';
 import { API_URL } from '../support/environment';
 import { expect, test, TestAccount } from '../support/fixtures';
@@ -28,6 +29,7 @@ test('placing a piece from the AR tab', async ({ phone }) => {
   await ar.turnPhone(60);
   await captureScreenshot(phone, 'ar-out-of-view');
   await phone.getButton('Back').tap();
+  await new Catalog(phone).waitForImages();
   await captureAllSizes(phone, 'ar-tab');
 });
 
@@ -38,6 +40,7 @@ test('a plan’s pieces in AR', async ({ phone }) => {
   await phone.getButton('AR').tap();
   await ar.answerCameraPrompt('Continue', true);
   await expect(phone.getText('Your plan’s pieces come first')).toBeVisible();
+  await new Catalog(phone).waitForImages();
   await captureAllSizes(phone, 'ar-tray');
   await ar.chooseProduct('Eira linen armchair');
   await ar.placePiece({ x: 195, y: 480 });
@@ -69,6 +72,7 @@ test('a plan’s pieces in AR', async ({ phone }) => {
 test('AR on the free tier', async ({ phone }) => {
   await phone.signIn(await TestAccount.create());
   await new Ar(phone).openTab();
+  await new Catalog(phone).waitForImages();
   await captureScreenshot(phone, 'ar-tab-free');
   await phone.getButton('Unlock AR').tap();
   await captureScreenshot(phone, 'ar-paywall');

@@ -36,7 +36,7 @@ export class Ar {
     );
   }
 
-  async placePiece(point: Point = { x: 195, y: 400 }): Promise<void> {
+  async placePiece(point: Point = { x: 195, y: 430 }): Promise<void> {
     await expect(this.phone.getText('Tap the floor to place it')).toBeVisible();
     await this.phone.touch.tap(point);
     await expect(this.phone.getText('Drag to move, twist to turn')).toBeVisible();

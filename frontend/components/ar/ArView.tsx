@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Screen, ScreenHeader } from '@/components/ui';
-import { useArAccess } from '@/hooks/ar';
+import { useArAccess, useRecordRecentPiece } from '@/hooks/ar';
 import type { ArPiece } from '@/types/ar';
 
 import { ArWorkspace } from './ArWorkspace';
@@ -19,6 +19,7 @@ interface ArViewProps {
 export function ArView(props: ArViewProps): ReactElement {
   const navigation = useNavigation();
   const { permission, missingHardware, requestPermission, setMissingHardware } = useArAccess();
+  useRecordRecentPiece(props.piece);
 
   function renderObstacle(): ReactElement | null {
     if (missingHardware) {

@@ -70,11 +70,13 @@ export function ArWorkspace({
       <LinearGradient colors={TOP_SCRIM} style={[styles.scrim, { height: insets.top + spacing.xxl }]} />
 
       <View style={[styles.topBar, { marginTop: insets.top + spacing.sm }]}>
-        <IconButton icon="chevron-back" label="Back" variant="floating" onPress={navigation.goBack} />
+        <View style={styles.leading}>
+          <IconButton icon="chevron-back" label="Back" variant="floating" onPress={navigation.goBack} />
+        </View>
         <View style={styles.status}>
           <StatusPill status={getPillStatus(status, piece !== undefined, modelStatus === 'loading')} />
         </View>
-        <View style={styles.statusBalance} />
+        <View style={styles.trailing} />
       </View>
       {modelStatus === 'failed' && (
         <View style={styles.notice}>
@@ -82,7 +84,12 @@ export function ArWorkspace({
         </View>
       )}
 
-      <View style={styles.bottom}>
+      <View
+        style={styles.bottom}
+        onLayout={({ nativeEvent: { layout } }) =>
+          stage.updateSession((session) => session.setBottomInset(layout.height))
+        }
+      >
         {piece && !isAdjustingHeight && (
           <View style={styles.tools}>
             <ApproximationNote onPress={() => setIsAdjustingHeight(true)} />
@@ -116,10 +123,11 @@ export function ArWorkspace({
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: '#000000' },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  topBar: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
-  status: { flexGrow: 1, flexShrink: 1, alignItems: 'center', pointerEvents: 'none' },
-  // Centres the pill on the screen, and is the first to give way on a narrow one.
-  statusBalance: { width: sizes.touchTarget, flexShrink: 1000, pointerEvents: 'none' },
+  topBar: { flexDirection: 'row', paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  // Equal sides centre the pill on the screen for as long as it clears the back button.
+  leading: { flex: 1, minWidth: sizes.touchTarget + spacing.sm, pointerEvents: 'box-none' },
+  status: { flexShrink: 1, pointerEvents: 'none' },
+  trailing: { flex: 1, pointerEvents: 'none' },
   notice: { ...contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   bottom: { ...contentColumn, marginTop: 'auto', gap: spacing.sm, pointerEvents: 'box-none' },
   tools: {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, spacing } from '@/components/ui';
 import { useIsOnline } from '@/hooks/sync';
 
 export function ModelFailureNotice({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -20,13 +21,11 @@ export function ModelFailureNotice({ onRetry }: { onRetry: () => void }): ReactE
       tone="warning"
       message="This piece didn’t load, so only its footprint is shown."
     >
-      <Button
-        label="Try again"
-        variant="plain"
-        size="compact"
-        onPress={onRetry}
-        style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
-      />
+      <Button label="Try again" variant="plain" size="compact" onPress={onRetry} style={styles.retryButton} />
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  retryButton: { alignSelf: 'flex-start', marginBottom: -spacing.sm, paddingHorizontal: 0 },
+});

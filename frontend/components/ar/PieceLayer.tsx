@@ -44,7 +44,7 @@ export function PieceLayer({ piece, stage, labelPoints, onUnavailable }: PieceLa
           aria-label={`${piece.product.name} in your room`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() =>
-            stage.updateSession((session) => session.placePiece(session.getScreenCenter()))
+            stage.updateSession((session) => session.placePiece(session.getReticlePoint()))
           }
           style={StyleSheet.absoluteFill}
         />

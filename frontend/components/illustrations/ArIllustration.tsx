@@ -3,8 +3,8 @@ import Svg, { Ellipse, Polygon, Rect } from 'react-native-svg';
 
 import { projectBox, type Box, type Face } from './axonometry';
 
-const VIEW_BOX = { x: -232, y: -256, width: 464, height: 444 };
-const PHONE = { x: -92, y: -172, width: 192, height: 350, rx: 34 };
+const VIEW_BOX = { x: -232, y: -256, width: 464, height: 418 };
+const PHONE = { x: -92, y: -192, width: 192, height: 324, rx: 34 };
 const WALL = { color: '#F3EBDD', topColor: '#334155' };
 const FABRIC = { color: '#7FA583' };
 const LEG = { color: '#8A5A2B', z: [0, 14] } satisfies Partial<Box>;
@@ -67,7 +67,7 @@ export const ArIllustration = memo(function ArIllustration({ height }: { height:
       />
       {ARMCHAIR.flatMap(projectBox).map(renderFace)}
       <Rect {...PHONE} fill="none" stroke="#2563EB" strokeWidth={11} />
-      <Rect x={-22} y={-157} width={52} height={13} rx={6.5} fill="#2563EB" />
+      <Rect x={-22} y={-177} width={52} height={13} rx={6.5} fill="#2563EB" />
     </Svg>
   );
 });

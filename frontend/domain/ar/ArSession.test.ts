@@ -6,7 +6,7 @@ import type { DeviceAttitude } from '@/types/ar';
 
 import { ArSession } from './ArSession';
 import { getCameraRotation } from './attitude';
-import { getDimensionLines } from './dimensionLines';
+import { findLabelPoint, getDimensionLines } from './dimensionLines';
 import { getFocalLength, getVerticalFieldOfViewDeg } from './fieldOfView';
 import { snapPhoneHeightCm } from './phoneHeight';
 import { projectToScreen } from './projection';
@@ -141,6 +141,14 @@ describe('placement', () => {
     expect(session.getStatus()).toBe('searching');
   });
 
+  test('the reticle stays above controls that cover the middle of the screen', () => {
+    const session = createSession();
+
+    session.setBottomInset(450);
+
+    expect(session.getReticlePoint().y).toBeLessThan(SCREEN_SIZE.height - 450);
+  });
+
   test('nothing is placed before the first motion sample', () => {
     expect(new ArSession().placePiece({ x: 0.5, y: 0.5 })).toBe(false);
   });
@@ -267,6 +275,18 @@ describe('motion', () => {
 });
 
 describe('dimension lines', () => {
+  test('the labels of a small piece do not overlap', () => {
+    const { pose, placement } = createPlacedSession();
+    const lines = getDimensionLines(placement!, { widthCm: 20, depthCm: 20, heightCm: 30 });
+
+    const [width, depth, height] = Object.values(lines).map((line) =>
+      findLabelPoint(pose, placement!, line)!,
+    );
+
+    const doOverlap = (a: Point, b: Point): boolean => Math.abs(a.x - b.x) < 56 && Math.abs(a.y - b.y) < 22;
+    expect([doOverlap(width, depth), doOverlap(width, height), doOverlap(depth, height)]).not.toContain(true);
+  });
+
   test('each is as long as its dimension', () => {
     const { widthCm, depthCm, heightCm } = getDimensionLines({ x: 50, y: -300, rotationDeg: 33 }, SOFA_SIZE);
 

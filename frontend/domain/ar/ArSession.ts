@@ -12,6 +12,8 @@ import { findFloorPoint, getScreenRay, projectToScreen, type CameraPose } from '
 
 export type TrackingStatus = 'starting' | 'searching' | 'aiming' | 'placed' | 'outOfView';
 
+export const RETICLE_RADIUS_POINTS = 44;
+
 /** The camera's pose and one piece on the floor, driven by motion samples and gestures. */
 export class ArSession {
   pose: CameraPose = {
@@ -21,6 +23,8 @@ export class ArSession {
   };
   placement: Placement | null = null;
   size: ProductSize = { widthCm: 0, depthCm: 0, heightCm: 0 };
+  /** The height, in screen points, that the controls cover. */
+  private bottomInset = 0;
   private measuredRotation: Quaternion | null = null;
   /** From the finger to the piece's centre on the screen, while it is dragged. */
   private dragOffset: Point | null = null;
@@ -39,6 +43,10 @@ export class ArSession {
     return rotation !== target;
   }
 
+  setBottomInset(bottomInset: number): void {
+    this.bottomInset = bottomInset;
+  }
+
   /** The piece stays on the same spot of the picture, so only its apparent size changes. */
   setPhoneHeight(heightCm: number): void {
     const scale = heightCm / this.pose.heightCm;
@@ -47,13 +55,15 @@ export class ArSession {
       this.placement = { ...this.placement, x: this.placement.x * scale, y: this.placement.y * scale };
   }
 
-  getScreenCenter(): Point {
-    return { x: this.pose.screenSize.width / 2, y: this.pose.screenSize.height / 2 };
+  /** The screen's centre, or above it where the controls reach that far. */
+  getReticlePoint(): Point {
+    const { width, height } = this.pose.screenSize;
+    return { x: width / 2, y: Math.min(height / 2, height - this.bottomInset - RETICLE_RADIUS_POINTS) };
   }
 
   /** Where the piece would stand if it were placed at the reticle. */
   findAimedPlacement(): Placement | null {
-    const floorPoint = findFloorPoint(this.pose, this.getScreenCenter());
+    const floorPoint = findFloorPoint(this.pose, this.getReticlePoint());
     return floorPoint && createPlacement(floorPoint);
   }
 

@@ -1,8 +1,7 @@
-export { ArSession, type TrackingStatus } from './ArSession';
+export { ArSession, RETICLE_RADIUS_POINTS, type TrackingStatus } from './ArSession';
 export { getCameraRotation } from './attitude';
 export * from './dimensionLines';
 export { getFocalLength, getVerticalFieldOfViewDeg } from './fieldOfView';
 export * from './phoneHeight';
 export * from './pieces';
 export { getBearingDeg, type Placement } from './placement';
-export { projectToScreen, type CameraPose } from './projection';

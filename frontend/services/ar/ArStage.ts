@@ -3,11 +3,12 @@ import { Group, MathUtils, Vector3 } from 'three';
 import {
   ArSession,
   DIMENSIONS,
+  findLabelPoint,
   getBearingDeg,
   getDimensionLines,
   getFocalLength,
   getVerticalFieldOfViewDeg,
-  projectToScreen,
+  RETICLE_RADIUS_POINTS,
   type Dimension,
   type Placement,
   type TrackingStatus,
@@ -27,7 +28,7 @@ import {
 } from '../gl';
 import { createFootprintMarker, createReticle, DimensionMarker } from './markers';
 
-/** The screen point of each dimension line that is in front of the camera. */
+/** The centre of each dimension's label, if it is in view. */
 export type LabelPoints = Partial<Record<Dimension, Point | null>>;
 
 export interface ArFrameReport {
@@ -35,7 +36,6 @@ export interface ArFrameReport {
   labelPoints: LabelPoints;
 }
 
-const RETICLE_RADIUS_POINTS = 44;
 const LINE_RADIUS_POINTS = 0.9;
 const SHADOW_OPACITY = 0.24;
 /** Holds the shadow of the largest item. */
@@ -138,7 +138,7 @@ export class ArStage extends GlStage {
         lines[dimension],
         LINE_RADIUS_POINTS * this.getCmPerPoint(placement),
       );
-      labelPoints[dimension] = projectToScreen(pose, lines[dimension].getCenter(new Vector3()));
+      labelPoints[dimension] = findLabelPoint(pose, placement, lines[dimension]);
     });
     return labelPoints;
   }
