@@ -148,6 +148,19 @@ test('a plan that fails to load opens after "Try again"', async () => {
   expect(await screen.findByTestId('plan-canvas')).toBeOnTheScreen();
 });
 
+test('a server error says that nothing was lost, and the back button leads to the plans', async () => {
+  const { getCurrentRoute } = await renderEditor({
+    prepareServices: ({ api }) => api.failRequests('GET /plans/{plan_id}', 'internal_error', Infinity),
+  });
+
+  expect(await screen.findByText('We couldn’t open this plan')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing has been lost. Please try again.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('plan-canvas')).toBeNull();
+  await pressControls('Back');
+
+  expect(getCurrentRoute()?.name).toBe('Tabs');
+});
+
 test('a deleted plan leads to Recently deleted', async () => {
   const { getCurrentRoute } = await renderEditor({
     prepareServices: ({ api }, planId) => api.updateSummary(planId, { deletedAt: new Date().toISOString() }),
@@ -166,5 +179,16 @@ if (Platform.OS === 'android') {
 
     expect(screen.getByText('Measuring tape')).toBeOnTheScreen();
     expect(getCurrentRoute()?.name).toBe('Editor');
+  });
+
+  test('the editor leaves the back button to a screen above it', async () => {
+    const removeListener = jest.fn();
+    const { pushRoute } = await renderEditor();
+    jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove: removeListener });
+    await pressControls('More');
+    expect(removeListener).not.toHaveBeenCalled();
+    await pushRoute('ProductPicker');
+
+    expect(removeListener).toHaveBeenCalledTimes(1);
   });
 }

@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useBackHandler } from '@/hooks/app/useBackHandler';
@@ -20,6 +20,8 @@ interface OverlayProps {
 export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   useBackHandler(onDismiss);
+  // An open keyboard would cover `children`. The portal mounts them after this, so `autoFocus` still works.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>

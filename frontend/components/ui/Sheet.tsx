@@ -1,6 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +16,8 @@ import { useTheme } from './theme';
 import { contentColumn, radii, shadows, spacing } from './tokens';
 
 const HANDLE_HEIGHT = 16;
+/** Without it the sheet takes horizontal drags too, and rows inside it cannot scroll on Android. */
+const DRAG_ACTIVATION_RANGE_Y: [number, number] = [-10, 10];
 
 export interface SheetProps {
   /** Adds the header row, with a close button. */
@@ -41,11 +49,25 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * maxHeightRatio;
+  const windowHeight = useWindowDimensions().height;
+  const [columnHeight, setColumnHeight] = useState(windowHeight);
+  // The keyboard shortens the column, and BottomSheet clips the top of a sheet that is taller than it.
+  const maxHeight = Math.min(windowHeight * maxHeightRatio, columnHeight - insets.top);
+
+  function updateColumnHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen under another route can be laid out with no size.
+    if (layout.height > 0) setColumnHeight(layout.height);
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
-      <Animated.View exiting={SlideOutDown.duration(260)} pointerEvents="box-none" style={styles.column}>
+      <Animated.View
+        exiting={SlideOutDown.duration(260)}
+        pointerEvents="box-none"
+        testID="sheet-column"
+        onLayout={updateColumnHeight}
+        style={styles.column}
+      >
         <BottomSheet
           accessible={false}
           accessibilityRole="none"
@@ -53,6 +75,7 @@ export function Sheet({
           enablePanDownToClose
           enableOverDrag={false}
           enableContentPanningGesture={isContentDraggable}
+          activeOffsetY={DRAG_ACTIVATION_RANGE_Y}
           maxDynamicContentSize={maxHeight}
           topInset={insets.top}
           onClose={onClose}

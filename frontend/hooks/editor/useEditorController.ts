@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import {
@@ -90,9 +91,10 @@ export function useEditorController(
 
   const hasSheet = topSheet !== undefined;
   const selectTool = (toolName: Tool['name']): void => dispatch({ type: 'toolSelected', toolName });
+  const isFocused = useIsFocused();
   useBackHandler(
     () => (hasSheet ? navigation.popSheet() : selectTool('select')),
-    hasSheet || tool.name === 'measure',
+    isFocused && (hasSheet || tool.name === 'measure'),
   );
 
   const editor: Editor = {
