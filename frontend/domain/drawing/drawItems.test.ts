@@ -1,7 +1,8 @@
 import { addTestItems, createTestItem, TEST_PRODUCT_INDEX as products } from '@/dev/testing/itemFixtures';
 import { isPointInFootprint } from '@/domain/items';
+import { createOffice } from '@/domain/templates/office';
 import { createRoomPlan } from '@/domain/tools/testing/plans';
-import type { PlacedItem } from '@/types/plan';
+import type { PlacedItem, Plan } from '@/types/plan';
 
 import {
   drawItemWarnings,
@@ -89,6 +90,15 @@ it('moves a room’s label off the furniture', () => {
     ({ type }) => type === 'room',
   );
   expect(label && isPointInFootprint(table, label.anchor, -20)).toBe(false);
+});
+
+it('hides no room label of the office template by moving it', () => {
+  const plan = createOffice();
+  const countLabels = (items: Plan['items']): number =>
+    layoutLabels({ ...plan, items }, { units: 'metric' }).filter(
+      ({ type, minScale }) => type === 'room' && minScale <= 0.26,
+    ).length;
+  expect(countLabels(plan.items)).toBeGreaterThanOrEqual(countLabels({}));
 });
 
 it('labels the clearances of the selected item, except at a wall that it touches', () => {

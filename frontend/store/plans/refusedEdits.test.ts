@@ -14,6 +14,7 @@ const CAUSES = {
   read_only: ({ api, planId }: OpenPlan) => api.updateSummary(planId, { readOnly: true }),
   deleted: ({ api, planId }: OpenPlan) => api.updateSummary(planId, { deletedAt: new Date().toISOString() }),
   invalid: ({ api }: OpenPlan) => api.failRequests('PUT /plans/{plan_id}', 'invalid_plan', Infinity),
+  product_locked: ({ api }: OpenPlan) => api.failRequests('PUT /plans/{plan_id}', 'product_locked', Infinity),
 };
 
 async function makeRefusedEdit(reason: keyof typeof CAUSES, tier: Tier = 'starter'): Promise<OpenPlan> {
@@ -25,7 +26,7 @@ async function makeRefusedEdit(reason: keyof typeof CAUSES, tier: Tier = 'starte
 }
 
 describe('refused edits', () => {
-  it.each(['read_only', 'deleted', 'invalid'] as const)(
+  it.each(['read_only', 'deleted', 'invalid', 'product_locked'] as const)(
     'stay on the device with the reason %s',
     async (reason) => {
       const relaunched = await (await makeRefusedEdit(reason)).relaunch();

@@ -8,7 +8,7 @@ import {
   type Point,
 } from '@/domain/geometry';
 
-import { getClearScale, OVERVIEW_SCALE, type BoxPosition, type BoxSize } from './boxPosition';
+import { getClearScale, type BoxPosition, type BoxSize } from './boxPosition';
 
 type Rings = readonly (readonly Point[])[];
 
@@ -19,6 +19,8 @@ export interface LabelObstacle extends Bounds {
 
 const SEARCH_RADIUS_CM = 300;
 const STEP_COUNT = 16;
+/** A label stays far enough from the walls to show down to this fraction of the view scale. */
+const MIN_VISIBLE_SCALE_RATIO = 0.8;
 /** A label moves this far to uncover all of itself, and proportionally less for less. */
 const FULL_COVERAGE_COST_CM = 1500;
 
@@ -62,7 +64,7 @@ export function avoidObstacles(
   if (!(bestCostCm > 0)) return { anchor, minScale: position.minScale, costCm: 0 };
 
   const floor = getBounds(floorRings[0]);
-  const maxMinScale = Math.max(position.minScale, OVERVIEW_SCALE);
+  const maxMinScale = Math.max(position.minScale, viewScale * MIN_VISIBLE_SCALE_RATIO);
   const marginX = size.widthPx / maxMinScale / 2 + 1;
   const marginY = size.heightPx / maxMinScale / 2 + 1;
   const columns = getSteps(

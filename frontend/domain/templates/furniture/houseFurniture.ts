@@ -6,7 +6,7 @@ export const HOUSE_FURNITURE: readonly TemplateItem[] = [
   { ...products.LARGE_RUG, center: [225, 680], rotationDeg: 90 },
   { ...products.SOFA, center: [350, 680], rotationDeg: 90 },
   { ...products.COFFEE_TABLE, center: [205, 680], rotationDeg: 90 },
-  { ...products.ARMCHAIR, center: [190, 515], rotationDeg: 345 },
+  { ...products.ARMCHAIR, center: [190, 850], rotationDeg: 195 },
   { ...products.FLOOR_LAMP, center: [350, 535] },
   { ...products.SIDE_TABLE, center: [350, 820] },
   { ...products.BOOKCASE, wall: [1, 545] },
