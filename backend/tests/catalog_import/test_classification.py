@@ -10,6 +10,7 @@ from tests.catalog_import.model_files import create_entry
         ("Arlo", "Couches", "sofas"),
         ("Brass table lamp", None, "table-lamps"),
         ("Chair with cushion", "Living room", "dining-chairs"),
+        ("Pendant lamp", "Lights", "pendant-lights"),
         ("Sofa 3 seats", None, "sofas"),
         ("Table tennis bat", "Living room", "accessories"),
         ("Upright piano", "Musical instruments", "musical-instruments"),

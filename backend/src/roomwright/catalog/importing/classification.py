@@ -8,7 +8,9 @@ from functools import cache
 from inflection import singularize
 
 from roomwright.catalog.importing.entries import Entry
+from roomwright.catalog.search.vocabulary import DATA
 from roomwright.catalog.taxonomy import CATEGORIES, ROOMS, Category, Mount, Term, create_slug
+from roomwright.catalog.taxonomy.terms import split_list
 
 _DEFAULT_CATEGORY_NAME = "Accessories"
 # What follows one of these describes the product and does not name it: "chair with cushion".
@@ -26,7 +28,11 @@ def _index_categories() -> dict[tuple[str, ...], Category]:
     return {
         _split_words(phrase): category
         for category in CATEGORIES.values()
-        for phrase in (category.name, *category.synonyms)
+        for phrase in (
+            category.name,
+            *category.synonyms,
+            *split_list(DATA["categories"].get(category.id, "")),
+        )
     }
 
 

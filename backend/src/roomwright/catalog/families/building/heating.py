@@ -130,8 +130,9 @@ def _add_stove(builder: ModelBuilder, stove: FireplaceParameters) -> None:
     if stove.style == "round stove":
         builder.add(PRIMARY_PAINT, create_cylinder(width / 2, top, bevel=2, segments=32))
         window_width, window_height, y = width * 0.6, top * 0.42, top * 0.62
-        casing = create_plate(window_width + 5, window_height + 5, 10, 0.9)
-        builder.add(PRIMARY_PAINT, casing.translate(0, y, face - 10))
+        face = width / 2
+        casing = create_plate(window_width + 5, window_height + 5, 14, 0.9)
+        builder.add(PRIMARY_PAINT, casing.translate(0, y, face - 13.9))
     else:
         body = create_box(width - 4, top - 14, depth - 5, 1.5).translate(y=12, z=-1)
         builder.add(PRIMARY_PAINT, body, create_box(width, 2.5, depth, 1).translate(y=top - 2.5))

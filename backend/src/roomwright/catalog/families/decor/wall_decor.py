@@ -90,7 +90,7 @@ def build_mirror(mirror: MirrorParameters) -> Model:
         case "beaded":
             track = inset_outline(outline, 2).exterior
             count, bead = round(track.length / 4), create_ball(4, 8)
-            points = (track.interpolate(index / count, True) for index in range(count))
+            points = (track.interpolate(index / count, normalized=True) for index in range(count))
             builder.add(
                 material, *(bead.translate(point.x, point.y, depth - 2) for point in points)
             )

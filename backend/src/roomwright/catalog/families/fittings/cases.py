@@ -25,7 +25,7 @@ from roomwright.catalog.taxonomy import BRANDS
 
 Base = Literal["legs", "plinth", "sled", "castors", "kickboard", "wall"]
 _METAL_LEG_STYLES = ("pin", "hairpin", "sabre")
-_MIN_TURNED_LEG_HEIGHT = 14
+_MIN_TURNED_LEG_HEIGHT = 9
 
 
 class CaseParameters(BrandedParameters):
@@ -58,7 +58,7 @@ def _create_base(case: CaseParameters, width: float, depth: float) -> tuple[Mate
             style = BRANDS[case.brand].leg
             if style == "turned" and height < _MIN_TURNED_LEG_HEIGHT:
                 style = "bun"
-            thickness = 6.5 if style == "bun" else 4.2
+            thickness = 7 if style in ("bun", "turned") else 4.2
             legs = create_legs(style, width - 5, depth - 5, height, thickness)
             return get_leg_material(case, case.material), legs
         case "sled":

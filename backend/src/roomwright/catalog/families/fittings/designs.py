@@ -20,6 +20,8 @@ from roomwright.catalog.families.series import SERIES_NAMES
 from roomwright.catalog.taxonomy import BRANDS, COLORS, MATERIALS, Brand, Mount, get_colors
 
 _DEFAULT_COLOR_CHOICE_COUNT = 3
+# Designs that differ only in these have the same construction.
+_NON_STRUCTURAL_PARAMETERS = ("finish", "base_height", "bottom_clearance", "top_clearance")
 
 
 class Design(BaseModel):
@@ -84,8 +86,11 @@ def _define_products(
         seed = zlib.crc32(name.encode())
         series = SERIES_NAMES[brand_id][seed % len(SERIES_NAMES[brand_id])]
         swatches = _get_swatches(design, BRANDS[brand_id], seed)
-        # A finish is not a construction, and neither is a brand that only lends its name.
-        features = [f"{key}={value}" for key, value in sorted(options.items()) if key != "finish"]
+        features = [
+            f"{key}={value}"
+            for key, value in sorted(options.items())
+            if key not in _NON_STRUCTURAL_PARAMETERS
+        ]
         features += [brand_id] if len(brand_ids) > 1 else []
         for size in sizes:
             label = f", {design.size_label.format_map(size)}" if len(sizes) > 1 else ""

@@ -92,7 +92,9 @@ def _paint_medallion(area: Polygon, width: float, height: float) -> Layers:
     unit = min(width, height) / 16
     track = inset_outline(area, unit * 1.45).exterior
     motif_count = round(track.length / unit / 1.7)
-    points = (track.interpolate(index / motif_count, True) for index in range(motif_count))
+    points = (
+        track.interpolate(index / motif_count, normalized=True) for index in range(motif_count)
+    )
     motifs = [_create_diamond(point.x, point.y, unit * 0.5, unit * 0.5) for point in points]
     petal = _create_diamond(unit * 2, 0, unit * 1.7, unit * 0.6)
     rosette = _join(affinity.rotate(petal, angle, (0, 0)) for angle in range(0, 360, 30))

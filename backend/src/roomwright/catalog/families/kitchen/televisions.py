@@ -29,7 +29,7 @@ def build_television(television: TelevisionParameters) -> Model:
     builder = ModelBuilder()
     screen_height = height if television.stand == "wall" else width / _ASPECT_RATIO + 1
     bottom, y = height - screen_height, height - screen_height / 2
-    builder.add(PRIMARY_METAL, create_plate(width, screen_height, 1.6, 0.5).translate(y=y))
+    builder.add(PRIMARY_METAL, create_plate(width, screen_height, 3, 0.3).translate(y=y, z=-1.4))
     builder.add(PRIMARY_METAL, create_plate(width * 0.7, y, 3, 1.4).translate(y=y, z=-2.4))
     builder.add(BLACK_GLASS, create_plate(width - 2, screen_height - 2, 1.9, 0).translate(y=y))
     if television.stand == "feet":

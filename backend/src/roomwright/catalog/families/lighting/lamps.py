@@ -78,7 +78,7 @@ def _create_base(style: str, radius: float, height: float) -> Mesh:
             return merge_meshes([create_cylinder(radius * 0.68, 2.2, bevel=0.9), stem])
         case "tripod":
             leg = create_rod((0, 0.2, radius * 0.92), (0, height, 1.5), 0.9, 0.9 + height / 160)
-            return repeat_radially(leg, 3, start_degrees=60)
+            return repeat_radially(leg, 3, start_degrees=20)
         case _:
             profile = smooth_path(_BASE_PROFILES[style], 36) * (radius, height)
             return create_lathe([(0, 0), *profile, (0, height)])

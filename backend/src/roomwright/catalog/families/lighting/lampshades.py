@@ -27,6 +27,8 @@ SHADE_PROPORTIONS: dict[Lampshade, float] = {
     "drum": 0.6, "empire": 0.65, "cone": 0.62, "dome": 0.5, "bell": 0.85, "globe": 1,
     "pleated": 0.55, "tiered": 0.55, "cage": 1.1, "lantern": 1.25, "woven": 0.7, "saucer": 0.4,
 }  # fmt: skip
+# Shades with a wide top close it with a diffuser of this share of their diameter.
+_DIFFUSER_RATIOS: dict[Lampshade, float] = {"drum": 0.96, "empire": 0.6, "pleated": 0.46}
 
 
 def _create_ribs(profile: list[tuple[float, float]], count: int, radius: float) -> Mesh:
@@ -79,7 +81,11 @@ def create_lampshade(
     bulb_diameter = min(diameter * 0.3, 9)
     bulb = create_ball(bulb_diameter).translate(y=height * 0.4)
     holder = create_cylinder(min(diameter * 0.08, 2), height * 0.58, segments=10)
-    return [(material, shell), (OPAL, bulb), (material, holder.translate(y=height * 0.42))]
+    parts = [(material, shell), (OPAL, bulb), (material, holder.translate(y=height * 0.42))]
+    if style in _DIFFUSER_RATIOS:
+        diffuser = create_cylinder(diameter / 2 * _DIFFUSER_RATIOS[style], 0.3, bevel=0)
+        parts.append((OPAL, diffuser.translate(y=height - 1.5)))
+    return parts
 
 
 def add_lampshade(
