@@ -9,7 +9,7 @@ from roomwright.catalog.schemas import ProductQuery
 from roomwright.catalog.service import list_products
 from roomwright.catalog.taxonomy import COLORS
 from roomwright.cli import cli
-from tests.catalog.sample_products import FREE_SOFA, PAID_SOFA, seed_samples
+from tests.catalog.sample_products import FREE_SOFA, PAID_SOFA, define_sample, seed_samples
 
 QUERY_FRAGMENTS = (
     "sofa", "under", "0", "9999", "1,5", "x", "cm", "'", '"', "ft", "in", "-", "with", "seats",
@@ -111,3 +111,17 @@ def test_command_prints_one_line_per_query(session, database_url):
         ("Dusk nightstand", "nightstands"),
         ("Tread shoe cabinet", "shoe-storage"),
     ]
+
+
+@pytest.mark.parametrize("name", ["Oslo desk", "Oslo corner desk"])
+def test_full_name_ranks_its_product_first(session, name):
+    names = ("Oslo desk", "Oslo corner desk")
+    seed_samples(session, [define_sample(name, "desks", (120, 60, 75)) for name in names])
+
+    page = list_products(session, ProductQuery(query=name.upper()))
+
+    assert get_names(page)[0] == name
+
+
+def test_room_lists_its_usual_products_first(search):
+    assert get_names(search("", room="bedroom"))[0] == "Dusk nightstand"

@@ -12,7 +12,12 @@ from roomwright.catalog.schemas import ProductPage, ProductQuery, SearchChipKind
 from roomwright.catalog.search.chips import create_chips
 from roomwright.catalog.search.criteria import SearchCriteria
 from roomwright.catalog.search.interpreter import interpret_query
-from roomwright.catalog.search.ranking import Condition, Ranking, create_ranking
+from roomwright.catalog.search.ranking import (
+    Condition,
+    Ranking,
+    create_ranking,
+    list_request_scores,
+)
 from roomwright.catalog.search.words import find_known_words, find_nearest_words, split_words
 from roomwright.catalog.taxonomy import COLORS
 
@@ -75,7 +80,8 @@ def _load_page(
     session: Session, ranking: Ranking, parameters: ProductQuery
 ) -> tuple[int, list[str]]:
     """Return the number of matches and the ids of one page, from one scan of the products."""
-    score = reduce(add, ranking.scores, literal(0)).label("score")
+    scores = [*ranking.scores, *list_request_scores(parameters)]
+    score = reduce(add, scores, literal(0)).label("score")
     matches = (
         select(PRODUCTS.c.id, score, PRODUCTS.c.free_tier, PRODUCTS.c.display_order)
         .where(*_list_filters(parameters), *ranking.scope, *ranking.requirements)

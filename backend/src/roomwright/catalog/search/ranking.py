@@ -7,10 +7,12 @@ from typing import Any
 from sqlalchemy import ColumnElement, case, func, literal, literal_column, or_, select
 
 from roomwright.catalog.products import PRODUCTS
+from roomwright.catalog.schemas import ProductQuery
 from roomwright.catalog.search.criteria import Dimension, SearchCriteria, SizeRange
 from roomwright.catalog.search.vocabulary import CATEGORIES_MEASURED_BY_HEIGHT, MATERIAL_GROUPS
 from roomwright.catalog.taxonomy import COLORS
 
+EXACT_NAME_WEIGHT = 24
 REQUIRED_WEIGHT = 12
 KEYWORD_WEIGHT = 6
 CATEGORY_WEIGHT = 5
@@ -57,6 +59,21 @@ def create_ranking(criteria: SearchCriteria, keywords: Sequence[str]) -> Ranking
     return Ranking([], requirements + attributes, scores)
 
 
+def list_request_scores(parameters: ProductQuery) -> Iterator[ColumnElement[int]]:
+    """Favor the product that the query names in full, and those usual in the browsed room."""
+    name = parameters.query.strip()
+    # PostgreSQL rejects NUL and lone surrogates, and no name has an unprintable character.
+    if name and name.isprintable():
+        yield _score(func.lower(PRODUCTS.c.name) == name.lower(), EXACT_NAME_WEIGHT)
+    if parameters.room:
+        yield _score_usual_room([parameters.room])
+
+
+def _score_usual_room(rooms: Sequence[str]) -> ColumnElement[int]:
+    # A product's first room is its usual one.
+    return _score(PRODUCTS.c.room_tags[1].in_(rooms), ATTRIBUTE_WEIGHT)
+
+
 def _list_requirements(criteria: SearchCriteria) -> Iterator[Condition]:
     for material in criteria.materials:
         condition = _overlap("materials", [material, *MATERIAL_GROUPS.get(material, ())])
@@ -89,8 +106,7 @@ def _list_preferences(criteria: SearchCriteria) -> Iterator[ColumnElement[Any]]:
     if criteria.related_categories:
         yield _score(PRODUCTS.c.category.in_(criteria.categories), CATEGORY_WEIGHT)
     if criteria.rooms:
-        # A product's first room is its usual one.
-        yield _score(PRODUCTS.c.room_tags[1].in_(criteria.rooms), ATTRIBUTE_WEIGHT)
+        yield _score_usual_room(criteria.rooms)
     if criteria.color:
         # Any product can take any colour, so the swatches only rank.
         family = COLORS[criteria.color].family
