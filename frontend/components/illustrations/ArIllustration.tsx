@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Ellipse, Polygon, Rect } from 'react-native-svg';
+import { Ellipse, Rect } from 'react-native-svg';
 
-import { projectBox, type Box, type Face } from './axonometry';
+import type { Box } from './axonometry';
+import { Boxes, Illustration } from './Illustration';
 
 const VIEW_BOX = { x: -232, y: -256, width: 464, height: 418 };
 const PHONE = { x: -92, y: -192, width: 192, height: 324, rx: 34 };
@@ -31,29 +32,11 @@ const ARMCHAIR: Box[] = [
   { ...FABRIC, x: [62, 78], y: [6, 74], z: [32, 62] },
 ];
 
-function renderFace({ points, color }: Face, index: number): ReactElement {
-  return (
-    <Polygon
-      key={index}
-      points={points}
-      fill={color}
-      stroke={color}
-      strokeWidth={1.5}
-      strokeLinejoin="round"
-    />
-  );
-}
-
 /** An empty room, and a phone on whose screen an armchair stands in it. */
 export const ArIllustration = memo(function ArIllustration({ height }: { height: number }): ReactElement {
   return (
-    <Svg
-      aria-hidden
-      width={(height * VIEW_BOX.width) / VIEW_BOX.height}
-      height={height}
-      viewBox={Object.values(VIEW_BOX).join(' ')}
-    >
-      {ROOM.flatMap(projectBox).map(renderFace)}
+    <Illustration viewBox={VIEW_BOX} height={height}>
+      <Boxes boxes={ROOM} />
       <Rect {...PHONE} fill="#FFFFFF" fillOpacity={0.3} />
       <Ellipse
         cx={5}
@@ -65,9 +48,9 @@ export const ArIllustration = memo(function ArIllustration({ height }: { height:
         stroke="#FFFFFF"
         strokeWidth={4}
       />
-      {ARMCHAIR.flatMap(projectBox).map(renderFace)}
+      <Boxes boxes={ARMCHAIR} />
       <Rect {...PHONE} fill="none" stroke="#2563EB" strokeWidth={11} />
       <Rect x={-22} y={-177} width={52} height={13} rx={6.5} fill="#2563EB" />
-    </Svg>
+    </Illustration>
   );
 });

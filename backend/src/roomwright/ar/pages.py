@@ -3,12 +3,12 @@
 from html import escape
 from http import HTTPStatus
 from pathlib import Path
-from string import Template
 
 from fastapi.responses import HTMLResponse
 
 from roomwright.accounts.models import Units
 from roomwright.ar.tokens import ArClaims
+from roomwright.pages import create_page_html, fill_template
 
 TEMPLATE_DIRECTORY = Path(__file__).with_name("templates")
 CENTIMETERS_PER_INCH = 2.54
@@ -21,8 +21,8 @@ PAGE_HEADERS = {
 
 
 def create_quick_look_page(claims: ArClaims) -> HTMLResponse:
-    content = _fill_template(
-        "quick_look.html",
+    content = fill_template(
+        TEMPLATE_DIRECTORY / "quick_look.html",
         name=escape(claims.name),
         size=_format_size(claims),
         model_key=escape(claims.model_key),
@@ -32,7 +32,8 @@ def create_quick_look_page(claims: ArClaims) -> HTMLResponse:
 
 
 def create_expired_page() -> HTMLResponse:
-    return _create_page("Link expired", _fill_template("expired.html"), HTTPStatus.NOT_FOUND)
+    content = fill_template(TEMPLATE_DIRECTORY / "expired.html")
+    return _create_page("Link expired", content, HTTPStatus.NOT_FOUND)
 
 
 def _format_size(claims: ArClaims) -> str:
@@ -46,10 +47,5 @@ def _format_size(claims: ArClaims) -> str:
     return f"{' &times; '.join(numbers)} {unit}"
 
 
-def _fill_template(file_name: str, **html_values: str) -> str:
-    return Template((TEMPLATE_DIRECTORY / file_name).read_text("utf-8")).substitute(html_values)
-
-
 def _create_page(title: str, content: str, status: HTTPStatus) -> HTMLResponse:
-    html = _fill_template("layout.html", title=escape(title), content=content)
-    return HTMLResponse(html, status, PAGE_HEADERS)
+    return HTMLResponse(create_page_html(title, content), status, PAGE_HEADERS)

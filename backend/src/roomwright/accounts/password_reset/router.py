@@ -2,7 +2,7 @@ from http import HTTPStatus
 from pathlib import Path
 
 from fastapi import APIRouter, BackgroundTasks, Request
-from fastapi.responses import FileResponse
+from fastapi.responses import HTMLResponse
 
 from roomwright.accounts.password_reset import service
 from roomwright.accounts.password_reset.schemas import (
@@ -12,6 +12,7 @@ from roomwright.accounts.password_reset.schemas import (
 from roomwright.accounts.schemas import SessionResponse
 from roomwright.accounts.sessions import start_session
 from roomwright.dependencies import AppServices, AppSettings, DatabaseSession
+from roomwright.pages import create_page_html, fill_template
 from roomwright.rate_limits import AppRateLimiter, ClientAddress
 
 PAGE_FILE = Path(__file__).with_name("open_app.html")
@@ -57,6 +58,6 @@ def confirm_password_reset(
 
 
 @router.get(service.PAGE_PATH, include_in_schema=False)
-async def get_reset_page() -> FileResponse:
+def get_reset_page() -> HTMLResponse:
     """Serve the page that opens the app: mail clients do not follow `roomwright://` links."""
-    return FileResponse(PAGE_FILE)
+    return HTMLResponse(create_page_html("Reset your password", fill_template(PAGE_FILE)))
