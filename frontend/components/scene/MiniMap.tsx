@@ -53,7 +53,7 @@ export function MiniMap({ plan, products, walker }: MiniMapProps): ReactElement 
         <ShapeCanvas shapes={shapes} transform={transform} width={MAP_SIZE} height={MAP_SIZE} />
         <Animated.View style={[styles.marker, markerStyle]}>
           <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
-            <Path d={VIEW_CONE_PATH} fill={colors.accent} fillOpacity={0.35} />
+            <Path d={VIEW_CONE_PATH} fill={colors.accent} fillOpacity={0.55} />
             <Circle cx={24} cy={24} r={5} fill={colors.accent} stroke={colors.handle} strokeWidth={2} />
           </Svg>
         </Animated.View>

@@ -34,7 +34,7 @@ export function ModelNotice({
         }
       >
         <View style={styles.action}>
-          <Button label="Try again" size="compact" variant="outline" onPress={onRetry} />
+          <Button label="Try again" size="compact" variant="neutral" onPress={onRetry} />
         </View>
       </Notice>
     </View>

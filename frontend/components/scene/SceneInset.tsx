@@ -10,7 +10,7 @@ import type { Plan } from '@/types/plan';
 import { GlSurface } from './GlSurface';
 import { SceneBackdrop } from './SceneBackdrop';
 
-const AREA = { width: 156, height: 132, top: 0, bottom: 0 };
+const AREA = { width: 156, height: 132, top: 2, bottom: 10 };
 
 interface SceneInsetProps {
   planId: string;

@@ -65,6 +65,12 @@ export function SceneWorkspace({ planId, planDocument, onShowEditor }: SceneWork
     editor.closeSheets();
     if (tapped) getTapSheets(plan, tapped, editor.isReadOnly).forEach(editor.pushSheet);
   }
+
+  function showChanges(entityIds: readonly string[]): void {
+    if (entityIds.length > 0) setMode('orbit');
+    stage.moveCamera((camera) => camera.focusEntities(entityIds));
+  }
+
   const gesture = useSceneGesture(stage, {
     onTap: inspectSelection,
     onEdit: editor.isReadOnly ? undefined : editor.applyEdit,
@@ -104,7 +110,7 @@ export function SceneWorkspace({ planId, planDocument, onShowEditor }: SceneWork
         <View style={styles.top}>
           <EditorHeader planDocument={planDocument} onBack={onShowEditor} />
           <View style={styles.notices}>
-            <SyncNotices planId={planId} onShowChanges={() => editor.fitPlanAfterSheets()} />
+            <SyncNotices planId={planId} onShowChanges={showChanges} />
             {messageText && <CanvasMessage text={messageText} isWarning />}
             {hasScene && !sheet && <ModelNotice {...modelCounts} onRetry={() => stage.retryModels()} />}
           </View>

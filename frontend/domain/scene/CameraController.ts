@@ -1,3 +1,4 @@
+import { getEntityBounds } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 import type { Plan } from '@/types/plan';
 
@@ -65,6 +66,11 @@ export class CameraController {
 
   takeStep(deflection: Point): void {
     if (this.walker) this.walker = stepWalker(this.plan, this.walker, deflection, STEP_SECONDS);
+  }
+
+  focusEntities(entityIds: readonly string[]): void {
+    const bounds = getEntityBounds(this.plan, entityIds);
+    this.orbitController.setFocus(bounds && { ...getPlanVolume(this.plan), ...bounds });
   }
 
   resetView(): void {

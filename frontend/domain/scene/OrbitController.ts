@@ -6,7 +6,9 @@ import {
   interpolateOrbits,
   panOrbit,
   rotateOrbit,
+  turnOrbitToward,
   zoomOrbit,
+  type Focus,
   type Orbit,
   type ViewArea,
   type Volume,
@@ -44,11 +46,13 @@ export class OrbitController {
     if (this.isFraming) this.startFraming(this.transition?.to ?? this.orbit);
   }
 
-  /** Frames `volume`. With `null` it returns to the earlier view, unless the user has panned or zoomed since. */
-  setFocus(volume: Volume | null): void {
-    this.focusVolume = volume;
+  /** Frames `focus`. With `null` it returns to the earlier view, unless the user has panned or zoomed since. */
+  setFocus(focus: Focus | null): void {
+    this.focusVolume = focus;
     if (!this.isFraming) this.chosenOrbit = this.orbit;
-    if (volume || !this.chosenOrbit) return this.startFraming(this.orbit);
+    if (focus?.facingDeg !== undefined)
+      return this.startFraming(turnOrbitToward(this.orbit, focus.facingDeg));
+    if (focus || !this.chosenOrbit) return this.startFraming(this.orbit);
     const { azimuthDeg, elevationDeg } = this.orbit;
     this.transition = {
       from: this.orbit,

@@ -10,6 +10,7 @@ import { OrbitController } from './OrbitController';
 import { getPlanMeshes } from './planMeshes';
 import { createDividedPlan, createRoomPlan } from './testing/plans';
 import type { CameraPose } from './types';
+import { getFocus } from './volumes';
 import { createWalker, EYE_HEIGHT_CM, moveThroughPlan, stepWalker, WALKER_RADIUS_CM } from './walk';
 import { WallCuts } from './WallCuts';
 
@@ -80,6 +81,13 @@ describe('orbit', () => {
     controller.setFocus(null);
     countFrames(controller);
     expect(controller.orbit.distanceCm).toBeCloseTo(orbit.distanceCm / 2);
+  });
+
+  it('turns to see the side of a selected wall that faces away', () => {
+    const controller = new OrbitController(VOLUME, AREA);
+    controller.setFocus(getFocus(createRoomPlan(), { type: 'wall', wallId: 'top', side: 'left' }));
+    countFrames(controller);
+    expect(getOrbitPose(controller.orbit).position.y).toBeLessThan(-100);
   });
 
   it('keeps a zoom that the user chose when the plan changes', () => {

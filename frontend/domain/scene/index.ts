@@ -8,7 +8,7 @@ export { getPlanMeshes } from './planMeshes';
 export { createSelectionMeshes } from './selectionMesh';
 export type * from './types';
 export { METERS_PER_CM } from './units';
-export { getFocusVolume, getPlanVolume, isPlanEmpty } from './volumes';
+export { getFocus, getPlanVolume, isPlanEmpty } from './volumes';
 export type { Walker } from './walk';
 export { SLAB_DEPTH_CM } from './wallBody';
 export { WallCuts } from './WallCuts';

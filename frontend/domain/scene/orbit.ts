@@ -25,6 +25,11 @@ export interface Volume extends Bounds {
   heightCm: number;
 }
 
+/** What to frame, and the plan direction from which it is best seen, if it has one. */
+export interface Focus extends Volume {
+  facingDeg?: number;
+}
+
 /** The view's size in points, and how much of its top and bottom other controls cover. */
 export interface ViewArea {
   width: number;
@@ -37,6 +42,7 @@ export const ORBIT_FOV_DEG = 38;
 export const DEFAULT_ORBIT_ANGLES = { azimuthDeg: 70, elevationDeg: 53 };
 const MIN_ELEVATION_DEG = 8;
 const MAX_ELEVATION_DEG = 88;
+const MAX_OBLIQUE_DEG = 42;
 const MIN_DISTANCE_CM = 150;
 const ROTATION_DEG_PER_POINT = 0.4;
 const FIT_RATIO = 0.96;
@@ -116,15 +122,29 @@ export function zoomOrbit(orbit: Orbit, factor: number, maxDistanceCm: number): 
   return { ...orbit, distanceCm: clampNumber(orbit.distanceCm / factor, MIN_DISTANCE_CM, maxDistanceCm) };
 }
 
+/** The equivalent of `turnDeg` from -180° to 180°. */
+function getShortestTurnDeg(turnDeg: number): number {
+  return turnDeg - 360 * Math.round(turnDeg / 360);
+}
+
+/** The least turn of `orbit` that shows a surface facing `facingDeg` at a useful angle. */
+export function turnOrbitToward(orbit: Orbit, facingDeg: number): Orbit {
+  const offsetDeg = getShortestTurnDeg(orbit.azimuthDeg - facingDeg);
+  return {
+    ...orbit,
+    azimuthDeg: facingDeg + clampNumber(offsetDeg, -MAX_OBLIQUE_DEG, MAX_OBLIQUE_DEG),
+    elevationDeg: Math.min(orbit.elevationDeg, MAX_OBLIQUE_DEG),
+  };
+}
+
 export function interpolateOrbits(from: Orbit, to: Orbit, ratio: number): Orbit {
   const mixField = (field: keyof Orbit): number => from[field] + (to[field] - from[field]) * ratio;
-  const turnDeg = to.azimuthDeg - from.azimuthDeg;
   return {
     x: mixField('x'),
     y: mixField('y'),
     heightCm: mixField('heightCm'),
     elevationDeg: mixField('elevationDeg'),
     distanceCm: mixField('distanceCm'),
-    azimuthDeg: from.azimuthDeg + (turnDeg - 360 * Math.round(turnDeg / 360)) * ratio,
+    azimuthDeg: from.azimuthDeg + getShortestTurnDeg(to.azimuthDeg - from.azimuthDeg) * ratio,
   };
 }

@@ -1,5 +1,5 @@
 import { cutOpenings } from '@/domain/drawing/wallSpans';
-import { movePoint, type Point } from '@/domain/geometry';
+import { clampNumber, movePoint, type Point } from '@/domain/geometry';
 import {
   getOffsetOnWall,
   getWallDirection,
@@ -51,14 +51,23 @@ export function addSkirting(
 export function addEdgeShade(builder: MeshBuilder, wall: Wall, face: WallFace, heightCm: number): void {
   const isFloor = heightCm === 0;
   const normal = getWallNormal(wall, face.side);
-  const [start, end] = (face.side === 'left') === isFloor ? [face.start, face.end] : [face.end, face.start];
+  const direction = getWallDirection(wall);
+  // A face runs past the centre line's end at an outside corner, where the shade is mitred like the wall.
+  const getFarPoint = (point: Point, overhangCm: number, sign: number): Point => {
+    const mitreRatio = clampNumber(overhangCm / (wall.thicknessCm / 2), 0, 1);
+    return movePoint(
+      movePoint(point, normal, EDGE_SHADE_WIDTH_CM),
+      direction,
+      sign * mitreRatio * EDGE_SHADE_WIDTH_CM,
+    );
+  };
+  const farStart = getFarPoint(face.start, -getOffsetOnWall(wall, face.start), -1);
+  const farEnd = getFarPoint(face.end, getOffsetOnWall(wall, face.end) - getWallLength(wall), 1);
+  const ring =
+    (face.side === 'left') === isFloor
+      ? [face.start, face.end, farEnd, farStart]
+      : [face.end, face.start, farStart, farEnd];
   const shadeHeightCm = heightCm + (isFloor ? SHADE_GAP_CM : -SHADE_GAP_CM);
-  const ring = [
-    start,
-    end,
-    movePoint(end, normal, EDGE_SHADE_WIDTH_CM),
-    movePoint(start, normal, EDGE_SHADE_WIDTH_CM),
-  ];
   const corners = ring.map(({ x, y }) => ({ x, y, heightCm: shadeHeightCm }));
   builder.addGradient(corners, isFloor ? EDGE_SHADE : CORNER_SHADE, CLEAR);
 }

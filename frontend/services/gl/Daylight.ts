@@ -8,16 +8,19 @@ import {
   Vector3,
 } from 'three';
 
+import { getDirectionFromAngle } from '@/domain/geometry';
+
 /**
  * Each intensity is the share of a surface's own colour that the light returns when it strikes head on.
  * On a floor they add up to 1, and there is no tone mapping, so a surface matches its swatch.
  */
 const LIGHTING = {
-  outdoors: { sky: 0.64, sun: 0.44, fill: 0.24, sunDirection: new Vector3(0.57, 0.81, 0.14) },
+  outdoors: { sky: 0.64, sun: 0.42, fill: 0.28, sunDirection: new Vector3(0.57, 0.81, 0.14) },
   // A ceiling blocks the sun, so the sky does the work and a lower sun reaches in through the windows.
   indoors: { sky: 0.9, sun: 0.6, fill: 0.22, sunDirection: new Vector3(0.62, 0.6, 0.5) },
 };
-const FILL_DIRECTION = new Vector3(-0.45, 0.2, 0.87);
+const DEFAULT_FILL_AZIMUTH_DEG = 117;
+const FILL_HEIGHT_RATIO = 0.2;
 const SHADOW_MAP_SIZE = 2048;
 const SHADOW_BLUR_METERS = 0.04;
 const MAX_SHADOW_BLUR_TEXELS = 6;
@@ -35,7 +38,7 @@ export class Daylight extends Group {
     this.sun.castShadow = true;
     this.sun.shadow.autoUpdate = false;
     this.sun.shadow.mapSize.set(SHADOW_MAP_SIZE, SHADOW_MAP_SIZE);
-    this.fill.position.copy(FILL_DIRECTION);
+    this.aimFill();
     this.add(this.sky, this.sun, this.sun.target, this.fill);
     this.updateLights();
   }
@@ -43,6 +46,12 @@ export class Daylight extends Group {
   setIndoors(isIndoors: boolean): void {
     this.lighting = isIndoors ? LIGHTING.indoors : LIGHTING.outdoors;
     this.updateLights();
+  }
+
+  /** `azimuthDeg` is the plan direction from which the fill shines. */
+  aimFill(azimuthDeg = DEFAULT_FILL_AZIMUTH_DEG): void {
+    const { x, y } = getDirectionFromAngle(azimuthDeg);
+    this.fill.position.set(x, FILL_HEIGHT_RATIO, y);
   }
 
   /** Shadows are cast within this sphere. */

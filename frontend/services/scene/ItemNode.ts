@@ -13,7 +13,7 @@ export class ItemNode extends Group {
   status: ModelStatus = 'unknown';
   private readonly box = new Mesh(
     new BoxGeometry().translate(0, 0.5, 0),
-    new MeshLambertMaterial({ transparent: true, opacity: 0.55 }),
+    new MeshLambertMaterial({ transparent: true, opacity: 0.78 }),
   );
   private product: ProductMesh | null = null;
   /** Its identity tells the current load from one that was replaced. */

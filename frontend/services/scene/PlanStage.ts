@@ -1,10 +1,11 @@
 import { MeshBasicMaterial, Raycaster, Vector2 } from 'three';
 
 import type { Point } from '@/domain/geometry';
+import { DEFAULT_WALL_HEIGHT_CM } from '@/domain/plan';
 import {
   CameraController,
   createSelectionMeshes,
-  getFocusVolume,
+  getFocus,
   getPlanVolume,
   METERS_PER_CM,
   SLAB_DEPTH_CM,
@@ -51,8 +52,11 @@ export interface StageListener {
 }
 
 const MIN_NEAR_METERS = 0.08;
+const NEAR_PER_HEIGHT = 0.05;
 /** How far the ground and the shadows on it reach beyond the plan. */
 const GROUND_MARGIN_METERS = 2.5;
+/** The fill turns with the orbit, so the walls in view stay close to their swatches from every side. */
+const FILL_OFFSET_DEG = 20;
 const SELECTION_ENTITY = { type: 'room', id: '' } as const;
 
 /** A plan in 3D: its layers, its light and its camera. */
@@ -95,7 +99,7 @@ export class PlanStage extends GlStage {
       (selection && getSelectionKey(selection)) !==
       (previous.selection && getSelectionKey(previous.selection))
     ) {
-      cameraController.orbitController.setFocus(getFocusVolume(plan, selection));
+      cameraController.orbitController.setFocus(getFocus(plan, selection));
     }
 
     const { center, radius } = getBoundingSphere(getPlanVolume(plan));
@@ -163,8 +167,12 @@ export class PlanStage extends GlStage {
     const isCameraMoving = this.cameraController.advanceTime(elapsedSeconds);
     const pose = this.cameraController.getPose();
     this.applyPose(pose);
-    this.setIndoors(mode === 'walk' && pose.position.heightCm < Math.max(getPlanVolume(plan).heightCm, 200));
-    const { walker } = this.cameraController;
+    this.setIndoors(
+      mode === 'walk' &&
+        pose.position.heightCm < Math.max(getPlanVolume(plan).heightCm, DEFAULT_WALL_HEIGHT_CM),
+    );
+    const { walker, orbitController } = this.cameraController;
+    this.daylight.aimFill(orbitController.orbit.azimuthDeg + FILL_OFFSET_DEG);
     if (walker && mode === 'walk') this.listener.onWalkerMove?.(walker);
 
     const cutSeconds = isMotionReduced || !this.hasDrawnFrame ? Infinity : elapsedSeconds;
@@ -207,7 +215,7 @@ export class PlanStage extends GlStage {
     const { center, radius } = getBoundingSphere(getPlanVolume(this.content.plan));
     const distance = camera.position.distanceTo(center);
     const reach = radius + GROUND_MARGIN_METERS;
-    camera.near = Math.max(MIN_NEAR_METERS, distance - reach, (position.heightCm * METERS_PER_CM - 2) / 20);
+    camera.near = Math.max(MIN_NEAR_METERS, distance - reach, camera.position.y * NEAR_PER_HEIGHT);
     camera.far = distance + reach;
     camera.setViewOffset(width, height, 0, this.cameraController.viewShift, width, height);
     this.sky.position.copy(camera.position);
