@@ -1,4 +1,7 @@
 import {
+  BackSide,
+  DoubleSide,
+  FrontSide,
   Group,
   Mesh,
   MeshPhongMaterial,
@@ -49,6 +52,9 @@ function createPart(
     shininess: 36,
     transparent: isTransparent,
     depthWrite: !isTransparent,
+    // Imported models have open surfaces, such as leaves. Two-sided glass would cost a second draw call.
+    side: isTransparent ? FrontSide : DoubleSide,
+    shadowSide: BackSide,
   });
   material.onBeforeCompile = applyVertexFinish;
   const part = new Mesh(geometry, material);
