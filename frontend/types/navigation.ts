@@ -46,7 +46,6 @@ export type RootStackParamList = {
 
 declare global {
   // React Navigation types `useNavigation` through this global interface.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}
