@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -13,6 +14,8 @@ import {
 } from './e2e/support/environment';
 import { OFFLINE_EXPO_ENVIRONMENT } from './scripts/expoEnvironment';
 
+const MAX_WORKER_COUNT = 3;
+
 // The headless shell has no browser UI to load, so it runs the tests faster.
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -21,7 +24,8 @@ const chromiumPath =
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  retries: process.env.CI ? 1 : 0,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

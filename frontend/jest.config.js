@@ -52,6 +52,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a file pays for transforming React Native when the cache is cold.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,

@@ -3,10 +3,13 @@ import type { CDPSession, Page } from '@playwright/test';
 import type { Point } from '@/domain/geometry/types';
 
 const MOVE_STEP_COUNT = 8;
+/** A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping that. */
+const REST_DURATION_MS = 100;
 
 /** Real multi-touch input through Chromium's DevTools protocol. Positions are in CSS pixels. */
 export class Touchscreen {
   private readonly fingers = new Map<number, Point>();
+  private hasMoved = false;
 
   constructor(
     private readonly page: Page,
@@ -21,6 +24,7 @@ export class Touchscreen {
   /** Moves the pressed fingers together, in steps. `targets` is indexed by finger id. */
   async moveTo(...targets: Point[]): Promise<void> {
     const origins = new Map(this.fingers);
+    this.hasMoved = true;
     for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
       const ratio = step / MOVE_STEP_COUNT;
       for (const [fingerId, origin] of origins) {
@@ -35,6 +39,8 @@ export class Touchscreen {
   }
 
   async release(fingerId = 0): Promise<void> {
+    if (this.hasMoved) await this.page.waitForTimeout(REST_DURATION_MS);
+    this.hasMoved = false;
     const releasedFingers = [...this.fingers].filter(([id]) => id === fingerId);
     this.fingers.delete(fingerId);
     await this.dispatchEvent('touchEnd', this.fingers.size > 0 ? releasedFingers : []);

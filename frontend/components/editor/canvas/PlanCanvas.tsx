@@ -17,6 +17,9 @@ import type { Plan, Units } from '@/types/plan';
 import { DragOverlay } from './DragOverlay';
 import { TapeOverlay } from './TapeOverlay';
 
+/** The row above `insets.bottom` that holds the scale bar and the view buttons. A fitted plan stays clear of it. */
+const VIEW_CONTROLS_HEIGHT = 52;
+
 export interface PlanCanvasHandle {
   fitToScreen(): void;
   /** The plan point in the middle of the area that `insets` leave. */
@@ -54,7 +57,9 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
   const isDragging = useToolState(controller, ({ phase }) => phase === 'dragging');
   useAutomaticFraming(viewport, { plan, selection, markedPoint, highlightedIds, insets, isDragging });
 
-  const fitPlan = (isAnimated: boolean) => viewport.fitBounds(getContentBounds(plan), { insets, isAnimated });
+  const fitInsets = { ...insets, bottom: insets.bottom + VIEW_CONTROLS_HEIGHT };
+  const fitPlan = (isAnimated: boolean) =>
+    viewport.fitBounds(getContentBounds(plan), { insets: fitInsets, isAnimated });
   useImperativeHandle(ref, () => ({
     fitToScreen: () => fitPlan(true),
     getViewCenter: () => viewport.getViewCenter(insets),

@@ -75,15 +75,13 @@ function isFaceLocked(plan: Plan, face: WholeFace): boolean {
   });
 }
 
-function getDimensionOptions(plan: Plan, face: WholeFace, side: WallSide, units: Units): DimensionOptions {
-  const wall = plan.walls[face.wallId];
+function getDimensionOptions(wall: Wall, face: WholeFace, side: WallSide, units: Units): DimensionOptions {
   return {
     start: face.start,
     end: face.end,
     text: formatLength(face.clearLengthCm, units),
     side,
     clearanceCm: (side === face.side ? 0 : getBodyThickness(wall)) + getPaintBandWidthCm(wall, side),
-    isLocked: isFaceLocked(plan, face),
   };
 }
 
@@ -99,6 +97,7 @@ function toLengthLabel(dimension: Dimension, face: WholeFace): LengthLabel {
 
 /** The doors of `face` that swing to `side`, as ascending offsets along the wall `face.wallId`. */
 function getDoorSpans(plan: Plan, face: WholeFace, side: WallSide): DoorSpan[] {
+  if (face.segments.every(({ wallId }) => getOpeningsOfWall(plan, wallId).length === 0)) return [];
   return face.segments
     .flatMap((segment) => {
       const swingSide = side === face.side ? segment.side : getOppositeSide(segment.side);
@@ -136,10 +135,12 @@ function avoidDoors(dimension: Dimension, wall: Wall, doors: readonly DoorSpan[]
 function createFaceLabel(
   wall: Wall,
   face: WholeFace,
-  { room }: Placement,
+  { side, room }: Placement,
   doors: readonly DoorSpan[],
-  options: DimensionOptions,
+  isLocked: boolean,
+  units: Units,
 ): LengthLabel {
+  const options = { ...getDimensionOptions(wall, face, side, units), isLocked };
   const dimension = avoidDoors(
     room
       ? createPlainDimension(
@@ -178,8 +179,7 @@ export function getFaceLabels(
     .map((face) => {
       const placement = getPlacement(plan, face);
       const doors = getDoorSpans(plan, face, placement.side);
-      const options = getDimensionOptions(plan, face, placement.side, units);
-      const label = getCachedLabel[face.side](wall, face, placement, doors, options);
+      const label = getCachedLabel[face.side](wall, face, placement, doors, isFaceLocked(plan, face), units);
       // Inside a room its width bounds the scale. Outside, any wall of the plan can be in the way.
       const clearanceScale = placement.room ? 0 : getWallClearanceScale(plan, wall.id, label);
       return clearanceScale > label.minScale ? { ...label, minScale: clearanceScale } : label;
@@ -192,6 +192,6 @@ export function getSelectedFaceLabels(plan: Plan, wall: Wall, side: WallSide, un
   const measuredFace = faces.find((candidate) => candidate.side === side) ?? faces.at(0);
   if (!measuredFace) return [];
   const face = getWholeFace(plan, measuredFace);
-  const options = getDimensionOptions(plan, face, getPlacement(plan, face).side, units);
-  return [toLengthLabel(createPillDimension(options), face)];
+  const options = getDimensionOptions(wall, face, getPlacement(plan, face).side, units);
+  return [toLengthLabel(createPillDimension({ ...options, isLocked: isFaceLocked(plan, face) }), face)];
 }

@@ -19,13 +19,23 @@ export interface WholeFace extends WallFace {
   segments: WallFace[];
 }
 
+// A `WallFace` is a new object whenever a wall at either of its ends changes, so these stay valid across edits.
+const singleSegmentFaces = new WeakMap<WallFace, WholeFace>();
+
 /** A split that the user made ends a whole face, because that is how a bay is sized. */
 export function getWholeFace(plan: Plan, reference: WallSideReference): WholeFace {
   const face = getFace(plan, reference);
+  const cachedFace = singleSegmentFaces.get(face);
+  if (cachedFace) return cachedFace;
+
   const canContinue =
     face.roomId !== null && getWallJunctions(plan, face.wallId).some(({ wallEnds }) => wallEnds.length > 2);
   const segments = canContinue ? getContinuousFaces(plan, reference, { stopsAtSplitPoints: true }) : [face];
-  if (segments.length === 1) return { ...face, segments };
+  if (segments.length === 1) {
+    const wholeFace = { ...face, segments };
+    singleSegmentFaces.set(face, wholeFace);
+    return wholeFace;
+  }
 
   const direction = getWallDirection(plan.walls[face.wallId]);
   const offsetsCm = segments
