@@ -71,7 +71,7 @@ test('free tier, loading, errors and offline', async ({ phone }) => {
   await phone.setAirplaneMode(true);
   await catalog.search('arden');
   await captureScreenshot(phone, 'catalog-offline');
-  await catalog.search('wardrobe');
+  await catalog.search('submarine');
   await expect(phone.getButton('Start again')).toBeVisible();
   await captureScreenshot(phone, 'catalog-offline-empty');
 });
