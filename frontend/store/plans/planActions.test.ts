@@ -80,6 +80,17 @@ describe('online', () => {
     expect(listNames(store, 'deleted')).toEqual(['Maple Street']);
   });
 
+  it('does not report a restoration as done when another push met the refusal', async () => {
+    const { api, store, planId } = await openRoomPlan();
+    await store.dispatch(deletePlan(planId));
+    api.failRequests('POST /plans/{plan_id}/restore', 'plan_limit_reached');
+    const outcomes = await Promise.all([
+      store.dispatch(restorePlan(planId)),
+      store.dispatch(restorePlan(planId)),
+    ]);
+    expect(outcomes.map(({ status }) => status)).not.toContain('done');
+  });
+
   it('restores a plan whose deletion is still in flight', async () => {
     const { api, store, planId } = await openRoomPlan();
     const releaseResponse = api.delayResponse('DELETE /plans/{plan_id}');

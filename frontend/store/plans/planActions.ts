@@ -4,7 +4,7 @@ import type { Plan } from '@/types/plan';
 
 import { selectCapabilities } from '../billing/billingSlice';
 import { createActionThunk, type ActionContext, type PlanActionThunk } from './actionContext';
-import { countPendingChanges, getPlanName } from './planRecord';
+import { countPendingChanges, getPlanName, isPlanDeleted } from './planRecord';
 import { fieldsChanged, planCreated, plansRemoved } from './plansSlice';
 import { selectIsAtPlanLimit, selectPlanRecord, selectReplica } from './selectors';
 import type { PendingFields, PlanActionOutcome, RefusalReason } from './types';
@@ -111,5 +111,10 @@ export function deletePlan(planId: string): PlanActionThunk {
 }
 
 export function restorePlan(planId: string): PlanActionThunk {
-  return changeFields(planId, () => ({ deletedAt: null }));
+  return async (dispatch, getState) => {
+    const outcome = await dispatch(changeFields(planId, () => ({ deletedAt: null })));
+    // A push that was already running can be the one that receives the server's refusal.
+    const record = selectPlanRecord(getState(), planId);
+    return outcome.status === 'done' && record && isPlanDeleted(record) ? { status: 'failed' } : outcome;
+  };
 }
