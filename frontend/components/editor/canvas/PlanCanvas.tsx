@@ -22,7 +22,7 @@ const VIEW_CONTROLS_HEIGHT = 52;
 
 export interface PlanCanvasHandle {
   fitToScreen(): void;
-  /** The plan point in the middle of the area that `insets` leave. */
+  /** The plan point in the middle of the area that the plan is fitted to. */
   getViewCenter(): Point;
 }
 
@@ -62,7 +62,7 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
     viewport.fitBounds(getContentBounds(plan), { insets: fitInsets, isAnimated });
   useImperativeHandle(ref, () => ({
     fitToScreen: () => fitPlan(true),
-    getViewCenter: () => viewport.getViewCenter(insets),
+    getViewCenter: () => viewport.getViewCenter(fitInsets),
   }));
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
