@@ -75,10 +75,10 @@ test.describe('drawing', () => {
   test('the Room tool draws a room against another, sharing its wall', async ({ phone }) => {
     const { editor, account, planId } = await openEditor(phone, { plan });
     await editor.selectTool('room');
-    await editor.startDrag([396, 4], [6, -211]);
-    await expect(phone.page.getByTestId('live-length')).toHaveText(['3.90 m', '2.00 m']);
+    await editor.startDrag([396, 4], [6, -111]);
+    await expect(phone.page.getByTestId('live-length')).toHaveText(['3.90 m', '1.00 m']);
     await phone.touch.release();
-    await expect(editor.getLabels('7.80 m²')).toHaveCount(1);
+    await expect(editor.getLabels('3.90 m²')).toHaveCount(1);
     await expect.poll(async () => (await account.getPlanContent(planId)).walls.length).toBe(7);
   });
 });
