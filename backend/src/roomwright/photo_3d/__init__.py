@@ -1,0 +1,1 @@
+"""Photo to 3D: a user's own furniture, modelled from a photo."""

@@ -1,0 +1,1 @@
+"""Builds a catalogue-style model of one piece of furniture from one photo."""
