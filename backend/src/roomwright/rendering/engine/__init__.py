@@ -1,0 +1,1 @@
+"""The path tracer. Only a render worker imports it, because it loads Mitsuba."""
