@@ -1,7 +1,9 @@
 import type { Services } from '@/services/types';
 
 import { previewArServices } from './previewAr';
+import { previewCapture } from './previewCapture';
 import { previewFileCache } from './previewFileCache';
+import { previewSharing } from './previewSharing';
 import { createPreviewSocialSignIn } from './previewSocialSignIn';
 
 /** Stand-ins for the native modules that a browser lacks. */
@@ -15,6 +17,8 @@ export function createPreviewServices(deviceServices: Services): Services {
       removeItem: async (key) => localStorage.removeItem(`secure/${key}`),
     },
     fileCache: previewFileCache,
+    sharing: previewSharing,
+    capture: previewCapture,
     connectivity: {
       subscribe(listener) {
         const reportState = (): void => listener(navigator.onLine);

@@ -9,7 +9,9 @@ import { AppState, Linking } from 'react-native';
 import { deviceCamera } from './ar/deviceCamera';
 import { deviceMotion } from './ar/deviceMotion';
 import { disconnectedBilling } from './billing';
+import { deviceCapture } from './capture';
 import { deviceFileCache } from './fileCache';
+import { deviceSharing } from './sharing';
 import { createSocialSignIn } from './socialSignIn';
 import type { Services } from './types';
 
@@ -42,6 +44,8 @@ export function createDeviceServices(apiUrl: string): Services {
     camera: deviceCamera,
     motion: deviceMotion,
     linking: { openUrl: (url) => Linking.openURL(url), openSettings: () => Linking.openSettings() },
+    sharing: deviceSharing,
+    capture: deviceCapture,
     billing: disconnectedBilling,
     socialSignIn: createSocialSignIn(apiUrl),
     getLocaleUnits: () => (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),

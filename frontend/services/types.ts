@@ -4,6 +4,8 @@ import type { Units } from '@/types/plan';
 
 import type { Camera, Motion } from './ar/types';
 import type { Billing } from './billing';
+import type { Capture } from './capture';
+import type { Sharing } from './sharing';
 import type { SocialSignIn } from './socialSignIn';
 
 /** The part of AsyncStorage that the app uses. */
@@ -64,6 +66,8 @@ export interface Services {
   motion: Motion;
   /** Both leave the app. `openSettings` shows its page in the device's settings. */
   linking: { openUrl(url: string): Promise<void>; openSettings(): Promise<void> };
+  sharing: Sharing;
+  capture: Capture;
   billing: Billing;
   socialSignIn: SocialSignIn;
   getLocaleUnits(): Units;

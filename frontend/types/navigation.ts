@@ -12,6 +12,8 @@ export type PaywallReason =
   | 'full_catalog'
   | 'scene'
   | 'ar'
+  | 'share'
+  | 'export'
   | 'ads'
   | 'browse';
 

@@ -59,6 +59,17 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
     },
     motion: { isAvailable: async () => false, subscribe: () => () => undefined },
     linking: { openUrl: async () => undefined, openSettings: async () => undefined },
+    sharing: {
+      shareLink: async () => undefined,
+      copyText: async () => undefined,
+      shareFile: async () => undefined,
+      saveImageToGallery: async () => 'saved',
+    },
+    capture: {
+      printPdf: async () => new ArrayBuffer(1),
+      captureView: async () => new ArrayBuffer(1),
+      captureGlFrame: async () => 'file:///frame.png',
+    },
     billing: disconnectedBilling,
     socialSignIn: { requestGrant: async () => null },
     getLocaleUnits: () => 'metric',

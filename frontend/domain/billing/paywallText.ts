@@ -52,6 +52,16 @@ export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
     getMessage: () => 'Look around from any angle, and walk through it room by room.',
     isSolvedBy: (offered) => offered.canUse3d,
   },
+  share: {
+    headline: 'Share your plan',
+    getMessage: () => 'Send a link that anyone can open in 3D, or invite them to design with you.',
+    isSolvedBy: (offered) => offered.canShare,
+  },
+  export: {
+    headline: 'Export your plan',
+    getMessage: () => 'Get a picture to send, or a PDF that prints to scale with every measurement.',
+    isSolvedBy: (offered) => offered.canExport,
+  },
   ads: {
     headline: 'Plan without ads',
     getMessage: () => 'Every subscription removes them.',
