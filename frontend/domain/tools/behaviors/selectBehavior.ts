@@ -38,23 +38,25 @@ export function startSelectedItemDrag(context: ToolContext, point: Point): Drag 
   const item = findSelectedItem(context.plan, context.selection);
   if (!item || item.locked) return null;
   if (isOnRotationHandle(context, point)) return startItemRotation(point, item.id);
-  return findItemHits(context, point).some((hit) => hit.item === item) ? startItemMove(point, item.id) : null;
+  return findItemHits(context, point).some((hit) => hit.item === item) ? startItemMove(point, item) : null;
 }
 
 export const selectBehavior: ToolBehavior = {
   handleTap: (context, point) => ({ effects: [resolveTap(context, point)] }),
 
   startDrag(context, point) {
+    const { plan } = context;
     const handle = findHandle(context, point);
-    if (handle?.type === 'corner') return startCornerMove(point, handle.point);
+    if (handle?.type === 'corner') return startCornerMove(point, handle.point, plan);
     const openingDrag = startOpeningDrag(context, point);
     if (openingDrag) return openingDrag;
 
     const grabbed = findGrabbedSelection(context, point);
-    if (grabbed?.type === 'corner') return startCornerMove(point, grabbed.point);
-    if (grabbed?.type === 'wall') return startWallMove(point, grabbed.wallId);
+    if (grabbed?.type === 'corner') return startCornerMove(point, grabbed.point, plan);
+    if (grabbed?.type === 'wall') return startWallMove(point, plan.walls[grabbed.wallId]);
     if (grabbed?.type === 'item') {
-      return context.plan.items[grabbed.itemId].locked ? null : startItemMove(point, grabbed.itemId);
+      const item = plan.items[grabbed.itemId];
+      return item.locked ? null : startItemMove(point, item);
     }
     return grabbed?.type === 'room' ? startSolidBlockMove(point, grabbed.roomId) : null;
   },

@@ -2,6 +2,7 @@ import { commitDraft, draftMoveCorner } from '@/domain/edits';
 import { addPoints, arePointsClose, subtractPoints, type Point } from '@/domain/geometry';
 import { findJunctionAt, getWallEndpoint } from '@/domain/plan';
 import type { EditDraft, Junction } from '@/domain/plan/types';
+import type { Plan } from '@/types/plan';
 
 import { createEditOutcome } from '../outcomes';
 import { createMovePreview } from '../preview/movedWalls';
@@ -17,11 +18,20 @@ function getMovedPosition(junction: Junction, draft: EditDraft): Point {
   return { x: junction.x, y: junction.y };
 }
 
-export function startCornerMove(pressPoint: Point, corner: Point): Drag {
-  const grabOffset = subtractPoints(corner, pressPoint);
+export function startCornerMove(pressPoint: Point, pressedCorner: Point, pressedPlan: Plan): Drag {
+  const grabOffset = subtractPoints(pressedCorner, pressPoint);
+  const wallEnds = findJunctionAt(pressedPlan, pressedCorner)?.wallEnds ?? [];
+
+  /** Follows the corner's walls when it has been moved elsewhere. */
+  function findCorner(plan: Plan): Point {
+    const wallEnd = wallEnds.find(({ wallId }) => wallId in plan.walls);
+    if (!wallEnd || findJunctionAt(plan, pressedCorner)) return pressedCorner;
+    return getWallEndpoint(plan.walls[wallEnd.wallId], wallEnd.end);
+  }
 
   return (context, { point, isSnapping }) => {
     const { plan, selection } = context;
+    const corner = findCorner(plan);
     const junction = findJunctionAt(plan, corner);
     if (!junction) return null;
 

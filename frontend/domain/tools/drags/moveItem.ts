@@ -2,6 +2,7 @@ import { commitDraft } from '@/domain/edits';
 import { addPoints, getSignedAngleDeg, subtractPoints, type Point } from '@/domain/geometry';
 import { describeItemWarning, draftMoveItem, draftRotateItem, findItemWarnings } from '@/domain/items';
 import { findRoomAt, type EditDraft } from '@/domain/plan';
+import type { PlacedItem } from '@/types/plan';
 
 import { createEditOutcome } from '../outcomes';
 import { createPreview } from '../preview/draftPreview';
@@ -35,14 +36,16 @@ function createItemFrame(
   };
 }
 
-export function startItemMove(pressPoint: Point, itemId: string): Drag {
+/** The move starts from `pressedItem`, so the item stays under the finger when it is moved elsewhere. */
+export function startItemMove(pressPoint: Point, pressedItem: PlacedItem): Drag {
+  const itemId = pressedItem.id;
   return (context, { point, isSnapping }) => {
     const { plan, products, scale } = context;
     if (!(itemId in plan.items)) return null;
 
     const { x, y } = subtractPoints(point, pressPoint);
     const offset = isSnapping ? { x: roundLength(context, x), y: roundLength(context, y) } : { x, y };
-    const center = addPoints(plan.items[itemId], offset);
+    const center = addPoints(pressedItem, offset);
     const snapDistanceCm = isSnapping ? Math.min(ITEM_SNAP_PX / scale, MAX_ITEM_SNAP_CM) : 0;
     const draft = draftMoveItem(plan, { itemId, center, snapDistanceCm }, products);
     const snap: Snap | null = draft.snap && {

@@ -38,7 +38,9 @@ function snapWallPosition(context: ToolContext, wall: Wall, anchor: Point, dista
   return createGuidedSnap(roundedPoint, []);
 }
 
-export function startWallMove(pressPoint: Point, wallId: string): Drag {
+export function startWallMove(pressPoint: Point, pressedWall: Wall): Drag {
+  const wallId = pressedWall.id;
+  const pressedAnchor = getPointOnWall(pressedWall, getOffsetOnWall(pressedWall, pressPoint));
   return (context, { point, isSnapping }) => {
     const { plan } = context;
     const wall = plan.walls[wallId];
@@ -46,7 +48,9 @@ export function startWallMove(pressPoint: Point, wallId: string): Drag {
 
     const normal = getWallNormal(wall, 'left');
     const anchor = getPointOnWall(wall, getOffsetOnWall(wall, pressPoint));
-    const requestedCm = getDotProduct(subtractPoints(point, pressPoint), normal);
+    // The anchors differ once the wall has been moved elsewhere.
+    const shiftCm = getDotProduct(subtractPoints(anchor, pressedAnchor), normal);
+    const requestedCm = getDotProduct(subtractPoints(point, pressPoint), normal) - shiftCm;
     const snap = isSnapping ? snapWallPosition(context, wall, anchor, requestedCm) : null;
     const distanceCm = snap ? getDotProduct(subtractPoints(snap.point, anchor), normal) : requestedCm;
     const draft = draftMoveWall(plan, { wallId, distanceCm });
