@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence, Set
 from dataclasses import dataclass
+from typing import Generic
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -10,7 +11,8 @@ from roomwright.catalog.search.criteria import Span
 from roomwright.catalog.search.vocabulary import (
     WORD_PATTERN,
     Term,
-    TermKind,
+    TermT,
+    Vocabulary,
     get_vocabulary,
     normalize_word,
 )
@@ -28,10 +30,10 @@ class Token:
 
 
 @dataclass(frozen=True)
-class Mention:
-    """Consecutive words of a query. `term` is None for a word outside the vocabulary."""
+class Phrase(Generic[TermT]):
+    """Consecutive words of a text. `term` is None for a word outside the vocabulary."""
 
-    term: Term | None
+    term: TermT | None
     words: tuple[str, ...]
     span: Span
     # True if the term rests on corrected words alone.
@@ -42,10 +44,19 @@ class Mention:
         return " ".join(self.words)
 
 
+Mention = Phrase[Term]
+
+
 def find_mentions(text: str, catalog_words: Set[str]) -> list[Mention]:
-    """Return the mentions in order. A word in `catalog_words` is never taken for a typo."""
+    return find_phrases(text, get_vocabulary(), catalog_words)
+
+
+def find_phrases(
+    text: str, vocabulary: Vocabulary[TermT], known_words: Set[str]
+) -> list[Phrase[TermT]]:
+    """Return the phrases in order. A word in `known_words` is never taken for a typo."""
     tokens = [
-        _create_token(match[0], match.span(), catalog_words)
+        _create_token(match[0], match.span(), vocabulary, known_words)
         for match in WORD_PATTERN.finditer(text)
     ]
     unclaimed = set(range(len(tokens)))
@@ -55,36 +66,37 @@ def find_mentions(text: str, catalog_words: Set[str]) -> list[Mention]:
         for start in range(len(tokens) - word_count, -1, -1):
             indices = range(start, start + word_count)
             if unclaimed.issuperset(indices):
-                mention = _create_mention(tokens[start : indices.stop])
+                mention = _create_phrase(tokens[start : indices.stop], vocabulary)
                 if mention.term or word_count == 1:
                     mentions.append(mention)
                     unclaimed.difference_update(indices)
     return sorted(mentions, key=lambda mention: mention.span)
 
 
-def _create_mention(tokens: Sequence[Token]) -> Mention:
+def _create_phrase(tokens: Sequence[Token], vocabulary: Vocabulary[TermT]) -> Phrase[TermT]:
     words = tuple(token.word for token in tokens)
-    return Mention(
-        term=get_vocabulary().terms.get("".join(words)),
+    return Phrase(
+        term=vocabulary.terms.get("".join(words)),
         words=words,
         span=(tokens[0].span[0], tokens[-1].span[1]),
         is_guess=all(token.is_corrected for token in tokens),
     )
 
 
-def _create_token(text: str, span: Span, catalog_words: Set[str]) -> Token:
+def _create_token(
+    text: str, span: Span, vocabulary: Vocabulary[TermT], known_words: Set[str]
+) -> Token:
     word = normalize_word(text)
-    if text.lower() in catalog_words or word in get_vocabulary().terms:
+    if text.lower() in known_words or word in vocabulary.terms:
         return Token(word, span, is_corrected=False)
-    corrected_word = _correct_word(word)
+    corrected_word = _correct_word(word, vocabulary)
     return Token(corrected_word, span, is_corrected=corrected_word != word)
 
 
-def _correct_word(word: str) -> str:
+def _correct_word(word: str, vocabulary: Vocabulary[TermT]) -> str:
     """Return the nearest vocabulary word with the same initial, or `word` if none is near."""
     if len(word) < MIN_CORRECTED_WORD_LENGTH:
         return word
-    vocabulary = get_vocabulary()
     candidates = [
         candidate
         for candidate in vocabulary.words
@@ -92,11 +104,7 @@ def _correct_word(word: str) -> str:
     ]
     max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     matches = process.extract(word, candidates, scorer=OSA.distance, score_cutoff=max_distance)
-    # Among equally near words, a product's noun is the likeliest.
-    ranked = sorted(matches, key=lambda match: (match[1], not _is_noun(match[0])))
+    ranked = sorted(
+        matches, key=lambda match: (match[1], match[0] not in vocabulary.preferred_words)
+    )
     return ranked[0][0] if ranked else word
-
-
-def _is_noun(word: str) -> bool:
-    term = get_vocabulary().terms.get(word)
-    return term is not None and term.kind is TermKind.NOUN

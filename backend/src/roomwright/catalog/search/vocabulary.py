@@ -3,11 +3,12 @@
 import re
 import tomllib
 import unicodedata
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Callable, Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import cache, lru_cache
 from pathlib import Path
+from typing import Generic, TypeVar
 
 import inflection
 
@@ -52,12 +53,17 @@ class Term:
     is_generic: bool = False
 
 
+TermT = TypeVar("TermT")
+
+
 @dataclass(frozen=True)
-class Vocabulary:
+class Vocabulary(Generic[TermT]):
     # By the phrase's normalized words, joined without spaces.
-    terms: Mapping[str, Term]
+    terms: Mapping[str, TermT]
     # Every word of a phrase, in alphabetical order.
     words: tuple[str, ...]
+    # The keys of `terms` that win when a typo is equally near to several words.
+    preferred_words: frozenset[str]
 
 
 @lru_cache(maxsize=10_000)
@@ -71,15 +77,24 @@ def normalize_word(word: str) -> str:
 
 
 @cache
-def get_vocabulary() -> Vocabulary:
-    terms: dict[str, Term] = {}
+def get_vocabulary() -> Vocabulary[Term]:
+    entries = (*_list_attributes(), *_list_nouns(), *_list_function_words())
+    return create_vocabulary(entries, is_preferred=lambda term: term.kind is TermKind.NOUN)
+
+
+def create_vocabulary(
+    entries: Iterable[tuple[Iterable[str], TermT]], is_preferred: Callable[[TermT], bool]
+) -> Vocabulary[TermT]:
+    """Index each entry's term by its phrases. A later entry overrides an earlier one."""
+    terms: dict[str, TermT] = {}
     all_words: set[str] = set()
-    for phrases, term in (*_list_attributes(), *_list_nouns(), *_list_function_words()):
+    for phrases, term in entries:
         for phrase in phrases:
             words = [normalize_word(word) for word in WORD_PATTERN.findall(phrase)]
             terms["".join(words)] = term
             all_words.update(words)
-    return Vocabulary(terms, tuple(sorted(all_words)))
+    preferred_words = frozenset(key for key, term in terms.items() if is_preferred(term))
+    return Vocabulary(terms, tuple(sorted(all_words)), preferred_words)
 
 
 # In the functions below, a later entry overrides an earlier one with the same phrase.
