@@ -32,3 +32,5 @@ MAX_PRODUCT_PAGE_SIZE = 100
 MAX_PRODUCT_LOOKUP_COUNT = 50
 MAX_BODY_BYTES = 4 * 1024 * 1024
 DELETED_PLAN_RETENTION_DAYS = 30
+# At 48 characters each, these triangles leave 6 MB of a render's 16 MB body for its other fields.
+MAX_RENDER_TRIANGLE_COUNT = 200_000
