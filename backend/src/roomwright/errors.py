@@ -33,6 +33,11 @@ class ErrorCode(StrEnum):
     INVALID_PLAN = "invalid_plan"
     VERSION_CONFLICT = "version_conflict"
 
+    LINK_NOT_FOUND = "link_not_found"
+    LINK_REVOKED = "link_revoked"
+    LINK_LIMIT_REACHED = "link_limit_reached"
+    ROLE_REQUIRED = "role_required"
+
     PRODUCT_LOCKED = "product_locked"
 
     INVALID_RECEIPT = "invalid_receipt"
@@ -66,6 +71,10 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.PLAN_LIMIT_REACHED: HTTPStatus.PAYMENT_REQUIRED,
     ErrorCode.INVALID_PLAN: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.VERSION_CONFLICT: HTTPStatus.CONFLICT,
+    ErrorCode.LINK_NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.LINK_REVOKED: HTTPStatus.GONE,
+    ErrorCode.LINK_LIMIT_REACHED: HTTPStatus.CONFLICT,
+    ErrorCode.ROLE_REQUIRED: HTTPStatus.FORBIDDEN,
     ErrorCode.PRODUCT_LOCKED: HTTPStatus.PAYMENT_REQUIRED,
     ErrorCode.INVALID_RECEIPT: HTTPStatus.BAD_REQUEST,
     ErrorCode.RECEIPT_ACCOUNT_MISMATCH: HTTPStatus.CONFLICT,

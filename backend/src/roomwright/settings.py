@@ -61,6 +61,15 @@ class Settings(DatabaseSettings):
     # Each Play receipt costs a request from the app's Play Developer API quota.
     play_receipt_limit_per_account: RateLimit = "60/hour"
     ar_link_limit_per_account: RateLimit = "120/hour"
+    link_lookup_limit_per_address: RateLimit = "120/minute"
+    live_connection_limit_per_address: RateLimit = "300/minute"
+
+    # How often live connections are compared with PostgreSQL, which finds what Redis missed.
+    live_check_interval_seconds: float = Field(default=2, gt=0)
+    # The builds that may open links: "<team id>.<bundle id>", and a JSON list of SHA-256 values.
+    apple_app_id: str | None = None
+    android_app_id: str = "app.roomwright"
+    android_certificate_fingerprints: list[str] = Field(default_factory=list)
 
     # Worker processes of each API process, for models and again for thumbnails.
     asset_process_count: int = Field(default=2, ge=1)
