@@ -7,17 +7,23 @@ export * from './drawSelection';
 export { drawFloorSample } from './floor';
 export * from './grid';
 export { getClearanceLabels } from './labels/clearanceLabels';
-export { createPillDimension, getDimensionPath, type DimensionOptions } from './labels/dimension';
+export {
+  createPillDimension,
+  createPlainDimension,
+  getDimensionPath,
+  type DimensionOptions,
+} from './labels/dimension';
 export { getDistanceLabelSide } from './labels/distanceLabels';
 export { findLabelAt, getLabelCenter } from './labels/findLabelAt';
 export * from './labels/layoutLabels';
 export type { ClearanceLabel, Dimension, Label, LabelBox, LengthLabel, RoomLabel } from './labels/types';
-export { getRoomLabelFonts, LABEL_FONTS, LOCK_MARK_WIDTH_PX } from './labels/typography';
+export { estimateTextWidthPx, getRoomLabelFonts, LABEL_FONTS, LOCK_MARK_WIDTH_PX } from './labels/typography';
 export * from './overlayShapes';
 export * from './scaleBar';
 export * from './selectionGeometry';
 export * from './shapeRuns';
 export { getStrokeOpacity } from './shape';
 export type { ColorRole, FillShape, Shape, ShapeColor, StrokeShape } from './shape';
+export { getStrokeProps } from './strokeProps';
 export * from './thumbnail';
 export * from './viewTransform';

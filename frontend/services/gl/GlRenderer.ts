@@ -1,7 +1,7 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { WebGLRenderer } from 'three';
 
-import type { GlStage, StageRenderer, ViewSize } from './GlStage';
+import type { CapturedFrame, GlStage, SaveFrame, StageRenderer, ViewSize } from './GlStage';
 import './polyfillFinalizationRegistry';
 import { releaseGpuObjects } from './releaseGpuObjects';
 
@@ -43,6 +43,12 @@ export class GlRenderer implements StageRenderer {
   requestFrame(): void {
     if (this.isPaused || this.frameRequestId !== null) return;
     this.frameRequestId = requestAnimationFrame((timeMs) => this.drawFrame(timeMs));
+  }
+
+  /** Draws again without presenting, because a presented frame's buffer is undefined. */
+  async captureFrame(saveFrame: SaveFrame): Promise<CapturedFrame> {
+    this.renderer.render(this.stage.scene, this.stage.camera);
+    return { uri: await saveFrame(this.gl), size: this.size };
   }
 
   /** iOS terminates an app that calls GL in the background. */

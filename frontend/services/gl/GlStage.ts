@@ -1,3 +1,4 @@
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { PerspectiveCamera, Scene } from 'three';
 
 /** A size in screen points. */
@@ -11,8 +12,17 @@ export interface Frame extends ViewSize {
   elapsedSeconds: number;
 }
 
+export interface CapturedFrame {
+  uri: string;
+  size: ViewSize;
+}
+
+/** Saves what a context has drawn, and resolves to the picture's URI. */
+export type SaveFrame = (gl: ExpoWebGLRenderingContext) => Promise<string>;
+
 export interface StageRenderer {
   requestFrame(): void;
+  captureFrame(saveFrame: SaveFrame): Promise<CapturedFrame>;
 }
 
 /** What a GL surface draws. It outlives the GL context, which the system may replace at any time. */
@@ -28,6 +38,11 @@ export class GlStage {
   /** Frames are drawn only on request. Requests before the next frame are coalesced. */
   requestFrame(): void {
     this.renderer?.requestFrame();
+  }
+
+  async captureFrame(saveFrame: SaveFrame): Promise<CapturedFrame> {
+    if (!this.renderer) throw new Error('The stage is not on screen');
+    return this.renderer.captureFrame(saveFrame);
   }
 
   /** Runs before each frame. Returns `true` while an animation needs another frame. */

@@ -25,8 +25,6 @@ import { getWallClearanceScale } from './wallClearance';
 
 const OUTER_DISTANCE_PX = 17;
 const INNER_DISTANCE_PX = 15;
-/** Partitions are measured only in a close view, which keeps the view of a whole home calm. */
-const MIN_INNER_LABEL_SCALE = 0.68;
 /** The least width on screen of a room that holds dimension lines. */
 const MIN_ROOM_WIDTH_PX = 70;
 /** Less than the narrowest label, such as `8'`, needs between its ticks. */
@@ -37,6 +35,12 @@ const LOCK_TOLERANCE_CM = 0.05;
 interface Placement {
   side: WallSide;
   room: { floorColor: string; widthCm: number } | null;
+}
+
+export interface FaceLabelOptions {
+  units: Units;
+  /** The least view scale at which a length is shown inside a room. */
+  minInnerScale: number;
 }
 
 type DoorSpan = Pick<Opening, 'offsetCm' | 'widthCm'>;
@@ -138,7 +142,7 @@ function createFaceLabel(
   { side, room }: Placement,
   doors: readonly DoorSpan[],
   isLocked: boolean,
-  units: Units,
+  { units, minInnerScale }: FaceLabelOptions,
 ): LengthLabel {
   const options = { ...getDimensionOptions(wall, face, side, units), isLocked };
   const dimension = avoidDoors(
@@ -152,16 +156,20 @@ function createFaceLabel(
     wall,
     doors,
   );
-  const roomMinScale = room ? Math.max(MIN_INNER_LABEL_SCALE, MIN_ROOM_WIDTH_PX / room.widthCm) : 0;
+  const roomMinScale = room ? Math.max(minInnerScale, MIN_ROOM_WIDTH_PX / room.widthCm) : 0;
   return toLengthLabel({ ...dimension, minScale: Math.max(dimension.minScale, roomMinScale) }, face);
 }
 
 const getCachedLabel = { left: memoizeByEntity(createFaceLabel), right: memoizeByEntity(createFaceLabel) };
 
 /** A quick necessary condition for a label of the wall to show at `scale`. */
-export function canWallHoldLabel({ left, right }: WallGeometry, scale: number): boolean {
+export function canWallHoldLabel(
+  { left, right }: WallGeometry,
+  scale: number,
+  minInnerScale: number,
+): boolean {
   const isPartition = left.roomId !== null && right.roomId !== null;
-  if (isPartition && scale < MIN_INNER_LABEL_SCALE) return false;
+  if (isPartition && scale < minInnerScale) return false;
   return Math.max(left.clearLengthCm, right.clearLengthCm) * scale >= MIN_LABEL_WIDTH_PX;
 }
 
@@ -169,7 +177,7 @@ export function canWallHoldLabel({ left, right }: WallGeometry, scale: number): 
 export function getFaceLabels(
   plan: Plan,
   wall: Wall,
-  units: Units,
+  options: FaceLabelOptions,
   skippedIds: ReadonlySet<string>,
 ): LengthLabel[] {
   return getMeasuredFaces(plan, wall.id)
@@ -179,7 +187,14 @@ export function getFaceLabels(
     .map((face) => {
       const placement = getPlacement(plan, face);
       const doors = getDoorSpans(plan, face, placement.side);
-      const label = getCachedLabel[face.side](wall, face, placement, doors, isFaceLocked(plan, face), units);
+      const label = getCachedLabel[face.side](
+        wall,
+        face,
+        placement,
+        doors,
+        isFaceLocked(plan, face),
+        options,
+      );
       // Inside a room its width bounds the scale. Outside, any wall of the plan can be in the way.
       const clearanceScale = placement.room ? 0 : getWallClearanceScale(plan, wall.id, label);
       return clearanceScale > label.minScale ? { ...label, minScale: clearanceScale } : label;

@@ -9,7 +9,7 @@ import { MAX_SCALE } from '../viewTransform';
 import { getClearanceLabels } from './clearanceLabels';
 import { resolveCollisions } from './collision';
 import { getDistanceLabels } from './distanceLabels';
-import { canWallHoldLabel, getFaceLabels, getSelectedFaceLabels } from './faceLabels';
+import { canWallHoldLabel, getFaceLabels, getSelectedFaceLabels, type FaceLabelOptions } from './faceLabels';
 import { canRoomHoldLabel, getRoomLabel } from './roomLabels';
 import type { Label } from './types';
 
@@ -19,7 +19,12 @@ export interface LabelLayoutOptions {
   hiddenIds?: readonly string[];
   /** Limits the labels to those that can show in this region. Without one the whole plan is labelled. */
   region?: DetailRegion | null;
+  /** The least view scale at which a length is shown inside a room. */
+  minInnerScale?: number;
 }
+
+/** On screen, partitions are measured only in a close view, which keeps the view of a whole home calm. */
+const DEFAULT_MIN_INNER_SCALE = 0.68;
 
 export const MAX_REGION_LABEL_COUNT = 140;
 
@@ -39,7 +44,7 @@ function getSelectionLabels(plan: Plan, selection: Selection | null, units: Unit
 /** The labels of every room and wall that is in `region`, is not skipped and is large enough on screen. */
 function getEntityLabels(
   plan: Plan,
-  units: Units,
+  options: FaceLabelOptions,
   skippedIds: Set<string>,
   region?: DetailRegion | null,
 ): Label[] {
@@ -49,12 +54,13 @@ function getEntityLabels(
   rooms.forEach((geometry, roomId) => {
     if (skippedIds.has(roomId) || !canRoomHoldLabel(geometry, maxScale)) return;
     if (region && !doBoundsIntersect(region.bounds, getFloorBounds(geometry))) return;
-    labels.push(getRoomLabel(plan, plan.rooms[roomId], geometry, units));
+    labels.push(getRoomLabel(plan, plan.rooms[roomId], geometry, options.units));
   });
   for (const wall of region ? findWallsInBounds(plan, region.bounds) : Object.values(plan.walls)) {
     const geometry = walls.get(wall.id);
-    if (skippedIds.has(wall.id) || !geometry || !canWallHoldLabel(geometry, maxScale)) continue;
-    labels.push(...getFaceLabels(plan, wall, units, skippedIds));
+    if (skippedIds.has(wall.id) || !geometry || !canWallHoldLabel(geometry, maxScale, options.minInnerScale))
+      continue;
+    labels.push(...getFaceLabels(plan, wall, options, skippedIds));
   }
   return labels.filter((label) => label.minScale <= maxScale);
 }
@@ -77,7 +83,13 @@ function compareByPriority(a: Label, b: Label): number {
 /** The labels of a repaired plan, each with the least view scale at which it fits and overlaps no other. */
 export function layoutLabels(
   plan: Plan,
-  { units, selection = null, hiddenIds = [], region }: LabelLayoutOptions,
+  {
+    units,
+    selection = null,
+    hiddenIds = [],
+    region,
+    minInnerScale = DEFAULT_MIN_INNER_SCALE,
+  }: LabelLayoutOptions,
 ): Label[] {
   const selectionLabels = getSelectionLabels(plan, selection, units);
   const selectionKeys = selectionLabels.map((label) => label.key);
@@ -87,7 +99,7 @@ export function layoutLabels(
     skippedIds.add(plan.openings[selection.openingId].wallId);
   }
 
-  const candidates = getEntityLabels(plan, units, skippedIds, region).filter(
+  const candidates = getEntityLabels(plan, { units, minInnerScale }, skippedIds, region).filter(
     (label) => !selectionKeys.includes(label.key),
   );
   const labels = region ? keepNearestLabels(candidates, region.bounds) : candidates;

@@ -1,4 +1,4 @@
-import { getStrokeOpacity, type StrokeShape } from '@/domain/drawing';
+import { getStrokeOpacity, type StrokeShape } from './shape';
 
 export type StrokeStyle = Pick<StrokeShape, 'widthPx' | 'dashPx' | 'opacity' | 'minScale'>;
 
