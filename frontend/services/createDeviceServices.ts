@@ -11,6 +11,7 @@ import { deviceMotion } from './ar/deviceMotion';
 import { disconnectedBilling } from './billing';
 import { deviceCapture } from './capture';
 import { deviceFileCache } from './fileCache';
+import { openWebSocket } from './live/socket';
 import { deviceSharing } from './sharing';
 import { createSocialSignIn } from './socialSignIn';
 import type { Services } from './types';
@@ -21,6 +22,7 @@ export function createDeviceServices(apiUrl: string): Services {
 
   return {
     apiUrl,
+    openSocket: openWebSocket,
     keyValueStorage: AsyncStorage,
     secureStorage: {
       getItem: SecureStore.getItemAsync,

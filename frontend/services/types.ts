@@ -5,6 +5,7 @@ import type { Units } from '@/types/plan';
 import type { Camera, Motion } from './ar/types';
 import type { Billing } from './billing';
 import type { Capture } from './capture';
+import type { OpenSocket } from './live/socket';
 import type { Sharing } from './sharing';
 import type { SocialSignIn } from './socialSignIn';
 
@@ -54,6 +55,7 @@ export interface Services {
   apiUrl: string;
   /** Replaces axios's network transport. Absent on a device. */
   httpAdapter?: AxiosAdapter;
+  openSocket: OpenSocket;
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   fileCache: FileCache;

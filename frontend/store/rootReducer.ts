@@ -7,6 +7,7 @@ import { editorReducer } from './editor';
 import { plansReducer } from './plans/plansSlice';
 import { preferencesReducer } from './preferences';
 import { sessionReducer } from './session';
+import { sharingReducer } from './sharing/sharingSlice';
 import { syncReducer } from './sync/syncSlice';
 
 export const rootReducer = combineReducers({
@@ -17,5 +18,6 @@ export const rootReducer = combineReducers({
   plans: plansReducer,
   preferences: preferencesReducer,
   session: sessionReducer,
+  sharing: sharingReducer,
   sync: syncReducer,
 });

@@ -46,6 +46,7 @@ export function createFlag(initialValue: boolean, { reportsInitialValue = false 
 export function createMemoryServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: 'http://localhost',
+    openSocket: () => ({ send: () => undefined, close: () => undefined }),
     keyValueStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     fileCache: createMemoryFileCache(),
