@@ -19,13 +19,25 @@ from roomwright.catalog.router import router as catalog_router
 from roomwright.database import create_database_engine
 from roomwright.error_handlers import add_error_handlers
 from roomwright.errors import ErrorResponse
+from roomwright.log_redaction import install_log_redaction
+from roomwright.plans.events import PlanEventBus
 from roomwright.plans.router import router as plans_router
 from roomwright.rate_limits import RateLimiter
-from roomwright.redis_client import create_redis_client
+from roomwright.redis_client import create_async_redis_client, create_redis_client
 from roomwright.services import Services
 from roomwright.settings import Settings
+from roomwright.sharing.live.schemas import create_message_schemas
+from roomwright.sharing.router import router as sharing_router
 
-ROUTERS = (health.router, accounts_router, plans_router, billing_router, catalog_router, ar_router)
+ROUTERS = (
+    health.router,
+    accounts_router,
+    plans_router,
+    sharing_router,
+    billing_router,
+    catalog_router,
+    ar_router,
+)
 
 
 @asynccontextmanager
@@ -39,6 +51,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.catalog_assets.close()
     app.state.engine.dispose()
     app.state.redis.close()
+    await app.state.async_redis.aclose()
 
 
 def create_api() -> FastAPI:
@@ -60,11 +73,14 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
+    install_log_redaction()
     app = create_api()
     app.state.settings = settings
     app.state.services = services
     app.state.engine = create_database_engine(settings.database_url)
     app.state.redis = create_redis_client(settings.redis_url)
+    app.state.async_redis = create_async_redis_client(settings.redis_url)
+    app.state.plan_event_bus = PlanEventBus(app.state.async_redis, settings.redis_key_prefix)
     app.state.catalog_assets = CatalogAssets(services.media_storage, settings.asset_process_count)
     app.state.rate_limiter = RateLimiter(app.state.redis, settings.redis_key_prefix)
     return app
@@ -72,6 +88,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
 def create_openapi_document() -> dict[str, Any]:
     document = create_api().openapi()
+    components = document["components"]
+    components["schemas"] = dict(sorted((create_message_schemas() | components["schemas"]).items()))
     document["info"]["x-limits"] = {
         to_camel(name.lower()): value for name, value in vars(limits).items() if name.isupper()
     }

@@ -28,6 +28,7 @@ from roomwright.main import create_production_app, create_production_worker
 from roomwright.media.s3 import S3MediaStorage, S3Settings
 from roomwright.media.storage import MediaStorage, MediaStorageError
 from roomwright.settings import DatabaseSettings, InvalidSettingsError, load_settings
+from roomwright.sharing.live.schemas import MAX_CLIENT_MESSAGE_BYTES
 
 cli = typer.Typer(
     help="Operate a Roomwright server.",
@@ -86,7 +87,13 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
     with report_invalid_settings():
         create_production_app()
     uvicorn.run(
-        "roomwright.main:create_production_app", factory=True, host=host, port=port, workers=workers
+        "roomwright.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        ws_max_size=MAX_CLIENT_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
     )
 
 
