@@ -12,6 +12,7 @@ from pydantic.alias_generators import to_camel
 
 from roomwright import health, limits
 from roomwright.accounts.router import router as accounts_router
+from roomwright.ai.router import router as jobs_router
 from roomwright.ar.router import router as ar_router
 from roomwright.billing.router import router as billing_router
 from roomwright.catalog.assets.service import CatalogAssets
@@ -20,6 +21,7 @@ from roomwright.database import create_database_engine
 from roomwright.error_handlers import add_error_handlers
 from roomwright.errors import ErrorResponse
 from roomwright.log_redaction import install_log_redaction
+from roomwright.media.router import router as media_router
 from roomwright.plans.events import PlanEventBus
 from roomwright.plans.router import router as plans_router
 from roomwright.rate_limits import RateLimiter
@@ -35,6 +37,8 @@ ROUTERS = (
     plans_router,
     sharing_router,
     billing_router,
+    media_router,
+    jobs_router,
     catalog_router,
     ar_router,
 )

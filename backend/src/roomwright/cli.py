@@ -29,6 +29,7 @@ from roomwright.media.s3 import S3MediaStorage, S3Settings
 from roomwright.media.storage import MediaStorage, MediaStorageError
 from roomwright.settings import DatabaseSettings, InvalidSettingsError, load_settings
 from roomwright.sharing.live.schemas import MAX_CLIENT_MESSAGE_BYTES
+from roomwright.worker import WorkerQueue, consume_queue
 
 cli = typer.Typer(
     help="Operate a Roomwright server.",
@@ -98,11 +99,14 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
 
 
 @cli.command()
-def run_worker(concurrency: int = 2) -> None:
-    """Run the maintenance tasks and their scheduler."""
+def run_worker(
+    queue: Annotated[WorkerQueue, typer.Option()],
+    concurrency: Annotated[int, typer.Option(min=1)] = 2,
+) -> None:
+    """Run the tasks of one queue. The maintenance worker also runs the scheduler."""
     with report_invalid_settings():
         worker = create_production_worker()
-    worker.worker_main(["worker", "--beat", f"--concurrency={concurrency}", "--loglevel=INFO"])
+    consume_queue(worker, queue, concurrency, log_level="INFO")
 
 
 @cli.command()

@@ -40,6 +40,18 @@ class ErrorCode(StrEnum):
 
     PRODUCT_LOCKED = "product_locked"
 
+    MEDIA_NOT_FOUND = "media_not_found"
+    UPLOAD_MISSING = "upload_missing"
+    FILE_TOO_LARGE = "file_too_large"
+    NOT_AN_IMAGE = "not_an_image"
+    IMAGE_DAMAGED = "image_damaged"
+    IMAGE_TOO_MANY_PIXELS = "image_too_many_pixels"
+
+    JOB_NOT_FOUND = "job_not_found"
+    JOB_ID_TAKEN = "job_id_taken"
+    TOO_MANY_JOBS = "too_many_jobs"
+    QUEUE_FULL = "queue_full"
+
     INVALID_RECEIPT = "invalid_receipt"
     RECEIPT_ACCOUNT_MISMATCH = "receipt_account_mismatch"
     PURCHASE_PENDING = "purchase_pending"
@@ -76,6 +88,16 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.LINK_LIMIT_REACHED: HTTPStatus.CONFLICT,
     ErrorCode.ROLE_REQUIRED: HTTPStatus.FORBIDDEN,
     ErrorCode.PRODUCT_LOCKED: HTTPStatus.PAYMENT_REQUIRED,
+    ErrorCode.MEDIA_NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.UPLOAD_MISSING: HTTPStatus.CONFLICT,
+    ErrorCode.FILE_TOO_LARGE: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.NOT_AN_IMAGE: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.IMAGE_DAMAGED: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.IMAGE_TOO_MANY_PIXELS: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.JOB_NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.JOB_ID_TAKEN: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.TOO_MANY_JOBS: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.QUEUE_FULL: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.INVALID_RECEIPT: HTTPStatus.BAD_REQUEST,
     ErrorCode.RECEIPT_ACCOUNT_MISMATCH: HTTPStatus.CONFLICT,
     ErrorCode.PURCHASE_PENDING: HTTPStatus.CONFLICT,

@@ -61,6 +61,10 @@ class Settings(DatabaseSettings):
     # Each Play receipt costs a request from the app's Play Developer API quota.
     play_receipt_limit_per_account: RateLimit = "60/hour"
     ar_link_limit_per_account: RateLimit = "120/hour"
+    # Photos and plan pictures are counted separately.
+    upload_limit_per_account: RateLimit = "120/hour"
+    upload_limit_per_address: RateLimit = "1200/hour"
+    job_limit_per_account: RateLimit = "120/hour"
     link_lookup_limit_per_address: RateLimit = "120/minute"
     live_connection_limit_per_address: RateLimit = "300/minute"
 
@@ -70,6 +74,14 @@ class Settings(DatabaseSettings):
     apple_app_id: str | None = None
     android_app_id: str = "app.roomwright"
     android_certificate_fingerprints: list[str] = Field(default_factory=list)
+
+    job_timeout_seconds: float = Field(default=180, gt=0, le=600)
+    job_sweep_interval_seconds: float = Field(default=5, gt=0)
+    # Unfinished jobs past which a new one is refused: what the workers finish within the timeout.
+    photo_queue_capacity: int = Field(default=16, ge=1)
+    render_queue_capacity: int = Field(default=6, ge=1)
+    # Unfinished jobs of one account in one queue.
+    job_capacity_per_account: int = Field(default=3, ge=1)
 
     # Worker processes of each API process, for models and again for thumbnails.
     asset_process_count: int = Field(default=2, ge=1)

@@ -5,6 +5,8 @@ from sqlmodel import SQLModel
 import roomwright.accounts.models
 import roomwright.billing.models
 import roomwright.catalog.models
+import roomwright.jobs.models
+import roomwright.media.models
 import roomwright.plans.models  # noqa: F401
 
 metadata = SQLModel.metadata
