@@ -34,20 +34,27 @@ def create_dev_settings(database_url: str) -> Settings:
         registration_limit_per_address=HIGH_RATE_LIMIT,
         password_reset_limit_per_account=HIGH_RATE_LIMIT,
         password_reset_limit_per_address=HIGH_RATE_LIMIT,
+        link_lookup_limit_per_address=HIGH_RATE_LIMIT,
+        live_connection_limit_per_address=HIGH_RATE_LIMIT,
+        upload_limit_per_account=HIGH_RATE_LIMIT,
+        upload_limit_per_address=HIGH_RATE_LIMIT,
+        job_limit_per_account=HIGH_RATE_LIMIT,
     )
 
 
 def create_dev_app() -> FastAPI:
     settings = create_dev_settings(get_database_url())
     social_provider = LocalSocialProvider()
+    media_storage = DirectoryMediaStorage(get_media_directory(), settings)
     services = Services(
         app_store_verifier=FakeAppStoreVerifier(),
         social_providers=social_provider.create_providers(),
         mailer=OutboxMailer(),
-        media_storage=DirectoryMediaStorage(get_media_directory()),
+        media_storage=media_storage,
     )
     app = create_app(settings, services)
     app.include_router(social_provider.create_router())
+    app.include_router(media_storage.create_router())
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

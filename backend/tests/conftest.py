@@ -66,8 +66,8 @@ def settings(engine, database_url):
 
 
 @pytest.fixture
-def media_storage(tmp_path):
-    return DirectoryMediaStorage(tmp_path / "media")
+def media_storage(tmp_path, settings):
+    return DirectoryMediaStorage(tmp_path / "media", settings)
 
 
 @pytest.fixture

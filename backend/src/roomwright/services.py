@@ -1,10 +1,12 @@
 """The outside dependencies that an entry point passes to `create_app` and `create_worker`."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from roomwright.accounts.social.providers import SocialProvider, SocialProviderName
 from roomwright.billing.verification import AppStoreVerifier, PlayVerifier
+from roomwright.jobs.handler import JobProcessor
+from roomwright.jobs.schemas import JobKind
 from roomwright.mail.mailer import Mailer
 from roomwright.media.storage import MediaStorage
 
@@ -18,3 +20,5 @@ class Services:
     social_providers: Mapping[SocialProviderName, SocialProvider]
     mailer: Mailer
     media_storage: MediaStorage
+    # Used only by workers.
+    job_processors: Mapping[JobKind, JobProcessor] = field(default_factory=dict)

@@ -1,25 +1,40 @@
-"""Scheduled maintenance. Every task is idempotent, and no request relies on one having run."""
+"""The Celery worker: AI jobs and scheduled maintenance.
+
+Every task is idempotent, and no request relies on a maintenance task having run.
+"""
 
 import logging
 from collections.abc import Callable
 from datetime import timedelta
+from enum import StrEnum
+from uuid import UUID
 
 from celery import Celery
 from celery.schedules import crontab
 from sqlmodel import Session
 
 from roomwright.accounts.cleanup import purge_expired_tokens
+from roomwright.ai.kinds import HANDLERS
 from roomwright.billing.credits import list_users_with_period_change, settle_credits
 from roomwright.billing.play_sync import revoke_voided_purchases, verify_due_purchases
 from roomwright.database import create_database_engine, create_session
+from roomwright.jobs.broker import RUN_JOB_TASK, create_celery
+from roomwright.jobs.runner import JobRunner
+from roomwright.jobs.schemas import JobQueue
+from roomwright.jobs.service import acknowledge_claimed_jobs
+from roomwright.media.purge import purge_media
 from roomwright.plans.service import purge_deleted_plans
-from roomwright.redis_client import REDIS_TIMEOUT_SECONDS
 from roomwright.services import Services
 from roomwright.settings import Settings
 
-MAINTENANCE_QUEUE = "maintenance"
 TASK_TIME_LIMIT_SECONDS = 600
 SETTLEMENT_LOOKBACK = timedelta(hours=3)
+
+
+class WorkerQueue(StrEnum):
+    PHOTO = JobQueue.PHOTO.value
+    RENDER = JobQueue.RENDER.value
+    MAINTENANCE = "maintenance"
 
 
 def settle_recent_periods(session: Session) -> None:
@@ -29,16 +44,14 @@ def settle_recent_periods(session: Session) -> None:
 
 
 def create_worker(settings: Settings, services: Services) -> Celery:
-    worker = Celery("roomwright", broker=settings.redis_url, set_as_current=False)
+    worker = create_celery(settings)
     worker.conf.update(
-        broker_transport_options={
-            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        },
-        task_default_queue=MAINTENANCE_QUEUE,
-        task_ignore_result=True,
-        task_publish_retry=False,
+        task_default_queue=WorkerQueue.MAINTENANCE.value,
+        # A process takes a message only when it is free, so no job waits behind a long one.
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        broker_connection_max_retries=None,
+        worker_enable_remote_control=False,
         task_time_limit=TASK_TIME_LIMIT_SECONDS,
         # A crontab needs no stored state, so the scheduler keeps no file.
         beat_scheduler="celery.beat:Scheduler",
@@ -48,6 +61,11 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     logging.getLogger("httpx2").setLevel(logging.WARNING)
     # The engine connects on first use, which is after the pool has forked.
     engine = create_database_engine(settings.database_url)
+    runner = JobRunner(engine=engine, settings=settings, services=services, handlers=HANDLERS)
+
+    @worker.task(name=RUN_JOB_TASK, shared=False)
+    def run_job(job_id: str) -> None:
+        runner.run_job(UUID(job_id))
 
     def schedule_task(name: str, schedule: crontab, run_task: Callable[[Session], None]) -> None:
         @worker.task(name=name, shared=False)
@@ -59,6 +77,12 @@ def create_worker(settings: Settings, services: Services) -> Celery:
         worker.conf.beat_schedule[name] = {"task": name, "schedule": schedule}
 
     schedule_task("purge_expired_tokens", crontab(minute="0", hour="3"), purge_expired_tokens)
+    schedule_task("acknowledge_claimed_jobs", crontab(minute="5"), acknowledge_claimed_jobs)
+    schedule_task(
+        "purge_media",
+        crontab(minute="*/10"),
+        lambda session: purge_media(session, services.media_storage),
+    )
     schedule_task("purge_deleted_plans", crontab(minute="10"), purge_deleted_plans)
     schedule_task("settle_recent_periods", crontab(minute="20"), settle_recent_periods)
     if play_verifier := services.play_verifier:
@@ -73,3 +97,21 @@ def create_worker(settings: Settings, services: Services) -> Celery:
             lambda session: revoke_voided_purchases(session, play_verifier),
         )
     return worker
+
+
+def consume_queue(worker: Celery, queue: WorkerQueue, concurrency: int, log_level: str) -> None:
+    """Run until a signal stops the worker. The maintenance worker also runs the scheduler."""
+    worker.worker_main(
+        [
+            "--quiet",
+            "worker",
+            f"--queues={queue}",
+            f"--hostname={queue}@%h",
+            f"--concurrency={concurrency}",
+            f"--loglevel={log_level}",
+            "--without-gossip",
+            "--without-mingle",
+            "--without-heartbeat",
+            *(["--beat"] if queue is WorkerQueue.MAINTENANCE else []),
+        ]
+    )

@@ -108,7 +108,7 @@ def test_apple_name_and_string_boolean_are_understood(client, provider):
     assert response.json()["user"]["displayName"] == "Ada Lovelace"
 
 
-@pytest.mark.parametrize(("name", "expected"), [(None, "google"), ("x" * 100, "x" * 60)])
+@pytest.mark.parametrize(("name", "expected"), [(None, "Roomwright user"), ("x" * 100, "x" * 60)])
 def test_display_name_is_always_valid(client, provider, name, expected):
     response = exchange_grant(client, create_grant(provider, name=name))
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import timedelta
 
 import boto3
 from botocore.config import Config
@@ -65,6 +66,18 @@ class S3MediaStorage:
             self._client.head_object(Bucket=self._bucket, Key=key)
             return True
         return False
+
+    def delete_object(self, key: str) -> None:
+        with _translate_errors():
+            self._client.delete_object(Bucket=self._bucket, Key=key)
+
+    def create_upload_url(self, key: str, byte_count: int, lifetime: timedelta) -> str:
+        # `ContentLength` becomes a signed header, so the store refuses any other size.
+        return self._client.generate_presigned_url(
+            "put_object",
+            Params={"Bucket": self._bucket, "Key": key, "ContentLength": byte_count},
+            ExpiresIn=int(lifetime.total_seconds()),
+        )
 
 
 @contextmanager

@@ -6,6 +6,9 @@ from roomwright.accounts.social.schemas import IdentityClaims, SocialSignInReque
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.limits import MAX_DISPLAY_NAME_LENGTH
 
+# Collaborators see the name, so it is not derived from the e-mail address.
+DEFAULT_DISPLAY_NAME = "Roomwright user"
+
 
 def find_or_create_user(
     session: Session, request: SocialSignInRequest, claims: IdentityClaims
@@ -24,7 +27,7 @@ def find_or_create_user(
         return user
     if claims.email is None or not claims.email_verified:
         raise ApiError(ErrorCode.INVALID_SOCIAL_TOKEN, "idToken has no verified email.")
-    name = (claims.name or request.display_name or "").strip() or claims.email.partition("@")[0]
+    name = (claims.name or request.display_name or "").strip() or DEFAULT_DISPLAY_NAME
     user = create_user(
         session,
         email=claims.email,

@@ -1,0 +1,1 @@
+"""Joins the kinds of AI job into one API."""

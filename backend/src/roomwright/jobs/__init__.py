@@ -1,0 +1,1 @@
+"""The life cycle of AI jobs, independent of their kinds."""
