@@ -1,1 +1,3 @@
+export { EditedPlanPictures } from './EditedPlanPictures';
 export { ExportSection } from './ExportSection';
+export { PlanPictureUpload } from './PlanPictureUpload';
