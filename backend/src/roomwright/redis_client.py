@@ -1,3 +1,5 @@
+import redis.asyncio
+import redis.asyncio.retry
 from redis import Redis
 from redis.backoff import NoBackoff
 from redis.retry import Retry
@@ -12,4 +14,14 @@ def create_redis_client(redis_url: str) -> Redis:
         socket_timeout=REDIS_TIMEOUT_SECONDS,
         socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
         retry=Retry(NoBackoff(), retries=1),
+    )
+
+
+def create_async_redis_client(redis_url: str) -> redis.asyncio.Redis:
+    """Return the equivalent of `create_redis_client` for the event loop."""
+    return redis.asyncio.Redis.from_url(
+        redis_url,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        retry=redis.asyncio.retry.Retry(NoBackoff(), retries=1),
     )

@@ -1,6 +1,6 @@
 """Reads and writes the entity and tombstone rows of a plan."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -25,6 +25,7 @@ from sqlmodel import Session, SQLModel
 from roomwright.plans.batch import BatchEffect, StoredContent
 from roomwright.plans.entities import Entity, Opening, PlacedItem, Room, Wall, filter_by_type
 from roomwright.plans.models import ItemRow, OpeningRow, RoomRow, TombstoneRow, WallRow
+from roomwright.plans.schemas import PlanChanges, PlanEditor
 
 # Content is accessed through tables rather than ORM objects: a plan has thousands of rows.
 TOMBSTONE_TABLE = SQLModel.metadata.tables[TombstoneRow.__tablename__]
@@ -64,8 +65,30 @@ def load_content_by_id(session: Session, plan_id: UUID, ids: Collection[str]) ->
     return _load_content(session, CONTENT_BY_ID_QUERY, {"plan_id": plan_id, "ids": list(ids)})
 
 
-def load_content_since(session: Session, plan_id: UUID, version: int) -> StoredContent:
-    return _load_content(session, CONTENT_SINCE_QUERY, {"plan_id": plan_id, "version": version})
+def create_plan_changes(
+    entities: Collection[Entity], deleted_ids: Iterable[str], editors: list[PlanEditor]
+) -> PlanChanges:
+    return PlanChanges(
+        walls=filter_by_type(entities, Wall),
+        openings=filter_by_type(entities, Opening),
+        rooms=filter_by_type(entities, Room),
+        items=filter_by_type(entities, PlacedItem),
+        deleted_ids=sorted(deleted_ids),
+        editors=editors,
+    )
+
+
+def load_plan_changes(
+    session: Session,
+    plan_id: UUID,
+    version: int,
+    editors: list[PlanEditor],
+    *,
+    include_tombstones: bool,
+) -> PlanChanges:
+    changed = _load_content(session, CONTENT_SINCE_QUERY, {"plan_id": plan_id, "version": version})
+    deleted_ids = changed.tombstone_ids if include_tombstones else ()
+    return create_plan_changes(changed.entities.values(), deleted_ids, editors)
 
 
 def write_batch_effect(session: Session, plan_id: UUID, version: int, effect: BatchEffect) -> None:

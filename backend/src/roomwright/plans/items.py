@@ -5,14 +5,13 @@ from collections.abc import Iterable
 from sqlmodel import Session
 
 from roomwright import limits
-from roomwright.billing.entitlements import get_tier
-from roomwright.billing.tiers import CAPABILITIES_BY_TIER
 from roomwright.catalog.products import load_products
 from roomwright.catalog.schemas import Product, ProductVariant
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.plans.batch import BatchEffect
 from roomwright.plans.entities import Entity, PlacedItem, filter_by_type
 from roomwright.plans.models import Plan
+from roomwright.plans.summaries import load_owner_capabilities
 
 SIZE_FIELDS = ("width_cm", "depth_cm", "height_cm")
 PRODUCT_FIELDS = ("product_id", "variant", *SIZE_FIELDS)
@@ -76,7 +75,7 @@ def _unlock_products(session: Session, plan: Plan, products: Iterable[Product]) 
     new_ids = sorted(paid_ids.difference(plan.unlocked_product_ids))
     if not new_ids:
         return
-    if not CAPABILITIES_BY_TIER[get_tier(session, plan.owner_id)].has_full_catalog:
+    if not load_owner_capabilities(session, plan).has_full_catalog:
         raise ApiError(
             ErrorCode.PRODUCT_LOCKED,
             f"Product {new_ids[0]} is outside the catalogue of the plan owner's tier.",

@@ -1,8 +1,8 @@
 """Tables of plans and their content."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, String
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -18,6 +18,7 @@ from roomwright.plans.entities import (
     WallKind,
     WallSide,
 )
+from roomwright.plans.schemas import LinkMode
 
 
 class Plan(SQLModel, table=True):
@@ -27,6 +28,15 @@ class Plan(SQLModel, table=True):
     owner_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     name: str
     version: int
+    # Increases when the name, the deletion state or someone's access changes. A live connection
+    # that has not seen the current value is authorized again before it receives anything.
+    metadata_version: int = 0
+    last_editor_id: UUID | None = Field(
+        default=None, foreign_key="users.id", ondelete="SET NULL", index=True
+    )
+    thumbnail_key: str | None = None
+    # Reported by the app with the picture, since the server computes no geometry.
+    floor_area_cm2: float | None = None
     # The plan that this one is a copy of, which identifies a repeated duplicate request.
     source_plan_id: UUID | None = None
     # Counters, so that a save checks the limits without reading the content.
@@ -51,9 +61,33 @@ class PlanWriter(SQLModel, table=True):
 
     plan_id: UUID = Field(foreign_key="plans.id", ondelete="CASCADE", primary_key=True)
     device_id: UUID = Field(primary_key=True)
-    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    # The row outlives a collaborator's account, since conflict detection depends on it.
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
     last_applied_sequence_number: int = Field(default=0, sa_type=BigInteger)
     last_written_version: int = 0
+
+
+class ShareLink(SQLModel, table=True):
+    """A revoked link keeps its row, which distinguishes it from an unknown one."""
+
+    __tablename__ = "share_links"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    token: str = Field(unique=True, repr=False)
+    plan_id: UUID = Field(foreign_key="plans.id", ondelete="CASCADE", index=True)
+    mode: LinkMode = Field(sa_type=create_enum_type(LinkMode))
+    created_at: datetime = Field(default_factory=lambda: datetime.now(UTC))
+    last_edit_at: datetime | None = None
+    revoked_at: datetime | None = None
+
+
+class LinkMember(SQLModel, table=True):
+    """A user who joined through an edit link, and can edit its plan while the link is active."""
+
+    __tablename__ = "link_members"
+
+    link_id: UUID = Field(foreign_key="share_links.id", ondelete="CASCADE", primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True, index=True)
 
 
 class ContentRow(SQLModel):

@@ -7,8 +7,9 @@ from fastapi import APIRouter, Depends, Query
 from roomwright.accounts.dependencies import CurrentUser
 from roomwright.billing.dependencies import CurrentCapabilities
 from roomwright.dependencies import DatabaseSession
-from roomwright.plans import service, sync
+from roomwright.plans import service, summaries, sync
 from roomwright.plans.access import Caller
+from roomwright.plans.events import AppPlanNotifier, PlanOutdated
 from roomwright.plans.schemas import (
     MAX_VERSION,
     DuplicatePlanRequest,
@@ -33,10 +34,14 @@ CurrentCaller = Annotated[Caller, Depends(get_caller)]
 def list_plans(
     session: DatabaseSession, caller: CurrentCaller, deleted: bool = False
 ) -> list[PlanSummary]:
-    """List the live plans, last edited first, or the restorable ones, last deleted first."""
+    """List the caller's live plans and then the joined ones, each last edited first.
+
+    With `deleted`, list the restorable plans instead, last deleted first.
+    """
     if deleted:
-        return service.list_deleted_plans(session, caller)
-    return service.list_live_plans(session, caller)
+        return summaries.list_deleted_plans(session, caller)
+    own_plans = summaries.list_live_plans(session, caller)
+    return own_plans + summaries.list_joined_plans(session, caller.user_id)
 
 
 @router.get("/{plan_id}")
@@ -53,16 +58,28 @@ def get_plan(
 
 @router.put("/{plan_id}", responses={HTTPStatus.CONFLICT.value: {"model": VersionConflictResponse}})
 def save_plan(
-    session: DatabaseSession, caller: CurrentCaller, plan_id: UUID, body: SavePlanRequest
+    session: DatabaseSession,
+    caller: CurrentCaller,
+    notifier: AppPlanNotifier,
+    plan_id: UUID,
+    body: SavePlanRequest,
 ) -> PlanSyncResponse:
     """Apply the operations that are new for the device. `baseVersion` 0 creates the plan."""
-    return sync.save_plan(session, caller, plan_id, body)
+    result = sync.save_plan(session, caller, plan_id, body)
+    if result.event is not None:
+        notifier.notify(plan_id, result.event)
+    return result.response
 
 
 @router.patch("/{plan_id}")
 def rename_plan(
-    session: DatabaseSession, caller: CurrentCaller, plan_id: UUID, body: RenamePlanRequest
+    session: DatabaseSession,
+    caller: CurrentCaller,
+    notifier: AppPlanNotifier,
+    plan_id: UUID,
+    body: RenamePlanRequest,
 ) -> PlanSummary:
+    notifier.notify(plan_id, PlanOutdated())
     return service.rename_plan(session, caller, plan_id, body.name)
 
 
@@ -75,11 +92,17 @@ def duplicate_plan(
 
 
 @router.delete("/{plan_id}")
-def delete_plan(session: DatabaseSession, caller: CurrentCaller, plan_id: UUID) -> PlanSummary:
+def delete_plan(
+    session: DatabaseSession, caller: CurrentCaller, notifier: AppPlanNotifier, plan_id: UUID
+) -> PlanSummary:
     """Move the plan to the recently deleted ones."""
+    notifier.notify(plan_id, PlanOutdated())
     return service.delete_plan(session, caller, plan_id)
 
 
 @router.post("/{plan_id}/restore")
-def restore_plan(session: DatabaseSession, caller: CurrentCaller, plan_id: UUID) -> PlanSummary:
+def restore_plan(
+    session: DatabaseSession, caller: CurrentCaller, notifier: AppPlanNotifier, plan_id: UUID
+) -> PlanSummary:
+    notifier.notify(plan_id, PlanOutdated())
     return service.restore_plan(session, caller, plan_id)

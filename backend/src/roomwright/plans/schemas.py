@@ -1,11 +1,13 @@
 """Request and response bodies of the plan routes."""
 
+import re
 from datetime import datetime
+from enum import StrEnum
 from itertools import pairwise
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, field_validator
+from pydantic import AfterValidator, Field, StringConstraints, field_validator
 
 from roomwright import limits
 from roomwright.errors import ErrorResponse
@@ -13,7 +15,17 @@ from roomwright.plans.entities import EntityId, Opening, PlacedItem, Room, Wall
 from roomwright.schemas import MAX_SAFE_INTEGER, SINGLE_LINE_PATTERN, ApiModel
 
 MAX_VERSION = 2**31 - 1
+EMAIL_ADDRESS_PATTERN = re.compile(r"\S+@\S+")
+# Replaces a name that cannot be shown: an e-mail address, or the name of a deleted account.
+ANONYMOUS_NAME = "Someone"
 
+
+def remove_email_addresses(display_name: str) -> str:
+    return EMAIL_ADDRESS_PATTERN.sub("", display_name).strip() or ANONYMOUS_NAME
+
+
+# A display name as other people see it.
+PublicName = Annotated[str, AfterValidator(remove_email_addresses)]
 PlanName = Annotated[
     str,
     StringConstraints(
@@ -23,6 +35,11 @@ PlanName = Annotated[
         pattern=SINGLE_LINE_PATTERN,
     ),
 ]
+
+
+class LinkMode(StrEnum):
+    VIEW = "view"
+    EDIT = "edit"
 
 
 class ChangeSet(ApiModel):
@@ -71,8 +88,25 @@ class DuplicatePlanRequest(ApiModel):
     name: PlanName
 
 
+class ThumbnailRequest(ApiModel):
+    """An uploaded picture of the plan, and the indoor floor area that its web page shows."""
+
+    thumbnail_key: str = Field(max_length=200, pattern=SINGLE_LINE_PATTERN)
+    floor_area_cm2: float = Field(ge=0, le=(2 * limits.MAX_COORDINATE_CM) ** 2)
+
+
+class PlanOwner(ApiModel):
+    """`hasFullCatalog` tells whether the recipient can place any product in the plan."""
+
+    display_name: PublicName
+    has_full_catalog: bool
+
+
 class PlanSummary(ApiModel):
-    """`version` and `updatedAt` change only when the content does."""
+    """`version`, `updatedAt` and `lastEditorName` change only when the content does.
+
+    `sharedBy` is null for the caller's own plan.
+    """
 
     id: UUID
     name: str
@@ -81,10 +115,13 @@ class PlanSummary(ApiModel):
     updated_at: datetime
     deleted_at: datetime | None
     read_only: bool
+    thumbnail_key: str | None
+    last_editor_name: PublicName | None
+    shared_by: PlanOwner | None
 
 
 class PlanEditor(ApiModel):
-    display_name: str
+    display_name: PublicName
     is_caller: bool
 
 

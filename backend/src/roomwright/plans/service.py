@@ -4,51 +4,24 @@ from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import Executable, select
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, col, delete
 
 from roomwright.billing.account_lock import lock_account
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.plans.access import (
-    EDIT_RANK_ORDER,
     Caller,
     check_not_deleted,
     check_plan_limit,
     count_live_plans,
-    create_summary,
-    find_plan,
-    get_retention_cutoff,
-    is_live_plan_of,
-    is_read_only,
-    require_plan,
 )
 from roomwright.plans.content import copy_entities
 from roomwright.plans.models import Plan, PlanWriter
+from roomwright.plans.roles import PlanLock, find_plan, get_retention_cutoff, require_owned_plan
 from roomwright.plans.schemas import DuplicatePlanRequest, PlanSummary
+from roomwright.plans.summaries import summarize_own_plan
 
 INITIAL_VERSION = 1
-# Columns rather than ORM objects, which would take most of the time of a long list.
-SUMMARY_QUERY = select(
-    col(Plan.id),
-    col(Plan.name),
-    col(Plan.version),
-    col(Plan.created_at),
-    col(Plan.updated_at),
-    col(Plan.deleted_at),
-)
-
-
-def list_live_plans(session: Session, caller: Caller) -> list[PlanSummary]:
-    query = SUMMARY_QUERY.where(is_live_plan_of(caller)).order_by(*EDIT_RANK_ORDER)
-    return _load_summaries(session, query, editable_count=caller.plan_limit)
-
-
-def list_deleted_plans(session: Session, caller: Caller) -> list[PlanSummary]:
-    query = SUMMARY_QUERY.where(
-        col(Plan.owner_id) == caller.user_id, col(Plan.deleted_at) > get_retention_cutoff()
-    ).order_by(col(Plan.deleted_at).desc(), col(Plan.id))
-    return _load_summaries(session, query, editable_count=None)
 
 
 def create_plan(session: Session, caller: Caller, plan_id: UUID, name: str) -> Plan:
@@ -60,6 +33,7 @@ def create_plan(session: Session, caller: Caller, plan_id: UUID, name: str) -> P
         owner_id=caller.user_id,
         name=name,
         version=INITIAL_VERSION,
+        last_editor_id=caller.user_id,
         created_at=now,
         updated_at=now,
     )
@@ -68,29 +42,33 @@ def create_plan(session: Session, caller: Caller, plan_id: UUID, name: str) -> P
         session.flush()
     except IntegrityError as error:
         if isinstance(error.orig, UniqueViolation):
-            raise _create_id_taken_error(plan_id) from error
+            raise create_id_taken_error(plan_id) from error
         raise
     return plan
 
 
 def rename_plan(session: Session, caller: Caller, plan_id: UUID, name: str) -> PlanSummary:
-    plan = require_plan(session, caller, plan_id)
+    plan = require_owned_plan(session, plan_id, caller.user_id)
     check_not_deleted(plan)
     plan.name = name
-    return _summarize_plan(session, caller, plan)
+    plan.metadata_version += 1
+    return summarize_own_plan(session, caller, plan)
 
 
 def duplicate_plan(
     session: Session, caller: Caller, source_plan_id: UUID, request: DuplicatePlanRequest
 ) -> PlanSummary:
     lock_account(session, caller.user_id)
-    existing_copy = find_plan(session, caller, request.id)
+    existing_copy = find_plan(session, request.id)
     if existing_copy is not None:
-        if existing_copy.source_plan_id != source_plan_id:
-            raise _create_id_taken_error(request.id)
-        return _summarize_plan(session, caller, existing_copy)
+        if (
+            existing_copy.owner_id != caller.user_id
+            or existing_copy.source_plan_id != source_plan_id
+        ):
+            raise create_id_taken_error(request.id)
+        return summarize_own_plan(session, caller, existing_copy)
 
-    source = require_plan(session, caller, source_plan_id, shared_lock=True)
+    source = require_owned_plan(session, source_plan_id, caller.user_id, PlanLock.SHARED)
     check_not_deleted(source)
     copy = create_plan(session, caller, request.id, request.name)
     copy.source_plan_id = source.id
@@ -110,47 +88,35 @@ def duplicate_plan(
             last_written_version=copy.version,
         )
     )
-    return create_summary(copy, read_only=False)
+    return summarize_own_plan(session, caller, copy)
 
 
 def delete_plan(session: Session, caller: Caller, plan_id: UUID) -> PlanSummary:
     lock_account(session, caller.user_id)
-    plan = require_plan(session, caller, plan_id)
+    plan = require_owned_plan(session, plan_id, caller.user_id)
     if plan.deleted_at is None:
         plan.is_restorable_over_limit = (
             caller.plan_limit is not None and count_live_plans(session, caller) > caller.plan_limit
         )
         plan.deleted_at = datetime.now(UTC)
-    return _summarize_plan(session, caller, plan)
+        plan.metadata_version += 1
+    return summarize_own_plan(session, caller, plan)
 
 
 def restore_plan(session: Session, caller: Caller, plan_id: UUID) -> PlanSummary:
     lock_account(session, caller.user_id)
-    plan = require_plan(session, caller, plan_id)
+    plan = require_owned_plan(session, plan_id, caller.user_id)
     if plan.deleted_at is not None:
         if not plan.is_restorable_over_limit:
             check_plan_limit(session, caller)
         plan.deleted_at = None
-    return _summarize_plan(session, caller, plan)
+        plan.metadata_version += 1
+    return summarize_own_plan(session, caller, plan)
 
 
 def purge_deleted_plans(session: Session) -> None:
     session.exec(delete(Plan).where(col(Plan.deleted_at) <= get_retention_cutoff()))
 
 
-def _load_summaries(
-    session: Session, query: Executable, *, editable_count: int | None
-) -> list[PlanSummary]:
-    rows = session.connection().execute(query).mappings().all()
-    return [
-        PlanSummary(**row, read_only=editable_count is not None and index >= editable_count)
-        for index, row in enumerate(rows)
-    ]
-
-
-def _summarize_plan(session: Session, caller: Caller, plan: Plan) -> PlanSummary:
-    return create_summary(plan, read_only=is_read_only(session, caller, plan))
-
-
-def _create_id_taken_error(plan_id: UUID) -> ApiError:
+def create_id_taken_error(plan_id: UUID) -> ApiError:
     return ApiError(ErrorCode.PLAN_ID_TAKEN, f"The id {plan_id} belongs to another plan.")

@@ -1,0 +1,1 @@
+"""Share links, what they give access to, and the live channel of a plan."""
