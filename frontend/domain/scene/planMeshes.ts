@@ -26,7 +26,7 @@ export function getSideKinds(plan: Plan, { left, right }: WallGeometry): SideKin
   };
 }
 
-function getRoomWalls(plan: Plan, { sides }: RoomGeometry): RoomWall[] {
+export function getRoomWalls(plan: Plan, { sides }: RoomGeometry): RoomWall[] {
   const { walls } = getPlanGeometry(plan);
   return sides.flatMap(({ wallId, side }) => {
     const face = walls.get(wallId)?.[side];
@@ -34,7 +34,7 @@ function getRoomWalls(plan: Plan, { sides }: RoomGeometry): RoomWall[] {
   });
 }
 
-function getRoomHeightCm(room: Room, roomWalls: readonly RoomWall[]): number {
+export function getRoomHeightCm(room: Room, roomWalls: readonly RoomWall[]): number {
   const heightsCm = roomWalls.map(({ wall }) => wall.heightCm);
   if (room.kind === 'solid') return heightsCm.length > 0 ? Math.min(...heightsCm) : 0;
   const tallestCm = Math.max(0, ...heightsCm);
