@@ -1,4 +1,4 @@
-// Starts the dev API and the app's bundler, and stops both when either exits.
+// Starts the dev API, which runs the job workers, and the app's bundler, and stops both when either exits.
 import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
@@ -9,7 +9,10 @@ const API_PORT = 8000;
 const APP_PORT = 8081;
 
 // `--host ADDRESS` serves a phone on the local network. The default is loopback.
-const { host } = parseArgs({ options: { host: { type: 'string' } } }).values;
+// `--processors canned` or `--processors failing` replaces the AI processors with stand-ins.
+const { host, processors } = parseArgs({
+  options: { host: { type: 'string' }, processors: { type: 'string', default: 'real' } },
+}).values;
 const apiUrl = `http://${host ?? 'localhost'}:${API_PORT}`;
 
 console.log(`Browser preview: http://localhost:${APP_PORT}\nAPI: ${apiUrl}`);
@@ -21,7 +24,7 @@ const { result } = concurrently(
       name: 'api',
       prefixColor: 'blue',
       cwd: 'backend',
-      command: `poetry run python -m dev --reload --host ${host ?? '127.0.0.1'} --port ${API_PORT}`,
+      command: `poetry run python -m dev --reload --host ${host ?? '127.0.0.1'} --port ${API_PORT} --processors ${processors}`,
     },
     {
       name: 'app',

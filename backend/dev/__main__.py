@@ -7,6 +7,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from dev.canned_processors import ProcessorMode
 from dev.connectivity import list_connection_errors
 from dev.database import (
     create_database,
@@ -43,8 +44,11 @@ def serve_dev_api(
     reset_database: Annotated[
         bool, typer.Option("--reset-database", help="Drop the database first.")
     ] = False,
+    processors: Annotated[
+        ProcessorMode, typer.Option(help="Replace the AI processors with stand-ins.")
+    ] = ProcessorMode.REAL,
 ) -> None:
-    """Create, migrate and seed the database at DATABASE_URL, then run the API."""
+    """Create, migrate and seed the database at DATABASE_URL, then run the API and its workers."""
     database_url = get_database_url()
     if errors := list_connection_errors(database_url, get_redis_url()):
         typer.echo("\n".join(errors), err=True)
@@ -58,8 +62,9 @@ def serve_dev_api(
     # The reloader builds the app in another process, which inherits only the environment.
     public_host = "localhost" if host in ("127.0.0.1", "0.0.0.0") else host
     os.environ.setdefault("PUBLIC_URL", f"http://{public_host}:{port}")
+    os.environ["PROCESSORS"] = processors
     uvicorn.run(
-        "dev.app:create_dev_app",
+        "dev.workers:create_dev_app_with_workers",
         factory=True,
         host=host,
         port=port,

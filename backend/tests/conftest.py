@@ -1,7 +1,8 @@
 """Fixtures on real PostgreSQL and Redis, with a database and key prefix per test process."""
 
 import socket
-from uuid import uuid4
+from dataclasses import replace
+from uuid import UUID, uuid4
 
 import pytest
 from fastapi.testclient import TestClient
@@ -10,10 +11,13 @@ from dev.database import create_temporary_database, get_redis_url
 from dev.media_directory import DirectoryMediaStorage
 from dev.outbox_mailer import OutboxMailer
 from roomwright.accounts.sessions import start_session
+from roomwright.ai.kinds import HANDLERS
+from roomwright.ai.processors import create_job_processors
 from roomwright.app import create_app
 from roomwright.billing.grants import grant_tier
 from roomwright.billing.tiers import Tier
 from roomwright.database import create_database_engine, create_session
+from roomwright.jobs.runner import JobRunner
 from roomwright.redis_client import create_redis_client
 from roomwright.services import Services
 from roomwright.settings import Settings
@@ -58,6 +62,8 @@ def settings(engine, database_url):
         redis_key_prefix=f"roomwright-test-{uuid4().hex}",
         secret_key="secret-key-for-tests-0123456789abcdef",
         public_url="https://api.example.com",
+        # A sweep at an arbitrary moment would race with the test's own transactions.
+        job_sweep_interval_seconds=10**9,
     )
     yield settings
     with create_redis_client(settings.redis_url) as redis:
@@ -73,13 +79,33 @@ def media_storage(tmp_path, settings):
 @pytest.fixture
 def services(tmp_path, media_storage):
     return Services(
-        social_providers={}, mailer=OutboxMailer(tmp_path / "outbox"), media_storage=media_storage
+        social_providers={},
+        mailer=OutboxMailer(tmp_path / "outbox"),
+        media_storage=media_storage,
+        job_processors=create_job_processors(),
     )
 
 
 @pytest.fixture
-def app(settings, services):
-    return create_app(settings, services)
+def app(settings, services, media_storage):
+    app = create_app(settings, services)
+    app.include_router(media_storage.create_router())
+    return app
+
+
+@pytest.fixture
+def run_job(engine, settings, services):
+    """Return a function that runs a queued job in this process, with `processor` if given."""
+
+    def run(job_id, processor=None):
+        processors = dict.fromkeys(HANDLERS, processor) if processor else services.job_processors
+        job_services = replace(services, job_processors=processors)
+        runner = JobRunner(
+            engine=engine, settings=settings, services=job_services, handlers=HANDLERS
+        )
+        runner.run_job(UUID(str(job_id)))
+
+    return run
 
 
 @pytest.fixture

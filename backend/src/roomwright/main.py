@@ -4,6 +4,7 @@ from celery import Celery
 from fastapi import FastAPI
 
 from roomwright.accounts.social.providers import SocialSettings, create_social_providers
+from roomwright.ai.processors import create_job_processors
 from roomwright.app import create_app
 from roomwright.billing.stores.app_store import create_app_store_verifier
 from roomwright.billing.stores.play import create_play_verifier
@@ -23,6 +24,7 @@ def create_production_services() -> Services:
         social_providers=create_social_providers(load_settings(SocialSettings)),
         mailer=SmtpMailer(load_settings(SmtpSettings)),
         media_storage=S3MediaStorage(load_settings(S3Settings)),
+        job_processors=create_job_processors(),
     )
 
 

@@ -51,7 +51,7 @@ def find_repeated_job(session: Session, user_id: UUID, job_id: UUID, kind: JobKi
     lock_account(session, user_id)
     job = session.get(AiJob, job_id)
     if job is not None and (job.user_id, job.kind) != (user_id, kind):
-        raise _create_id_taken_error(job_id)
+        raise create_id_taken_error(job_id)
     return job
 
 
@@ -81,7 +81,7 @@ def create_job(
     try:
         session.flush()
     except IntegrityError as error:
-        raise _create_id_taken_error(job_id) from error
+        raise create_id_taken_error(job_id) from error
     admission = JobAdmission(session=session, job=job, capabilities=capabilities, settings=settings)
     payload = handler.admit_job(admission, job_input)
     reserve_credit(session, user_id, job_id, CREDIT_REASON_BY_KIND[kind])
@@ -153,5 +153,5 @@ def _check_capacity(session: Session, settings: Settings, job: AiJob) -> None:
         )
 
 
-def _create_id_taken_error(job_id: UUID) -> ApiError:
+def create_id_taken_error(job_id: UUID) -> ApiError:
     return ApiError(ErrorCode.JOB_ID_TAKEN, f"The id {job_id} belongs to another job.")
