@@ -13,6 +13,7 @@ import { IntroScreen } from '@/screens/IntroScreen';
 import { LegalScreen } from '@/screens/LegalScreen';
 import { NewPlanScreen } from '@/screens/NewPlanScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
+import { PhotoToPlanScreen } from '@/screens/PhotoToPlanScreen';
 import { ProductPickerScreen } from '@/screens/ProductPickerScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
@@ -32,6 +33,11 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+          <Stack.Screen
+            name="PhotoToPlan"
+            component={PhotoToPlanScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
           {/* The iOS back swipe would take drawing gestures from the canvas. */}
           <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />

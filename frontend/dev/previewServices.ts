@@ -19,6 +19,8 @@ export function createPreviewServices(deviceServices: Services): Services {
     fileCache: previewFileCache,
     sharing: previewSharing,
     capture: previewCapture,
+    // In a browser the camera and the picker both open a file chooser, and a photo's URI is a blob URL.
+    photos: { ...deviceServices.photos, readPhoto: async (uri) => (await fetch(uri)).arrayBuffer() },
     connectivity: {
       subscribe(listener) {
         const reportState = (): void => listener(navigator.onLine);

@@ -12,9 +12,11 @@ import { disconnectedBilling } from './billing';
 import { deviceCapture } from './capture';
 import { deviceFileCache } from './fileCache';
 import { openWebSocket } from './live/socket';
+import { devicePhotos } from './photos';
 import { deviceSharing } from './sharing';
 import { createSocialSignIn } from './socialSignIn';
 import type { Services } from './types';
+import { uploadBytes } from './uploadBytes';
 
 export function createDeviceServices(apiUrl: string): Services {
   // NetInfo's reachability probe requests a third-party address. The API's own responses serve instead.
@@ -48,6 +50,8 @@ export function createDeviceServices(apiUrl: string): Services {
     linking: { openUrl: (url) => Linking.openURL(url), openSettings: () => Linking.openSettings() },
     sharing: deviceSharing,
     capture: deviceCapture,
+    photos: devicePhotos,
+    uploadBytes,
     billing: disconnectedBilling,
     socialSignIn: createSocialSignIn(apiUrl),
     getLocaleUnits: () => (getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric'),

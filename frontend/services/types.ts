@@ -6,6 +6,7 @@ import type { Camera, Motion } from './ar/types';
 import type { Billing } from './billing';
 import type { Capture } from './capture';
 import type { OpenSocket } from './live/socket';
+import type { Photos } from './photos';
 import type { Sharing } from './sharing';
 import type { SocialSignIn } from './socialSignIn';
 
@@ -70,6 +71,9 @@ export interface Services {
   linking: { openUrl(url: string): Promise<void>; openSettings(): Promise<void> };
   sharing: Sharing;
   capture: Capture;
+  photos: Photos;
+  /** Sends a file to a signed upload target, outside the API client and its credentials. */
+  uploadBytes(url: string, bytes: ArrayBuffer): Promise<void>;
   billing: Billing;
   socialSignIn: SocialSignIn;
   getLocaleUnits(): Units;

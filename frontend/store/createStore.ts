@@ -14,6 +14,8 @@ import type { Services } from '@/services/types';
 import { baseApi } from './api';
 import { startCatalogListeners } from './catalog/catalogListeners';
 import type { ProductCache } from './catalog/productCache';
+import { startJobListeners } from './jobs/jobListeners';
+import { startMediaListeners } from './media/mediaListeners';
 import { rootReducer } from './rootReducer';
 import { startSessionListeners } from './session';
 import type { SyncEngine } from './sync/syncEngine';
@@ -56,6 +58,8 @@ export function createStore(services: Services): AppStore {
   const startAppListening = listeners.startListening.withTypes<RootState, AppDispatch, ThunkExtra>();
   startSessionListeners(startAppListening);
   startCatalogListeners(startAppListening);
+  startJobListeners(startAppListening);
+  startMediaListeners(startAppListening);
   startSyncListeners(startAppListening);
   return store;
 }

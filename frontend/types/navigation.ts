@@ -31,6 +31,8 @@ export type RootStackParamList = {
   ResetPassword: { token: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewPlan: undefined;
+  /** With a `jobId` it shows that job in place of the first step. */
+  PhotoToPlan: { jobId: string } | undefined;
   RecentlyDeleted: undefined;
   Editor: { planId: string; pickedProduct?: PickedProduct };
   Scene: { planId: string; pickedProduct?: PickedProduct };

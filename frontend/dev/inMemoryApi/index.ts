@@ -3,12 +3,14 @@ import type { BillingOffers, BillingStatus, CreditHistoryEntry } from '@/types/b
 import { createInMemoryAccounts, type InMemoryAccounts } from './accounts';
 import { BILLING_OFFERS, createBillingStatus } from './billingFixtures';
 import { createInMemoryCatalog, type InMemoryCatalog } from './catalog';
+import { createInMemoryJobs, type InMemoryJobs } from './jobs';
 import { createInMemoryPlans, type InMemoryPlans } from './plans';
 import { createInMemoryTransport, type InMemoryTransport } from './transport';
 
 export { TEST_PASSWORD } from './accounts';
 export { createBillingStatus } from './billingFixtures';
 export { createProduct } from './catalog';
+export { createJob } from './jobs';
 export { RouteError, type Route } from './routing';
 
 const CREDIT_HISTORY_PAGE_SIZE = 20;
@@ -26,6 +28,7 @@ export interface InMemoryApi
   extends InMemoryTransport, Omit<InMemoryAccounts, 'handlers'>, Omit<InMemoryPlans, 'handlers'> {
   billing: BillingData;
   catalog: InMemoryCatalog;
+  jobs: InMemoryJobs;
 }
 
 /** The API's routes over data in memory. It has no tier or credit logic: tests script those refusals. */
@@ -33,6 +36,7 @@ export function createInMemoryApi(): InMemoryApi {
   const { handlers: accountHandlers, ...accounts } = createInMemoryAccounts();
   const { handlers: planHandlers, ...plans } = createInMemoryPlans(accounts.requireUser);
   const { handlers: catalogHandlers, catalog } = createInMemoryCatalog();
+  const { handlers: jobHandlers, jobs } = createInMemoryJobs();
   const billing: BillingData = {
     status: createBillingStatus('free'),
     statusAfterPurchase: null,
@@ -44,6 +48,7 @@ export function createInMemoryApi(): InMemoryApi {
     ...accountHandlers,
     ...planHandlers,
     ...catalogHandlers,
+    ...jobHandlers,
     'GET /billing/status': () => billing.status,
     'GET /billing/offers': () => billing.offers,
     'POST /billing/purchases': () => (billing.status = billing.statusAfterPurchase ?? billing.status),
@@ -56,5 +61,5 @@ export function createInMemoryApi(): InMemoryApi {
       };
     },
   });
-  return { ...transport, ...accounts, ...plans, billing, catalog };
+  return { ...transport, ...accounts, ...plans, billing, catalog, jobs };
 }

@@ -48,6 +48,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   plan_limit_reached: 402,
   subscription_required: 402,
   product_locked: 402,
+  insufficient_credits: 402,
   plan_read_only: 403,
   wrong_password: 403,
   not_found: 404,
@@ -79,11 +80,17 @@ export class RouteError extends Error {
   }
 }
 
+/** The start of every route that has a path parameter, up to that parameter. */
+const PATH_TEMPLATES = ['/plans/{plan_id}', '/ai/jobs/{job_id}', '/media/{key}'];
+
+const getPathPrefix = (template: string): string => template.slice(0, template.indexOf('{'));
+
 /** Turns "put" and "/plans/<uuid>" into the route "PUT /plans/{plan_id}" and its path parameter. */
 export function parseRoute(method: string, url: string): { route: Route; pathId: string } {
   const assetMatch = /^(\/catalog\/(?:models|thumbnails))\/([^?]+)/.exec(url);
   if (assetMatch) return { route: `GET ${assetMatch[1]}/{model_key}` as Route, pathId: assetMatch[2] };
-  const pathId = /^\/plans\/([^/]+)/.exec(url)?.[1] ?? '';
-  const path = pathId ? url.replace(`/plans/${pathId}`, '/plans/{plan_id}') : url;
+  const template = PATH_TEMPLATES.find((entry) => url.startsWith(getPathPrefix(entry)));
+  const pathId = template ? url.slice(getPathPrefix(template).length).split(/[/?]/)[0] : '';
+  const path = template ? url.replace(getPathPrefix(template) + pathId, template) : url;
   return { route: `${method.toUpperCase()} ${path}` as Route, pathId };
 }

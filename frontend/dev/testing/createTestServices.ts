@@ -71,6 +71,13 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       captureView: async () => new ArrayBuffer(1),
       captureGlFrame: async () => 'file:///frame.png',
     },
+    photos: {
+      takePhoto: async () => 'file:///camera.heic',
+      pickPhoto: async () => 'file:///library.heic',
+      convertPhoto: async (uri) => ({ uri: `${uri}.jpg`, width: 1200, height: 900 }),
+      readPhoto: async () => new ArrayBuffer(1),
+    },
+    uploadBytes: async () => undefined,
     billing: disconnectedBilling,
     socialSignIn: { requestGrant: async () => null },
     getLocaleUnits: () => 'metric',

@@ -24,6 +24,7 @@ const ROUTE_NAMES: RouteName[] = [
   'ResetPassword',
   'Tabs',
   'NewPlan',
+  'PhotoToPlan',
   'RecentlyDeleted',
   'Editor',
   'Scene',
