@@ -1,0 +1,5 @@
+export * from './crop';
+export * from './photoLayout';
+export * from './scaleLine';
+export * from './tracing';
+export * from './importText';

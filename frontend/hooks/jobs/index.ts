@@ -1,0 +1,3 @@
+export { useCreditGuard } from './useCreditGuard';
+export { useJob, useJobs } from './useJobs';
+export { useJobStarter, type JobStartOutcome } from './useJobStarter';

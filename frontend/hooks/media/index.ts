@@ -1,0 +1,1 @@
+export { useMediaFile, type MediaFile } from './useMediaFile';

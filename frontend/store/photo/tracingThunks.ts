@@ -1,0 +1,46 @@
+import { createTracedPlan } from '@/domain/edits';
+import { createTracing, type Tracing } from '@/domain/photo';
+
+import type { AppThunk } from '../createStore';
+import { fetchJob } from '../jobs';
+import { getAccountPrefix } from '../persistence/storageKeys';
+import { selectUnits, selectUser } from '../session/sessionSlice';
+import { selectTracing, tracingReceived } from './tracingSlice';
+
+function getTracingKey(userId: string, planId: string): string {
+  return `${getAccountPrefix(userId)}tracing-v1/${planId}`;
+}
+
+/** A failed write loses nothing of the plan, and the layer is built again from its job. */
+export function saveTracing(planId: string, tracing: Tracing): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { keyValueStorage }) => {
+    const userId = selectUser(getState())?.id;
+    if (!userId) return;
+    dispatch(tracingReceived({ planId, tracing }));
+    await keyValueStorage
+      .setItem(getTracingKey(userId, planId), JSON.stringify(tracing))
+      .catch((error: unknown) => console.warn('Storing a tracing layer failed', error));
+  };
+}
+
+/** Reads the layer from the device. For a traced plan that has none there, it asks for the job with the plan's id. */
+export function loadTracing(planId: string, { isTraced }: { isTraced: boolean }): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { keyValueStorage }) => {
+    const userId = selectUser(getState())?.id;
+    const isNeeded = (): boolean =>
+      selectUser(getState())?.id === userId && !selectTracing(getState(), planId);
+    if (!userId || !isNeeded()) return;
+
+    const tracing = await keyValueStorage
+      .getItem(getTracingKey(userId, planId))
+      .then((json): Tracing | null => JSON.parse(json ?? 'null'))
+      .catch(() => null);
+    if (tracing && isNeeded()) dispatch(tracingReceived({ planId, tracing }));
+    if (!isTraced || !isNeeded()) return;
+
+    const result = (await dispatch(fetchJob(planId)))?.result;
+    if (result?.kind !== 'photo_plan' || !isNeeded()) return;
+    const tracedPlan = createTracedPlan(result, selectUnits(getState()));
+    await dispatch(saveTracing(planId, createTracing(result.tracing, tracedPlan)));
+  };
+}
