@@ -4,11 +4,12 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.plan_entities import create_changes, create_opening, create_room, create_wall
 from roomwright.billing.tiers import Tier
 from roomwright.errors import STATUS_BY_CODE, ErrorCode
 from roomwright.limits import MAX_BODY_BYTES
 from tests.helpers import get_error
-from tests.plans.helpers import Device, create_changes, create_opening, create_room, create_wall
+from tests.plans.helpers import Device
 
 PLAN_URL = f"/plans/{uuid4()}"
 JSON_HEADERS = {"Content-Type": "application/json"}

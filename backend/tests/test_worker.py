@@ -3,11 +3,12 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlmodel import select
 
+from dev.plan_entities import create_opening, create_wall
 from roomwright.billing.ledger import sum_credit_balance
 from roomwright.billing.tiers import Tier
 from roomwright.plans.models import Plan
 from roomwright.worker import create_worker
-from tests.plans.helpers import create_opening, create_plan, create_wall, delete_plan
+from tests.plans.helpers import create_plan, delete_plan
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from typing import Annotated, cast
 
 import limits
 from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
 from redis import Redis
@@ -49,9 +50,9 @@ async def get_rate_limiter(request: Request) -> RateLimiter:
     return cast(RateLimiter, request.app.state.rate_limiter)
 
 
-async def get_client_address(request: Request) -> str:
+async def get_client_address(connection: HTTPConnection) -> str:
     """Return the peer's address. Uvicorn takes it from a trusted proxy's `X-Forwarded-For`."""
-    return request.client.host if request.client else ""
+    return connection.client.host if connection.client else ""
 
 
 AppRateLimiter = Annotated[RateLimiter, Depends(get_rate_limiter)]

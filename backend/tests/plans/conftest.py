@@ -1,7 +1,8 @@
 import pytest
 
+from dev.plan_entities import create_opening, create_room, create_wall
 from roomwright.billing.tiers import Tier
-from tests.plans.helpers import create_opening, create_plan, create_room, create_wall
+from tests.plans.helpers import create_plan
 
 
 @pytest.fixture

@@ -1,61 +1,6 @@
 from uuid import uuid4
 
-
-def create_wall(wall_id="wall", **overrides):
-    return {
-        "id": wall_id,
-        "kind": "wall",
-        "x1": 0,
-        "y1": 0,
-        "x2": 400,
-        "y2": 0,
-        "thicknessCm": 10,
-        "heightCm": 250,
-        "colorLeft": "#FFFFFF",
-        "colorRight": "#FFFFFF",
-        "lockedLength": None,
-        "updatedAt": 1,
-    } | overrides
-
-
-def create_opening(opening_id="door", **overrides):
-    return {
-        "id": opening_id,
-        "wallId": "wall",
-        "type": "door",
-        "style": "single",
-        "offsetCm": 100,
-        "widthCm": 80,
-        "heightCm": 200,
-        "sillCm": 0,
-        "hingeSide": "start",
-        "swingDirection": "left",
-        "updatedAt": 1,
-    } | overrides
-
-
-def create_room(room_id="room", **overrides):
-    return {
-        "id": room_id,
-        "kind": "indoor",
-        "isEnclosed": True,
-        "polygon": [[0, 0], [400, 0], [400, 300]],
-        "label": "Kitchen",
-        "floorColor": "#E3C9A3",
-        "floorMaterial": "planks",
-        "updatedAt": 1,
-    } | overrides
-
-
-def create_changes(**overrides):
-    return {
-        "walls": [],
-        "openings": [],
-        "rooms": [],
-        "deletedIds": [],
-        "items": [],
-        "restoredIds": [],
-    } | overrides
+from dev.plan_entities import create_changes
 
 
 def get_ids(entities):

@@ -2,12 +2,12 @@ from dataclasses import replace
 
 import pytest
 
+from dev.plan_entities import create_wall
 from roomwright.billing.tiers import Tier
 from tests.helpers import get_error
 from tests.plans.helpers import (
     Device,
     create_plan,
-    create_wall,
     delete_plan,
     duplicate_plan,
     rename_plan,

@@ -1,9 +1,9 @@
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from dev.plan_entities import create_changes, create_wall
 from roomwright.plans.batch import StoredContent, compute_batch_effect
 from roomwright.plans.schemas import ChangeSet
-from tests.plans.helpers import create_changes, create_wall
 
 entity_ids = st.sampled_from("abc")
 walls = st.builds(create_wall, entity_ids, x2=st.sampled_from([100, 200]))

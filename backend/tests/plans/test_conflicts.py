@@ -1,12 +1,6 @@
+from dev.plan_entities import create_changes, create_room, create_wall
 from tests.helpers import get_error, run_concurrently
-from tests.plans.helpers import (
-    Device,
-    create_changes,
-    create_room,
-    create_wall,
-    duplicate_plan,
-    get_ids,
-)
+from tests.plans.helpers import Device, duplicate_plan, get_ids
 
 
 def test_stale_base_gets_conflict_with_changes_and_editors(device):

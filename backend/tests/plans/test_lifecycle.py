@@ -4,14 +4,13 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import event, func, select
 
+from dev.plan_entities import create_changes, create_wall
 from roomwright.billing.tiers import Tier
 from roomwright.tables import metadata
 from tests.helpers import get_error
 from tests.plans.helpers import (
     Device,
-    create_changes,
     create_plan,
-    create_wall,
     delete_plan,
     duplicate_plan,
     get_ids,

@@ -2,13 +2,13 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from dev.plan_entities import create_wall
 from roomwright.billing.grants import grant_tier
 from roomwright.billing.tiers import Tier
 from tests.helpers import get_error, run_concurrently
 from tests.plans.helpers import (
     Device,
     create_plan,
-    create_wall,
     delete_plan,
     duplicate_plan,
     rename_plan,

@@ -2,17 +2,10 @@ import time
 
 from sqlmodel import select
 
+from dev.plan_entities import create_changes, create_opening, create_room, create_wall
 from roomwright.plans.models import WallRow
 from tests.helpers import get_error, run_concurrently
-from tests.plans.helpers import (
-    Device,
-    create_changes,
-    create_opening,
-    create_plan,
-    create_room,
-    create_wall,
-    get_ids,
-)
+from tests.plans.helpers import Device, create_plan, get_ids
 
 
 def test_base_version_zero_creates_plan(account):

@@ -2,17 +2,10 @@ import json
 
 import pytest
 
+from dev.plan_entities import create_changes, create_opening, create_room, create_wall
 from roomwright import limits
 from tests.helpers import get_error
-from tests.plans.helpers import (
-    Device,
-    create_changes,
-    create_opening,
-    create_room,
-    create_wall,
-    duplicate_plan,
-    get_ids,
-)
+from tests.plans.helpers import Device, duplicate_plan, get_ids
 
 INVALID_PLAN = (422, "invalid_plan")
 INVALID_FIELD = (422, "validation_failed")

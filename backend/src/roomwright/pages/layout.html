@@ -7,6 +7,7 @@
     <meta name="robots" content="noindex" />
     <link rel="icon" href="data:," />
     <title>$title · Roomwright</title>
+    $head
     <style>
       :root {
         --screen: #f2f2f7;
@@ -14,6 +15,7 @@
         --text: #0f172a;
         --secondary: #475569;
         --accent: #2563eb;
+        --tint: #dbeafe;
       }
       @media (prefers-color-scheme: dark) {
         :root {
@@ -22,6 +24,7 @@
           --text: #ffffff;
           --secondary: #aeb4bf;
           --accent: #409cff;
+          --tint: #1b2c45;
         }
       }
       body {
@@ -51,9 +54,11 @@
         font-size: 24px;
         line-height: 1.2;
         overflow-wrap: anywhere;
+        white-space: pre-wrap;
       }
       p {
         margin: 4px 0 0;
+        overflow-wrap: anywhere;
       }
       .caption {
         padding: 24px 16px 16px;
@@ -74,6 +79,53 @@
       .note {
         margin: 16px;
         font-size: 14px;
+      }
+      .button:active {
+        opacity: 0.8;
+      }
+      .card {
+        overflow: hidden;
+        border-radius: 24px;
+        background: var(--card);
+        box-shadow: 0 8px 32px rgb(15 23 42 / 8%);
+      }
+      .card .caption {
+        padding-top: 20px;
+      }
+      .picture {
+        background: var(--tint);
+      }
+      /* A plan's picture has a white ground in both colour schemes. */
+      .picture img {
+        display: block;
+        width: 100%;
+        height: min(360px, 44dvh);
+        background: #ffffff;
+        object-fit: contain;
+      }
+      svg {
+        display: block;
+        fill: none;
+        stroke: var(--accent);
+        stroke-width: 1.5;
+      }
+      .illustration .floor {
+        fill: var(--card);
+        stroke: none;
+      }
+      .illustration .walls {
+        stroke-width: 6;
+      }
+      .symbol {
+        width: 64px;
+        margin: 8px auto 16px;
+        border-radius: 20px;
+        background: var(--tint);
+        stroke-linecap: round;
+        stroke-width: 2;
+      }
+      .symbol ~ p {
+        margin: 8px 16px 12px;
       }
       /* The link's image covers the whole card, so a tap anywhere on it opens Quick Look. */
       .launcher {

@@ -27,6 +27,8 @@ INITIAL_VERSION = 1
 def create_plan(session: Session, caller: Caller, plan_id: UUID, name: str) -> Plan:
     """Insert an empty plan. The transaction must hold the account lock."""
     check_plan_limit(session, caller)
+    if session.get(Plan, plan_id) is not None:
+        raise _create_id_taken_error(plan_id)
     now = datetime.now(UTC)
     plan = Plan(
         id=plan_id,
@@ -41,8 +43,9 @@ def create_plan(session: Session, caller: Caller, plan_id: UUID, name: str) -> P
     try:
         session.flush()
     except IntegrityError as error:
+        # Another account created the id concurrently.
         if isinstance(error.orig, UniqueViolation):
-            raise create_id_taken_error(plan_id) from error
+            raise _create_id_taken_error(plan_id) from error
         raise
     return plan
 
@@ -65,7 +68,7 @@ def duplicate_plan(
             existing_copy.owner_id != caller.user_id
             or existing_copy.source_plan_id != source_plan_id
         ):
-            raise create_id_taken_error(request.id)
+            raise _create_id_taken_error(request.id)
         return summarize_own_plan(session, caller, existing_copy)
 
     source = require_owned_plan(session, source_plan_id, caller.user_id, PlanLock.SHARED)
@@ -118,5 +121,5 @@ def purge_deleted_plans(session: Session) -> None:
     session.exec(delete(Plan).where(col(Plan.deleted_at) <= get_retention_cutoff()))
 
 
-def create_id_taken_error(plan_id: UUID) -> ApiError:
+def _create_id_taken_error(plan_id: UUID) -> ApiError:
     return ApiError(ErrorCode.PLAN_ID_TAKEN, f"The id {plan_id} belongs to another plan.")

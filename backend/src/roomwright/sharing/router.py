@@ -9,11 +9,16 @@ from roomwright.billing.dependencies import CurrentCapabilities
 from roomwright.dependencies import AppSettings, DatabaseSession
 from roomwright.plans.events import AppPlanNotifier, PlanOutdated
 from roomwright.plans.schemas import MAX_VERSION, PlanSummary
-from roomwright.sharing import links, service
+from roomwright.sharing import links, model_router, service
+from roomwright.sharing.live.router import router as live_router
 from roomwright.sharing.lookup_limit import LINK_LOOKUP_LIMIT
 from roomwright.sharing.schemas import CreateLinkRequest, Link, SharedPlan
+from roomwright.sharing.web import app_links
+from roomwright.sharing.web.router import router as web_router
 
 router = APIRouter(tags=["sharing"])
+for child_router in (live_router, web_router, app_links.router, model_router.router):
+    router.include_router(child_router)
 
 
 @router.post("/plans/{plan_id}/links")

@@ -5,12 +5,7 @@ from contextlib import suppress
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request, Response
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from roomwright.accounts.dependencies import get_current_user
-from roomwright.accounts.tokens import decode_access_token
-from roomwright.billing.entitlements import get_tier
-from roomwright.billing.tiers import CAPABILITIES_BY_TIER
 from roomwright.catalog.assets import keys
 from roomwright.catalog.assets.responses import (
     AppCatalogAssets,
@@ -21,15 +16,12 @@ from roomwright.catalog.assets.service import CatalogAssets
 from roomwright.catalog.assets.sources import ModelSource, load_model_sources, require_model_source
 from roomwright.catalog.products import load_products
 from roomwright.catalog.schemas import Product, ProductEntry, ProductLookupRequest, ProductSymbol
-from roomwright.dependencies import SHORT_SESSION_CONCURRENCY, AppSettings, open_short_session
-from roomwright.errors import ApiError, ErrorCode
+from roomwright.dependencies import SHORT_SESSION_CONCURRENCY, open_short_session
+from roomwright.errors import ApiError
 from roomwright.schemas import Slug
 
 router = APIRouter()
 
-OptionalCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
 ProductSources = list[tuple[Product, list[ModelSource]]]
 
 
@@ -41,24 +33,6 @@ def get_model_source(request: Request, model_key: Slug) -> ModelSource:
 RequestedModel = Annotated[
     ModelSource, Depends(get_model_source, max_concurrency=SHORT_SESSION_CONCURRENCY)
 ]
-
-
-def check_model_access(
-    request: Request,
-    settings: AppSettings,
-    source: RequestedModel,
-    credentials: OptionalCredentials,
-) -> None:
-    if source.is_free:
-        return
-    if credentials is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, f"Model {source.key} needs a bearer token.")
-    with open_short_session(request) as session:
-        user = get_current_user(decode_access_token(settings, credentials.credentials), session)
-        if not CAPABILITIES_BY_TIER[get_tier(session, user.id)].has_full_catalog:
-            raise ApiError(
-                ErrorCode.PRODUCT_LOCKED, f"Model {source.key} is outside the tier's catalogue."
-            )
 
 
 def get_product_sources(request: Request, body: ProductLookupRequest) -> ProductSources:
@@ -79,17 +53,6 @@ async def look_up_products(
 ) -> list[ProductEntry]:
     """Return the products that exist, listed or not, each with the symbols of its models."""
     return await asyncio.gather(*(_create_entry(assets, *entry) for entry in product_sources))
-
-
-@router.get(
-    "/models/{model_key}",
-    response_class=Response,
-    dependencies=[Depends(check_model_access, max_concurrency=SHORT_SESSION_CONCURRENCY)],
-)
-async def get_model(assets: AppCatalogAssets, source: RequestedModel) -> Response:
-    """Return a GLB. A paid product's needs a tier with the full catalogue."""
-    content = await assets.load_glb(source)
-    return create_asset_response(content, keys.GLB_CONTENT_TYPE, is_public=source.is_free)
 
 
 @router.get("/symbols/{model_key}", response_model=ProductSymbol)
