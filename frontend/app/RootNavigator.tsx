@@ -18,6 +18,7 @@ import { ProductPickerScreen } from '@/screens/ProductPickerScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
 import { SceneScreen } from '@/screens/SceneScreen';
+import { SharedPlanScreen } from '@/screens/SharedPlanScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -66,6 +67,8 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         </Stack.Group>
       )}
+      {/* It stays open when a session starts, so that an edit link goes on to its plan. */}
+      <Stack.Screen name="SharedPlan" component={SharedPlanScreen} options={{ gestureEnabled: false }} />
       {/* The key closes these routes when a session starts or ends. */}
       <Stack.Group navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}>
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

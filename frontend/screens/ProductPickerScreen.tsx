@@ -2,6 +2,7 @@ import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-na
 import type { ReactElement } from 'react';
 
 import { CatalogBrowser } from '@/components/catalog/CatalogBrowser';
+import { PlanCatalogProvider } from '@/components/sharing/PlanCatalogProvider';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { usePlanDocument } from '@/hooks/sync';
 import type { PickedProduct, Product } from '@/types/catalog';
@@ -22,7 +23,9 @@ export function ProductPickerScreen(): ReactElement {
       isScrollable={false}
       header={<ScreenHeader title={`Add to ${planName}`} onBack={navigation.goBack} />}
     >
-      <CatalogBrowser onSelect={returnProduct} />
+      <PlanCatalogProvider planId={planId}>
+        <CatalogBrowser onSelect={returnProduct} />
+      </PlanCatalogProvider>
     </Screen>
   );
 }

@@ -29,6 +29,7 @@ export type RootStackParamList = {
   Welcome: undefined;
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { token: string };
+  SharedPlan: { token: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NewPlan: undefined;
   /** With a `jobId` it shows that job in place of the first step. */

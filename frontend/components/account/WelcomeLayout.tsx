@@ -6,14 +6,20 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
-import { brandGradient, contentColumn, spacing, useTheme } from '@/components/ui';
+import { brandGradient, contentColumn, IconButton, spacing, useTheme } from '@/components/ui';
 
 const MIN_ILLUSTRATION_HEIGHT = 52;
 const MAX_ILLUSTRATION_HEIGHT = 420;
 const PANEL_RADIUS = 32;
 
+interface WelcomeLayoutProps {
+  /** Adds a back button over the picture. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
 /** A panel under the brand picture. The picture takes the space that the panel and the keyboard leave. */
-export function WelcomeLayout({ children }: { children: ReactNode }): ReactElement {
+export function WelcomeLayout({ onBack, children }: WelcomeLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -42,6 +48,15 @@ export function WelcomeLayout({ children }: { children: ReactNode }): ReactEleme
                 <HomeIllustration height={illustrationHeight} />
               )}
             </View>
+            {onBack && (
+              <IconButton
+                icon="chevron-back"
+                label="Back"
+                variant="floating"
+                onPress={onBack}
+                style={styles.back}
+              />
+            )}
           </View>
           <View
             style={[
@@ -64,5 +79,6 @@ const styles = StyleSheet.create({
   // Out of the flow, so that the picture's size never feeds back into the hero's.
   illustration: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   panel: { paddingTop: spacing.xl, borderTopLeftRadius: PANEL_RADIUS, borderTopRightRadius: PANEL_RADIUS },
+  back: { marginVertical: spacing.sm, marginLeft: spacing.md },
   column: { ...contentColumn, gap: spacing.md, paddingHorizontal: spacing.xl },
 });

@@ -14,7 +14,8 @@ import { SocialSignInButtons } from './SocialSignInButtons';
 import { TextLink } from './TextLink';
 
 /** Sign-in and registration. Switching between them keeps the typed e-mail address. */
-export function WelcomePanel(): ReactElement {
+export function WelcomePanel({ invitedPlanName }: { invitedPlanName?: string }): ReactElement {
+  const invitation = invitedPlanName && `You’ll go straight to “${invitedPlanName}”, ready to edit.`;
   const lastSessionEnd = useAppSelector(selectLastSessionEnd);
   const hasExpired = lastSessionEnd?.reason === 'expired';
   const [email, setEmail] = useState(hasExpired ? lastSessionEnd.email : '');
@@ -25,7 +26,7 @@ export function WelcomePanel(): ReactElement {
   if (isRegistering) {
     return (
       <>
-        <Heading title="Get started" message="Your first plan is free." />
+        <Heading title="Get started" message={invitation ?? 'Your first plan is free.'} />
         <RegistrationForm initialEmail={email} onEmailChange={setEmail} />
         <SocialSignInButtons />
         <View>
@@ -43,7 +44,10 @@ export function WelcomePanel(): ReactElement {
 
   return (
     <>
-      <Heading title="Roomwright" message="Draw your room to scale. See it before you move a thing." />
+      <Heading
+        title={invitation ? 'Design together' : 'Roomwright'}
+        message={invitation ?? 'Draw your room to scale. See it before you move a thing.'}
+      />
       {hasExpired && (
         <Notice
           icon="time-outline"

@@ -22,6 +22,7 @@ const ROUTE_NAMES: RouteName[] = [
   'Welcome',
   'ForgotPassword',
   'ResetPassword',
+  'SharedPlan',
   'Tabs',
   'NewPlan',
   'PhotoToPlan',

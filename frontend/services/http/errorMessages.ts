@@ -16,6 +16,7 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   wrong_password: 'That isn’t your current password.',
   email_taken: 'This e-mail already has an account. Sign in with it, or reset its password.',
   invalid_reset_token: 'This link has expired or was already used.',
+  link_limit_reached: 'This plan has as many links as it can. Revoke one, or send one again.',
   invalid_social_token: 'We couldn’t sign you in that way. Try again, or use your e-mail.',
 };
 

@@ -44,6 +44,16 @@ function ModeControls({ readOnlyReason }: Pick<BottomControlsProps, 'readOnlyRea
       </ModeCard>
     );
   }
+  if (readOnlyReason === 'owner_plan_limit') {
+    return (
+      <ModeCard
+        icon="lock-closed"
+        tone="warning"
+        title="Read-only"
+        message="Its owner is over their tier’s plan limit."
+      />
+    );
+  }
   // The sync notice under the header explains the other read-only reason.
   if (readOnlyReason) return null;
   return (

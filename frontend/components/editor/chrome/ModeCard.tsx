@@ -18,7 +18,7 @@ interface ModeCardProps {
   title: string;
   message: string;
   /** A button. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Takes the dock's position while the tools are unavailable. */
