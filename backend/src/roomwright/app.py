@@ -26,6 +26,7 @@ from roomwright.plans.events import PlanEventBus
 from roomwright.plans.router import router as plans_router
 from roomwright.rate_limits import RateLimiter
 from roomwright.redis_client import create_async_redis_client, create_redis_client
+from roomwright.rendering.router import router as rendering_router
 from roomwright.services import Services
 from roomwright.settings import Settings
 from roomwright.sharing.live.schemas import create_message_schemas
@@ -39,6 +40,7 @@ ROUTERS = (
     billing_router,
     media_router,
     jobs_router,
+    rendering_router,
     catalog_router,
     ar_router,
 )

@@ -51,6 +51,8 @@ class ErrorCode(StrEnum):
     JOB_ID_TAKEN = "job_id_taken"
     TOO_MANY_JOBS = "too_many_jobs"
     QUEUE_FULL = "queue_full"
+    NOTHING_TO_RENDER = "nothing_to_render"
+    RENDERING_IN_PROGRESS = "rendering_in_progress"
 
     INVALID_RECEIPT = "invalid_receipt"
     RECEIPT_ACCOUNT_MISMATCH = "receipt_account_mismatch"
@@ -98,6 +100,8 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.JOB_ID_TAKEN: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.TOO_MANY_JOBS: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.QUEUE_FULL: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.NOTHING_TO_RENDER: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.RENDERING_IN_PROGRESS: HTTPStatus.CONFLICT,
     ErrorCode.INVALID_RECEIPT: HTTPStatus.BAD_REQUEST,
     ErrorCode.RECEIPT_ACCOUNT_MISMATCH: HTTPStatus.CONFLICT,
     ErrorCode.PURCHASE_PENDING: HTTPStatus.CONFLICT,

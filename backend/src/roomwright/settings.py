@@ -82,6 +82,9 @@ class Settings(DatabaseSettings):
     render_queue_capacity: int = Field(default=6, ge=1)
     # Unfinished jobs of one account in one queue.
     job_capacity_per_account: int = Field(default=3, ge=1)
+    # A rendering is 16:9.
+    render_width_px: int = Field(default=1280, ge=64, le=3840)
+    render_sample_count: int = Field(default=16, ge=1, le=256)
 
     # Worker processes of each API process, for models and again for thumbnails.
     asset_process_count: int = Field(default=2, ge=1)
