@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -21,6 +22,7 @@ import { EMPTY_PLAN } from '@/domain/plan';
 import { getUnusedPlanName } from '@/domain/planList';
 import { PLAN_TEMPLATES } from '@/domain/templates';
 import { useUnits } from '@/hooks/account';
+import { usePlanImportGuard } from '@/hooks/photo/usePlanImportGuard';
 import { usePlanList } from '@/hooks/sync';
 import type { Plan } from '@/types/plan';
 
@@ -29,6 +31,8 @@ import { usePlanCommands } from './usePlanCommands';
 
 export function NewPlanChoices({ onCreated }: { onCreated: (planId: string) => void }): ReactElement {
   const { colors } = useTheme();
+  const navigation = useNavigation();
+  const runImport = usePlanImportGuard();
   const units = useUnits();
   const { plans } = usePlanList();
   const commands = usePlanCommands();
@@ -77,6 +81,13 @@ export function NewPlanChoices({ onCreated }: { onCreated: (planId: string) => v
           subtitle="Pick a shape and type its sizes"
           trailing={getSpinner('My room')}
           onPress={() => setIsRoomFormOpen(true)}
+        />
+        <ListRow
+          icon="camera-outline"
+          tone="ai"
+          title="From a photo"
+          subtitle="AI reads a floor plan, for 1 credit"
+          onPress={() => runImport(() => navigation.dispatch(StackActions.replace('PhotoToPlan')))}
         />
       </ListSection>
       <AppText role="heading" variant="title">

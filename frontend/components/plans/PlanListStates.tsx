@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
+import { PlanImportList } from '@/components/photo/plan/PlanImportList';
 import { Button, GRID_GAP, radii, Skeleton, spacing, StateView, useGridLayout } from '@/components/ui';
 
 import { THUMBNAIL_ASPECT_RATIO } from './PlanCard';
@@ -51,13 +52,16 @@ export function PlanListError({
 export function NoPlans({ children }: { children: ReactNode }): ReactElement {
   const { height } = useWindowDimensions();
   return (
-    <StateView
-      illustration={<HomeIllustration height={Math.min(280, Math.max(96, (height - 400) * 0.48))} />}
-      title="Every home starts with a wall"
-      message="Drag a finger to draw it, type its length, and the room appears."
-    >
-      {children}
-    </StateView>
+    <>
+      <PlanImportList />
+      <StateView
+        illustration={<HomeIllustration height={Math.min(280, Math.max(96, (height - 440) * 0.5))} />}
+        title="Every home starts with a wall"
+        message="Drag a finger to draw it, type its length, and the room appears."
+      >
+        {children}
+      </StateView>
+    </>
   );
 }
 
@@ -69,5 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
-  skeletonTile: { width: '100%', height: 76, borderRadius: radii.lg },
+  skeletonTile: { width: '100%', height: 110, borderRadius: radii.lg },
 });

@@ -1,5 +1,5 @@
 import { formatProductSize } from '@/domain/catalog';
-import { getCornerAngles } from '@/domain/edits';
+import { getCornerAngles, getFace } from '@/domain/edits';
 import { addPoints, scaleVector, type Point } from '@/domain/geometry';
 import { describeItemWarning, EMPTY_PRODUCT_INDEX, getItemName, getItemWarnings } from '@/domain/items';
 import {
@@ -16,7 +16,7 @@ import type { Opening, Plan, Room, Units } from '@/types/plan';
 
 import { OPENING_STYLE_LABELS, OPENING_TYPE_LABELS, ROOM_KIND_LABELS, WALL_KIND_LABELS } from './labels';
 import { getEndDirection, getScreenEdge } from './screenDirections';
-import { getLabeledFace, getWallFace } from './sheetSelection';
+import { getLabeledFace } from './sheetSelection';
 
 export interface Description {
   title: string;
@@ -36,8 +36,8 @@ export function getRoomName(room: Room): string {
 
 /** `Kitchen side`, `Inside`, `Outside`, or `Top side` for a wall with no room on either side. */
 export function describeWallSide(plan: Plan, { wallId, side }: WallSideReference): string {
-  const { roomId } = getWallFace(plan, { wallId, side });
-  const oppositeRoomId = getWallFace(plan, { wallId, side: getOppositeSide(side) }).roomId;
+  const { roomId } = getFace(plan, { wallId, side });
+  const oppositeRoomId = getFace(plan, { wallId, side: getOppositeSide(side) }).roomId;
   const label = roomId && plan.rooms[roomId].label;
   if (label) return `${label} side`;
   if (roomId && !oppositeRoomId) return 'Inside';
@@ -49,7 +49,7 @@ export function describeWallSide(plan: Plan, { wallId, side }: WallSideReference
 function getWallTitle(plan: Plan, reference: WallSideReference): string {
   const wall = plan.walls[reference.wallId];
   const face = getLabeledFace(plan, reference);
-  const oppositeFace = getWallFace(plan, { wallId: wall.id, side: getOppositeSide(face.side) });
+  const oppositeFace = getFace(plan, { wallId: wall.id, side: getOppositeSide(face.side) });
   if (!face.roomId || face.roomId === oppositeFace.roomId) return WALL_KIND_LABELS[wall.kind];
   return `${capitalizeText(getScreenEdge(scaleVector(getWallNormal(wall, face.side), -1)))} ${wall.kind}`;
 }

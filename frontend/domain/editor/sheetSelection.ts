@@ -1,15 +1,9 @@
 import { findSolidBlockOfWall, getWholeFace, type WholeFace } from '@/domain/edits';
-import { getMeasuredFaces, getPlanGeometry, type WallFace, type WallSideReference } from '@/domain/plan';
+import { getMeasuredFaces, getPlanGeometry, type WallSideReference } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
-import type { Plan, Wall, WallSide } from '@/types/plan';
+import type { Plan } from '@/types/plan';
 
 import type { EditorSheet } from './sheets';
-
-export function getWallFace(plan: Plan, { wallId, side }: WallSideReference): WallFace {
-  const geometry = getPlanGeometry(plan).walls.get(wallId);
-  if (!geometry) throw new RangeError(`wallId "${wallId}" is not in the plan`);
-  return geometry[side];
-}
 
 /** The whole face whose length is shown for a wall side: that side if it has a label, else the one that has. */
 export function getLabeledFace(plan: Plan, reference: WallSideReference): WholeFace {
@@ -37,12 +31,16 @@ export function getSelectionSheet(plan: Plan, selection: Selection): EditorSheet
   return blockRoomId ? { type: 'room', roomId: blockRoomId } : selection;
 }
 
-export function getWallColor(wall: Wall, side: WallSide): string {
-  return side === 'left' ? wall.colorLeft : wall.colorRight;
-}
-
 /** The first side in the room that takes paint, or `null` if only railings and dividers bound it. */
 export function findPaintableSide(plan: Plan, roomId: string): WallSideReference | null {
   const sides = getPlanGeometry(plan).rooms.get(roomId)?.sides ?? [];
   return sides.find(({ wallId }) => plan.walls[wallId].kind === 'wall') ?? null;
+}
+
+/** The labelled face that a tape measures with the least relative error, or `null` for a plan without walls. */
+export function findLongestFace(plan: Plan): WallSideReference | null {
+  const [face] = Object.keys(plan.walls)
+    .map((wallId) => getLabeledFace(plan, { wallId, side: 'right' }))
+    .sort((a, b) => b.clearLengthCm - a.clearLengthCm);
+  return face ? { wallId: face.wallId, side: face.side } : null;
 }

@@ -22,7 +22,8 @@ export interface RoomPlacement {
   label?: string;
 }
 
-type WallSheetType = 'wall' | 'wallThickness' | 'wallHeight' | 'wallKind' | 'wallSplit' | 'wallAddition';
+type WallSheetType =
+  'wall' | 'wallThickness' | 'wallHeight' | 'wallKind' | 'wallSplit' | 'wallAddition' | 'wallRescale';
 type RoomSheetType = 'room' | 'roomName' | 'roomKind' | 'floorColor' | 'solidBlockSize' | 'roomOutline';
 type PlanSheetType =
   'menu' | 'summary' | 'outline' | 'help' | 'paintColor' | 'allWallsThickness' | 'allWallsHeight';

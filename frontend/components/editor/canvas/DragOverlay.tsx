@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { DimensionLine, Handle, ShapeOverlay, type Viewport } from '@/components/editor/viewport';
 import { getContentArea, toScreenPoint, type ViewInsets } from '@/domain/drawing';
+import type { TracingLayer } from '@/domain/photo';
 import {
   drawDragPreview,
   drawTape,
@@ -32,6 +33,7 @@ interface DragOverlayProps {
   units: Units;
   insets: ViewInsets;
   hiddenIds: readonly string[];
+  tracing?: TracingLayer | null;
 }
 
 /** The feedback of a drag. It renders on every frame, so that the plan under it does not have to. */
@@ -80,6 +82,7 @@ export function DragOverlay(props: DragOverlayProps): ReactElement | null {
           plan={plan}
           products={products}
           hiddenIds={hiddenIds}
+          tracing={props.tracing}
           previewShapes={tape ? [...shapes, ...drawTape(tape)] : shapes}
         />
       )}

@@ -2,9 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ShapeCanvas } from '@/components/drawing';
+import { StaticTracingImage } from '@/components/editor/viewport';
 import { lightColors, useTheme } from '@/components/ui';
 import { createStroke, drawPlan, type Shape } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
+import type { TracingLayer } from '@/domain/photo';
 import { LOUPE_RADIUS_PX } from '@/domain/tools';
 import type { ProductIndex } from '@/types/catalog';
 import type { Plan } from '@/types/plan';
@@ -23,6 +25,7 @@ interface LoupeProps {
   products: ProductIndex;
   hiddenIds: readonly string[];
   previewShapes: Shape[];
+  tracing?: TracingLayer | null;
 }
 
 /** Floors keep their colour in both themes, so the lines are always dark, with a light halo for dark ground. */
@@ -53,6 +56,7 @@ export function Loupe({
   products,
   hiddenIds,
   previewShapes,
+  tracing,
 }: LoupeProps): ReactElement {
   const { colors } = useTheme();
   const planShapes = useMemo(() => drawPlan(plan, { products, hiddenIds }), [plan, products, hiddenIds]);
@@ -77,6 +81,7 @@ export function Loupe({
           width={DIAMETER}
           height={DIAMETER}
         />
+        {tracing && <StaticTracingImage tracing={tracing} transform={transform} />}
       </View>
       <View style={[styles.rim, { borderColor: colors.outline }]} />
     </View>

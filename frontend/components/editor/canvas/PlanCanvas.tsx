@@ -6,6 +6,7 @@ import { Handle, PlanView, ScaleBar, useViewport, type PlanViewHandle } from '@/
 import { spacing, useTheme } from '@/components/ui';
 import { getContentBounds, type ViewInsets } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
+import type { TracingLayer } from '@/domain/photo';
 import type { Selection, Tool } from '@/domain/tools';
 import type { CanvasCallbacks } from '@/hooks/canvas/types';
 import { useAutomaticFraming } from '@/hooks/canvas/useAutomaticFraming';
@@ -38,6 +39,7 @@ export interface PlanCanvasProps extends CanvasCallbacks {
   /** Allows only pan, zoom, select and measure. */
   isReadOnly: boolean;
   insets: ViewInsets;
+  tracing?: TracingLayer | null;
   ref?: Ref<PlanCanvasHandle>;
 }
 
@@ -91,6 +93,7 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
             selection={isDragging ? null : selection}
             hiddenIds={hiddenIds}
             highlightedIds={highlightedIds}
+            tracing={props.tracing}
           />
           {markedPoint && <Handle viewport={viewport} point={markedPoint} variant="marker" />}
           {!selection && !markedPoint && (
@@ -105,6 +108,7 @@ export function PlanCanvas({ ref, ...props }: PlanCanvasProps): ReactElement {
             units={units}
             insets={insets}
             hiddenIds={hiddenIds}
+            tracing={props.tracing}
           />
         </View>
       </View>

@@ -30,6 +30,7 @@ import { WallColorSheet } from './wall/WallColorSheet';
 import { WallHeightSheet } from './wall/WallHeightSheet';
 import { WallKindSheet } from './wall/WallKindSheet';
 import { WallLengthSheet } from './wall/WallLengthSheet';
+import { WallRescaleSheet } from './wall/WallRescaleSheet';
 import { WallSheet } from './wall/WallSheet';
 import { WallSplitSheet } from './wall/WallSplitSheet';
 import { WallThicknessSheet } from './wall/WallThicknessSheet';
@@ -40,6 +41,8 @@ export function SheetContent({ sheet }: { sheet: EditorSheet }): ReactElement {
       return <WallSheet sheet={sheet} />;
     case 'wallLength':
       return <WallLengthSheet sheet={sheet} />;
+    case 'wallRescale':
+      return <WallRescaleSheet sheet={sheet} />;
     case 'wallThickness':
       return <WallThicknessSheet sheet={sheet} />;
     case 'wallHeight':

@@ -13,11 +13,13 @@ import {
   getSelectionHandles,
   getSelectionIds,
   getTextureBounds,
+  LAYERS,
   layoutLabels,
   needsDetailRegion,
 } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 import { EMPTY_PRODUCT_INDEX } from '@/domain/items';
+import type { TracingLayer } from '@/domain/photo';
 import type { LengthTarget, Selection } from '@/domain/tools/types';
 import type { ProductIndex } from '@/types/catalog';
 import type { Plan, Units } from '@/types/plan';
@@ -28,6 +30,7 @@ import { Handle } from './Handle';
 import { ItemHandle } from './ItemHandle';
 import { LabelLayer } from './LabelLayer';
 import { layerStyles } from './layerStyles';
+import { TracingImage } from './TracingImage';
 import { useDetailRegion } from './useDetailRegion';
 import type { Viewport } from './useViewport';
 import { ViewportShapes } from './ViewportShapes';
@@ -48,6 +51,8 @@ export interface PlanViewProps {
   highlightedIds?: readonly string[];
   /** Leaves out the selected item's rotation handle and the warnings, which call for an edit. */
   isReadOnly?: boolean;
+  /** A photo that shows over the floors and under everything else. */
+  tracing?: TracingLayer | null;
   ref?: Ref<PlanViewHandle>;
 }
 
@@ -63,6 +68,7 @@ export const PlanView = memo(function PlanView({
   hiddenIds = NO_IDS,
   highlightedIds = NO_IDS,
   isReadOnly = false,
+  tracing,
   ref,
 }: PlanViewProps): ReactElement {
   const { colors } = useTheme();
@@ -82,6 +88,13 @@ export const PlanView = memo(function PlanView({
     () => [...planShapes, ...drawHighlights(plan, highlightedIds), ...drawSelection(plan, selection)],
     [planShapes, plan, highlightedIds, selection],
   );
+  const hasTracing = Boolean(tracing);
+  const [floorShapes, upperShapes] = useMemo(() => {
+    const floorShapeCount = hasTracing ? shapes.findIndex(({ layer }) => layer > LAYERS.texture) : 0;
+    return floorShapeCount > 0
+      ? [shapes.slice(0, floorShapeCount), shapes.slice(floorShapeCount)]
+      : [[], shapes];
+  }, [shapes, hasTracing]);
   const labels = useMemo(
     () => layoutLabels(plan, { units, selection, hiddenIds, region }),
     [plan, units, selection, hiddenIds, region],
@@ -99,9 +112,18 @@ export const PlanView = memo(function PlanView({
       style={[layerStyles.layer, styles.view, { backgroundColor: colors.canvas }]}
       onLayout={({ nativeEvent }) => viewport.setSize(nativeEvent.layout)}
     >
-      <Svg width="100%" height="100%">
-        <Grid viewport={viewport} units={units} />
-        <ViewportShapes shapes={shapes} viewport={viewport} />
+      {tracing && (
+        <>
+          <Svg width="100%" height="100%" style={layerStyles.layer}>
+            <Grid viewport={viewport} units={units} />
+            <ViewportShapes shapes={floorShapes} viewport={viewport} testID="floor-shapes" />
+          </Svg>
+          <TracingImage tracing={tracing} viewport={viewport} />
+        </>
+      )}
+      <Svg width="100%" height="100%" style={layerStyles.layer}>
+        {!tracing && <Grid viewport={viewport} units={units} />}
+        <ViewportShapes shapes={upperShapes} viewport={viewport} />
         <DimensionPaths labels={labels} viewport={viewport} />
       </Svg>
       <LabelLayer labels={labels} viewport={viewport} />

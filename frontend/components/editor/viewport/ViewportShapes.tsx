@@ -41,12 +41,14 @@ function renderPaths(shapes: readonly Shape[]): ReactElement[] {
 interface ViewportShapesProps {
   shapes: readonly Shape[];
   viewport: Viewport;
+  testID?: string;
 }
 
 /** An SVG group that paints `shapes` in order and follows the viewport. */
 export const ViewportShapes = memo(function ViewportShapes({
   shapes,
   viewport,
+  testID = 'viewport-shapes',
 }: ViewportShapesProps): ReactElement {
   const { scale, offsetX, offsetY } = viewport;
   const animatedProps = useAnimatedProps(() =>
@@ -55,7 +57,7 @@ export const ViewportShapes = memo(function ViewportShapes({
   const runs = groupShapeRuns(shapes);
   const keys = getStyleKeys(runs);
   return (
-    <AnimatedGroup animatedProps={animatedProps} testID="viewport-shapes">
+    <AnimatedGroup animatedProps={animatedProps} testID={testID}>
       {runs.map((run, index) =>
         run.stroke ? (
           <StrokeGroup key={keys[index]} stroke={run.stroke} scale={scale}>

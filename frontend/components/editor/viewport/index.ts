@@ -6,3 +6,4 @@ export { ShapeOverlay } from './ShapeOverlay';
 export { useViewport, type Viewport } from './useViewport';
 export { ItemHandle } from './ItemHandle';
 export { LabelLayer } from './LabelLayer';
+export { StaticTracingImage } from './TracingImage';

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { RenamePlanDialog } from '@/components/plans/RenamePlanDialog';
 import { usePlanCommands } from '@/components/plans/usePlanCommands';
 import { Chip, ListRow, SegmentedControl } from '@/components/ui';
-import { describeWallSizes } from '@/domain/editor';
+import { describeWallSizes, findLongestFace } from '@/domain/editor';
 import { useEditor } from '@/hooks/editor';
+import { useTracingControls } from '@/hooks/photo/useTracing';
 
 import { EditorSheetHeader } from '../EditorSheetHeader';
 import { TileRow, ValueTile } from '../ValueTile';
@@ -21,6 +22,8 @@ export function MenuSheet(): ReactElement {
   const { renamePlan } = usePlanCommands();
   const [isRenaming, setIsRenaming] = useState(false);
   const hasWalls = Object.values(plan.walls).some(({ kind }) => kind === 'wall');
+  const { isTraced } = useTracingControls(planId, plan);
+  const rescaleFace = isTraced && !isReadOnly ? findLongestFace(plan) : null;
 
   return (
     <>
@@ -44,6 +47,13 @@ export function MenuSheet(): ReactElement {
         </TileRow>
       )}
       <View>
+        {rescaleFace && (
+          <ListRow
+            icon="resize-outline"
+            title="Rescale the plan"
+            onPress={() => pushSheet({ type: 'wallRescale', ...rescaleFace })}
+          />
+        )}
         {viewType === '2d' && (
           <ListRow icon="glyph-tape" title="Measuring tape" onPress={() => selectTool('measure')} />
         )}

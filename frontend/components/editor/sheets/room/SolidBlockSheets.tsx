@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 
-import {
-  getDefaultBlockSize,
-  getWallFace,
-  SOLID_BLOCK_RANGE,
-  type BlockSize,
-  type SheetOfType,
-} from '@/domain/editor';
-import { addSolidBlock, getSolidBlockSize, resizeSolidBlock } from '@/domain/edits';
+import { getDefaultBlockSize, SOLID_BLOCK_RANGE, type BlockSize, type SheetOfType } from '@/domain/editor';
+import { addSolidBlock, getFace, getSolidBlockSize, resizeSolidBlock } from '@/domain/edits';
 import { getMidpoint } from '@/domain/geometry';
 import { formatSize } from '@/domain/units';
 import { useEditor, useSizeFields } from '@/hooks/editor';
@@ -73,7 +67,7 @@ export function NewSolidBlockSheet({
   const { plan, units, tryEdit, selectTool, showSheet, getViewCenter } = useEditor();
 
   function addBlock(size: BlockSize): string | null {
-    const face = againstWall && getWallFace(plan, againstWall);
+    const face = againstWall && getFace(plan, againstWall);
     const center = face ? getMidpoint(face.start, face.end) : getViewCenter();
     const result = addSolidBlock(plan, { ...size, center, againstWall });
     const refusalText = tryEdit(result);

@@ -2,8 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/ui';
 import { getColorName } from '@/domain/colors';
-import { describeWallSide, getRoomName, getWallColor, getWallFace, type SheetOfType } from '@/domain/editor';
-import { getPaintableAreaCm2, getRoomPaintableAreaCm2, paintRoomWalls, paintWallSide } from '@/domain/edits';
+import { describeWallSide, getRoomName, type SheetOfType } from '@/domain/editor';
+import {
+  getFace,
+  getPaintableAreaCm2,
+  getRoomPaintableAreaCm2,
+  getSideColor,
+  paintRoomWalls,
+  paintWallSide,
+} from '@/domain/edits';
 import { formatArea } from '@/domain/units';
 import { useEditor } from '@/hooks/editor';
 
@@ -18,11 +25,11 @@ const SCOPE_OPTIONS = [
 export function WallColorSheet({ sheet }: { sheet: SheetOfType<'wallColor'> }): ReactElement {
   const { plan, units, applyEdit } = useEditor();
   const { wallId, side } = sheet;
-  const { roomId } = getWallFace(plan, sheet);
+  const { roomId } = getFace(plan, sheet);
   const [scope, setScope] = useState(sheet.scope);
   const [hasChosenColor, setHasChosenColor] = useState(false);
   const paintedRoomId = scope === 'room' ? roomId : null;
-  const color = getWallColor(plan.walls[wallId], side);
+  const color = getSideColor(plan.walls[wallId], side);
   const areaCm2 = paintedRoomId
     ? getRoomPaintableAreaCm2(plan, paintedRoomId)
     : getPaintableAreaCm2(plan, sheet);

@@ -20,6 +20,7 @@ import { useEditor, useKeypadField } from '@/hooks/editor';
 import { Keypad } from '../../keypad/Keypad';
 import { KeypadReadout } from '../../keypad/KeypadReadout';
 import { LengthConflictQuestion } from './LengthConflictQuestion';
+import { RescaleButton } from './WallRescaleSheet';
 
 export function WallLengthSheet({ sheet }: { sheet: SheetOfType<'wallLength'> }): ReactElement {
   const { plan, units, tryEdit, popSheet, replaceSheet } = useEditor();
@@ -90,6 +91,7 @@ export function WallLengthSheet({ sheet }: { sheet: SheetOfType<'wallLength'> })
           onChange={setMovingEnd}
         />
       )}
+      {!drawnEnd && <RescaleButton onPress={() => replaceSheet({ type: 'wallRescale', wallId, side })} />}
       <Keypad field={field} submitLabel="Set length" onSubmit={() => saveAndClose()} />
     </>
   );

@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui';
-import {
-  describeWallSide,
-  getLabeledFace,
-  getWallColor,
-  WALL_KIND_LABELS,
-  type SheetOfType,
-} from '@/domain/editor';
-import { canUnsplitWall, deleteWall, paintWallSide, unsplitWall } from '@/domain/edits';
+import { describeWallSide, getLabeledFace, WALL_KIND_LABELS, type SheetOfType } from '@/domain/editor';
+import { canUnsplitWall, deleteWall, getSideColor, paintWallSide, unsplitWall } from '@/domain/edits';
 import { getOppositeSide } from '@/domain/plan';
 import { formatLength, formatSize } from '@/domain/units';
 import { useEditor } from '@/hooks/editor';
@@ -18,6 +12,7 @@ import { SwatchRow } from '../../colors/Swatch';
 import { EditorSheetHeader } from '../EditorSheetHeader';
 import { ActionRow, SheetAction } from '../SheetAction';
 import { TileRow, ValueTile } from '../ValueTile';
+import { RescaleButton } from './WallRescaleSheet';
 
 export function WallSheet({ sheet }: { sheet: SheetOfType<'wall'> }): ReactElement {
   const { plan, units, isReadOnly, applyEdit, pushSheet, replaceSheet } = useEditor();
@@ -49,7 +44,7 @@ export function WallSheet({ sheet }: { sheet: SheetOfType<'wall'> }): ReactEleme
         <SwatchRow>
           <QuickColors
             surface="wall"
-            color={getWallColor(wall, side)}
+            color={getSideColor(wall, side)}
             onChange={(color) => applyEdit(paintWallSide(plan, { wallId, side, color }))}
             onShowMore={() => pushSheet({ type: 'wallColor', wallId, side, scope: 'side' })}
           />
@@ -76,6 +71,7 @@ export function WallSheet({ sheet }: { sheet: SheetOfType<'wall'> }): ReactEleme
           />
         )}
       </TileRow>
+      <RescaleButton onPress={() => pushSheet({ type: 'wallRescale', wallId, side: face.side })} />
       {!isReadOnly && (
         <ActionRow>
           <SheetAction

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/ui';
-import { getEndsOnScreen, getWallFace, type SheetOfType } from '@/domain/editor';
-import { splitWall } from '@/domain/edits';
+import { getEndsOnScreen, type SheetOfType } from '@/domain/editor';
+import { getFace, splitWall } from '@/domain/edits';
 import { useEditor } from '@/hooks/editor';
 
 import { KeypadForm } from '../../keypad/KeypadForm';
@@ -10,7 +10,7 @@ import { KeypadForm } from '../../keypad/KeypadForm';
 export function WallSplitSheet({ sheet }: { sheet: SheetOfType<'wallSplit'> }): ReactElement {
   const { plan, tryEdit } = useEditor();
   const { wallId, side } = sheet;
-  const { clearLengthCm } = getWallFace(plan, sheet);
+  const { clearLengthCm } = getFace(plan, sheet);
   const ends = getEndsOnScreen(plan.walls[wallId]);
   const [originEnd, setOriginEnd] = useState(ends[0].end);
 
