@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TracingButton } from '@/components/photo/plan/TracingButton';
 import { Button, IconButton, spacing } from '@/components/ui';
 import { useOpenPaywall } from '@/hooks/billing';
 import { useEditor } from '@/hooks/editor';
@@ -75,6 +76,7 @@ export function BottomControls({
   return (
     <View style={styles.container}>
       <View style={styles.viewButtons}>
+        <TracingButton />
         {onOpenSceneInset && (
           <IconButton
             icon="cube-outline"
