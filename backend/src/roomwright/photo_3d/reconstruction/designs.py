@@ -1,0 +1,65 @@
+"""Loads `designs.toml`: the catalogue designs from which each kind's search starts."""
+
+import tomllib
+from dataclasses import dataclass, replace
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+from roomwright.catalog.families import Size
+from roomwright.photo_3d.reconstruction.schemas import ObjectKind
+
+ParameterValue = str | float | bool
+
+
+@dataclass(frozen=True)
+class KindPrior:
+    # Standard deviations of the logarithms of width, depth and height.
+    size_deviations: tuple[float, float, float]
+    # The standard deviation of the relative change in width from the middle to the floor or top.
+    taper_deviation: float
+    # The largest angle between the camera and the piece's front that is searched.
+    max_yaw_degrees: float
+    # The depth follows the width, which a photo of a round piece cannot tell apart from it.
+    is_round: bool = False
+
+
+@dataclass(frozen=True)
+class Design:
+    family: str
+    category: str
+    # The usual size, which the fitted size is measured against.
+    size: Size
+    parameters: dict[str, ParameterValue]
+    # The values that the search tries for each parameter.
+    options: dict[str, list[ParameterValue]]
+    # 0 for a common design. A rarer one has to fit better to be chosen.
+    rarity: float
+    prior: KindPrior
+
+    def with_option(self, name: str, value: ParameterValue) -> "Design":
+        return replace(self, parameters=self.parameters | {name: value})
+
+
+@cache
+def _load_table() -> dict[str, Any]:
+    return tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+
+
+def _parse_design(row: dict[str, Any], prior: KindPrior) -> Design:
+    parameters = dict(row)
+    name, category = parameters.pop("family"), parameters.pop("category")
+    size, rarity = Size(*parameters.pop("size")), parameters.pop("rarity", 0)
+    family = _load_table()["families"][name]
+    options = family.get("options", {}) | family.get("category_options", {}).get(category, {})
+    generator = family.get("generator", name)
+    return Design(
+        generator, category, size, family["defaults"] | parameters, options, rarity, prior
+    )
+
+
+def list_designs(kind: ObjectKind) -> list[Design]:
+    """List the designs of any kind but `OTHER`."""
+    fields = dict(_load_table()["kinds"][kind])
+    rows = fields.pop("designs")
+    return [_parse_design(row, KindPrior(**fields)) for row in rows]
