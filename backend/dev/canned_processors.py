@@ -3,17 +3,23 @@
 import time
 from collections.abc import Mapping
 from enum import StrEnum
+from pathlib import Path
 from typing import Any
 
 import numpy as np
 from numpy.typing import NDArray
+from PIL import Image, ImageOps
 from pydantic import BaseModel
 
 from roomwright.jobs.handler import JobContext, JobError, JobProcessor
 from roomwright.jobs.schemas import JobErrorCode, JobKind
+from roomwright.media.schemas import MediaPurpose
 from roomwright.photo_plan.detection.schemas import DetectedOpening, DetectedPlan, DetectedWall
 from roomwright.photo_plan.schemas import PhotoPlanInput
+from roomwright.rendering.pictures import CONTENT_TYPE, encode_picture
+from roomwright.rendering.schemas import RenderPayload, RenderResult, RenderStage
 
+CANNED_RENDERING_PATH = Path(__file__).parents[2] / "frontend/assets/styles/scandinavian.webp"
 # Two rooms, as fractions of the picture's width and height.
 CANNED_WALLS = (
     (0.1, 0.1, 0.6, 0.1),
@@ -54,8 +60,19 @@ def process_canned_plan(context: JobContext, payload: PhotoPlanInput) -> BaseMod
     return process_photo_plan(context, payload, detect_canned_plan)
 
 
+def process_canned_render(context: JobContext, payload: RenderPayload) -> RenderResult:
+    context.report_stage(RenderStage.RENDERING, 0.5)
+    with Image.open(CANNED_RENDERING_PATH) as card:
+        image = ImageOps.fit(card.convert("RGB"), (640, 360))
+    image_key = context.store_file(
+        MediaPurpose.RENDERING, encode_picture(image, has_footer=False), CONTENT_TYPE
+    )
+    return RenderResult(kind=JobKind.RENDER, image_key=image_key)
+
+
 CANNED_PROCESSORS: Mapping[JobKind, JobProcessor] = {
     JobKind.PHOTO_PLAN: process_canned_plan,
+    JobKind.RENDER: process_canned_render,
 }
 
 
