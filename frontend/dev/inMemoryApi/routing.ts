@@ -81,7 +81,13 @@ export class RouteError extends Error {
 }
 
 /** The start of every route that has a path parameter, up to that parameter. */
-const PATH_TEMPLATES = ['/plans/{plan_id}', '/ai/jobs/{job_id}', '/media/{key}'];
+const PATH_TEMPLATES = [
+  '/plans/{plan_id}',
+  '/links/{token}',
+  '/shared/{token}',
+  '/ai/jobs/{job_id}',
+  '/media/{key}',
+];
 
 const getPathPrefix = (template: string): string => template.slice(0, template.indexOf('{'));
 
