@@ -13,10 +13,10 @@ import {
   getSelectionHandles,
   getSelectionIds,
   getTextureBounds,
-  LAYERS,
   layoutLabels,
   needsDetailRegion,
 } from '@/domain/drawing';
+import { LAYERS } from '@/domain/drawing/shape';
 import type { Point } from '@/domain/geometry';
 import { EMPTY_PRODUCT_INDEX } from '@/domain/items';
 import type { TracingLayer } from '@/domain/photo';

@@ -7,6 +7,7 @@ import { Chip, ListRow, SegmentedControl } from '@/components/ui';
 import { describeWallSizes, findLongestFace } from '@/domain/editor';
 import { useEditor } from '@/hooks/editor';
 import { useTracingControls } from '@/hooks/photo/useTracing';
+import { useSharedBy } from '@/hooks/sharing';
 
 import { EditorSheetHeader } from '../EditorSheetHeader';
 import { TileRow, ValueTile } from '../ValueTile';
@@ -20,6 +21,7 @@ export function MenuSheet(): ReactElement {
   const { planId, planName, plan, units, isReadOnly, viewType, setUnits, selectTool, pushSheet } =
     useEditor();
   const { renamePlan } = usePlanCommands();
+  const sharedBy = useSharedBy(planId);
   const [isRenaming, setIsRenaming] = useState(false);
   const hasWalls = Object.values(plan.walls).some(({ kind }) => kind === 'wall');
   const { isTraced } = useTracingControls(planId, plan);
@@ -29,7 +31,7 @@ export function MenuSheet(): ReactElement {
     <>
       <EditorSheetHeader
         title={planName}
-        accessory={<Chip label="Rename" icon="pencil" onPress={() => setIsRenaming(true)} />}
+        accessory={!sharedBy && <Chip label="Rename" icon="pencil" onPress={() => setIsRenaming(true)} />}
       />
       <SegmentedControl label="Units" options={UNIT_OPTIONS} value={units} onChange={setUnits} />
       {hasWalls && !isReadOnly && (
