@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { EditorPlaceholder } from '@/components/editor/chrome/EditorPlaceholder';
 import { EditorWorkspace } from '@/components/editor/chrome/EditorWorkspace';
+import { PlanCatalogProvider } from '@/components/sharing/PlanCatalogProvider';
 import { usePlanDocument } from '@/hooks/sync';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -14,7 +15,11 @@ export function EditorScreen(): ReactElement {
   const showPlans = (): void => navigation.popTo('Tabs');
 
   if (planDocument.status === 'ready') {
-    return <EditorWorkspace key={planId} planId={planId} planDocument={planDocument} onBack={showPlans} />;
+    return (
+      <PlanCatalogProvider planId={planId}>
+        <EditorWorkspace key={planId} planId={planId} planDocument={planDocument} onBack={showPlans} />
+      </PlanCatalogProvider>
+    );
   }
   return (
     <EditorPlaceholder

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { EditorPlaceholder } from '@/components/editor/chrome/EditorPlaceholder';
 import { SceneWorkspace } from '@/components/scene/SceneWorkspace';
+import { PlanCatalogProvider } from '@/components/sharing/PlanCatalogProvider';
 import { usePlanDocument } from '@/hooks/sync';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -14,12 +15,14 @@ export function SceneScreen(): ReactElement {
 
   if (planDocument.status === 'ready') {
     return (
-      <SceneWorkspace
-        key={planId}
-        planId={planId}
-        planDocument={planDocument}
-        onShowEditor={() => navigation.popTo('Editor', { planId })}
-      />
+      <PlanCatalogProvider planId={planId}>
+        <SceneWorkspace
+          key={planId}
+          planId={planId}
+          planDocument={planDocument}
+          onShowEditor={() => navigation.popTo('Editor', { planId })}
+        />
+      </PlanCatalogProvider>
     );
   }
   return (

@@ -41,6 +41,11 @@ export const PlanCard = memo(function PlanCard({
           <AppText numberOfLines={2} style={styles.name}>
             {plan.name}
           </AppText>
+          {plan.sharedBy && (
+            <AppText variant="caption" color="accent" numberOfLines={1}>
+              From {plan.sharedBy.displayName}
+            </AppText>
+          )}
           <View style={styles.statusRow}>
             <AppText variant="caption" color="secondaryText">
               {formatEditDate(plan.updatedAt, nowMs)}
@@ -51,7 +56,10 @@ export const PlanCard = memo(function PlanCard({
             <CardWarning icon="alert-circle" text="Some edits weren’t accepted. Open to keep them." />
           )}
           {plan.readOnly && !plan.refusalReason && (
-            <CardWarning icon="lock-closed" text="Read-only: over your plan limit" />
+            <CardWarning
+              icon="lock-closed"
+              text={`Read-only: over ${plan.sharedBy ? 'its owner’s' : 'your'} plan limit`}
+            />
           )}
         </View>
       </Touchable>

@@ -25,8 +25,14 @@ import { SORT_OPTIONS, SortSheet } from './SortSheet';
 /** With fewer plans, every card is on the first screen. */
 const MIN_PLAN_COUNT_FOR_SEARCH = 3;
 
+/** A row of its own between the account's plans and other people's. */
+const SHARED_HEADING = 'Shared with me';
+
+type GridItem = PlanListItem | typeof SHARED_HEADING;
+
 interface PlanGridProps {
   plans: PlanListItem[];
+  sharedPlans: PlanListItem[];
   header: ReactNode;
   footer: ReactElement;
   isRefreshing: boolean;
@@ -43,6 +49,7 @@ function describePlanCount(planCount: number, planLimit: number | null): string 
 /** The searchable, sortable grid of plan cards. */
 export function PlanGrid({
   plans,
+  sharedPlans,
   header,
   footer,
   isRefreshing,
@@ -56,10 +63,12 @@ export function PlanGrid({
   const [sortOrder, setSortOrder] = usePreference('planSortOrder');
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const [query, setQuery] = useState('');
-  const visiblePlans = useMemo(
-    () => sortPlans(filterPlansByName(plans, query), sortOrder),
-    [plans, query, sortOrder],
-  );
+  const items = useMemo((): GridItem[] => {
+    const [own, shared] = [plans, sharedPlans].map((list) =>
+      sortPlans(filterPlansByName(list, query), sortOrder),
+    );
+    return shared.length > 0 ? [...own, SHARED_HEADING, ...shared] : own;
+  }, [plans, sharedPlans, query, sortOrder]);
   const openPlan = useCallback(
     (plan: PlanListItem) => navigation.navigate('Editor', { planId: plan.id }),
     [navigation],
@@ -68,14 +77,30 @@ export function PlanGrid({
   return (
     <>
       <FlashList
-        data={visiblePlans}
+        data={items}
         numColumns={columnCount}
-        keyExtractor={(plan) => plan.id}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <PlanCard plan={item} width={cardWidth} nowMs={nowMs} onOpen={openPlan} onOpenMenu={onOpenMenu} />
-          </View>
-        )}
+        keyExtractor={(item) => (item === SHARED_HEADING ? item : item.id)}
+        getItemType={(item) => (item === SHARED_HEADING ? 'heading' : 'card')}
+        overrideItemLayout={(layout, item) => {
+          layout.span = item === SHARED_HEADING ? columnCount : 1;
+        }}
+        renderItem={({ item }) =>
+          item === SHARED_HEADING ? (
+            <AppText role="heading" variant="title" style={styles.sharedHeading}>
+              {item}
+            </AppText>
+          ) : (
+            <View style={styles.cell}>
+              <PlanCard
+                plan={item}
+                width={cardWidth}
+                nowMs={nowMs}
+                onOpen={openPlan}
+                onOpenMenu={onOpenMenu}
+              />
+            </View>
+          )
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -85,7 +110,7 @@ export function PlanGrid({
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            {(plans.length >= MIN_PLAN_COUNT_FOR_SEARCH || query !== '') && (
+            {(plans.length + sharedPlans.length >= MIN_PLAN_COUNT_FOR_SEARCH || query !== '') && (
               <View style={styles.row}>
                 <SearchField label="Search plans" value={query} onChangeText={setQuery} />
                 <IconButton
@@ -97,14 +122,16 @@ export function PlanGrid({
                 />
               </View>
             )}
-            <View style={styles.row}>
-              <AppText role="heading" variant="title">
-                {SORT_OPTIONS[sortOrder].listHeading}
-              </AppText>
-              <AppText variant="caption" color="secondaryText">
-                {describePlanCount(plans.length, planLimit)}
-              </AppText>
-            </View>
+            {items[0] !== SHARED_HEADING && (
+              <View style={styles.row}>
+                <AppText role="heading" variant="title">
+                  {SORT_OPTIONS[sortOrder].listHeading}
+                </AppText>
+                <AppText variant="caption" color="secondaryText">
+                  {describePlanCount(plans.length, planLimit)}
+                </AppText>
+              </View>
+            )}
           </View>
         }
         ListEmptyComponent={
@@ -134,5 +161,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   sortButton: { boxShadow: [] },
+  sharedHeading: { padding: GRID_GAP / 2, paddingTop: spacing.md },
   cell: { flexGrow: 1, padding: GRID_GAP / 2 },
 });

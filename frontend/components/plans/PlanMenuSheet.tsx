@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ListRow, ModalSheet } from '@/components/ui';
 import type { PlanListItem } from '@/store/plans';
 
-export type PlanMenuChoice = 'unlock' | 'rename' | 'duplicate' | 'delete';
+export type PlanMenuChoice = 'unlock' | 'share' | 'rename' | 'duplicate' | 'delete' | 'leave';
 
 interface PlanMenuSheetProps {
   plan: PlanListItem;
@@ -13,6 +13,26 @@ interface PlanMenuSheetProps {
 }
 
 export function PlanMenuSheet({ plan, onChoose, onClose }: PlanMenuSheetProps): ReactElement {
+  if (plan.sharedBy) {
+    return (
+      <ModalSheet
+        title={plan.name}
+        subtitle={`Shared with you by ${plan.sharedBy.displayName}`}
+        onClose={onClose}
+      >
+        <View>
+          <ListRow icon="share-outline" title="Export" trailing={null} onPress={() => onChoose('share')} />
+          <ListRow
+            icon="exit-outline"
+            tone="danger"
+            title="Leave"
+            trailing={null}
+            onPress={() => onChoose('leave')}
+          />
+        </View>
+      </ModalSheet>
+    );
+  }
   return (
     <ModalSheet title={plan.name} onClose={onClose}>
       <View>
@@ -25,6 +45,7 @@ export function PlanMenuSheet({ plan, onChoose, onClose }: PlanMenuSheetProps): 
             onPress={() => onChoose('unlock')}
           />
         )}
+        <ListRow icon="share-outline" title="Share" trailing={null} onPress={() => onChoose('share')} />
         <ListRow icon="pencil-outline" title="Rename" trailing={null} onPress={() => onChoose('rename')} />
         <ListRow
           icon="copy-outline"

@@ -2,7 +2,7 @@ import { useConfirm, useToast } from '@/components/ui';
 import { getCopyName } from '@/domain/sync';
 import { useOpenPaywall } from '@/hooks/billing';
 import { usePlanActions } from '@/hooks/sync';
-import type { PlanActionOutcome } from '@/store/plans';
+import type { PlanActionOutcome, PlanListItem } from '@/store/plans';
 import { LIMITS } from '@/types/limits.generated';
 import type { Plan, PlanSummary } from '@/types/plan';
 
@@ -16,6 +16,7 @@ interface PlanCommands {
   duplicatePlan(plan: NamedPlan): Promise<void>;
   deletePlan(plan: NamedPlan): Promise<void>;
   restorePlan(plan: NamedPlan): Promise<boolean>;
+  leavePlan(plan: NamedPlan & Pick<PlanListItem, 'syncState'>): Promise<void>;
 }
 
 /** The store's plan actions, with their confirmations, messages and Paywall. */
@@ -41,6 +42,9 @@ export function usePlanCommands(): PlanCommands {
         return false;
       case 'read_only':
         openPaywall('read_only_plan', retryAction);
+        return false;
+      case 'product_locked':
+        openPaywall('full_catalog', retryAction);
         return false;
       case 'offline':
         showToast({ message: `You need a connection to ${verb} a plan.` });
@@ -71,6 +75,16 @@ export function usePlanCommands(): PlanCommands {
         confirmLabel: 'Duplicate',
       });
       if (isConfirmed) await runAction('duplicate', () => actions.duplicatePlan(id));
+    },
+    async leavePlan({ id, name, syncState }) {
+      const warning = syncState === 'synced' ? '' : ' Changes of yours that can’t be synced will be lost.';
+      const isConfirmed = await confirm({
+        title: 'Leave this plan?',
+        message: `“${name}” stays with its owner. You’ll need a link to open it again.${warning}`,
+        confirmLabel: 'Leave',
+        isDestructive: true,
+      });
+      if (isConfirmed) await runAction('leave', () => actions.leavePlan(id));
     },
     async deletePlan(plan) {
       const isConfirmed = await confirm({

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, radii, SegmentedControl, shadows, sizes, spacing } from '@/components/ui';
 import type { ViewMode } from '@/domain/scene';
-import { useEditor } from '@/hooks/editor';
 import type { PlanStageState } from '@/hooks/scene';
+import type { ProductIndex } from '@/types/catalog';
+import type { Plan } from '@/types/plan';
 
 import { Joystick } from './Joystick';
 import { MiniMap } from './MiniMap';
@@ -18,13 +19,21 @@ const MODE_OPTIONS = [
 ] as const;
 
 interface SceneControlsProps extends Pick<PlanStageState, 'stage' | 'walker'> {
+  plan: Plan;
+  products: ProductIndex;
   mode: ViewMode;
   onModeChange: (mode: ViewMode) => void;
 }
 
 /** What floats above the toolbar while no sheet is open. */
-export function SceneControls({ stage, walker, mode, onModeChange }: SceneControlsProps): ReactElement {
-  const { plan, products } = useEditor();
+export function SceneControls({
+  stage,
+  walker,
+  plan,
+  products,
+  mode,
+  onModeChange,
+}: SceneControlsProps): ReactElement {
   return (
     <View style={styles.controls}>
       {mode === 'walk' && (

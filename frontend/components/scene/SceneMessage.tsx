@@ -10,11 +10,17 @@ const MESSAGES = {
     message: 'Draw a room in 2D and it stands up here, ready to walk through.',
     actionLabel: 'Draw a room',
   },
+  emptyForViewer: {
+    icon: 'cube-outline',
+    title: 'Nothing to see yet',
+    message: 'This plan is still empty. Its rooms appear here as they are drawn.',
+    actionLabel: 'Show in 2D',
+  },
   unavailable: {
     icon: 'eye-off-outline',
     tone: 'warning',
     title: '3D isn’t available',
-    message: 'This device couldn’t start its 3D graphics. Your plan is safe, and everything works in 2D.',
+    message: 'This device couldn’t start its 3D graphics. The plan is safe, and everything works in 2D.',
     actionLabel: 'Back to 2D',
   },
 } as const;

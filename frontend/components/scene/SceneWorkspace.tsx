@@ -4,9 +4,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CanvasMessage } from '@/components/editor/chrome/CanvasMessage';
-import { EditorHeader, HEADER_HEIGHT } from '@/components/editor/chrome/EditorHeader';
+import { EditorHeader } from '@/components/editor/chrome/EditorHeader';
+import { HEADER_HEIGHT } from '@/components/editor/chrome/PlanHeader';
 import { PlanToolbar } from '@/components/editor/chrome/PlanToolbar';
+import { TOOLBAR_HEIGHT } from '@/components/editor/chrome/ToolbarFrame';
 import { EditorSheetHost } from '@/components/editor/sheets/EditorSheetHost';
+import { EditorPresence } from '@/components/sharing/EditorPresence';
 import { SyncNotices } from '@/components/sync';
 import { spacing, useTheme } from '@/components/ui';
 import type { EditorSheet } from '@/domain/editor';
@@ -22,9 +25,6 @@ import { ModelNotice } from './ModelNotice';
 import { SceneBackdrop } from './SceneBackdrop';
 import { MODE_ROW_HEIGHT, SceneControls } from './SceneControls';
 import { SceneMessage } from './SceneMessage';
-
-/** The toolbar without the safe area below it. */
-const TOOLBAR_HEIGHT = 55;
 
 interface SceneWorkspaceProps {
   planId: string;
@@ -110,6 +110,7 @@ export function SceneWorkspace({ planId, planDocument, onShowEditor }: SceneWork
         <View style={styles.top}>
           <EditorHeader planDocument={planDocument} onBack={onShowEditor} />
           <View style={styles.notices}>
+            <EditorPresence planId={planId} />
             <SyncNotices planId={planId} onShowChanges={showChanges} />
             {messageText && <CanvasMessage text={messageText} isWarning />}
             {hasScene && !sheet && <ModelNotice {...modelCounts} onRetry={() => stage.retryModels()} />}
@@ -119,8 +120,21 @@ export function SceneWorkspace({ planId, planDocument, onShowEditor }: SceneWork
           <EditorSheetHost sheet={sheet} onHeightChange={setSheetHeight} />
         ) : (
           <View style={styles.bottom}>
-            {hasScene && <SceneControls stage={stage} walker={walker} mode={mode} onModeChange={setMode} />}
-            <PlanToolbar planId={planId} isReadOnly={editor.isReadOnly} />
+            {hasScene && (
+              <SceneControls
+                stage={stage}
+                walker={walker}
+                plan={editor.plan}
+                products={products}
+                mode={mode}
+                onModeChange={setMode}
+              />
+            )}
+            <PlanToolbar
+              planId={planId}
+              isReadOnly={editor.isReadOnly}
+              stage={hasScene ? stage : undefined}
+            />
           </View>
         )}
       </View>

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useConfirm, useToast } from '@/components/ui';
+import { INACTIVE_LINK_TITLE } from '@/domain/sharing';
 import type { PlanActionOutcome, RefusalReason } from '@/hooks/sync';
 
 import { NoticeButton, NoticeCard } from './NoticeCard';
@@ -9,19 +10,29 @@ import { NoticeButton, NoticeCard } from './NoticeCard';
 const EXPLANATIONS: Record<RefusalReason, string> = {
   read_only: 'This plan became read-only because you have more plans than your tier includes.',
   deleted: 'This plan was deleted on another device.',
+  link_revoked: 'You can’t edit this plan any more.',
   invalid: 'They don’t fit the version saved in your account.',
   plan_limit: 'You already have all the plans that your tier includes.',
   product_locked: 'They add furniture that your tier doesn’t include.',
 };
 
+const SHARED_PLAN_EXPLANATIONS: Record<RefusalReason, string> = {
+  ...EXPLANATIONS,
+  read_only: 'This plan became read-only because its owner has more plans than their tier includes.',
+  invalid: 'They don’t fit the version that its owner has.',
+  product_locked: 'They add furniture that the owner’s tier doesn’t include.',
+};
+
 interface RefusedEditsNoticeProps {
   reason: RefusalReason;
+  isShared: boolean;
   onSaveAsCopy: () => Promise<PlanActionOutcome>;
   onDiscard: () => Promise<void>;
 }
 
 export function RefusedEditsNotice({
   reason,
+  isShared,
   onSaveAsCopy,
   onDiscard,
 }: RefusedEditsNoticeProps): ReactElement {
@@ -39,6 +50,8 @@ export function RefusedEditsNotice({
       showToast({ message: 'Your changes are saved.' });
     } else if (outcome.status === 'plan_limit') {
       navigation.navigate('Paywall', { reason: 'plan_limit' });
+    } else if (outcome.status === 'product_locked') {
+      navigation.navigate('Paywall', { reason: 'full_catalog' });
     } else if (outcome.status === 'offline') {
       showToast({ message: 'Connect to the internet to save a copy.' });
     } else {
@@ -60,8 +73,8 @@ export function RefusedEditsNotice({
     <NoticeCard
       icon="alert-circle-outline"
       tone="warning"
-      title="Your changes couldn’t be synced"
-      message={`${EXPLANATIONS[reason]} Your changes are only on this device.`}
+      title={reason === 'link_revoked' ? INACTIVE_LINK_TITLE : 'Your changes couldn’t be synced'}
+      message={`${(isShared ? SHARED_PLAN_EXPLANATIONS : EXPLANATIONS)[reason]} Your changes are only on this device.`}
       testID="refused-edits-notice"
     >
       <NoticeButton label="Save as a copy" isLoading={isSaving} onPress={() => void saveAsCopy()} />

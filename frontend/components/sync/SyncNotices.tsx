@@ -22,6 +22,7 @@ export function SyncNotices({ planId, onShowChanges }: SyncNoticesProps): ReactE
     return (
       <RefusedEditsNotice
         reason={refusalReason}
+        isShared={notices.isShared}
         onSaveAsCopy={notices.saveAsCopy}
         onDiscard={notices.discardEdits}
       />

@@ -38,7 +38,12 @@ export function addRevision(
     content = applyChangeSet(content, createChangeSet({ ...changes, deletedIds: [...plan.tombstones] }));
   }
   plan.revisions.push({ content, deviceId, editor });
-  plan.summary = { ...plan.summary, version: plan.revisions.length, updatedAt: new Date().toISOString() };
+  plan.summary = {
+    ...plan.summary,
+    version: plan.revisions.length,
+    updatedAt: new Date().toISOString(),
+    lastEditorName: editor.displayName,
+  };
 }
 
 export function createSyncResponse(

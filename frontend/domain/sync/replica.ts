@@ -98,7 +98,7 @@ export function enqueueChanges(
  */
 export function applySyncResponse(
   replica: PlanReplica,
-  response: PlanSyncResponse,
+  response: Omit<PlanSyncResponse, 'serverTimeMs'>,
   allocateSequenceNumber: () => number,
 ): ReplicaUpdate {
   const baseVersion = response.plan.version;

@@ -1,6 +1,6 @@
 export { useCatalogQuery, type CatalogQuery } from './useCatalogQuery';
 export { useFacets, type FacetsResult } from './useFacets';
-export { useHasFullCatalog } from './useHasFullCatalog';
+export { OwnerCatalogContext, useHasFullCatalog } from './useHasFullCatalog';
 export { usePlanProducts, useProduct } from './useProducts';
 export { useProductGuard } from './useProductGuard';
 export { useProductSearch, type ProductSearch } from './useProductSearch';

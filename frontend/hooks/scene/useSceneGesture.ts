@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 
 import { commitDraft } from '@/domain/edits';
@@ -20,6 +20,8 @@ const MAX_TAP_DURATION_MS = 3000;
 /** One finger turns the view or moves the selected item; two pan and pinch. three runs on the JavaScript thread. */
 export function useSceneGesture(stage: PlanStage, { onTap, onEdit }: SceneGestureHandlers): ComposedGesture {
   const touchHandler = useMemo(() => new SceneTouchHandler(stage), [stage]);
+  // A render in the middle of a drag, as for a remote edit, can set the stage's content.
+  useEffect(() => touchHandler.showDragPreview());
 
   const createPan = (drag: OrbitDrag): PanGesture =>
     Gesture.Pan()

@@ -12,11 +12,11 @@ export interface SceneInsetState {
 }
 
 /** Whether the editor shows its 3D inset. The device remembers the choice. */
-export function useSceneInset(): SceneInsetState {
+export function useSceneInset(planId: string): SceneInsetState {
   const [isOpen, setIsOpen] = usePreference('isSceneInsetOpen');
-  const canUse3d = useCanUse3d();
+  const canUse3d = useCanUse3d(planId);
   const isFocused = useIsFocused();
-  const guardScene = useSceneGuard();
+  const guardScene = useSceneGuard(planId);
   return {
     isShown: isOpen && canUse3d && isFocused,
     open: () => guardScene(() => setIsOpen(true)),

@@ -9,6 +9,7 @@ import {
   restorePlan,
   type PlanActionOutcome,
 } from '@/store/plans';
+import { leaveSharedPlan } from '@/store/sharing';
 import type { Plan } from '@/types/plan';
 
 /** None of these rejects. */
@@ -18,6 +19,7 @@ export interface PlanActions {
   duplicatePlan(planId: string): Promise<PlanActionOutcome>;
   deletePlan(planId: string): Promise<PlanActionOutcome>;
   restorePlan(planId: string): Promise<PlanActionOutcome>;
+  leavePlan(planId: string): Promise<PlanActionOutcome>;
 }
 
 export function usePlanActions(): PlanActions {
@@ -29,6 +31,7 @@ export function usePlanActions(): PlanActions {
       duplicatePlan: (planId) => dispatch(duplicatePlan(planId)),
       deletePlan: (planId) => dispatch(deletePlan(planId)),
       restorePlan: (planId) => dispatch(restorePlan(planId)),
+      leavePlan: (planId) => dispatch(leaveSharedPlan(planId)),
     }),
     [dispatch],
   );

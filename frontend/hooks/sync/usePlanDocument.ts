@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { EMPTY_PLAN, type AppliedEdit } from '@/domain/plan';
@@ -18,7 +18,7 @@ import {
   type ReadOnlyReason,
   type SyncState,
 } from '@/store/plans';
-import { loadPlan } from '@/store/sync';
+import { followPlan, loadPlan } from '@/store/sync';
 import type { Plan } from '@/types/plan';
 
 import { usePlanContent } from './usePlanContent';
@@ -41,10 +41,11 @@ export interface PlanDocument {
   retry(): void;
 }
 
-/** Opens a plan for editing. */
+/** Opens a plan for editing, with other people's edits arriving as they are made. */
 export function usePlanDocument(planId: string): PlanDocument {
   const dispatch = useAppDispatch();
   const plan = usePlanContent(planId, 'always') ?? EMPTY_PLAN;
+  useEffect(() => dispatch(followPlan(planId)), [dispatch, planId]);
 
   const details = useAppSelector((state) => {
     const record = selectPlanRecord(state, planId);

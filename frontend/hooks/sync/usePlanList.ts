@@ -1,7 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectPlanList, selectPlanListStatus, type PlanListItem, type PlanListStatus } from '@/store/plans';
+import {
+  selectPlanList,
+  selectPlanListStatus,
+  selectSharedPlans,
+  type PlanListItem,
+  type PlanListStatus,
+} from '@/store/plans';
 import { refreshPlans, type PlanListKind } from '@/store/sync';
 
 export interface PlanList {
@@ -31,7 +37,7 @@ function usePlansOfKind(kind: PlanListKind): PlanList {
   return { status, plans, isRefreshing, refresh };
 }
 
-/** The account's plans, last edited first. */
+/** The account's own plans, last edited first. */
 export function usePlanList(): PlanList {
   return usePlansOfKind('live');
 }
@@ -39,4 +45,9 @@ export function usePlanList(): PlanList {
 /** The plans that can still be restored, last deleted first. */
 export function useDeletedPlans(): PlanList {
   return usePlansOfKind('deleted');
+}
+
+/** Other people's plans that the account can edit, last edited first. `usePlanList` refreshes them too. */
+export function useSharedPlans(): PlanListItem[] {
+  return useAppSelector(selectSharedPlans);
 }

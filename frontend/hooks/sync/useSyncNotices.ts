@@ -11,6 +11,7 @@ import {
   selectPlanRecord,
   selectReachedOfflineLimit,
   selectReplica,
+  selectSharedBy,
   type PlanActionOutcome,
   type RefusalReason,
 } from '@/store/plans';
@@ -21,6 +22,8 @@ export interface SyncNoticeState {
   /** The entities of `conflict` that are still on the plan. */
   changedEntityIds: string[];
   refusalReason: RefusalReason | null;
+  /** The plan belongs to someone else. */
+  isShared: boolean;
   hasStorageFailure: boolean;
   /** The limit on offline edits, once it is reached. */
   reachedOfflineLimit: number | null;
@@ -39,6 +42,7 @@ export function useSyncNotices(planId: string): SyncNoticeState {
     (state) => ({
       conflict: selectPlanRecord(state, planId)?.conflict ?? null,
       refusalReason: selectPlanRecord(state, planId)?.refusalReason ?? null,
+      isShared: selectSharedBy(state, planId) !== null,
       hasStorageFailure: selectHasStorageFailure(state),
       reachedOfflineLimit: selectReachedOfflineLimit(state),
     }),

@@ -21,11 +21,15 @@ export interface HttpRequest {
   isPublic?: boolean;
   /** The response body is an `ArrayBuffer`. */
   isBinary?: boolean;
+  /** Gives the access of a share link, in addition to the account's. */
+  linkToken?: string;
 }
 
 export interface HttpClient {
   /** Resolves to the response body. Rejects only with `ApiError`. */
   request<Body>(request: HttpRequest): Promise<Body>;
+  /** For a socket's first message. It may have expired, in which case the next request renews it. */
+  getAccessToken(): string | null;
   /** Starts using the stored credentials and returns them. */
   restoreCredentials(): Promise<Credentials | null>;
   setCredentials(credentials: Credentials): Promise<void>;
@@ -67,8 +71,11 @@ export function createHttpClient(
   let currentSession: Session | null = null;
 
   async function sendRequest<Body>(request: HttpRequest, accessToken?: string): Promise<Body> {
-    const { method, url, data, params, signal } = request;
-    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    const { method, url, data, params, signal, linkToken } = request;
+    const headers = {
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      ...(linkToken && { 'X-Link-Token': linkToken }),
+    };
     const response = await transport
       .request<Body>({ method, url, data, params, signal, headers, ...(request.isBinary && BINARY_OPTIONS) })
       .catch((error) => {
@@ -134,6 +141,7 @@ export function createHttpClient(
         : sendAuthenticatedRequest<Body>(request);
       return request.isBackground ? response : slowRequestMonitor.trackRequest(response);
     },
+    getAccessToken: () => currentSession?.credentials.accessToken ?? null,
     async restoreCredentials() {
       const credentials = await credentialStore.load();
       currentSession = credentials && { credentials, pendingRefresh: null };

@@ -10,7 +10,8 @@ interface ItemDrag {
   /** From the grabbed point to the item's centre. */
   offset: Point;
   heightCm: number;
-  draft: ItemDraft | null;
+  /** Where the finger wants the item. It is `null` until the finger has been over the item's level. */
+  center: Point | null;
 }
 
 const SNAP_DISTANCE_CM = 14;
@@ -44,7 +45,7 @@ export class SceneTouchHandler {
       itemId: item.id,
       offset: subtractPoints(item, point),
       heightCm: point.heightCm,
-      draft: null,
+      center: null,
     };
   }
 
@@ -53,24 +54,25 @@ export class SceneTouchHandler {
     if (!itemDrag) return stage.moveCamera((camera) => camera.dragBy(drag, delta));
     const point = stage.findLevelPoint(screenPoint, itemDrag.heightCm);
     if (!point) return;
-    const { plan, products } = stage.content;
-    const center = addPoints(point, itemDrag.offset);
-    itemDrag.draft = draftMoveItem(
-      plan,
-      { itemId: itemDrag.itemId, center, snapDistanceCm: SNAP_DISTANCE_CM },
-      products,
-    );
-    stage.showPreview(applyChangeSet(plan, itemDrag.draft.changes));
+    itemDrag.center = addPoints(point, itemDrag.offset);
+    this.showDragPreview();
+  }
+
+  /** Call it after the stage's content is set, which ends a preview. */
+  showDragPreview(): void {
+    const draft = this.createDraft();
+    if (draft) this.stage.showPreview(applyChangeSet(this.stage.content.plan, draft.changes));
   }
 
   /** Returns the edit to commit, if an item moved. The preview stays until the stage's content is set. */
   finishDrag(drag: OrbitDrag, velocity: Point): EditDraft | null {
     const { itemDrag, stage } = this;
+    const draft = this.createDraft();
     this.itemDrag = null;
     if (!itemDrag && stage.content.mode === 'orbit') {
       stage.moveCamera(({ orbitController }) => orbitController.startInertia(drag, velocity));
     }
-    return itemDrag?.draft ?? null;
+    return draft;
   }
 
   cancelDrag(): void {
@@ -81,5 +83,14 @@ export class SceneTouchHandler {
   zoomBy(factor: number): void {
     if (this.stage.content.mode === 'orbit')
       this.stage.moveCamera(({ orbitController }) => orbitController.zoomBy(factor));
+  }
+
+  /** Uses the current plan, so that the drag keeps what someone else has changed since it began. */
+  private createDraft(): ItemDraft | null {
+    if (!this.itemDrag?.center) return null;
+    const { itemId, center } = this.itemDrag;
+    const { plan, products } = this.stage.content;
+    if (!(itemId in plan.items)) return null;
+    return draftMoveItem(plan, { itemId, center, snapDistanceCm: SNAP_DISTANCE_CM }, products);
   }
 }

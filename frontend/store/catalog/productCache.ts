@@ -7,7 +7,7 @@ import { selectIsOnline } from '../sync/syncSlice';
 import { coalesceCalls, createKeyedMutex } from '../sync/tasks';
 import { createAccountFiles, type CatalogContext } from './accountFiles';
 import { createEntryLoader, type LoadEntries } from './entryLoader';
-import { selectPlacedAssets, selectPlacedProductIds } from './selectors';
+import { selectAssetGrant, selectPlacedAssets, selectPlacedProductIds } from './selectors';
 
 /** The catalogue data of one sign-in, or of the time between two. */
 export interface ProductCache {
@@ -31,7 +31,14 @@ function createProductCache(context: CatalogContext, { fileCache, http }: ThunkE
       await files.restore();
       const storedBytes = await files.readBytes(fileName);
       if (storedBytes) return storedBytes;
-      const bytes = await http.request<ArrayBuffer>({ url, isPublic, isBinary: true, isBackground: true });
+      const grant = selectAssetGrant(getState(), fileName);
+      const bytes = await http.request<ArrayBuffer>({
+        url,
+        isPublic,
+        isBinary: true,
+        isBackground: true,
+        ...grant,
+      });
       await files.writeFile(fileName, bytes);
       return bytes;
     });

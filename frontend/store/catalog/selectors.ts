@@ -1,8 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getEntryFileName, getUseAssets, type Asset } from '@/domain/catalog';
+import {
+  getEntryFileName,
+  getProductUses,
+  getUseAssets,
+  type Asset,
+  type ProductUse,
+} from '@/domain/catalog';
+import type { HttpRequest } from '@/services/http';
 import type { Product, ProductEntry } from '@/types/catalog';
 
+import { selectCapabilities } from '../billing/billingSlice';
 import type { RootState } from '../createStore';
 
 export function selectProductEntry(state: RootState, productId: string): ProductEntry | undefined {
@@ -32,6 +40,26 @@ export const selectPlacedAssets = createSelector(
       return entry ? getUseAssets(use, entry.product) : [];
     }),
 );
+
+/** What a request for the model `fileName` adds when only someone else's plan entitles the device to it. */
+export function selectAssetGrant(
+  state: RootState,
+  fileName: string,
+): Pick<HttpRequest, 'params' | 'linkToken'> {
+  if (selectCapabilities(state)?.hasFullCatalog) return {};
+  const needsAsset = (use: ProductUse): boolean => {
+    const entry = selectProductEntry(state, use.productId);
+    return !!entry && getUseAssets(use, entry.product).some((asset) => asset.fileName === fileName);
+  };
+  for (const [linkToken, link] of Object.entries(state.sharing.links)) {
+    if (link?.linkedPlan && getProductUses(link.linkedPlan.replica.plan.items).some(needsAsset))
+      return { params: { planId: link.linkedPlan.summary.id }, linkToken };
+  }
+  for (const [planId, uses] of Object.entries(state.catalog.usesByPlanId)) {
+    if (state.plans.records[planId]?.summary.sharedBy && uses.some(needsAsset)) return { params: { planId } };
+  }
+  return {};
+}
 
 /** The files that are never evicted. */
 export const selectPlacedFileNames = createSelector(

@@ -11,7 +11,7 @@ import type { PendingFields, PlanActionOutcome, RefusalReason } from './types';
 
 function toOutcome(planId: string, refusalReason: RefusalReason | null): PlanActionOutcome {
   if (refusalReason === null) return { status: 'done', planId };
-  return refusalReason === 'plan_limit' || refusalReason === 'read_only'
+  return refusalReason === 'plan_limit' || refusalReason === 'read_only' || refusalReason === 'product_locked'
     ? { status: refusalReason }
     : { status: 'failed' };
 }
@@ -55,6 +55,9 @@ export async function addPlan(
     updatedAt: now,
     deletedAt: null,
     readOnly: false,
+    thumbnailKey: null,
+    lastEditorName: null,
+    sharedBy: null,
   };
   const changes = diffPlans(EMPTY_PLAN, content);
   const replica = enqueueChanges(EMPTY_REPLICA, changes, engine.device.allocateSequenceNumber());

@@ -1,6 +1,6 @@
 import type { PlanSummary } from '@/types/plan';
 
-import type { PlanListItem, PlanRecord, ReadOnlyReason, SyncState } from './types';
+import type { LossReason, PlanListItem, PlanRecord, ReadOnlyReason, SyncState } from './types';
 
 export function createPlanRecord(summary: PlanSummary): PlanRecord {
   return {
@@ -26,6 +26,21 @@ export function isPlanDeleted(record: PlanRecord): boolean {
   return getDeletedAt(record) !== null;
 }
 
+export function isPlanShared(record: PlanRecord): boolean {
+  return !!record.summary.sharedBy;
+}
+
+export function getLossReason(record: PlanRecord): LossReason {
+  return isPlanShared(record) ? 'link_revoked' : 'deleted';
+}
+
+/** Whether the server has the plan and lets this account read it, as far as the device knows. */
+export function isPlanReachable(record: PlanRecord): boolean {
+  return (
+    record.summary.version > 0 && !isPlanDeleted(record) && record.refusalReason !== getLossReason(record)
+  );
+}
+
 /** The operations of a deleted plan are kept for its restoration, but are not pending. */
 export function countPendingChanges(record: PlanRecord): number {
   const operationCount = record.summary.deletedAt === null ? record.pendingOperationCount : 0;
@@ -43,11 +58,12 @@ export function getSyncState(record: PlanRecord): SyncState {
 
 export function getReadOnlyReason(record: PlanRecord): ReadOnlyReason | null {
   if (record.refusalReason) return 'refused_edits';
-  return record.summary.readOnly ? 'plan_limit' : null;
+  if (!record.summary.readOnly) return null;
+  return isPlanShared(record) ? 'owner_plan_limit' : 'plan_limit';
 }
 
 export function toPlanListItem(record: PlanRecord): PlanListItem {
-  const { id, createdAt, updatedAt, readOnly } = record.summary;
+  const { id, createdAt, updatedAt, readOnly, sharedBy } = record.summary;
   return {
     id,
     name: getPlanName(record),
@@ -55,6 +71,7 @@ export function toPlanListItem(record: PlanRecord): PlanListItem {
     updatedAt: record.editedAt ?? updatedAt,
     deletedAt: getDeletedAt(record),
     readOnly,
+    sharedBy,
     syncState: getSyncState(record),
     refusalReason: record.refusalReason,
     isAvailableOffline: record.cachedVersion !== null,

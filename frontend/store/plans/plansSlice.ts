@@ -4,7 +4,7 @@ import type { Conflict, History, PlanReplica } from '@/domain/sync';
 import type { PlanSummary } from '@/types/plan';
 
 import { sessionEnded } from '../session/sessionSlice';
-import { createPlanRecord } from './planRecord';
+import { createPlanRecord, getLossReason, isPlanShared } from './planRecord';
 import type { LoadFailure, PendingFields, PlanRecord, RefusalReason } from './types';
 
 type ByPlanId<Value> = Partial<Record<string, Value>>;
@@ -37,6 +37,14 @@ function setReplica(state: PlansState, planId: string, replica: PlanReplica): vo
   record.refusalReason = null;
 }
 
+function removePlan(state: PlansState, planId: string): void {
+  const record = state.records[planId];
+  state.loadFailures[planId] = record ? getLossReason(record) : 'deleted';
+  delete state.records[planId];
+  delete state.replicas[planId];
+  delete state.histories[planId];
+}
+
 function setSummary(state: PlansState, summary: PlanSummary): void {
   const record = (state.records[summary.id] ??= createPlanRecord(summary));
   // A plan deleted elsewhere stays listed for as long as it holds edits that exist only here.
@@ -45,16 +53,11 @@ function setSummary(state: PlansState, summary: PlanSummary): void {
     record.summary.deletedAt === null &&
     record.pendingFields.deletedAt === undefined &&
     record.pendingOperationCount > 0;
-  if (strandsEdits) record.refusalReason = 'deleted';
+  if (strandsEdits) record.refusalReason = getLossReason(record);
+  // Only its owner can restore a plan, so a collaborator's device keeps nothing of it.
+  else if (summary.deletedAt !== null && isPlanShared(record)) removePlan(state, summary.id);
   // Assigning field by field keeps the record's identity when nothing differs.
   else Object.assign(record.summary, summary);
-}
-
-function removePlan(state: PlansState, planId: string): void {
-  delete state.records[planId];
-  delete state.replicas[planId];
-  delete state.histories[planId];
-  state.loadFailures[planId] = 'deleted';
 }
 
 const plansSlice = createSlice({
@@ -112,7 +115,8 @@ const plansSlice = createSlice({
     },
     refusalChanged(state, { payload }: PlanAction<{ reason: RefusalReason | null }>) {
       const record = state.records[payload.planId];
-      if (record) record.refusalReason = payload.reason;
+      if (record)
+        record.refusalReason = payload.reason === 'deleted' ? getLossReason(record) : payload.reason;
     },
     editsDiscarded(state, { payload }: PlanAction<{ replica: PlanReplica }>) {
       setReplica(state, payload.planId, payload.replica);

@@ -4,7 +4,7 @@ import { createReplica, getCopyName } from '@/domain/sync';
 import type { AppThunk } from '../createStore';
 import { createActionThunk, type PlanActionThunk } from './actionContext';
 import { addPlan, isAtPlanLimit } from './planActions';
-import { getPlanName } from './planRecord';
+import { getLossReason, getPlanName } from './planRecord';
 import { editsDiscarded, plansRemoved, summariesReceived } from './plansSlice';
 import { selectPlanRecord, selectReplica } from './selectors';
 
@@ -20,7 +20,7 @@ export function discardRefusedEdits(planId: string): AppThunk<Promise<void>> {
       return;
     }
     dispatch(editsDiscarded({ planId, replica: createReplica(replica.base, replica.baseVersion) }));
-    if (record.refusalReason === 'deleted') {
+    if (record.refusalReason === getLossReason(record)) {
       const deletedAt = new Date(engine.device.getServerTimeMs()).toISOString();
       dispatch(summariesReceived([{ ...record.summary, deletedAt }]));
     }

@@ -1,16 +1,28 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { HistoryDirection, PlanReplica } from '@/domain/sync';
+import type { PlanSummary } from '@/types/plan';
 
 import { selectCapabilities } from '../billing/billingSlice';
 import { selectArePlacedProductsCached } from '../catalog/selectors';
 import type { RootState } from '../createStore';
 import { selectIsOnline, type PlanListKind } from '../sync/syncSlice';
-import { countPendingChanges, isContentCurrent, isPlanDeleted, toPlanListItem } from './planRecord';
+import {
+  countPendingChanges,
+  isContentCurrent,
+  isPlanDeleted,
+  isPlanShared,
+  toPlanListItem,
+} from './planRecord';
 import type { OfflineReadiness, PlanDocumentStatus, PlanListItem, PlanListStatus, PlanRecord } from './types';
 
 export function selectPlanRecord(state: RootState, planId: string): PlanRecord | undefined {
   return state.plans.records[planId];
+}
+
+/** The owner of a plan that the account has joined, and otherwise `null`. */
+export function selectSharedBy(state: RootState, planId: string): PlanSummary['sharedBy'] {
+  return selectPlanRecord(state, planId)?.summary.sharedBy ?? null;
 }
 
 export function selectReplica(state: RootState, planId: string): PlanReplica | undefined {
@@ -25,6 +37,10 @@ export const selectLiveRecords = createSelector([selectPlanRecords], (records) =
   records.filter((record) => !isPlanDeleted(record)),
 );
 
+const selectOwnLiveRecords = createSelector([selectLiveRecords], (records) =>
+  records.filter((record) => !isPlanShared(record)),
+);
+
 /** An unchanged record keeps its item, so that its card does not render again. */
 const getPlanListItem = weakMapMemoize(toPlanListItem);
 
@@ -36,19 +52,26 @@ function sortLatestFirst(records: PlanRecord[]): PlanListItem[] {
     .map(({ item }) => item);
 }
 
-const selectLivePlans = createSelector([selectLiveRecords], sortLatestFirst);
+const selectLivePlans = createSelector([selectOwnLiveRecords], sortLatestFirst);
+
+/** The plans that the account has joined through an edit link, last edited first. */
+export const selectSharedPlans = createSelector([selectLiveRecords], (records) =>
+  sortLatestFirst(records.filter(isPlanShared)),
+);
 
 const selectDeletedPlans = createSelector([selectPlanRecords], (records) =>
   sortLatestFirst(records.filter(isPlanDeleted)),
 );
 
+/** The account's own plans. */
 export function selectPlanList(state: RootState, kind: PlanListKind): PlanListItem[] {
   return kind === 'live' ? selectLivePlans(state) : selectDeletedPlans(state);
 }
 
 export function selectPlanListStatus(state: RootState, kind: PlanListKind): PlanListStatus {
   const refreshResult = state.sync.listRefreshResults[kind];
-  if (refreshResult === 'succeeded' || selectPlanList(state, kind).length > 0) return 'ready';
+  const planCount = (kind === 'live' ? selectLiveRecords(state) : selectDeletedPlans(state)).length;
+  if (refreshResult === 'succeeded' || planCount > 0) return 'ready';
   if (refreshResult === null) return 'loading';
   if (!state.sync.areRecordsLoaded || selectIsOnline(state)) return 'error';
   return selectCapabilities(state)?.hasOfflineAccess ? 'ready' : 'offline';
@@ -88,7 +111,7 @@ export function selectReachedOfflineLimit(state: RootState): number | null {
 
 export function selectIsAtPlanLimit(state: RootState): boolean {
   const limit = selectCapabilities(state)?.planLimit ?? null;
-  const countedRecords = selectLiveRecords(state).filter(
+  const countedRecords = selectOwnLiveRecords(state).filter(
     (record) => record.refusalReason !== 'deleted' && !(record.refusalReason && record.summary.version === 0),
   );
   return limit !== null && countedRecords.length >= limit;

@@ -3,10 +3,13 @@ import type { PlanSummary } from '@/types/plan';
 
 export type SyncState = 'synced' | 'pending' | 'conflict';
 
-/** Why the server refused a change. */
-export type RefusalReason = 'read_only' | 'deleted' | 'invalid' | 'plan_limit' | 'product_locked';
+/** Why a plan is out of the account's reach. A shared plan that its owner deleted counts as `link_revoked`. */
+export type LossReason = 'deleted' | 'link_revoked';
 
-export type ReadOnlyReason = 'plan_limit' | 'refused_edits';
+/** Why the server refused a change. */
+export type RefusalReason = LossReason | 'read_only' | 'invalid' | 'plan_limit' | 'product_locked';
+
+export type ReadOnlyReason = 'plan_limit' | 'owner_plan_limit' | 'refused_edits';
 
 export type EditRefusalReason = 'offline_limit' | 'read_only' | 'plan_changed';
 
@@ -17,10 +20,11 @@ export type PlanActionOutcome =
   | { status: 'plan_limit' }
   | { status: 'offline' }
   | { status: 'read_only' }
+  | { status: 'product_locked' }
   | { status: 'failed' };
 
 /** Why a plan's content could not be loaded. */
-export type LoadFailure = 'unavailableOffline' | 'error' | 'deleted';
+export type LoadFailure = 'unavailableOffline' | 'error' | LossReason;
 
 export type PlanDocumentStatus = 'loading' | 'ready' | LoadFailure;
 
@@ -42,7 +46,7 @@ export interface PlanRecord {
   refusalReason: RefusalReason | null;
 }
 
-export interface PlanListItem extends Omit<PlanSummary, 'version'> {
+export interface PlanListItem extends Omit<PlanSummary, 'version' | 'thumbnailKey' | 'lastEditorName'> {
   syncState: SyncState;
   refusalReason: RefusalReason | null;
   isAvailableOffline: boolean;

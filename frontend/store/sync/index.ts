@@ -1,2 +1,2 @@
 export { selectHasStorageFailure, selectIsOnline, type PlanListKind } from './syncSlice';
-export { loadPlan, refreshPlans, retainPlan, savePlans } from './syncThunks';
+export { followPlan, loadPlan, refreshPlans, retainPlan, savePlans } from './syncThunks';

@@ -1,12 +1,20 @@
-import { applySyncResponse, EMPTY_REPLICA, recordConflict, takeBatch, type PlanReplica } from '@/domain/sync';
+import {
+  applyLiveChange,
+  applySyncResponse,
+  EMPTY_REPLICA,
+  recordConflict,
+  takeBatch,
+  type PlanReplica,
+} from '@/domain/sync';
 import type { PlanSummary } from '@/types/plan';
+import type { LiveChange } from '@/types/sharing';
 import type { PlanSyncResponse } from '@/types/sync';
 
 import type { Persister } from '../persistence/persister';
 import { getPlanName } from '../plans/planRecord';
 import { fieldsSettled, refusalChanged, summariesReceived, syncResponseApplied } from '../plans/plansSlice';
 import { selectPlanRecord, selectReplica } from '../plans/selectors';
-import type { PendingFields, PlanRecord, RefusalReason } from '../plans/types';
+import type { LossReason, PendingFields, PlanRecord, RefusalReason } from '../plans/types';
 import type { ContentCache } from './contentCache';
 import { getRefusalReason, type PlansApi } from './plansApi';
 import type { SyncContext } from './syncContext';
@@ -19,8 +27,14 @@ export interface PlanSynchronizer {
    * rename, deletion or restoration, if it did. Refused operations are resent only with `shouldRetryRefused`.
    */
   pushChanges(planId: string, shouldRetryRefused?: boolean): Promise<RefusalReason | null>;
-  /** Resolves to `false` when the server has no such plan. */
-  pullChanges(planId: string): Promise<boolean>;
+  /**
+   * Resolves to the reason why the plan is out of reach, if it is. No request is needed when `liveChange` follows
+   * the content on this device.
+   */
+  pullChanges(planId: string, liveChange?: LiveChange): Promise<LossReason | null>;
+  /** The user sees every change after `version` as it is made, so merging those is a conflict only if an edit is lost. */
+  startLivePeriod(planId: string, version: number): void;
+  endLivePeriod(planId: string): void;
 }
 
 interface Dependencies {
@@ -36,6 +50,7 @@ export function createPlanSynchronizer(
   const mutex = createKeyedMutex();
   /** Plans whose content has been compared with the server's since this launch. */
   const verifiedPlanIds = new Set<string>();
+  const liveStartVersions = new Map<string, number>();
   const getRecord = (planId: string): PlanRecord | undefined => selectPlanRecord(getState(), planId);
   const getReplica = (planId: string): PlanReplica => selectReplica(getState(), planId) ?? EMPTY_REPLICA;
 
@@ -51,9 +66,11 @@ export function createPlanSynchronizer(
   }
 
   async function applyResponse(planId: string, response: PlanSyncResponse): Promise<void> {
+    const { editors } = response.changes;
+    const isLive = getReplica(planId).baseVersion >= (liveStartVersions.get(planId) ?? Infinity);
     const { replica, merge } = applySyncResponse(getReplica(planId), response, device.allocateSequenceNumber);
-    const conflict =
-      merge && recordConflict(getRecord(planId)?.conflict ?? null, merge, response.changes.editors);
+    const isConflict = merge && (!isLive || recordConflict(null, merge, editors).lostLocalCount > 0);
+    const conflict = isConflict ? recordConflict(getRecord(planId)?.conflict ?? null, merge, editors) : null;
     verifiedPlanIds.add(planId);
     dispatch(syncResponseApplied({ summary: response.plan, replica, conflict }));
     await persister.flush();
@@ -130,22 +147,40 @@ export function createPlanSynchronizer(
     return refusalReason;
   }
 
-  async function fetchChanges(planId: string): Promise<boolean> {
+  /** Returns whether the plan now holds `change`. */
+  function tryLiveChange(planId: string, change: LiveChange): boolean {
+    const summary = getRecord(planId)?.summary;
+    const replica = selectReplica(getState(), planId);
+    if (!summary || !replica) return false;
+    if (change.version <= replica.baseVersion) return true;
+    const update = applyLiveChange({ summary, replica }, change);
+    if (update) dispatch(syncResponseApplied({ ...update, conflict: null }));
+    return update !== null;
+  }
+
+  async function fetchChanges(planId: string, liveChange?: LiveChange): Promise<LossReason | null> {
     await loadContent(planId);
-    if (getRecord(planId)?.summary.version === 0) return true;
+    if (getRecord(planId)?.summary.version === 0) return null;
+    if (liveChange && tryLiveChange(planId, liveChange)) return null;
     try {
       await applyResponse(planId, await api.getChanges(planId, getReplica(planId).baseVersion));
-      return true;
+      return null;
     } catch (error) {
-      if (!getRefusalReason(error)) throw error;
+      const reason = getRefusalReason(error);
+      if (!reason) throw error;
+      const isShared = reason === 'link_revoked' || !!getRecord(planId)?.summary.sharedBy;
       markDeleted(planId);
-      return false;
+      return isShared ? 'link_revoked' : 'deleted';
     }
   }
 
   return {
     pushChanges: (planId, shouldRetryRefused = false) =>
       runExclusive(planId, () => sendPendingChanges(planId, shouldRetryRefused)),
-    pullChanges: (planId) => runExclusive(planId, () => fetchChanges(planId)),
+    pullChanges: (planId, liveChange) => runExclusive(planId, () => fetchChanges(planId, liveChange)),
+    startLivePeriod(planId, version) {
+      if (!liveStartVersions.has(planId)) liveStartVersions.set(planId, version);
+    },
+    endLivePeriod: (planId) => void liveStartVersions.delete(planId),
   };
 }

@@ -23,6 +23,7 @@ const REFUSAL_REASONS: Partial<Record<ApiErrorCode, RefusalReason>> = {
   plan_limit_reached: 'plan_limit',
   plan_deleted: 'deleted',
   plan_not_found: 'deleted',
+  link_revoked: 'link_revoked',
   plan_id_taken: 'invalid',
   invalid_plan: 'invalid',
   product_locked: 'product_locked',

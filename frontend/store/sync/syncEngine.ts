@@ -6,6 +6,7 @@ import { createPersister, type Persister } from '../persistence/persister';
 import { createPlanStorage } from '../persistence/planStorage';
 import { recordsLoaded } from '../plans/plansSlice';
 import { createContentCache, type ContentCache } from './contentCache';
+import { createLiveSessions, type LiveSessions } from './liveSessions';
 import { createPlansApi } from './plansApi';
 import { createPlanSynchronizer } from './planSynchronizer';
 import type { SyncContext } from './syncContext';
@@ -17,6 +18,7 @@ import { coalesceCalls } from './tasks';
 export interface SyncEngine {
   cache: ContentCache;
   device: DeviceState;
+  live: LiveSessions;
   persister: Persister;
   scheduler: SyncScheduler;
   /** Does nothing once the session has ended. */
@@ -76,17 +78,25 @@ export function createSyncEngine({
     loadAccount,
     getRetainedPlanIds: cache.getRetainedPlanIds,
   });
+  const live = createLiveSessions(context, {
+    services: extra,
+    scheduler,
+    synchronizer,
+    storeDispatch: store.dispatch,
+  });
 
   return {
     cache,
     device,
     dispatch,
+    live,
     loadAccount,
     persister,
     scheduler,
     async stop(lastState) {
       finalState = lastState;
       scheduler.stop();
+      live.updateConnections();
       await Promise.all([previousEngineStop, loadAccount(), persister.flush()]);
     },
   };

@@ -3,7 +3,7 @@ import type { RootState, StartAppListening } from '../createStore';
 import { clearAccount } from '../persistence/clearAccount';
 import { sessionEnded, sessionStarted } from '../session';
 import { createSyncEngine } from './syncEngine';
-import { syncFlagsChanged } from './syncSlice';
+import { selectIsOnline, syncFlagsChanged } from './syncSlice';
 
 function haveCapabilitiesChanged(state: RootState, previousState: RootState): boolean {
   const current = selectCapabilities(state);
@@ -55,6 +55,13 @@ export function startSyncListeners(startListening: StartAppListening): void {
       state.plans.records !== previousState.plans.records ||
       state.plans.replicas !== previousState.plans.replicas,
     effect: (_action, { extra }) => void extra.sync.engine?.persister.flush(),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.plans.records !== previousState.plans.records ||
+      selectIsOnline(state) !== selectIsOnline(previousState),
+    effect: (_action, { extra }) => extra.sync.engine?.live.updateConnections(),
   });
 
   // Another tier changes which plans are read-only, and may let refused edits through.

@@ -1,4 +1,5 @@
 import { ApiError } from '@/services/http';
+import type { LiveChange } from '@/types/sharing';
 
 import { refreshBilling, selectCapabilities } from '../billing';
 import { countPendingChanges, isContentCurrent, isPlanDeleted } from '../plans/planRecord';
@@ -22,7 +23,7 @@ export interface SyncScheduler {
   requestPush(planId: string): void;
   /** Resolves after one attempt, to the reason why a rename, deletion or restoration was refused. */
   pushNow(planId: string): Promise<RefusalReason | null>;
-  pullNow(planId: string): Promise<boolean>;
+  pullNow(planId: string, liveChange?: LiveChange): Promise<boolean>;
   duplicateOnServer(
     planId: string,
     copy: { id: string; name: string },
@@ -79,9 +80,10 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
     if (!selectReplica(getState(), planId)) dispatch(loadFailureChanged({ planId, failure }));
   }
 
-  async function pullNow(planId: string): Promise<boolean> {
+  async function pullNow(planId: string, liveChange?: LiveChange): Promise<boolean> {
     try {
-      if (!(await synchronizer.pullChanges(planId))) reportLoadFailure(planId, 'deleted');
+      const lossReason = await synchronizer.pullChanges(planId, liveChange);
+      if (lossReason) reportLoadFailure(planId, lossReason);
       if (selectPlanRecord(getState(), planId)?.pendingOperationCount) requestPush(planId);
       return true;
     } catch (error) {
@@ -114,7 +116,7 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
 
   function isStale(planId: string): boolean {
     const record = selectPlanRecord(getState(), planId);
-    return !record || !isContentCurrent(record);
+    return record ? !isContentCurrent(record) : getState().plans.loadFailures[planId] !== 'link_revoked';
   }
 
   const cacheAllPlans = coalesceCalls(async () => {
@@ -140,7 +142,8 @@ export function createSyncScheduler(context: SyncContext, dependencies: Dependen
     const hasSucceeded = (): boolean => failureCount === previousFailureCount;
     if (await loadAccount()) await pushAllPlans();
     if (await refreshList('live')) {
-      await Promise.all([billingRefresh, ...getRetainedPlanIds().filter(isStale).map(pullNow)]);
+      const stalePlanIds = getRetainedPlanIds().filter(isStale);
+      await Promise.all([billingRefresh, ...stalePlanIds.map((planId) => pullNow(planId))]);
       // Edits made while the server counted as unreachable have not asked for a push.
       for (const record of selectPlanRecords(getState())) {
         if (hasSucceeded() && countPendingChanges(record) > 0) requestPush(record.summary.id);

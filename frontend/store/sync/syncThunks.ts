@@ -16,6 +16,11 @@ export function retainPlan(planId: string): AppThunk<(() => void) | undefined> {
   return (_dispatch, _getState, { sync: { engine } }) => engine?.cache.retainContent(planId);
 }
 
+/** Receives the plan's changes as they are made, and its presence, until the returned function is called. */
+export function followPlan(planId: string): AppThunk<(() => void) | undefined> {
+  return (_dispatch, _getState, { sync: { engine } }) => engine?.live.followPlan(planId);
+}
+
 /**
  * Shows the stored content at once, then asks the server for changes: `always`, or only `ifStale` by the
  * plan list. Never rejects.

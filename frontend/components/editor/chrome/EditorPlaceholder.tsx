@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, radii, Screen, ScreenHeader, Skeleton, spacing, StateView } from '@/components/ui';
+import { LinkFailureView } from '@/components/sharing/LinkFailureView';
+import { Button, Screen, ScreenHeader, StateView } from '@/components/ui';
 import type { PlanDocument } from '@/hooks/sync';
+
+import { PlanSkeleton } from './PlanSkeleton';
 
 const FAILURES = {
   unavailableOffline: {
@@ -41,19 +43,11 @@ export function EditorPlaceholder({
   onRetry,
   onShowDeletedPlans,
 }: EditorPlaceholderProps): ReactElement {
+  if (status === 'link_revoked') return <LinkFailureView failure="revoked" onClose={onBack} />;
   return (
     <Screen header={<ScreenHeader title={name} onBack={onBack} />}>
       {status === 'loading' ? (
-        <View accessible role="progressbar" aria-label="Opening the plan" style={styles.skeleton}>
-          <View style={styles.plan}>
-            <Skeleton style={styles.largeRoom} />
-            <View style={styles.smallRooms}>
-              <Skeleton style={styles.largeRoom} />
-              <Skeleton style={styles.smallRoom} />
-            </View>
-          </View>
-          <Skeleton style={styles.dock} />
-        </View>
+        <PlanSkeleton />
       ) : (
         <StateView {...FAILURES[status]}>
           {status === 'deleted' ? (
@@ -66,18 +60,3 @@ export function EditorPlaceholder({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { flex: 1, justifyContent: 'space-between' },
-  plan: {
-    aspectRatio: 1,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    marginVertical: 'auto',
-    padding: spacing.xl,
-  },
-  largeRoom: { flex: 3 },
-  smallRooms: { flex: 2, gap: spacing.sm },
-  smallRoom: { flex: 2 },
-  dock: { height: 62, borderRadius: radii.lg },
-});

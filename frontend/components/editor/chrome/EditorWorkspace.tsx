@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SceneInset } from '@/components/scene/SceneInset';
+import { EditorPresence } from '@/components/sharing/EditorPresence';
 import { SyncNotices } from '@/components/sync';
 import { spacing, useTheme } from '@/components/ui';
 import type { EditorSheet } from '@/domain/editor';
 import { EditorContext, useEditorController, usePickedProduct, useToolHint } from '@/hooks/editor';
+import { useTracingLayer } from '@/hooks/photo/useTracing';
 import { useSceneInset } from '@/hooks/scene';
 import type { PlanDocument } from '@/hooks/sync';
 
@@ -14,8 +16,9 @@ import { PlanCanvas, type PlanCanvasHandle } from '../canvas';
 import { EditorSheetHost } from '../sheets/EditorSheetHost';
 import { BottomControls } from './BottomControls';
 import { CanvasMessage } from './CanvasMessage';
-import { EditorHeader, HEADER_HEIGHT } from './EditorHeader';
+import { EditorHeader } from './EditorHeader';
 import { EmptyPlanHint } from './EmptyPlanHint';
+import { HEADER_HEIGHT } from './PlanHeader';
 
 /** The canvas fits the plan on its first layout, before the dock and the toolbar have been measured. */
 const ESTIMATED_CONTROLS_HEIGHT = 125;
@@ -47,7 +50,8 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
   const [controlsHeight, setControlsHeight] = useState(safeArea.bottom + ESTIMATED_CONTROLS_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
   usePickedProduct(editor);
-  const sceneInset = useSceneInset();
+  const sceneInset = useSceneInset(planId);
+  const tracing = useTracingLayer(planId, canvasBinding.plan);
   const toolHint = useToolHint(editor.tool.name);
 
   const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];
@@ -73,12 +77,14 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
           ref={canvasRef}
           highlightedIds={highlightedIds}
           insets={insets}
+          tracing={tracing}
           onDragStateChange={setIsDragging}
         />
         {showsHints && isEmpty && !hasItems && <EmptyPlanHint toolName={editor.tool.name} insets={insets} />}
         <View style={styles.top}>
           <EditorHeader planDocument={planDocument} onBack={onBack} />
           <View style={styles.notices} onLayout={(event) => setNoticeHeight(event.nativeEvent.layout.height)}>
+            <EditorPresence planId={planId} />
             <SyncNotices planId={planId} onShowChanges={setHighlightedIds} />
           </View>
           <View style={styles.message}>

@@ -1,35 +1,34 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BarItem, contentColumn, spacing, useTheme } from '@/components/ui';
+import { ShareSheet } from '@/components/sharing/ShareSheet';
+import { BarItem } from '@/components/ui';
 import { useOpenAr } from '@/hooks/ar';
 import { useEditor } from '@/hooks/editor';
 import { useOpenScene } from '@/hooks/scene';
+import { useShareSheet } from '@/hooks/sharing';
+import type { GlStage } from '@/services/gl';
+
+import { ToolbarFrame } from './ToolbarFrame';
 
 interface PlanToolbarProps {
   planId: string;
   isReadOnly: boolean;
+  /** The 3D view on screen, which the Share sheet can export. */
+  stage?: GlStage;
 }
 
 /** The bar at the bottom of a plan's screens. Its screen must call `usePickedProduct`. */
-export function PlanToolbar({ planId, isReadOnly }: PlanToolbarProps): ReactElement {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+export function PlanToolbar({ planId, isReadOnly, stage }: PlanToolbarProps): ReactElement {
   const navigation = useNavigation();
   const route = useRoute();
   const { viewType } = useEditor();
   const openScene = useOpenScene(planId);
   const openAr = useOpenAr();
+  const shareSheet = useShareSheet();
   return (
-    <View
-      style={[
-        styles.bar,
-        { backgroundColor: colors.card, borderColor: colors.separator, paddingBottom: insets.bottom },
-      ]}
-    >
-      <View role="toolbar" aria-label="Plan" style={styles.items}>
+    <>
+      <ToolbarFrame role="toolbar" label="Plan">
         <BarItem
           label="Catalogue"
           icon="bed-outline"
@@ -46,12 +45,11 @@ export function PlanToolbar({ planId, isReadOnly }: PlanToolbarProps): ReactElem
           />
         )}
         <BarItem label="AR" icon="scan-outline" onPress={() => openAr({ planId })} />
-      </View>
-    </View>
+        <BarItem label="Share" icon="share-outline" onPress={() => shareSheet.open(planId)} />
+      </ToolbarFrame>
+      {shareSheet.planId && (
+        <ShareSheet planId={shareSheet.planId} stage={stage} onClose={shareSheet.close} />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  items: { ...contentColumn, flexDirection: 'row', paddingVertical: spacing.xs },
-});

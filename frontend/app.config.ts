@@ -1,0 +1,24 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+/** Adds to `app.json` the app links of the API's host, so that a share link opens the app. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  // EAS reads this file before it has loaded the build's environment.
+  if (!apiUrl) return config;
+  const host = new URL(apiUrl).hostname;
+  return {
+    ...config,
+    ios: { ...config.ios, associatedDomains: [`applinks:${host}`] },
+    android: {
+      ...config.android,
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+        },
+      ],
+    },
+  };
+}
