@@ -18,8 +18,6 @@ from roomwright.plans.entities import (
 )
 from roomwright.schemas import ApiModel, Slug
 
-# At 48 characters each, these triangles leave 6 MB of a 16 MB body for the other fields.
-MAX_TRIANGLE_COUNT = 200_000
 MAX_MESH_COUNT = 2 * limits.MAX_WALL_COUNT + 2 * limits.MAX_ROOM_COUNT
 _CHARACTERS_PER_TRIANGLE = 48
 # A wall's thickness and an open door reach past the limit of its centre line.
@@ -79,7 +77,7 @@ class RenderMesh(ApiModel):
         str,
         StringConstraints(
             pattern=r"^(?:[A-Za-z0-9+/]{48})+$",
-            max_length=MAX_TRIANGLE_COUNT * _CHARACTERS_PER_TRIANGLE,
+            max_length=limits.MAX_RENDER_TRIANGLE_COUNT * _CHARACTERS_PER_TRIANGLE,
         ),
     ]
 
@@ -145,6 +143,8 @@ class SceneInput(ApiModel):
     @model_validator(mode="after")
     def check_triangle_count(self) -> Self:
         count = sum(len(mesh.triangles) for mesh in self.meshes) // _CHARACTERS_PER_TRIANGLE
-        if count > MAX_TRIANGLE_COUNT:
-            raise ValueError(f"meshes hold {count} triangles; the limit is {MAX_TRIANGLE_COUNT}")
+        if count > limits.MAX_RENDER_TRIANGLE_COUNT:
+            raise ValueError(
+                f"meshes hold {count} triangles; the limit is {limits.MAX_RENDER_TRIANGLE_COUNT}"
+            )
         return self

@@ -122,7 +122,7 @@ class Palette(ApiModel):
     walls: SurfaceFinish = SurfaceFinish()
     ceiling: SurfaceFinish = SurfaceFinish()
     floor: FloorFinish = FloorFinish()
-    furniture: dict[FurnitureKind, FurnitureFinish] = {}
+    furniture: dict[FurnitureKind, FurnitureFinish] = Field(default={})
 
 
 class RenderStyle(Palette):

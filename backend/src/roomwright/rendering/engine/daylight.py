@@ -1,0 +1,61 @@
+"""The sun and sky that light the plan, as an environment map."""
+
+import math
+
+import numpy as np
+
+from roomwright.catalog.modeling import FloatArray
+from roomwright.rendering.engine.lighting import Lighting, get_luminance
+from roomwright.rendering.engine.space import Space
+from roomwright.rendering.scene_input import SceneInput
+
+_MAP_HEIGHT = 192
+# Wider than the real sun, which softens the edges of shadows.
+_SUN_RADIUS_DEG = 1.1
+# The window area over the floor area. Beyond these, a room gets darker or brighter.
+_GLAZING_RATIO_RANGE = (0.07, 0.4)
+# With no roof in the way, this share of the sun matches a sky of the daylight's own radiance.
+_OPEN_AIR_SUN_RATIO = 0.25
+# The ground is neutral, because a green lawn would tint the ceiling.
+_GROUND_RATIO = 0.42
+_OPEN_AIR_SUN_YAW_DEG = 55
+
+
+def _get_sun_direction(scene: SceneInput, space: Space, lighting: Lighting) -> FloatArray:
+    """Put the sun outside the room's largest window, where a turn of the camera leaves it."""
+    elevation = math.radians(lighting.sun_elevation_deg)
+    if space.is_camera_inside and space.windows:
+        window = max(space.windows, key=lambda w: (not w.is_door, w.width_cm * w.height_cm))
+        ray_angle_deg = window.inward_angle_deg + lighting.sun_slant_deg
+    else:
+        ray_angle_deg = scene.camera.yaw + _OPEN_AIR_SUN_YAW_DEG
+    angle = math.radians(ray_angle_deg)
+    return np.array([-math.cos(angle), math.tan(elevation), -math.sin(angle)]) * math.cos(elevation)
+
+
+def _get_glazing_ratio(space: Space) -> float:
+    window_area = sum(window.width_cm * window.height_cm for window in space.windows)
+    return float(np.clip(window_area / space.floor.area, *_GLAZING_RATIO_RANGE))
+
+
+def create_environment(scene: SceneInput, space: Space, lighting: Lighting) -> FloatArray:
+    """Return a latitude-longitude map in Mitsuba's layout, with the sky scaled to the windows."""
+    polar, azimuth = np.meshgrid(
+        np.linspace(0, np.pi, _MAP_HEIGHT),
+        (np.arange(2 * _MAP_HEIGHT) + 0.5) * np.pi / _MAP_HEIGHT,
+        indexing="ij",
+    )
+    sine, height = np.sin(polar), np.cos(polar)
+    directions = np.stack([sine * np.sin(azimuth), height, -sine * np.cos(azimuth)], axis=-1)
+    sky, sun = np.array(lighting.daylight), np.array(lighting.sun_irradiance)
+    if space.is_camera_inside:
+        sky /= _get_glazing_ratio(space)
+    else:
+        sun *= _OPEN_AIR_SUN_RATIO
+    ground = np.full(3, _GROUND_RATIO * get_luminance(sky))
+    sky_share = (height * 6 + 0.5).clip(0, 1)[..., None]
+
+    cosine = directions @ _get_sun_direction(scene, space, lighting)
+    disc = np.exp((cosine - 1) / (1 - math.cos(math.radians(_SUN_RADIUS_DEG))))
+    disc /= (disc * sine).sum() * (np.pi / _MAP_HEIGHT) ** 2
+    return np.asarray(sky_share * sky + (1 - sky_share) * ground + disc[..., None] * sun)

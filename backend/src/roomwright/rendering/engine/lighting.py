@@ -1,0 +1,109 @@
+"""The light at each time of day. A radiance of 1 is that of a well-lit white wall."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from roomwright.catalog.modeling import FloatArray
+from roomwright.rendering.style import TimeOfDay
+
+Rgb = tuple[float, float, float]
+
+LAMP_COLOR = np.array((1.0, 0.74, 0.46))
+LUMINANCE_WEIGHTS = np.array((0.2126, 0.7152, 0.0722))
+
+
+@dataclass(frozen=True, kw_only=True)
+class Lighting:
+    sun_elevation_deg: float
+    # The angle between the sun's rays and the normal of the main window.
+    sun_slant_deg: float
+    sun_irradiance: Rgb
+    # The light that enters by the windows, for each square metre of floor.
+    daylight: Rgb
+    # A ceiling glows faintly, as under a photographer's bounced flash, so that no room is dark.
+    ceiling_radiance: Rgb
+    lamp_level: float
+    # What a white surface looks like after exposure and white balance.
+    white: Rgb
+    # The view outside, in sRGB: the sky's colours, and the tint of what stands under it.
+    zenith_color: str
+    horizon_color: str
+    cloud_color: str
+    garden_tint: str
+    are_windows_lit: bool = False
+
+
+LIGHTINGS = {
+    TimeOfDay.MORNING: Lighting(
+        sun_elevation_deg=21,
+        sun_slant_deg=-38,
+        sun_irradiance=(9, 7.9, 6.2),
+        daylight=(0.68, 0.75, 0.86),
+        ceiling_radiance=(0.2, 0.2, 0.2),
+        lamp_level=0.2,
+        white=(0.92, 0.92, 0.92),
+        zenith_color="#9CC2EE",
+        horizon_color="#FBF3E4",
+        cloud_color="#FFFAF2",
+        garden_tint="#FFFBEA",
+    ),
+    TimeOfDay.NOON: Lighting(
+        sun_elevation_deg=52,
+        sun_slant_deg=14,
+        sun_irradiance=(12, 11.4, 10.2),
+        daylight=(0.8, 0.86, 0.96),
+        ceiling_radiance=(0.2, 0.2, 0.2),
+        lamp_level=0.15,
+        white=(0.98, 0.97, 0.95),
+        zenith_color="#7FB2F2",
+        horizon_color="#E6F1FC",
+        cloud_color="#FFFFFF",
+        garden_tint="#FFFFFF",
+    ),
+    TimeOfDay.AFTERNOON: Lighting(
+        sun_elevation_deg=33,
+        sun_slant_deg=30,
+        sun_irradiance=(11, 9.7, 7.6),
+        daylight=(0.74, 0.8, 0.9),
+        ceiling_radiance=(0.2, 0.195, 0.185),
+        lamp_level=0.22,
+        white=(0.97, 0.93, 0.87),
+        zenith_color="#86B6F0",
+        horizon_color="#EEF3F8",
+        cloud_color="#FFFDF8",
+        garden_tint="#FFFCF0",
+    ),
+    TimeOfDay.EVENING: Lighting(
+        sun_elevation_deg=9,
+        sun_slant_deg=40,
+        sun_irradiance=(6, 3.1, 1.2),
+        daylight=(0.2, 0.2, 0.26),
+        ceiling_radiance=(0.17, 0.14, 0.11),
+        lamp_level=0.75,
+        white=(0.76, 0.62, 0.47),
+        zenith_color="#7C8FC4",
+        horizon_color="#FFC58A",
+        cloud_color="#FFB99A",
+        garden_tint="#B08E72",
+        are_windows_lit=True,
+    ),
+    TimeOfDay.NIGHT: Lighting(
+        sun_elevation_deg=40,
+        sun_slant_deg=20,
+        sun_irradiance=(0.02, 0.03, 0.06),
+        daylight=(0.006, 0.011, 0.028),
+        ceiling_radiance=(0.2, 0.165, 0.125),
+        lamp_level=1,
+        white=(0.68, 0.56, 0.42),
+        zenith_color="#16244A",
+        horizon_color="#3A4F82",
+        cloud_color="#3B4668",
+        garden_tint="#2E3A58",
+        are_windows_lit=True,
+    ),
+}
+
+
+def get_luminance(colors: FloatArray) -> FloatArray:
+    return colors @ LUMINANCE_WEIGHTS.astype(colors.dtype)

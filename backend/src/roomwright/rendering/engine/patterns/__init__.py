@@ -1,0 +1,1 @@
+"""Procedural textures that tile, at true scale in metres."""

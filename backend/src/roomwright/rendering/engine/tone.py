@@ -1,0 +1,84 @@
+"""Develops traced light into a photograph: exposure, white balance and a filmic curve."""
+
+import cv2
+import numpy as np
+from PIL import Image
+
+from roomwright.catalog.modeling import FloatArray
+from roomwright.catalog.modeling.materials import encode_srgb
+from roomwright.rendering.engine.lighting import LIGHTINGS, get_luminance
+from roomwright.rendering.style import RenderStyle
+
+_STOPS_PER_BRIGHTNESS_STEP = 0.4
+_TINT_PER_WARMTH_STEP = np.array((1.085, 1, 0.85))
+# Dark surfaces tell little about the light, since their gloss outweighs their colour.
+_MIN_METERED_ALBEDO = 0.03
+_METERED_PERCENTILE = 55
+_METERING_WIDTH = 160
+# How far the exposure lifts a dark room. At 1 its average would match that of a white one.
+_DARK_ROOM_LIFT = 0.22
+_TYPICAL_ALBEDO = 0.55
+# The share of the large differences in illumination that is evened out.
+_LOCAL_COMPRESSION = 0.3
+_SHOULDER_START = 0.55
+_CONTRAST = 1.12
+_BLOOM_STRENGTH = 0.035
+_VIGNETTE_STRENGTH = 0.1
+_SHARPENING = 0.45
+
+
+def _resize(image: FloatArray, width: int, height: int, interpolation: int) -> FloatArray:
+    return np.asarray(cv2.resize(image, (width, height), interpolation=interpolation))
+
+
+def _blur(image: FloatArray, radius_ratio: float) -> FloatArray:
+    """Blur by a share of the image's width, at a low resolution."""
+    height, width = image.shape[:2]
+    small = _resize(image, _METERING_WIDTH, _METERING_WIDTH * height // width + 1, cv2.INTER_AREA)
+    blurred = np.asarray(cv2.GaussianBlur(small, (0, 0), radius_ratio * _METERING_WIDTH))
+    return _resize(blurred, width, height, cv2.INTER_LINEAR)
+
+
+def expose_radiance(radiance: FloatArray, albedo: FloatArray, style: RenderStyle) -> FloatArray:
+    """Meter the light that falls on the surfaces, so that a green wall is not balanced to grey."""
+    is_metered = albedo.min(axis=-1) > _MIN_METERED_ALBEDO
+    if not is_metered.any():
+        return radiance
+    illumination = radiance / np.maximum(albedo, _MIN_METERED_ALBEDO) + 1e-6
+    step = max(1, int(is_metered.sum()) // _METERING_WIDTH**2)
+    samples, sample_albedo = illumination[is_metered][::step], albedo[is_metered][::step]
+    levels = get_luminance(samples)
+    level = np.percentile(levels, _METERED_PERCENTILE)
+    cast = np.median(samples / levels[:, None], axis=0)
+
+    warmth_tint = _TINT_PER_WARMTH_STEP**style.warmth
+    white = LIGHTINGS[style.time_of_day].white * warmth_tint / get_luminance(warmth_tint)
+    white *= 2 ** (_STOPS_PER_BRIGHTNESS_STEP * style.brightness)
+    white *= (_TYPICAL_ALBEDO / get_luminance(sample_albedo).mean()) ** _DARK_ROOM_LIFT
+
+    stops = np.log2(get_luminance(illumination) / level).clip(-3, 3) * is_metered
+    local_gain = 2 ** (-_LOCAL_COMPRESSION * _blur(stops, 0.05))
+    return np.asarray(radiance * local_gain[..., None] * (white / (level * cast)), np.float32)
+
+
+def _apply_filmic_curve(color: FloatArray) -> FloatArray:
+    """Add contrast about middle grey, then roll highlights off toward white with their hue kept."""
+    color = 0.25 * (color / 0.25) ** _CONTRAST
+    peak = np.maximum(color.max(axis=-1, keepdims=True), 1e-6)
+    excess, headroom = np.maximum(peak - _SHOULDER_START, 0), 1 - _SHOULDER_START
+    new_peak = peak - excess + headroom * excess / (excess + headroom)
+    whiteness = 1 - 1 / (1 + 0.16 * (peak - new_peak))
+    return np.asarray(new_peak * (color / peak * (1 - whiteness) + whiteness))
+
+
+def develop_image(exposed: FloatArray) -> Image.Image:
+    height, width = exposed.shape[:2]
+    color = exposed + _BLOOM_STRENGTH * _blur((exposed - 1).clip(0, 6), 0.012)
+    y, x = np.ogrid[-1 : 1 : height * 1j, -1 : 1 : width * 1j]  # type: ignore[misc]
+    color *= (1 - _VIGNETTE_STRENGTH * (0.7 * x * x + 0.3 * y * y))[..., None]
+    pixels = encode_srgb(_apply_filmic_curve(color.clip(0, None)))
+    softened = np.asarray(cv2.GaussianBlur(pixels, (0, 0), 0.55))
+    pixels = softened + _SHARPENING * (softened - cv2.GaussianBlur(softened, (0, 0), 1.3))
+    # Dither keeps a plain wall's gradient from banding.
+    dither = np.random.default_rng(0).random((height, width, 1), dtype=np.float32)
+    return Image.fromarray((pixels * 255 + dither).clip(0, 255).astype(np.uint8))
