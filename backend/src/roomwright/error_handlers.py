@@ -8,10 +8,10 @@ import sqlalchemy.exc
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from roomwright.errors import STATUS_BY_CODE, ApiError, ErrorCode
-from roomwright.limits import MAX_BODY_BYTES
 from roomwright.media.storage import MediaStorageError
 
 MAX_REPORTED_FIELD_COUNT = 20
@@ -41,18 +41,18 @@ class BodyTooLargeMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_too_large = False
+        exceeded_limit: int | None = None
 
         async def send_unless_too_large(message: Message) -> None:
-            nonlocal is_too_large
-            if message["type"] == "http.response.start":
-                is_too_large = message["status"] == HTTPStatus.REQUEST_ENTITY_TOO_LARGE
-            if not is_too_large:
+            nonlocal exceeded_limit
+            if message.get("status") == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+                exceeded_limit = scope.get(MAX_BODY_SIZE_SCOPE_KEY)
+            if exceeded_limit is None:
                 await send(message)
 
         await self.app(scope, receive, send_unless_too_large)
-        if is_too_large:
-            error = ApiError(ErrorCode.BODY_TOO_LARGE, f"The body exceeds {MAX_BODY_BYTES} bytes.")
+        if exceeded_limit is not None:
+            error = ApiError(ErrorCode.BODY_TOO_LARGE, f"The body exceeds {exceeded_limit} bytes.")
             await create_error_response(error)(scope, receive, send)
 
 
