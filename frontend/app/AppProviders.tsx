@@ -1,4 +1,4 @@
-import { PortalProvider } from '@gorhom/portal';
+import { PortalHost, PortalProvider } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -26,8 +26,12 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
           <StoreProvider store={store}>
             <ThemeProvider>
               <ToastProvider>
-                <PortalProvider>
-                  <ConfirmProvider>{children}</ConfirmProvider>
+                <PortalProvider shouldAddRootHost={false}>
+                  <ConfirmProvider>
+                    {children}
+                    {/* Inside every provider, so that a sheet's content can ask for confirmation. */}
+                    <PortalHost name="root" />
+                  </ConfirmProvider>
                 </PortalProvider>
               </ToastProvider>
             </ThemeProvider>
