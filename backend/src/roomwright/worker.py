@@ -48,8 +48,7 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     worker.conf.update(
         task_default_queue=WorkerQueue.MAINTENANCE.value,
         # A process takes a message only when it is free, so no job waits behind a long one.
-        task_acks_late=True,
-        worker_prefetch_multiplier=1,
+        worker_disable_prefetch=True,
         broker_connection_max_retries=None,
         worker_enable_remote_control=False,
         task_time_limit=TASK_TIME_LIMIT_SECONDS,

@@ -1,3 +1,6 @@
+from datetime import timedelta
+from urllib.parse import parse_qs, urlsplit
+
 import boto3
 import pytest
 from moto import mock_aws
@@ -41,3 +44,21 @@ def test_unknown_object_is_missing(storage):
 def test_missing_bucket_is_an_error_rather_than_a_missing_object():
     with pytest.raises(MediaStorageError):
         create_s3_storage("other").read_object("a")
+
+
+def test_deletion_can_be_repeated(storage):
+    storage.write_object("a/b.png", b"content", "image/png")
+
+    storage.delete_object("a/b.png")
+    storage.delete_object("a/b.png")
+
+    assert not storage.has_object("a/b.png")
+
+
+def test_s3_upload_url_signs_the_length_and_expires(s3_storage):
+    url = urlsplit(s3_storage.create_upload_url("uploads/a", 100, timedelta(minutes=10)))
+
+    query = parse_qs(url.query)
+    assert url.path.endswith("/uploads/a")
+    assert query["X-Amz-SignedHeaders"] == ["content-length;host"]
+    assert query["X-Amz-Expires"] == ["600"]

@@ -1,9 +1,11 @@
 """Authenticates a request by its bearer token."""
 
-from typing import Annotated
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any, cast
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request, Response
+from fastapi.routing import APIRoute
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from roomwright.accounts.models import User
@@ -12,9 +14,11 @@ from roomwright.accounts.tokens import decode_access_token
 from roomwright.dependencies import AppSettings, DatabaseSession
 from roomwright.errors import ApiError, ErrorCode
 
+read_bearer_token = HTTPBearer()
+
 
 async def get_current_session_id(
-    credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
+    credentials: Annotated[HTTPAuthorizationCredentials, Depends(read_bearer_token)],
     settings: AppSettings,
 ) -> UUID:
     return decode_access_token(settings, credentials.credentials)
@@ -32,3 +36,17 @@ def get_current_user(session_id: CurrentSessionId, session: DatabaseSession) -> 
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+class TokenFirstRoute(APIRoute):
+    """Verifies the token before a large body is read. FastAPI parses a body before dependencies."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def verify_token_first(request: Request) -> Response:
+            credentials = cast(HTTPAuthorizationCredentials, await read_bearer_token(request))
+            decode_access_token(request.app.state.settings, credentials.credentials)
+            return await handle_request(request)
+
+        return verify_token_first

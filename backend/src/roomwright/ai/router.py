@@ -9,7 +9,7 @@ from celery import Celery
 from fastapi import APIRouter, Depends, FastAPI, Request
 
 from roomwright import limits
-from roomwright.accounts.dependencies import CurrentUser
+from roomwright.accounts.dependencies import CurrentUser, TokenFirstRoute
 from roomwright.ai.kinds import HANDLERS, JobRequest
 from roomwright.ai.schemas import Job
 from roomwright.billing.dependencies import CurrentCapabilities
@@ -37,7 +37,9 @@ async def get_celery(request: Request) -> Celery:
     return cast(Celery, request.app.state.celery)
 
 
-router = APIRouter(prefix="/ai/jobs", tags=["jobs"], lifespan=manage_lifespan)
+router = APIRouter(
+    prefix="/ai/jobs", tags=["jobs"], lifespan=manage_lifespan, route_class=TokenFirstRoute
+)
 
 
 @router.post("", max_body_size=limits.MAX_JOB_BODY_BYTES)

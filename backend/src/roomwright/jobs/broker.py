@@ -32,5 +32,5 @@ def publish_job(celery: Celery, job: AiJob) -> None:
         RUN_JOB_TASK,
         args=[str(job.id)],
         queue=job.queue.value,
-        time_limit=(job.deadline - job.created_at).total_seconds() + KILL_DELAY_SECONDS,
+        time_limit=(job.deadline - job.created_at).seconds + KILL_DELAY_SECONDS,
     )

@@ -66,13 +66,10 @@ def _finish_job(
     except ApiError:
         # The account was deleted, and the job with it.
         return None
-    finished_job = _update_job(
-        session, job.id, condition, stage=None, finished_at=datetime.now(UTC), **values
-    )
+    values |= {"stage": None, "preview_key": None, "finished_at": datetime.now(UTC)}
+    finished_job = _update_job(session, job.id, condition, **values)
     if finished_job is not None:
-        keys = (finished_job.payload_key, finished_job.preview_key)
-        discard_media(session, [key for key in keys if key is not None])
-        finished_job.preview_key = None
+        discard_media(session, [job.payload_key])
     return finished_job
 
 

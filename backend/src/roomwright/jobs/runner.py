@@ -41,6 +41,8 @@ class WorkerJobContext:
     storage: MediaStorage
     engine: Engine
     stored_keys: list[str] = field(default_factory=list)
+    # A replaced preview lasts until the job ends, since the app may be loading it.
+    preview_keys: list[str] = field(default_factory=list)
 
     def open_session(self) -> Session:
         return create_session(self.engine)
@@ -49,10 +51,9 @@ class WorkerJobContext:
         self._update_job(stage=stage.value, progress=progress)
 
     def publish_preview(self, content: bytes, content_type: str) -> None:
-        # A replaced preview is left to expire, since the app may be loading it.
-        self._update_job(
-            preview_key=self._write_file(MediaPurpose.PREVIEW, content, content_type, None)
-        )
+        key = self._write_file(MediaPurpose.PREVIEW, content, content_type, None)
+        self.preview_keys.append(key)
+        self._update_job(preview_key=key)
 
     def read_photo(self, key: str) -> bytes:
         return self.read_file(key, MediaPurpose.PHOTO)
@@ -123,11 +124,12 @@ class JobRunner:
             if done_job is None:
                 raise JobError(JobErrorCode.TIMED_OUT)
             retain_media(session, context.stored_keys)
+            discard_media(session, context.preview_keys)
             self.handlers[job.kind].record_result(session, done_job, result)
             session.commit()
 
     def _record_failure(self, context: WorkerJobContext, job: AiJob, code: JobErrorCode) -> None:
         with create_session(self.engine) as session:
             lifecycle.fail_job(session, job, code)
-            discard_media(session, context.stored_keys)
+            discard_media(session, context.stored_keys + context.preview_keys)
             session.commit()

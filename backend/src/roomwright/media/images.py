@@ -10,6 +10,8 @@ from roomwright.errors import ApiError, ErrorCode
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 90
+# JPEG's own limit. Resampling allocates per row and per column, so a longer side costs gigabytes.
+MAX_SIDE_PX = 65_535
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,7 +39,10 @@ def normalize_image(content: bytes, encoding: ImageEncoding) -> EncodedImage:
         raise ApiError(ErrorCode.NOT_AN_IMAGE, "The file is not JPEG, PNG or WebP.") from None
     except Image.DecompressionBombError:
         raise _create_pixel_limit_error() from None
-    except (OSError, SyntaxError, ValueError):
+    except (ApiError, MemoryError):
+        raise
+    # Pillow's parsers raise many types on corrupt input, IndexError and TypeError among them.
+    except Exception:
         raise ApiError(ErrorCode.IMAGE_DAMAGED, "The image is truncated or corrupt.") from None
     return encode_image(image, encoding)
 
@@ -51,7 +56,7 @@ def encode_image(image: Image.Image, encoding: ImageEncoding) -> EncodedImage:
 def _decode_image(content: bytes, max_side_px: int) -> Image.Image:
     image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
     # Only the header has been read so far.
-    if image.width * image.height > limits.MAX_PHOTO_PIXEL_COUNT:
+    if image.width * image.height > limits.MAX_PHOTO_PIXEL_COUNT or max(image.size) > MAX_SIDE_PX:
         raise _create_pixel_limit_error()
     if image.mode == "I;16":
         # `convert` would clip 16-bit values instead of scaling them.
@@ -71,5 +76,5 @@ def _decode_image(content: bytes, max_side_px: int) -> Image.Image:
 def _create_pixel_limit_error() -> ApiError:
     return ApiError(
         ErrorCode.IMAGE_TOO_MANY_PIXELS,
-        f"The image exceeds {limits.MAX_PHOTO_PIXEL_COUNT} pixels.",
+        f"The image exceeds {limits.MAX_PHOTO_PIXEL_COUNT} pixels, or {MAX_SIDE_PX} on a side.",
     )

@@ -21,7 +21,7 @@ FOCAL_LENGTHS = np.geomspace(0.3, 4, 400)
 TYPICAL_FOCAL_LENGTH = 0.6
 LOG_FOCAL_LENGTH_DEVIATION = 0.4
 # Of the cosine between the rectangle's sides, for corners that were placed by hand.
-COSINE_DEVIATION = 0.012
+COSINE_DEVIATION = 0.03
 
 
 class InvalidCropError(Exception):
