@@ -1,6 +1,25 @@
 from uuid import uuid4
 
 from dev.plan_entities import create_changes
+from tests.catalog.sample_products import FREE_SOFA
+
+
+def create_item(product=FREE_SOFA, **overrides):
+    return {
+        "id": "item",
+        "productId": product.id,
+        "variant": None,
+        "x": 120.5,
+        "y": 80,
+        "rotationDeg": 15,
+        "widthCm": product.size.width,
+        "depthCm": product.size.depth,
+        "heightCm": product.size.height,
+        "elevationCm": 0,
+        "color": "#35583F",
+        "locked": False,
+        "updatedAt": 1,
+    } | overrides
 
 
 def get_ids(entities):

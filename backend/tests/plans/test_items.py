@@ -3,27 +3,9 @@ import pytest
 from roomwright import limits
 from roomwright.billing.grants import grant_tier
 from roomwright.billing.tiers import Tier
-from tests.catalog.sample_products import FREE_SOFA, FRIDGE, PAID_SOFA, RUG, seed_samples
+from tests.catalog.sample_products import FRIDGE, PAID_SOFA, RUG, seed_samples
 from tests.helpers import get_error
-from tests.plans.helpers import Device, create_plan, duplicate_plan, get_ids
-
-
-def create_item(product=FREE_SOFA, **overrides):
-    return {
-        "id": "item",
-        "productId": product.id,
-        "variant": None,
-        "x": 120.5,
-        "y": 80,
-        "rotationDeg": 15,
-        "widthCm": product.size.width,
-        "depthCm": product.size.depth,
-        "heightCm": product.size.height,
-        "elevationCm": 0,
-        "color": "#35583F",
-        "locked": False,
-        "updatedAt": 1,
-    } | overrides
+from tests.plans.helpers import Device, create_item, create_plan, duplicate_plan, get_ids
 
 
 @pytest.fixture(autouse=True)

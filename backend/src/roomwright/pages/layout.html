@@ -59,6 +59,7 @@
       p {
         margin: 4px 0 0;
         overflow-wrap: anywhere;
+        text-wrap: balance;
       }
       .caption {
         padding: 24px 16px 16px;
@@ -99,7 +100,7 @@
       .picture img {
         display: block;
         width: 100%;
-        height: min(360px, 44dvh);
+        max-height: 44dvh;
         background: #ffffff;
         object-fit: contain;
       }

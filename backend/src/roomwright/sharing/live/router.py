@@ -1,10 +1,9 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import NoReturn
 from uuid import UUID
 
-from anyio import CapacityLimiter, to_thread
+from anyio import CapacityLimiter, create_task_group, fail_after, to_thread
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
@@ -47,9 +46,9 @@ async def follow_plan(websocket: WebSocket, plan_id: UUID) -> None:
     try:
         client = await _receive_client(websocket, plan_id)
         with websocket.app.state.live_hub.connect_client(client) as connection:
-            async with asyncio.TaskGroup() as group:
-                group.create_task(_send_messages(websocket, connection))
-                group.create_task(_wait_for_disconnect(websocket))
+            async with create_task_group() as group:
+                group.start_soon(_send_messages, websocket, connection)
+                group.start_soon(_wait_for_disconnect, websocket)
     except* ApiError as errors:
         refusal_code = next(item.code for item in errors.exceptions if isinstance(item, ApiError))
     except* SQLAlchemyError:
@@ -62,7 +61,7 @@ async def follow_plan(websocket: WebSocket, plan_id: UUID) -> None:
 
 async def _receive_client(websocket: WebSocket, plan_id: UUID) -> LiveClient:
     await _count_connection(websocket)
-    async with asyncio.timeout(HELLO_TIMEOUT_SECONDS):
+    with fail_after(HELLO_TIMEOUT_SECONDS):
         text = await _receive_text(websocket)
     try:
         hello = LiveHello.model_validate_json(text)
@@ -120,12 +119,12 @@ async def _send_messages(websocket: WebSocket, connection: Connection) -> NoRetu
 
 
 async def _send_message(websocket: WebSocket, message: ApiModel) -> None:
-    async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+    with fail_after(SEND_TIMEOUT_SECONDS):
         await websocket.send_text(message.model_dump_json())
 
 
 async def _refuse_client(websocket: WebSocket, code: ErrorCode) -> None:
     with suppress(WebSocketDisconnect, TimeoutError):
         await _send_message(websocket, LiveRefusal(type="refusal", code=code))
-        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+        with fail_after(SEND_TIMEOUT_SECONDS):
             await websocket.close(status.WS_1008_POLICY_VIOLATION)

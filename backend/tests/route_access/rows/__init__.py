@@ -1,0 +1,1 @@
+"""The access table. Each module of this package lists one feature's routes in `ROWS`."""
