@@ -55,11 +55,11 @@ export function PhotoCropStep({
 
   const stage = (
     <PhotoStage photo={photo} corners={corners}>
-      {(layout, stageSize) => (
+      {(view) => (
         <>
-          <Svg {...stageSize} style={StyleSheet.absoluteFill}>
+          <Svg {...view.stageSize} style={StyleSheet.absoluteFill}>
             <Path
-              d={getPolygonPath(corners.map((corner) => toViewPoint(layout, corner)))}
+              d={getPolygonPath(corners.map((corner) => toViewPoint(view.layout, corner)))}
               fill="none"
               stroke={lightColors.accent}
               strokeWidth={2.5}
@@ -67,8 +67,7 @@ export function PhotoCropStep({
           </Svg>
           <PhotoHandles
             uri={photo.uri}
-            layout={layout}
-            stageSize={stageSize}
+            {...view}
             points={corners}
             labels={CORNER_LABELS}
             onMoveHandle={(index, point) =>

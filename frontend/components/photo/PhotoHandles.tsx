@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { lightColors, radii, sizes } from '@/components/ui';
-import type { ViewSize } from '@/domain/drawing';
 import { addPoints, type Point } from '@/domain/geometry';
-import { toViewPoint, type PhotoLayout } from '@/domain/photo';
+import { toViewPoint } from '@/domain/photo';
 import { useHandleDrag, type HandleCallbacks } from '@/hooks/photo/useHandleDrag';
 
 import { PhotoLoupe } from './PhotoLoupe';
+import type { StageView } from './PhotoStage';
 
 /** A screen reader moves a handle by this fraction of the photo. */
 const STEP = 0.02;
@@ -20,21 +20,20 @@ const STEP_ACTIONS = [
 ];
 const ACCESSIBILITY_ACTIONS = STEP_ACTIONS.map(({ name, label }) => ({ name, label }));
 
-interface PhotoHandlesProps extends HandleCallbacks {
+interface PhotoHandlesProps extends StageView, HandleCallbacks {
   uri: string;
-  layout: PhotoLayout;
-  stageSize: ViewSize;
   /** Fractions of the photo's width and height. */
   points: readonly Point[];
   /** One for each of `points`, for screen readers. */
   labels: readonly string[];
 }
 
-/** A layer of `PhotoStage` with points that a finger drags under a loupe. */
+/** A layer of `PhotoStage` with points that a finger drags under a loupe. Two fingers zoom. */
 export function PhotoHandles({
   uri,
   layout,
   stageSize,
+  pinchGesture,
   points,
   labels,
   ...callbacks
@@ -47,7 +46,7 @@ export function PhotoHandles({
   }
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={Gesture.Simultaneous(gesture, pinchGesture)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         {points.map((point, index) => {
           const { x, y } = toViewPoint(layout, point);

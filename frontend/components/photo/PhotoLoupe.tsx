@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,8 @@ import type { ViewSize } from '@/domain/drawing';
 import type { Point } from '@/domain/geometry';
 import { toViewPoint, type PhotoLayout } from '@/domain/photo';
 import { getLoupePosition, LOUPE_RADIUS_PX } from '@/domain/tools';
+
+import { FramedPhoto } from './FramedPhoto';
 
 const DIAMETER = 2 * LOUPE_RADIUS_PX;
 const MAGNIFICATION = 3;
@@ -28,28 +29,18 @@ export function PhotoLoupe({ uri, layout, stageSize, focus }: PhotoLoupeProps): 
   const { center } = getLoupePosition(toViewPoint(layout, point), [], area, 0);
   const width = layout.width * MAGNIFICATION;
   const height = layout.height * MAGNIFICATION;
-  const translateBy = (x: number, y: number) => ({ transform: [{ translateX: x }, { translateY: y }] });
+  const loupeLayout = {
+    left: LOUPE_RADIUS_PX - point.x * width,
+    top: LOUPE_RADIUS_PX - point.y * height,
+    width,
+    height,
+  };
+  const transform = [{ translateX: center.x - LOUPE_RADIUS_PX }, { translateY: center.y - LOUPE_RADIUS_PX }];
 
   return (
-    <View
-      aria-hidden
-      testID="photo-loupe"
-      style={[
-        styles.loupe,
-        translateBy(center.x - LOUPE_RADIUS_PX, center.y - LOUPE_RADIUS_PX),
-        !focus && styles.hidden,
-      ]}
-    >
+    <View aria-hidden testID="photo-loupe" style={[styles.loupe, { transform }, !focus && styles.hidden]}>
       <View style={styles.clip}>
-        <Image
-          source={{ uri }}
-          contentFit="fill"
-          style={[
-            styles.photo,
-            { width, height },
-            translateBy(LOUPE_RADIUS_PX - point.x * width, LOUPE_RADIUS_PX - point.y * height),
-          ]}
-        />
+        <FramedPhoto uri={uri} layout={loupeLayout} />
         <View style={[styles.crosshair, { width: CROSSHAIR_LENGTH, height: CROSSHAIR_WIDTH }]} />
         <View style={[styles.crosshair, { width: CROSSHAIR_WIDTH, height: CROSSHAIR_LENGTH }]} />
       </View>
@@ -69,7 +60,6 @@ const styles = StyleSheet.create({
   loupe: { ...circle, ...shadows.floating, backgroundColor: darkColors.field },
   hidden: { opacity: 0 },
   clip: { ...circle, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-  photo: { position: 'absolute', left: 0, top: 0 },
   crosshair: { position: 'absolute', backgroundColor: lightColors.guide },
   rim: { ...circle, borderWidth: 3, borderColor: lightColors.handle },
 });

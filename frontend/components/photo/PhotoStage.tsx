@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { PinchGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { darkColors, radii, spacing } from '@/components/ui';
@@ -10,71 +10,87 @@ import {
   FULL_PHOTO_CORNERS,
   getPhotoLayout,
   toViewPoint,
+  zoomPhotoLayout,
   type CropCorners,
   type PhotoLayout,
 } from '@/domain/photo';
+import { usePhotoZoom } from '@/hooks/photo/usePhotoZoom';
 import type { LocalPhoto } from '@/types/photo';
+
+import { FramedPhoto } from './FramedPhoto';
 
 /** A photo is judged against a dark ground in both themes. */
 const STAGE_COLOR = darkColors.field;
-const SHADE_OPACITY = 0.7;
+const SHADE_OPACITY = 0.6;
 
 export function getPolygonPath(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
 }
 
+/** What a layer over the photo needs of its stage. */
+export interface StageView {
+  layout: PhotoLayout;
+  stageSize: ViewSize;
+  /** A layer that takes touches attaches it, to let two fingers zoom. */
+  pinchGesture: PinchGesture;
+}
+
 interface PhotoStageProps {
   photo: LocalPhoto;
-  /** The photo outside them is shaded. */
   corners: CropCorners;
-  /** Zooms to the crop. Otherwise the whole photo is in view. */
+  /** Shows only the crop. Otherwise the whole photo is in view, shaded outside the crop. */
   fitsCrop?: boolean;
   /** Draws over the photo, in a layer that fills the stage. */
-  children?: (layout: PhotoLayout, stageSize: ViewSize) => ReactNode;
+  children?: (view: StageView) => ReactNode;
+}
+
+function StageContent({
+  photo,
+  corners,
+  fitsCrop = false,
+  children,
+  stageSize,
+}: PhotoStageProps & { stageSize: ViewSize }): ReactElement {
+  const { zoom, pinchGesture } = usePhotoZoom(stageSize);
+  const region = getBounds(fitsCrop ? corners : FULL_PHOTO_CORNERS);
+  const layout = zoomPhotoLayout(
+    getPhotoLayout(photo, region, stageSize, fitsCrop ? spacing.lg : spacing.xl),
+    zoom,
+  );
+  const stagePath = `M0 0H${stageSize.width}V${stageSize.height}H0Z`;
+  const cropPath = getPolygonPath(corners.map((corner) => toViewPoint(layout, corner)));
+  return (
+    <>
+      <FramedPhoto uri={photo.uri} layout={layout} testID="photo" />
+      <Svg {...stageSize} style={StyleSheet.absoluteFill}>
+        <Path
+          d={stagePath + cropPath}
+          fillRule="evenodd"
+          fill={STAGE_COLOR}
+          fillOpacity={fitsCrop ? 1 : SHADE_OPACITY}
+        />
+      </Svg>
+      {children?.({ layout, stageSize, pinchGesture })}
+    </>
+  );
 }
 
 /** Fills the space that its parent leaves with a photo and its crop. */
-export function PhotoStage({ photo, corners, fitsCrop = false, children }: PhotoStageProps): ReactElement {
+export function PhotoStage(props: PhotoStageProps): ReactElement {
   const [size, setSize] = useState<ViewSize | null>(null);
 
-  function renderContent(stageSize: ViewSize): ReactElement {
-    const region = getBounds(fitsCrop ? corners : FULL_PHOTO_CORNERS);
-    const layout = getPhotoLayout(photo, region, stageSize, spacing.xl);
-    const stageCorners = FULL_PHOTO_CORNERS.map((corner) =>
-      toViewPoint({ left: 0, top: 0, ...stageSize }, corner),
-    );
-    const cropPath = getPolygonPath(corners.map((corner) => toViewPoint(layout, corner)));
-    return (
-      <>
-        <Image source={{ uri: photo.uri }} contentFit="fill" style={[styles.photo, layout]} testID="photo" />
-        <Svg {...stageSize} style={StyleSheet.absoluteFill}>
-          <Path
-            d={getPolygonPath(stageCorners) + cropPath}
-            fillRule="evenodd"
-            fill={STAGE_COLOR}
-            fillOpacity={SHADE_OPACITY}
-          />
-        </Svg>
-        {children?.(layout, stageSize)}
-      </>
-    );
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen under another route can be laid out with no size.
+    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
   }
 
   return (
-    <View
-      testID="photo-stage"
-      // A screen under another route can be laid out with no size.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setSize({ width: layout.width, height: layout.height })
-      }
-      style={styles.stage}
-    >
-      {size && renderContent(size)}
+    <View testID="photo-stage" onLayout={handleLayout} style={styles.stage}>
+      {size && <StageContent key={props.photo.uri} {...props} stageSize={size} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, minHeight: 96, overflow: 'hidden', borderRadius: radii.lg, backgroundColor: STAGE_COLOR },
-  photo: { position: 'absolute' },
 });

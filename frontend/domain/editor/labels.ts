@@ -45,6 +45,8 @@ export const FLOOR_MATERIAL_LABELS: Record<FloorMaterial, string> = {
   concrete: 'Concrete',
 };
 
+export const TRACING_HINT = 'Check the walls against your photo';
+
 export const TOOL_HINTS: Partial<Record<Tool['name'], string>> = {
   select: 'Tap a wall, a floor or a length to change it',
   wall: 'Drag to draw a wall, then type its length',

@@ -10,6 +10,7 @@ import {
 import { EMPTY_PLAN } from '@/domain/plan';
 
 import { FULL_PHOTO_CORNERS, moveCropCorner, rotateCropCorners } from './crop';
+import { getPinchZoom, NO_ZOOM } from './photoLayout';
 import { clampToCrop, isScaleLineLongEnough } from './scaleLine';
 import { anchorTracing, createTracing, getTracingScale } from './tracing';
 
@@ -65,6 +66,23 @@ describe('crop', () => {
         FULL_PHOTO_CORNERS,
       ),
     ).toBe(false);
+  });
+});
+
+describe('getPinchZoom', () => {
+  const view = { width: 300, height: 400 };
+  const start = { zoom: NO_ZOOM, focus: { x: 100, y: 100 } };
+
+  test('keeps the same point between the fingers', () => {
+    expect(getPinchZoom(start, 2, { x: 120, y: 100 }, view)).toEqual({
+      scale: 2,
+      offsetX: -80,
+      offsetY: -100,
+    });
+  });
+
+  test('pinching in stops at the fitted view', () => {
+    expect(getPinchZoom(start, 0.5, { x: 200, y: 200 }, view)).toEqual(NO_ZOOM);
   });
 });
 

@@ -1,47 +1,24 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { FrameContent, FramedPhoto, frameStyles, getFrameTransform } from '@/components/photo/FramedPhoto';
 import { useTheme } from '@/components/ui';
 import type { ViewTransform } from '@/domain/drawing';
-import type { TracingLayer } from '@/domain/photo';
+import type { PhotoLayout, TracingLayer } from '@/domain/photo';
 
-import { layerStyles } from './layerStyles';
 import type { Viewport } from './useViewport';
 
-/** The view has a fixed size and only its transform changes, so a pan or zoom needs no layout. */
-const FRAME_SIZE_PX = 1024;
-
-/** A view is scaled about its centre. */
-function getFrameStyle(
+function getTracingLayout(
+  { widthCm, heightCm }: TracingLayer,
   { scale, offsetX, offsetY }: ViewTransform,
-  widthCm: number,
-  heightCm: number,
-): ViewStyle {
+): PhotoLayout {
   'worklet';
-  return {
-    transform: [
-      { translateX: offsetX + (widthCm * scale - FRAME_SIZE_PX) / 2 },
-      { translateY: offsetY + (heightCm * scale - FRAME_SIZE_PX) / 2 },
-      { scaleX: (widthCm * scale) / FRAME_SIZE_PX },
-      { scaleY: (heightCm * scale) / FRAME_SIZE_PX },
-    ],
-  };
+  return { left: offsetX, top: offsetY, width: widthCm * scale, height: heightCm * scale };
 }
 
-/** Faint enough for the labels on it to stay legible, which in the dark theme are light on its paper. */
-function FadedPhoto({ uri }: { uri: string }): ReactElement {
-  const opacity = useTheme().isDark ? 0.28 : 0.4;
-  return (
-    <Image
-      source={{ uri }}
-      contentFit="fill"
-      cachePolicy="memory"
-      allowDownscaling={false}
-      style={[StyleSheet.absoluteFill, { opacity }]}
-    />
-  );
+/** Faint enough for the dimension lines on it to stay legible, which in the dark theme are light on its paper. */
+function useTracingOpacity(): number {
+  return useTheme().isDark ? 0.28 : 0.4;
 }
 
 /** The photo that a plan was traced from. It follows the viewport. */
@@ -52,14 +29,16 @@ export function TracingImage({
   tracing: TracingLayer;
   viewport: Viewport;
 }): ReactElement {
-  const { uri, widthCm, heightCm } = tracing;
+  const opacity = useTracingOpacity();
   const { scale, offsetX, offsetY } = viewport;
   const animatedStyle = useAnimatedStyle(() =>
-    getFrameStyle({ scale: scale.get(), offsetX: offsetX.get(), offsetY: offsetY.get() }, widthCm, heightCm),
+    getFrameTransform(
+      getTracingLayout(tracing, { scale: scale.get(), offsetX: offsetX.get(), offsetY: offsetY.get() }),
+    ),
   );
   return (
-    <Animated.View testID="tracing-image" style={[layerStyles.item, styles.frame, animatedStyle]}>
-      <FadedPhoto uri={uri} />
+    <Animated.View testID="tracing-image" style={[frameStyles.frame, animatedStyle]}>
+      <FrameContent uri={tracing.uri} opacity={opacity} />
     </Animated.View>
   );
 }
@@ -71,15 +50,6 @@ export function StaticTracingImage({
   tracing: TracingLayer;
   transform: ViewTransform;
 }): ReactElement {
-  return (
-    <View
-      style={[layerStyles.item, styles.frame, getFrameStyle(transform, tracing.widthCm, tracing.heightCm)]}
-    >
-      <FadedPhoto uri={tracing.uri} />
-    </View>
-  );
+  const opacity = useTracingOpacity();
+  return <FramedPhoto uri={tracing.uri} layout={getTracingLayout(tracing, transform)} opacity={opacity} />;
 }
-
-const styles = StyleSheet.create({
-  frame: { width: FRAME_SIZE_PX, height: FRAME_SIZE_PX },
-});

@@ -35,13 +35,12 @@ export function MarkWallStep({
 
   const stage = (
     <PhotoStage photo={photo} corners={corners} fitsCrop>
-      {(layout, stageSize) => (
+      {(view) => (
         <>
-          <ScaleLineOverlay line={line} layout={layout} stageSize={stageSize} />
+          <ScaleLineOverlay line={line} {...view} />
           <PhotoHandles
             uri={photo.uri}
-            layout={layout}
-            stageSize={stageSize}
+            {...view}
             points={line}
             labels={END_LABELS}
             onMoveHandle={(index, point) =>
@@ -56,7 +55,7 @@ export function MarkWallStep({
 
   return (
     <PhotoStepLayout
-      instruction="Drag the rings to the inside corners of a long wall whose length you know."
+      instruction="Drag the rings to the inside corners of a wall whose length you know. Pinch to zoom."
       stage={stage}
     >
       <Button label="Next" onPress={submitLine} />

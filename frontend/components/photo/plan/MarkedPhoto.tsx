@@ -19,9 +19,7 @@ export function MarkedPhoto({ photo, corners, line, lengthCm }: MarkedPhotoProps
   const label = lengthCm === null ? undefined : formatLength(lengthCm, units);
   return (
     <PhotoStage photo={photo} corners={corners} fitsCrop>
-      {(layout, stageSize) => (
-        <ScaleLineOverlay line={line} layout={layout} stageSize={stageSize} label={label} />
-      )}
+      {(view) => <ScaleLineOverlay line={line} {...view} label={label} />}
     </PhotoStage>
   );
 }

@@ -26,7 +26,7 @@ const STEP_TITLES: Record<Step, string> = {
   crop: 'Crop the plan',
   mark: 'Mark one wall',
   length: 'Type its length',
-  confirm: 'Ready to read',
+  confirm: 'Check and create',
 };
 const MAX_ILLUSTRATION_HEIGHT = 260;
 
