@@ -11,7 +11,7 @@ import { ExportSection } from './ExportSection';
 
 async function renderSection(tier: Tier, content = createSingleRoomPlan()) {
   const testServices = createTestServices({ tier });
-  const id = testServices.api.plans.addPlan(testServices.user.id, { name: 'Maple "Street"', content });
+  const id = testServices.api.addPlan(testServices.user.id, { name: 'Maple "Street"', content });
   const shareFile = jest.spyOn(testServices.services.sharing, 'shareFile');
   const printPdf = jest.spyOn(testServices.services.capture, 'printPdf');
   const result = await renderWithProviders(<ExportSection planId={id} />, { testServices });

@@ -105,14 +105,14 @@ describe('the drawing page', () => {
 
 describe('the lists', () => {
   it('cover rooms, paint, doors, windows and furniture', () => {
-    const headings = ['Rooms', 'Wall paint', 'Doors', 'Windows', 'Furniture'];
+    const headings = ['Rooms', 'Wall paint, less doors and windows', 'Doors', 'Windows', 'Furniture'];
     expect(getTexts(printOnA4(createTwoBedroomFlat())[1])).toEqual(expect.arrayContaining(headings));
   });
 
   it('count equal doors on one row', () => {
     const door = { widthCm: 80, heightCm: 200 };
     const plan = withOpening(withOpening(createTwoRoomPlan(), 200, 0, door), 600, 0, door);
-    expect(getTexts(printOnA4(plan)[1]).join('|')).toContain('Door|80 cm × 2.00 m|2');
+    expect(getTexts(printOnA4(plan)[1]).join('|')).toContain('Door|80 cm × 200 cm|2');
   });
 
   it('continue on further pages and lose no row', () => {

@@ -6,7 +6,7 @@ import type { Schedule, ScheduleRow } from './schedules';
 
 const MIN_COLUMN_WIDTH = 640;
 const COLUMN_GAP = 48;
-const ROW_HEIGHT = 22;
+const ROW_HEIGHT = 20;
 const SWATCH_SIZE = 11;
 const SWATCH_SPACE = 17;
 const CELL_GAP = 10;

@@ -1,9 +1,9 @@
-import { formatProductSize } from '@/domain/catalog';
+import { formatItemSize, formatProductSize } from '@/domain/catalog';
 import { getColorName } from '@/domain/colors';
 import { FLOOR_MATERIAL_LABELS, getOpeningTitle, getRoomName } from '@/domain/editor';
 import { getAreaSummary, type RoomAreaSummary } from '@/domain/edits';
 import { getItemName } from '@/domain/items';
-import { formatArea, formatLength, formatSize } from '@/domain/units';
+import { formatArea, formatLength } from '@/domain/units';
 import type { OpeningType } from '@/types/plan';
 
 import type { ExportSubject } from './titleBlock';
@@ -62,8 +62,8 @@ function listOpenings({ plan, units }: ExportSubject, type: OpeningType): Schedu
     .map((opening) => ({
       cells: [
         getOpeningTitle(opening),
-        type === 'window' ? formatSize(opening.sillCm, units) : '',
-        `${formatSize(opening.widthCm, units)} × ${formatSize(opening.heightCm, units)}`,
+        type === 'window' ? formatItemSize(opening.sillCm, units) : '',
+        `${formatItemSize(opening.widthCm, units)} × ${formatItemSize(opening.heightCm, units)}`,
       ],
     }));
   const headings = type === 'window' ? ['Windows', 'Sill height'] : ['Doors', ''];
@@ -88,7 +88,7 @@ export function createSchedules(subject: ExportSubject): Schedule[] {
   return [
     listRooms(subject, 'Rooms', summary.indoorRooms, summary.indoorAreaCm2),
     listRooms(subject, 'Outdoor', summary.outdoorRooms, summary.outdoorAreaCm2),
-    { headings: ['Wall paint', 'Colour', 'Less doors and windows', 'Area'], rows: paintRows },
+    { headings: ['Wall paint, less doors and windows', 'Colour', '', 'Area'], rows: paintRows },
     listOpenings(subject, 'door'),
     listOpenings(subject, 'window'),
     listFurniture(subject),
