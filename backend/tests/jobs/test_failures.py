@@ -9,6 +9,7 @@ from uuid import UUID
 import pytest
 from sqlmodel import select, update
 
+from roomwright.jobs import broker
 from roomwright.jobs.models import AiJob
 from roomwright.jobs.schemas import JobQueue
 from roomwright.photo_plan.handler import PhotoPlanHandler
@@ -127,6 +128,15 @@ def test_late_result_changes_neither_outcome_nor_refund(
     assert run_next_job() == DONE
     assert wait_for_outcome(job_id) == TIMED_OUT
     assert list_job_charges(account) == REFUNDED + CHARGED
+
+
+@pytest.mark.usefixtures("photo_worker")
+def test_process_that_exceeds_the_time_limit_is_replaced(account, settings, run_next_job):
+    # Gives a time limit of one second without bringing the deadline forward.
+    with patch.object(broker, "KILL_DELAY_SECONDS", 1 - int(settings.job_timeout_seconds)):
+        create_job(account)
+
+    assert run_next_job() == DONE
 
 
 def test_queued_job_is_refunded_while_redis_is_down(

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from threading import Lock
 
 from PIL import Image, ImageOps, UnidentifiedImageError
 
@@ -12,6 +13,8 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 90
 # JPEG's own limit. Resampling allocates per row and per column, so a longer side costs gigabytes.
 MAX_SIDE_PX = 65_535
+# One image at a time per process: a WebP at the pixel limit takes 0.7 GB to decode.
+DECODING_LOCK = Lock()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -34,7 +37,8 @@ PLAN_PICTURE_ENCODING = ImageEncoding(format_name="PNG", content_type="image/png
 
 def normalize_image(content: bytes, encoding: ImageEncoding) -> EncodedImage:
     try:
-        image = _decode_image(content, encoding.max_side_px)
+        with DECODING_LOCK:
+            image = _decode_image(content, encoding.max_side_px)
     except UnidentifiedImageError:
         raise ApiError(ErrorCode.NOT_AN_IMAGE, "The file is not JPEG, PNG or WebP.") from None
     except Image.DecompressionBombError:

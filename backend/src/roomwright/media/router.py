@@ -21,15 +21,15 @@ from roomwright.plans.schemas import PlanSummary, ThumbnailRequest
 from roomwright.plans.visitors import CurrentVisitor
 from roomwright.rate_limits import AppRateLimiter, ClientAddress
 
-# Bounds the memory of decoding, per API process.
-DECODING_CONCURRENCY = 2
+# Bounds the uploads that one API process holds in memory, each with a database connection.
+VALIDATION_CONCURRENCY = 3
 VALIDATION_LIMIT_PER_UPLOAD = "10/hour"
 
 router = APIRouter(tags=["media"])
 KeyParameter = Annotated[str, Path(pattern=MEDIA_KEY_PATTERN)]
 
 
-async def hold_decoding_slot() -> AsyncIterator[None]:
+async def hold_validation_slot() -> AsyncIterator[None]:
     yield
 
 
@@ -55,7 +55,7 @@ def create_upload(
     "/media/{key}/complete",
     # Resolved before the session, so that a waiting request holds no connection.
     dependencies=[
-        Depends(hold_decoding_slot, scope="function", max_concurrency=DECODING_CONCURRENCY)
+        Depends(hold_validation_slot, scope="function", max_concurrency=VALIDATION_CONCURRENCY)
     ],
 )
 def complete_upload(
