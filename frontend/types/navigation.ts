@@ -14,6 +14,7 @@ export type PaywallReason =
   | 'ar'
   | 'share'
   | 'export'
+  | 'render'
   | 'ads'
   | 'browse';
 
@@ -42,6 +43,10 @@ export type RootStackParamList = {
   /** Without a `piece` the first in the tray is shown. The items of `planId` lead the tray. */
   ArView: { piece?: ArPiece; planId?: string };
   ArProductPicker: undefined;
+  /** Without a `planId` the user chooses a plan first. */
+  Studio: { planId?: string };
+  RenderThread: { threadId: string };
+  RenderViewer: { threadId: string; renderingId: string };
   Paywall: { reason: PaywallReason };
   CreditHistory: undefined;
   ChangePassword: undefined;

@@ -87,6 +87,8 @@ const PATH_TEMPLATES = [
   '/shared/{token}',
   '/ai/jobs/{job_id}',
   '/media/{key}',
+  '/render-threads/{thread_id}',
+  '/renderings/{rendering_id}',
 ];
 
 const getPathPrefix = (template: string): string => template.slice(0, template.indexOf('{'));
@@ -98,5 +100,5 @@ export function parseRoute(method: string, url: string): { route: Route; pathId:
   const template = PATH_TEMPLATES.find((entry) => url.startsWith(getPathPrefix(entry)));
   const pathId = template ? url.slice(getPathPrefix(template).length).split(/[/?]/)[0] : '';
   const path = template ? url.replace(getPathPrefix(template) + pathId, template) : url;
-  return { route: `${method.toUpperCase()} ${path}` as Route, pathId };
+  return { route: `${method.toUpperCase()} ${path.split('?')[0]}` as Route, pathId };
 }

@@ -47,6 +47,11 @@ export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
     getMessage: () => 'Stand any piece on your own floor at its true size, then walk around it.',
     isSolvedBy: (offered) => offered.canUseAr,
   },
+  render: {
+    headline: 'See your room as a photo',
+    getMessage: () => 'Each AI credit makes one picture of your own plan, in the style that you describe.',
+    isSolvedBy: (offered) => offered.monthlyCredits > 0,
+  },
   scene: {
     headline: 'See your plan in 3D',
     getMessage: () => 'Look around from any angle, and walk through it room by room.',
