@@ -72,9 +72,9 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       captureGlFrame: async () => 'file:///frame.png',
     },
     photos: {
-      takePhoto: async () => 'file:///camera.heic',
-      pickPhoto: async () => 'file:///library.heic',
-      convertPhoto: async (uri) => ({ uri: `${uri}.jpg`, width: 1200, height: 900 }),
+      takePhoto: async () => ({ uri: 'file:///camera.heic' }),
+      pickPhoto: async () => ({ uri: 'file:///library.heic' }),
+      convertPhoto: async ({ uri }) => ({ uri: `${uri}.jpg`, width: 1200, height: 900 }),
       readPhoto: async () => new ArrayBuffer(1),
     },
     uploadBytes: async () => undefined,
