@@ -63,7 +63,7 @@ export function JobProgress({ job, stages }: JobProgressProps): ReactElement {
       ))}
       <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3} aria-live="polite">
         {isOnline
-          ? `${queuedText}It carries on if you leave or close the app.`
+          ? `${queuedText}You can leave. We’ll keep the result.`
           : 'You’re offline. The result will be here when you reconnect.'}
       </AppText>
     </Card>

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { lightColors } from '@/components/ui';
 import type { PhotoLayout } from '@/domain/photo';
 
 const FRAME_SIZE_PX = 1024;
@@ -20,7 +21,7 @@ export function getFrameTransform({ left, top, width, height }: PhotoLayout): Vi
   };
 }
 
-/** Fills its frame with a local file at full resolution. */
+/** Fills its frame with a local file at full resolution. Transparency shows as white, as the server reads it. */
 export function FrameContent({ uri, opacity = 1 }: { uri: string; opacity?: number }): ReactElement {
   return (
     <Image
@@ -28,7 +29,7 @@ export function FrameContent({ uri, opacity = 1 }: { uri: string; opacity?: numb
       contentFit="fill"
       cachePolicy="memory"
       allowDownscaling={false}
-      style={[StyleSheet.absoluteFill, { opacity }]}
+      style={[StyleSheet.absoluteFill, { opacity, backgroundColor: lightColors.card }]}
     />
   );
 }

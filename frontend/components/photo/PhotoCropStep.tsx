@@ -47,7 +47,7 @@ export function PhotoCropStep({
 
   async function rotatePhoto(): Promise<void> {
     setIsRotating(true);
-    const rotatedPhoto = await photos.convertPhoto(photo.uri, { rotationDeg: 90 }).catch(() => null);
+    const rotatedPhoto = await photos.convertPhoto(photo, { rotationDeg: 90 }).catch(() => null);
     setIsRotating(false);
     if (rotatedPhoto) onChange({ photo: rotatedPhoto, corners: rotateCropCorners(corners) });
     else showToast({ message: 'We couldn’t turn the photo. Please try again.' });

@@ -13,7 +13,7 @@ interface PhotoSource {
   openSource(source: PhotoSourceName): Promise<void>;
 }
 
-/** Gets a photo from the camera or the library and converts it to an upright JPEG. */
+/** Gets a photo from the camera or the library and converts it to an upright one that the server accepts. */
 export function usePhotoSource(onPhoto: (photo: LocalPhoto) => void): PhotoSource {
   const { camera, photos } = useServices();
   const [activeSource, setActiveSource] = useState<PhotoSourceName | null>(null);
@@ -27,8 +27,8 @@ export function usePhotoSource(onPhoto: (photo: LocalPhoto) => void): PhotoSourc
 
   async function getPhoto(source: PhotoSourceName): Promise<LocalPhoto | PhotoSourceFailure | null> {
     if (source === 'camera' && !(await isCameraAllowed())) return 'camera_refused';
-    const uri = await (source === 'camera' ? photos.takePhoto() : photos.pickPhoto());
-    return uri === null ? null : photos.convertPhoto(uri).catch(() => 'unreadable' as const);
+    const file = await (source === 'camera' ? photos.takePhoto() : photos.pickPhoto());
+    return file && photos.convertPhoto(file).catch(() => 'unreadable' as const);
   }
 
   async function openSource(source: PhotoSourceName): Promise<void> {

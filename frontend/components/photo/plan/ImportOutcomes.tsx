@@ -63,7 +63,7 @@ export function FailedImport({ job, hasDraft, onRetry }: FailedImportProps): Rea
 
 function getUnclaimedMessage(failure: ClaimFailure): string {
   if (failure === 'plan_limit')
-    return 'You’re at your plan limit. Upgrade or delete a plan, and this one will be waiting in My Plans.';
+    return 'You’re at your plan limit. It waits in My Plans until you upgrade or delete a plan.';
   if (failure === 'offline') return 'It will open as soon as you’re back online.';
   return 'We couldn’t add it just now. It’s safe, and waits for you in My Plans.';
 }
