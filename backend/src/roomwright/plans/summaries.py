@@ -1,8 +1,9 @@
 """Describes plans to the people who can reach them."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import Executable, Select, select
 from sqlmodel import Session, col
 from sqlmodel import select as select_models
 
@@ -15,7 +16,7 @@ from roomwright.plans.roles import PlanAccess, PlanRole, get_retention_cutoff
 from roomwright.plans.schemas import ANONYMOUS_NAME, PlanOwner, PlanSummary
 
 # Columns rather than ORM objects, which would take most of the time of a long list.
-SUMMARY_QUERY = select(
+SUMMARY_QUERY: Select[*tuple[Any, ...]] = select(
     col(Plan.id),
     col(Plan.name),
     col(Plan.version),
