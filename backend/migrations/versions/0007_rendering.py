@@ -26,6 +26,7 @@ def upgrade() -> None:
         sa.Column("thread_id", sa.Uuid(), thread_foreign_key, nullable=False, index=True),
         sa.Column("title", sa.String(), nullable=False),
         sa.Column("prompt", sa.String(), nullable=False),
+        sa.Column("requested_view", JSONB(), nullable=False),
         sa.Column("answer", JSONB(), nullable=False),
         sa.Column("state", JSONB(), nullable=False),
         sa.Column("suggestions", JSONB(), nullable=False),

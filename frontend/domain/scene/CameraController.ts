@@ -60,6 +60,12 @@ export class CameraController {
     if (mode === 'walk') this.walker ??= createWalker(this.plan);
   }
 
+  /** Changes mode with no flight. */
+  jumpToMode(mode: ViewMode): void {
+    this.setMode(mode);
+    this.walkRatio = mode === 'walk' ? 1 : 0;
+  }
+
   setJoystick(deflection: Point): void {
     this.joystick = deflection;
   }
@@ -113,6 +119,7 @@ export class CameraController {
       target: mixPoints(orbitPose.target, walkPose.target, ratio),
       // Widening late keeps the plan from shrinking while the camera is still far away.
       verticalFovDeg: mixNumbers(orbitPose.verticalFovDeg, walkPose.verticalFovDeg, ratio ** 4),
+      lensShiftDeg: (walkPose.lensShiftDeg ?? 0) * ratio,
     };
   }
 }

@@ -68,6 +68,12 @@ export class OrbitController {
     this.startFraming(DEFAULT_ORBIT_ANGLES);
   }
 
+  setOrbit(orbit: Orbit): void {
+    this.stopMotion();
+    this.isFraming = false;
+    this.orbit = orbit;
+  }
+
   dragBy(drag: OrbitDrag, delta: Point): void {
     this.stopMotion();
     this.applyDrag(drag, delta);

@@ -2,14 +2,14 @@ export { findWallBehindItem, getSideFacing, writeCutPositions } from './cutaway'
 export { createFloorPixels, FLOOR_TEXTURES, MAX_FLOOR_BRIGHTNESS } from './floorTextures';
 export { MATERIALS, type MaterialDescription } from './materials';
 export { CameraController } from './CameraController';
-export { type ViewArea, type Volume } from './orbit';
+export { getOrbitPose, TARGET_HEIGHT_RATIO, type Orbit, type ViewArea, type Volume } from './orbit';
 export type { OrbitDrag } from './OrbitController';
 export { getPlanMeshes } from './planMeshes';
 export { createSelectionMeshes } from './selectionMesh';
 export type * from './types';
 export { METERS_PER_CM } from './units';
 export { getFocus, getPlanVolume, isPlanEmpty } from './volumes';
-export type { Walker } from './walk';
+export { getWalkPose, WALKER_RADIUS_CM, type Walker } from './walk';
 export { SLAB_DEPTH_CM } from './wallBody';
 export { WallCuts } from './WallCuts';
 export { describeScene, getTapSheets } from './interaction';

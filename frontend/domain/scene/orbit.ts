@@ -47,7 +47,7 @@ const MIN_DISTANCE_CM = 150;
 const ROTATION_DEG_PER_POINT = 0.4;
 const FIT_RATIO = 0.96;
 const MIN_FREE_HEIGHT = 120;
-const TARGET_HEIGHT_RATIO = 0.3;
+export const TARGET_HEIGHT_RATIO = 0.3;
 
 function getFocalLength(viewHeight: number): number {
   return viewHeight / 2 / Math.tan(toRadians(ORBIT_FOV_DEG / 2));

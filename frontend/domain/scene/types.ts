@@ -36,6 +36,8 @@ export interface CameraPose {
   position: SpacePoint;
   target: SpacePoint;
   verticalFovDeg: number;
+  /** The part of the pitch that shifts the picture and does not tilt it, so that verticals stay upright. */
+  lensShiftDeg?: number;
 }
 
 export type ViewMode = 'orbit' | 'walk';

@@ -34,6 +34,8 @@ import { getPlanVolume } from './volumes';
 export interface Walker extends Point {
   headingDeg: number;
   pitchDeg: number;
+  /** A photographer's camera, in place of the walker's eyes. */
+  lens?: { heightCm: number; verticalFovDeg: number };
 }
 
 export const EYE_HEIGHT_CM = 155;
@@ -42,6 +44,8 @@ const WALK_FOV_DEG = 88;
 const SPEED_CM_PER_SECOND = 150;
 const LOOK_DEG_PER_POINT = 0.22;
 const MAX_PITCH_DEG = 60;
+/** The server's renderer shifts its lens by as much. */
+const MAX_LENS_SHIFT_DEG = 25;
 const START_PITCH_DEG = -12;
 const START_CORNER_DISTANCE_CM = 60;
 const MAX_STEP_OVER_HEIGHT_CM = 10;
@@ -135,12 +139,14 @@ export function createWalker(plan: Plan): Walker {
   return { x, y, headingDeg, pitchDeg: START_PITCH_DEG };
 }
 
-export function getWalkPose({ x, y, headingDeg, pitchDeg }: Walker): CameraPose {
+export function getWalkPose({ x, y, headingDeg, pitchDeg, lens }: Walker): CameraPose {
+  const heightCm = lens?.heightCm ?? EYE_HEIGHT_CM;
   const pitch = toRadians(pitchDeg);
   const target = movePoint({ x, y }, getDirectionFromAngle(headingDeg), 100 * Math.cos(pitch));
   return {
-    position: { x, y, heightCm: EYE_HEIGHT_CM },
-    target: { ...target, heightCm: EYE_HEIGHT_CM + 100 * Math.sin(pitch) },
-    verticalFovDeg: WALK_FOV_DEG,
+    position: { x, y, heightCm },
+    target: { ...target, heightCm: heightCm + 100 * Math.sin(pitch) },
+    verticalFovDeg: lens?.verticalFovDeg ?? WALK_FOV_DEG,
+    lensShiftDeg: lens ? clampNumber(pitchDeg, -MAX_LENS_SHIFT_DEG, MAX_LENS_SHIFT_DEG) : 0,
   };
 }

@@ -1,6 +1,6 @@
 import { MeshBasicMaterial, Raycaster, Vector2 } from 'three';
 
-import type { Point } from '@/domain/geometry';
+import { toRadians, type Point } from '@/domain/geometry';
 import { DEFAULT_WALL_HEIGHT_CM } from '@/domain/plan';
 import {
   CameraController,
@@ -69,6 +69,7 @@ export class PlanStage extends GlStage {
   private readonly daylight = new Daylight();
   private readonly ground = createShadowGround(2, 0.09);
   private readonly sky = new Sky();
+  private readonly cameraListeners = new Set<(cameraController: CameraController) => void>();
   private shownPlan: Plan;
   private hasDrawnFrame = false;
 
@@ -125,7 +126,15 @@ export class PlanStage extends GlStage {
 
   moveCamera(applyMove: (cameraController: CameraController) => void): void {
     applyMove(this.cameraController);
+    this.notifyCameraListeners();
     this.requestFrame();
+  }
+
+  /** Calls `listener` now and whenever the camera may have moved. Returns a function that unsubscribes it. */
+  subscribeToCamera(listener: (cameraController: CameraController) => void): () => void {
+    this.cameraListeners.add(listener);
+    listener(this.cameraController);
+    return () => this.cameraListeners.delete(listener);
   }
 
   stopInertia(): void {
@@ -167,6 +176,7 @@ export class PlanStage extends GlStage {
     const isCameraMoving = this.cameraController.advanceTime(elapsedSeconds);
     const pose = this.cameraController.getPose();
     this.applyPose(pose);
+    this.notifyCameraListeners();
     this.setIndoors(
       mode === 'walk' &&
         pose.position.heightCm < Math.max(getPlanVolume(plan).heightCm, DEFAULT_WALL_HEIGHT_CM),
@@ -188,6 +198,10 @@ export class PlanStage extends GlStage {
     return isCameraMoving || areWallsMoving;
   }
 
+  private notifyCameraListeners(): void {
+    this.cameraListeners.forEach((listener) => listener(this.cameraController));
+  }
+
   private handleModelStatus(): void {
     this.listener.onModelCountsChange({
       unknownCount: this.items.countItems('unknown'),
@@ -205,11 +219,12 @@ export class PlanStage extends GlStage {
     this.daylight.setIndoors(isIndoors);
   }
 
-  private applyPose({ position, target, verticalFovDeg }: CameraPose): void {
+  private applyPose({ position, target, verticalFovDeg, lensShiftDeg = 0 }: CameraPose): void {
     const { camera } = this;
     const { width, height } = this.content.area;
     camera.position.copy(toSceneVector(position));
     camera.lookAt(toSceneVector(target));
+    camera.rotateX(-toRadians(lensShiftDeg));
     camera.fov = verticalFovDeg;
     // The clipping planes hug the plan, because Android guarantees only 16 bits of depth.
     const { center, radius } = getBoundingSphere(getPlanVolume(this.content.plan));
@@ -217,7 +232,9 @@ export class PlanStage extends GlStage {
     const reach = radius + GROUND_MARGIN_METERS;
     camera.near = Math.max(MIN_NEAR_METERS, distance - reach, camera.position.y * NEAR_PER_HEIGHT);
     camera.far = distance + reach;
-    camera.setViewOffset(width, height, 0, this.cameraController.viewShift, width, height);
+    const lensShift =
+      (height / 2) * (Math.tan(toRadians(lensShiftDeg)) / Math.tan(toRadians(verticalFovDeg / 2)));
+    camera.setViewOffset(width, height, 0, this.cameraController.viewShift - lensShift, width, height);
     this.sky.position.copy(camera.position);
   }
 

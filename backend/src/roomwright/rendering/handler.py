@@ -16,6 +16,7 @@ from roomwright.rendering.prompts.interpreter import PictureState, interpret_pro
 from roomwright.rendering.prompts.suggestions import suggest_replies
 from roomwright.rendering.schemas import (
     NothingToRenderResponse,
+    PictureView,
     RenderInput,
     RenderPayload,
     RenderResult,
@@ -58,6 +59,7 @@ class RenderHandler(JobHandler[RenderInput, RenderPayload, RenderResult]):
                 thread_id=thread.id,
                 title=job_input.title,
                 prompt=job_input.prompt,
+                requested_view=PictureView.model_validate(job_input.scene).model_dump(mode="json"),
                 answer=interpretation.answer.model_dump(mode="json"),
                 state=state.model_dump(mode="json"),
                 suggestions=suggestions,

@@ -29,7 +29,8 @@ class RenderingRow(SQLModel, table=True):
     thread_id: UUID = Field(foreign_key="render_threads.id", ondelete="CASCADE", index=True)
     title: str
     prompt: str
-    # An `Answer` and a `PictureState`.
+    # A `PictureView`, an `Answer` and a `PictureState`.
+    requested_view: dict[str, Any] = Field(sa_type=JSONB)
     answer: dict[str, Any] = Field(sa_type=JSONB)
     state: dict[str, Any] = Field(sa_type=JSONB)
     suggestions: list[str] = Field(sa_type=JSONB)

@@ -81,6 +81,13 @@ class PlanColors(ApiModel):
     item_colors: dict[str, str]
 
 
+class PictureView(ApiModel):
+    """A cutaway is an orbit view, with no ceilings and the near walls cut down."""
+
+    camera: RenderCamera
+    is_cutaway: bool
+
+
 class Rendering(ApiModel):
     """One message of the user, with the studio's answer and picture. `id` is the job's."""
 
@@ -88,8 +95,9 @@ class Rendering(ApiModel):
     title: str
     prompt: str
     answer: Answer
-    camera: RenderCamera
-    is_cutaway: bool
+    # The view that was sent with the prompt, and the view after the prompt's camera moves.
+    requested_view: PictureView
+    view: PictureView
     colors: PlanColors
     status: JobStatus
     error_code: JobErrorCode | None

@@ -12,7 +12,7 @@ from roomwright.rendering.models import RenderingRow, RenderThreadRow
 from roomwright.rendering.palettes import resolve_palette
 from roomwright.rendering.prompts.answer import Answer
 from roomwright.rendering.prompts.interpreter import PictureState
-from roomwright.rendering.schemas import PlanColors, Rendering, RenderThread
+from roomwright.rendering.schemas import PictureView, PlanColors, Rendering, RenderThread
 from roomwright.rendering.style import KINDS_BY_CATEGORY, RenderStyle
 
 
@@ -78,8 +78,8 @@ def _create_rendering(row: RenderingRow, job: AiJob) -> Rendering:
         title=row.title,
         prompt=row.prompt,
         answer=Answer.model_validate(row.answer),
-        camera=state.camera,
-        is_cutaway=state.is_cutaway,
+        requested_view=PictureView.model_validate(row.requested_view),
+        view=PictureView.model_validate(state),
         colors=_get_plan_colors(state.style),
         status=job.status,
         error_code=job.error_code,

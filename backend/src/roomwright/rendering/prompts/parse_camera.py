@@ -13,7 +13,7 @@ from roomwright.rendering.prompts.instructions import (
 from roomwright.rendering.prompts.parse_light import get_amount
 from roomwright.rendering.prompts.terms import Surface, TermKind
 
-# For each direction: its motion with a verb of turning or none, with a verb of moving, and its sign.
+# By direction: the motion with a verb of turning or none, with a verb of moving, and the sign.
 MOTIONS = {
     "left": (CameraMotion.TURN, CameraMotion.SIDESTEP, -1),
     "right": (CameraMotion.TURN, CameraMotion.SIDESTEP, 1),

@@ -5,6 +5,7 @@ from collections.abc import Collection
 
 import numpy as np
 
+from roomwright.plans.entities import FloorMaterial
 from roomwright.rendering.prompts.terms import Surface, Target
 from roomwright.rendering.scene_input import (
     MeshMaterial,
@@ -13,7 +14,7 @@ from roomwright.rendering.scene_input import (
     RenderMesh,
     SceneInput,
 )
-from roomwright.rendering.style import KINDS_BY_CATEGORY, FlooringMaterial, FurnitureKind
+from roomwright.rendering.style import KINDS_BY_CATEGORY, FurnitureKind
 
 Vector = tuple[float, float, float]
 
@@ -24,7 +25,7 @@ MIN_DETERMINANT = 1e-12
 MESH_MATERIALS_BY_SURFACE = {
     Surface.WALLS: {MeshMaterial.WALL},
     Surface.CEILING: {MeshMaterial.CEILING},
-    Surface.FLOOR: {material for material in MeshMaterial if material in list(FlooringMaterial)},
+    Surface.FLOOR: {MeshMaterial(material) for material in FloorMaterial},
 }
 
 

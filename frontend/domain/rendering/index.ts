@@ -1,0 +1,5 @@
+export * from './applyColors';
+export * from './cameraObstacles';
+export * from './pictureView';
+export * from './studioText';
+export * from './suggestedView';

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Gallery } from '@/components/rendering/Gallery';
+
+export function GalleryScreen(): ReactElement {
+  return <Gallery />;
+}
