@@ -110,7 +110,7 @@ export function SceneWorkspace({ planId, planDocument, onShowEditor }: SceneWork
         <View style={styles.top}>
           <EditorHeader planDocument={planDocument} onBack={onShowEditor} />
           <View style={styles.notices}>
-            <EditorPresence planId={planId} />
+            {!sheet && <EditorPresence planId={planId} />}
             <SyncNotices planId={planId} onShowChanges={showChanges} />
             {messageText && <CanvasMessage text={messageText} isWarning />}
             {hasScene && !sheet && <ModelNotice {...modelCounts} onRetry={() => stage.retryModels()} />}

@@ -10,7 +10,7 @@ const FAILURES = {
     icon: 'unlink-outline',
     tone: 'warning',
     title: INACTIVE_LINK_TITLE,
-    message: 'Its owner has stopped sharing the plan this way. Ask them for a new link.',
+    message: 'Ask the plan’s owner to send you a new one.',
   },
   notFound: {
     icon: 'unlink-outline',

@@ -20,8 +20,8 @@ const MODE_OPTIONS = [
 ] as const;
 
 const MODE_CAPTIONS: Record<LinkMode, string> = {
-  view: 'They look around in 3D and 2D, with no account.',
-  edit: 'They sign in for free and design with you, live.',
+  view: 'Opens in 3D, with no account needed.',
+  edit: 'They sign in and design with you, live.',
 };
 
 function LinkStatus({

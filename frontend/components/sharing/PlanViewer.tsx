@@ -62,7 +62,7 @@ export function PlanViewer({ token, linkedPlan, isStale, onClose, children }: Pl
         />
         <View style={styles.notices}>
           <PresencePill presenceKey={token} summary={summary} />
-          {isStale && <CanvasMessage text="No connection. New changes will appear once it’s back." />}
+          {isStale && <CanvasMessage text="No connection, so this may be out of date" />}
         </View>
       </View>
       <View

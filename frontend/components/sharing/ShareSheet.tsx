@@ -35,10 +35,7 @@ export function ShareSheet({ planId, stage, onClose }: ShareSheetProps): ReactEl
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           {sharedBy ? (
-            <Notice
-              icon="people-outline"
-              message={`Only ${sharedBy.displayName} can invite more people, or revoke a link.`}
-            />
+            <Notice icon="people-outline" message={`Only ${sharedBy.displayName} can invite more people.`} />
           ) : (
             <LinkSection plan={summary} />
           )}

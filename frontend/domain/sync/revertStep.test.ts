@@ -1,4 +1,6 @@
+import { commitDraft, draftMoveWall } from '@/domain/edits';
 import { createOpening, createWall, diffPlans, getRoomAreas, isChangeSetEmpty } from '@/domain/plan';
+import type { Plan } from '@/types/plan';
 
 import { EMPTY_HISTORY, MAX_HISTORY_STEP_COUNT, recordEdit, recordReversal } from './history';
 import { revertStep } from './revertStep';
@@ -18,7 +20,28 @@ const original = createRoomPlan();
 const painted = storeEdit(original, createWallEdit(original, 'top', { colorLeft: RED, colorRight: RED }), 10);
 const partition = createWall({ id: 'partition', x1: 200, y1: 0, x2: 200, y2: 400 });
 
+function moveWall(plan: Plan, wallId: string, distanceCm: number): ReturnType<typeof storeEdit> {
+  return storeEdit(plan, commitDraft(plan, draftMoveWall(plan, { wallId, distanceCm })), 10);
+}
+
 describe('revertStep', () => {
+  it('moves a wall back after its neighbour was moved too, and leaves the neighbour', () => {
+    const moved = moveWall(original, 'bottom', 100);
+    const undo = requireApplied(revertStep(moveWall(moved.plan, 'left', 50).plan, moved.step));
+    expect(isChangeSetEmpty(diffPlans(moveWall(original, 'left', 50).plan, undo.plan))).toBe(true);
+  });
+
+  it('refuses to remove a partition when that would open a room that was resized since', () => {
+    const added = storeEdit(original, createEdit(original, { walls: [partition] }), 10);
+    expect(revertStep(moveWall(added.plan, 'right', 50).plan, added.step)).toBeNull();
+  });
+
+  it('refuses to move back a wall that a new partition has split', () => {
+    const moved = moveWall(original, 'bottom', 100);
+    const divided = editPlan(moved.plan, { walls: [{ ...partition, y2: moved.plan.walls.bottom.y1 }] }, 20);
+    expect(revertStep(divided, moved.step)).toBeNull();
+  });
+
   it('restores a deleted wall with its door, and names both in restoredIds', () => {
     const deletion = storeEdit(original, createEdit(original, { deletedIds: ['top'] }), 10);
     const undo = requireApplied(revertStep(deletion.plan, deletion.step));

@@ -20,9 +20,11 @@ import { reattachOpenings } from './reattachOpenings';
 
 type FieldGroups = { [Name in CollectionName]: (keyof EntityTypes[Name])[][] };
 
-/** Fields that have meaning only together, and so are reverted together or not at all. */
+const WALL_COORDINATES = ['x1', 'y1', 'x2', 'y2'] as const;
+
+/** A field is reverted only while every field of the first group that names it is as the step left it. */
 const COUPLED_FIELDS: FieldGroups = {
-  walls: [['x1', 'y1', 'x2', 'y2', 'lockedLength']],
+  walls: [...WALL_COORDINATES.map((field) => [field]), [...WALL_COORDINATES, 'lockedLength']],
   openings: [
     ['wallId', 'offsetCm'],
     ['type', 'style'],
@@ -71,9 +73,25 @@ function getSourceWalls(opening: Opening, plan: Plan, step: HistoryStep): Wall[]
   return wall ? [wall] : [];
 }
 
+function countRooms({ rooms }: Plan): number {
+  return Object.values(rooms).filter(({ isEnclosed }) => isEnclosed).length;
+}
+
+/** Whether reverting would take back only part of a move, or open a room, because the walls have changed since. */
+function breaksWalls(plan: Plan, reverted: Plan, { before, after }: HistoryStep): boolean {
+  let hasMovedWall = false;
+  for (const wall of Object.values(after.walls).filter(({ id }) => id in plan.walls)) {
+    const movedFields = WALL_COORDINATES.filter((field) => plan.walls[wall.id][field] !== wall[field]);
+    const original: Wall | undefined = before.walls[wall.id];
+    if (original && movedFields.some((field) => original[field] !== wall[field])) return true;
+    hasMovedWall ||= movedFields.length > 0;
+  }
+  return hasMovedWall && countRooms(reverted) < countRooms(plan) + countRooms(before) - countRooms(after);
+}
+
 /**
  * Returns the edit that reverts `step` on `plan`. A field that another device has changed since keeps its
- * value. Returns `null` when nothing is left to revert, or when reverting would lose an opening.
+ * value. Returns `null` when nothing is left to revert, or when reverting would lose an opening or break walls.
  */
 export function revertStep(plan: Plan, step: HistoryStep): AppliedEdit | null {
   const draft = applyChangeSet(plan, getInverseChanges(plan, step));
@@ -83,7 +101,7 @@ export function revertStep(plan: Plan, step: HistoryStep): AppliedEdit | null {
   );
   const changes = diffPlans(plan, reverted);
   const losesOpening = Object.keys(draft.openings).some((id) => !(id in reverted.openings));
-  if (losesOpening || isChangeSetEmpty(changes)) return null;
+  if (losesOpening || breaksWalls(plan, reverted, step) || isChangeSetEmpty(changes)) return null;
 
   const upsertedIds = getUpsertedIds(changes);
   const automaticIds = new Set(step.automaticIds);

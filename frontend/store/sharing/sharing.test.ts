@@ -125,6 +125,7 @@ describe('a view link with no account', () => {
     await waitUntilIdle();
     return {
       ...testServices,
+      store,
       getLinkState: () => selectLinkState(store.getState(), token),
       paintWall: () =>
         api.editPlan(
@@ -161,6 +162,12 @@ describe('a view link with no account', () => {
     await waitUntilIdle();
     expect(getLinkState()).toEqual({ linkedPlan: null, failure: 'revoked' });
     expect(api.getHellos(planId)).toEqual([]);
+  });
+
+  it('keeps the plan when a second route with the same link closes', async () => {
+    const { getLinkState, store, token } = await openLink();
+    store.dispatch(watchLink(token)).stop();
+    expect(getLinkState()?.linkedPlan).toMatchObject({ mode: 'view' });
   });
 
   it('stores nothing of the plan on the device', async () => {

@@ -24,11 +24,13 @@ export interface LinkState {
 export interface SharingState {
   /** The links on screen, by token. */
   links: Partial<Record<string, LinkState>>;
+  /** One link can be open on several routes of the stack. */
+  watcherCounts: Partial<Record<string, number>>;
   /** By the `presenceKey` of a live connection. */
   presences: Partial<Record<string, Presence>>;
 }
 
-const initialState: SharingState = { links: {}, presences: {} };
+const initialState: SharingState = { links: {}, watcherCounts: {}, presences: {} };
 
 export function isLinkFailureFinal(failure: LinkFailure | null): boolean {
   return failure === 'revoked' || failure === 'notFound';
@@ -50,8 +52,12 @@ const sharingSlice = createSlice({
       const linkedPlan = isLinkFailureFinal(failure) ? null : (state.links[token]?.linkedPlan ?? null);
       state.links[token] = { linkedPlan, failure };
     },
-    linkClosed(state, { payload: token }: PayloadAction<string>) {
-      delete state.links[token];
+    linkOpened({ watcherCounts }, { payload: token }: PayloadAction<string>) {
+      watcherCounts[token] = (watcherCounts[token] ?? 0) + 1;
+    },
+    linkClosed({ links, watcherCounts }, { payload: token }: PayloadAction<string>) {
+      watcherCounts[token] = (watcherCounts[token] ?? 1) - 1;
+      if (watcherCounts[token] === 0) delete links[token];
     },
     presenceChanged(state, { payload }: PayloadAction<{ presenceKey: string; presence: Presence | null }>) {
       if (payload.presence) state.presences[payload.presenceKey] = payload.presence;
@@ -65,5 +71,6 @@ const sharingSlice = createSlice({
 });
 
 export const sharingReducer = sharingSlice.reducer;
-export const { linkClosed, linkedPlanReceived, linkFailed, presenceChanged } = sharingSlice.actions;
+export const { linkClosed, linkedPlanReceived, linkFailed, linkOpened, presenceChanged } =
+  sharingSlice.actions;
 export const { selectLinkState, selectPresence } = sharingSlice.selectors;

@@ -11,6 +11,7 @@ import {
   linkClosed,
   linkedPlanReceived,
   linkFailed,
+  linkOpened,
   selectLinkState,
   type LinkedPlan,
   type LinkFailure,
@@ -100,6 +101,7 @@ export function watchLink(token: string): AppThunk<LinkWatcher> {
       }
     });
 
+    dispatch(linkOpened(token));
     // The subscription starts with the current state, which makes the first request.
     const unsubscribe = extra.connectivity.subscribe(() => void refresh());
     return {

@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SceneInset } from '@/components/scene/SceneInset';
 import { EditorPresence } from '@/components/sharing/EditorPresence';
+import { PRESENCE_PILL_HEIGHT } from '@/components/sharing/PresencePill';
 import { SyncNotices } from '@/components/sync';
 import { spacing, useTheme } from '@/components/ui';
-import type { EditorSheet } from '@/domain/editor';
+import { TRACING_HINT, type EditorSheet } from '@/domain/editor';
 import { EditorContext, useEditorController, usePickedProduct, useToolHint } from '@/hooks/editor';
 import { useTracingLayer } from '@/hooks/photo/useTracing';
 import { useSceneInset } from '@/hooks/scene';
+import { useSharedBy } from '@/hooks/sharing';
 import type { PlanDocument } from '@/hooks/sync';
 
 import { PlanCanvas, type PlanCanvasHandle } from '../canvas';
@@ -46,13 +48,14 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
   });
   const [highlightedIds, setHighlightedIds] = useState<readonly string[]>([]);
   const [isDragging, setIsDragging] = useState(false);
-  const [noticeHeight, setNoticeHeight] = useState(0);
+  const [noticeHeight, setNoticeHeight] = useState(useSharedBy(planId) ? PRESENCE_PILL_HEIGHT : 0);
   const [controlsHeight, setControlsHeight] = useState(safeArea.bottom + ESTIMATED_CONTROLS_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
   usePickedProduct(editor);
   const sceneInset = useSceneInset(planId);
   const tracing = useTracingLayer(planId, canvasBinding.plan);
-  const toolHint = useToolHint(editor.tool.name);
+  const firstUseHint = useToolHint(editor.tool.name);
+  const toolHint = tracing && !planDocument.canUndo ? TRACING_HINT : firstUseHint;
 
   const sheet: EditorSheet | undefined = editor.sheets[editor.sheets.length - 1];
   const isEmpty = Object.keys(editor.plan.walls).length === 0;
@@ -84,7 +87,7 @@ export function EditorWorkspace({ planId, planDocument, onBack }: EditorWorkspac
         <View style={styles.top}>
           <EditorHeader planDocument={planDocument} onBack={onBack} />
           <View style={styles.notices} onLayout={(event) => setNoticeHeight(event.nativeEvent.layout.height)}>
-            <EditorPresence planId={planId} />
+            {!sheet && <EditorPresence planId={planId} />}
             <SyncNotices planId={planId} onShowChanges={setHighlightedIds} />
           </View>
           <View style={styles.message}>
