@@ -28,6 +28,7 @@ def prepare_rendering(scenario):
             prompt="",
             answer={"applied": [], "notes": [], "unknownPhrases": []},
             state={"style": {}, "camera": CAMERA, "isCutaway": False},
+            requested_view={"camera": CAMERA, "isCutaway": False},
             suggestions=[],
             image_key=image_key,
             created_at=now,
