@@ -5,6 +5,7 @@ import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { BarItem } from '@/components/ui';
 import { useOpenAr } from '@/hooks/ar';
 import { useEditor } from '@/hooks/editor';
+import { useOpenStudio } from '@/hooks/rendering';
 import { useOpenScene } from '@/hooks/scene';
 import { useShareSheet } from '@/hooks/sharing';
 import type { GlStage } from '@/services/gl';
@@ -25,6 +26,7 @@ export function PlanToolbar({ planId, isReadOnly, stage }: PlanToolbarProps): Re
   const { viewType } = useEditor();
   const openScene = useOpenScene(planId);
   const openAr = useOpenAr();
+  const openStudio = useOpenStudio();
   const shareSheet = useShareSheet();
   return (
     <>
@@ -45,6 +47,7 @@ export function PlanToolbar({ planId, isReadOnly, stage }: PlanToolbarProps): Re
           />
         )}
         <BarItem label="AR" icon="scan-outline" onPress={() => openAr({ planId })} />
+        <BarItem label="Render" icon="sparkles-outline" onPress={() => openStudio(planId)} />
         <BarItem label="Share" icon="share-outline" onPress={() => shareSheet.open(planId)} />
       </ToolbarFrame>
       {shareSheet.planId && (
