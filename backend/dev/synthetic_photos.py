@@ -106,7 +106,9 @@ def draw_photo(
     illumination = cv2.resize(
         random.uniform(0.75, 1.15, (3, 3)), _SIZE, interpolation=cv2.INTER_CUBIC
     )
-    pixels = 255 * encode_srgb(blur_image(image, 0.8) * illumination[..., None])
+    # Grain stands in for the texture of cloth, timber and carpet.
+    grain = np.exp(blur_image(random.normal(0, 0.9, _SIZE[::-1]), 3) * (mask | is_cluttered))
+    pixels = 255 * encode_srgb(blur_image(image, 0.8) * (illumination * grain)[..., None])
     pixels += random.normal(0, 2.5, pixels.shape)
     return SyntheticPhoto(pixels.clip(0, 255).astype(np.uint8), mask)
 

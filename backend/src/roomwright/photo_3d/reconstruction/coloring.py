@@ -5,8 +5,6 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
-from scipy.sparse import coo_array
-from scipy.sparse.csgraph import connected_components
 
 from roomwright.catalog.modeling import Material, Mesh, Model, ModelBuilder
 from roomwright.catalog.modeling.mesh import normalize_vectors
@@ -43,11 +41,8 @@ class _Group:
 
 def _label_groups(shape: Shape) -> Array:
     """Return each vertex's group index."""
-    corners = shape.position_indices[shape.faces]
-    links = (corners[:, :2].ravel(), corners[:, 1:].ravel())
-    graph = coo_array((np.ones(len(links[0])), links), shape=(corners.max() + 1,) * 2)
-    count, labels = connected_components(graph, directed=False)
-    components = labels[shape.position_indices]
+    components = shape.component_indices
+    count = components.max() + 1
     extents_cm = (
         np.array([np.ptp(shape.vertices[:, components == index], axis=1) for index in range(count)])
         * shape.unit_cm

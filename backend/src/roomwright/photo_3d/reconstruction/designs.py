@@ -20,6 +20,8 @@ class KindPrior:
     taper_deviation: float
     # The largest angle between the camera and the piece's front that is searched.
     max_yaw_degrees: float
+    # How much thicker each side of a leg or rail can get, as a fraction of the piece's diagonal.
+    max_thickening: float = 0
     # The depth follows the width, which a photo of a round piece cannot tell apart from it.
     is_round: bool = False
 
@@ -36,6 +38,9 @@ class Design:
     # 0 for a common design. A rarer one has to fit better to be chosen.
     rarity: float
     prior: KindPrior
+
+    def get_fixed_parameters(self) -> dict[str, ParameterValue]:
+        return {name: value for name, value in self.parameters.items() if name not in self.options}
 
     def with_option(self, name: str, value: ParameterValue) -> "Design":
         return replace(self, parameters=self.parameters | {name: value})

@@ -10,6 +10,7 @@ from roomwright.photo_3d.reconstruction.alignment import align_pose
 from roomwright.photo_3d.reconstruction.arrays import Array
 from roomwright.photo_3d.reconstruction.edges import blur_image
 from roomwright.photo_3d.reconstruction.evidence import Evidence, create_evidence, resize_to_area
+from roomwright.photo_3d.reconstruction.pose import PITCH, YAW
 from roomwright.photo_3d.reconstruction.scoring import Fit, score_fit
 from roomwright.photo_3d.reconstruction.segmentation import Segmentation, Segmenter
 from roomwright.photo_3d.reconstruction.shape import Shape, build_shape
@@ -24,16 +25,19 @@ from roomwright.photo_3d.reconstruction.templates import (
 
 _COARSE_SIDE_PX = 96
 _FINE_SIDE_PX = 160
-_START_COUNT = 48
+_START_COUNT = 64
 _MAX_STARTS_PER_SHAPE = 10
-_FINALIST_COUNT = 10
-_REFINED_COUNT = 2
+_FINALIST_COUNT = 14
+_MAX_REFINED_COUNT = 3
+# A finalist this far behind the best does not catch up by changing its options.
+_MAX_SCORE_DEFICIT = 0.07
+_SAME_VIEW_RADIANS = 0.2
 # Search radii in image space, one per Gauss-Newton step.
 _COARSE_RADII = (0.07, 0.06, 0.045, 0.03, 0.02)
 _FINE_RADII = (0.045, 0.03, 0.02, 0.015, 0.012)
 _OPTION_RADII = (0.03, 0.015)
 # The gain in score for which an option replaces the current one.
-_MIN_OPTION_GAIN = 0.003
+_MIN_OPTION_GAIN = 0.004
 # The difference in score that makes a silhouette e times less likely.
 _SCORE_TEMPERATURE = 0.03
 
@@ -73,17 +77,34 @@ def _select_starts(matches: list[Match]) -> list[Match]:
     return starts[:_START_COUNT]
 
 
+def _has_same_view(first: Fit, second: Fit) -> bool:
+    return bool(abs(first.pose - second.pose)[[YAW, PITCH]].max() < _SAME_VIEW_RADIANS)
+
+
 def _select_distinct_fits(fits: list[Fit], count: int) -> list[Fit]:
     """Select the best fits, without repeats of a design from the same direction."""
     selected: list[Fit] = []
     for fit in sorted(fits, key=lambda fit: -fit.score):
-        if not any(
-            fit.shape.design == other.shape.design
-            and abs(fit.pose[:2] - other.pose[:2]).max() < 0.15
+        rivals = [other for other in selected if other.shape.design == fit.shape.design]
+        if not any(_has_same_view(fit, other) for other in rivals):
+            selected.append(fit)
+    return selected[:count]
+
+
+def _select_contenders(fits: list[Fit]) -> list[Fit]:
+    """Select the best fits that a change of options cannot turn into each other."""
+    min_score = max(fit.score for fit in fits) - _MAX_SCORE_DEFICIT
+    selected: list[Fit] = []
+    for fit in sorted(fits, key=lambda fit: -fit.score):
+        design = fit.shape.design
+        if fit.score >= min_score and not any(
+            design.get_fixed_parameters() == other.shape.design.get_fixed_parameters()
+            and design.category == other.shape.design.category
+            and _has_same_view(fit, other)
             for other in selected
         ):
             selected.append(fit)
-    return selected[:count]
+    return selected[:_MAX_REFINED_COUNT]
 
 
 def _align_fit(shape: Shape, pose: Array, evidence: Evidence, radii: Sequence[float]) -> Fit:
@@ -123,7 +144,9 @@ def fit_shape(
     evidence = create_evidence(lab, segmentation.foreground, _FINE_SIDE_PX)
     fits = [
         _choose_options(_align_fit(fit.shape, fit.pose, evidence, _OPTION_RADII), evidence)
-        for fit in _select_distinct_fits(fits, _REFINED_COUNT)
+        for fit in _select_contenders(fits)
     ]
-    fits += [_align_fit(fit.shape, fit.pose, evidence, _FINE_RADII) for fit in fits]
-    return max(fits, key=lambda fit: fit.score), segmentation
+    # The options interact, and the pose has moved since the first of them was chosen.
+    best = max(fits, key=lambda fit: fit.score)
+    realigned = _align_fit(best.shape, best.pose, evidence, _FINE_RADII)
+    return _choose_options(max(best, realigned, key=lambda fit: fit.score), evidence), segmentation

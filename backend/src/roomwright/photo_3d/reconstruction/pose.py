@@ -52,7 +52,7 @@ def create_pose_prior(kind: KindPrior) -> PosePrior:
         (0, 0.06, -0.12, 0.14),
         (0, 0.04, -0.12, 0.06),
         *[(0, taper, -3 * taper, 3 * taper)] * 4,
-        (0, 0.003, -0.002, 0.01),
+        (0, 0.003, -0.2 * kind.max_thickening, kind.max_thickening),
     ]
     mean, deviations, lower_bounds, upper_bounds = np.array(rows).T
     precision = np.diag(deviations**-2.0)

@@ -21,6 +21,9 @@ _MAX_MATERIAL_COUNT = 16
 _EDGE_SATURATION = 0.25
 # Converts a step in depth, in model space, to an equally strong step in the normal.
 _DEPTH_EDGE_WEIGHT = 6
+_KEY_EDGE_WEIGHT = 3 * _MAX_MATERIAL_COUNT
+# Its multiples modulo 1 are far apart for neighbouring integers.
+_GOLDEN_FRACTION = 0.618
 
 
 def rasterize_mesh(
@@ -52,7 +55,7 @@ def rasterize_mesh(
 @dataclass(frozen=True)
 class Rendering:
     mask: Array
-    # The normal's x and y in camera space and the material index, each mapped to 0..1.
+    # The normal's x and y in camera space, and a surface key, each mapped to 0..1.
     attributes: Array
     depth: Array
     # Maps deformed model space to homogeneous pixels.
@@ -60,14 +63,14 @@ class Rendering:
     perspective: float
 
     def get_material_indices(self, selection: Array) -> Array:
-        return np.rint(self.attributes[..., 2][selection] * _MAX_MATERIAL_COUNT).astype(np.intp)
+        return (self.attributes[..., 2][selection] * _MAX_MATERIAL_COUNT).astype(np.intp)
 
     def get_edge_field(self) -> Array:
         """Return the outline, creases and occlusion edges, in the form of a photo's edges."""
         outside = (~self.mask).astype(np.float32)
         distance = np.minimum(self.depth, 2) * np.float32(_DEPTH_EDGE_WEIGHT / self.perspective)
-        normal_x, normal_y, material = cv2.split(self.attributes)
-        channels = [2 * normal_x, 2 * normal_y, 8 * material, distance + 4 * outside]
+        normal_x, normal_y, keys = cv2.split(self.attributes)
+        channels = [2 * normal_x, 2 * normal_y, _KEY_EDGE_WEIGHT * keys, distance + 4 * outside]
         return get_edge_field(cv2.merge(channels), _EDGE_SATURATION)
 
     def unproject_pixels(self, columns: Array, rows: Array) -> Array:
@@ -92,6 +95,9 @@ def render_shape(
         projection = get_pixel_projection(pose, size)
     attributes = np.empty((len(shape.material_indices), 3), np.float32)
     attributes[:, :2] = (get_rotations(pose[None])[0, :2] @ shape.normals).T / 2 + 0.5
-    attributes[:, 2] = shape.material_indices / _MAX_MATERIAL_COUNT
+    # A key is the material's index plus a fraction that varies by component, so that the joint
+    # of two doors or cushions is an edge even where its gap is narrower than a pixel.
+    fractions = 0.1 + 0.6 * (shape.component_indices * _GOLDEN_FRACTION % 1)
+    attributes[:, 2] = (shape.material_indices + fractions) / _MAX_MATERIAL_COUNT
     buffers = rasterize_mesh(projection, shape.deform_vertices(pose), shape.faces, attributes, size)
     return Rendering(*buffers, projection, pose[PERSPECTIVE])

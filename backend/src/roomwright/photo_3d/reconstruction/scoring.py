@@ -17,10 +17,10 @@ EDGE_WEIGHT = 0.7
 _APPEARANCE_WEIGHT = 0.12
 _POSE_COST_WEIGHT = 0.002
 _RARITY_COST = 0.012
-_REAR_VIEW_COST = 0.04
+_REAR_VIEW_COST = 0.08
 _APPEARANCE_SAMPLE_COUNT = 1200
 # The user crops around the piece, so it spans at least this share of the photo each way.
-_MIN_SPAN = 0.68
+_MIN_SPAN = 0.74
 _SPAN_COST_WEIGHT = 1.5
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import breadth_first_order, dijkstra, maximum_flow
+from scipy.spatial import KDTree
 from scipy.spatial.distance import cdist
 from scipy.special import expit, logit
 
@@ -16,16 +17,26 @@ from roomwright.photo_3d.reconstruction.superpixels import Superpixels, create_s
 _COLOR_BANDWIDTHS = np.array((7.0, 3.5, 3.5))
 _LOCAL_BANDWIDTH = 0.22
 _GLOBAL_KERNEL_WEIGHT = 0.15
+# Added to both colour densities, so that a colour that neither side has shown stays undecided.
+_DENSITY_FLOOR = 1e-3
 _MAX_COLOR_LOG_RATIO = 3
 # The cost, in log-odds times pixels, of cutting 1 pixel of boundary between equal colours.
 _SMOOTHNESS = 14
 # The CIELAB step at which that cost is halved.
-_HALF_COST_STEP = 5
-# A step below this is shading or noise, and does not separate a region from the border.
-_SHADING_STEP = 2.5
+_HALF_COST_STEP = 2.8
 _BORDER_COST = 10
-_CONNECTED_LOG_ODDS = 1.2
-_ITERATION_COUNT = 3
+# Path lengths are in CIELAB units. A step below _SHADING_STEP is shading or noise, and is free.
+_SHADING_STEP = 1.2
+_CONNECTIVITY_LENGTH = 4
+# A path can jump this far, in image space, over a leg or rail to an almost equal colour.
+_MAX_JUMP_DISTANCE = 0.11
+_JUMP_LENGTH = 0.5
+_CONNECTED_LOG_ODDS = 0.6
+# The weight of a background sample that is neither connected to the border nor ruled out by shape.
+_DOUBTFUL_SAMPLE_WEIGHT = 0.2
+_ITERATION_COUNT = 2
+# The share of the cut in the foreground probability. The rest is the evidence before smoothing.
+_CUT_SHARE = 0.6
 
 
 @dataclass(frozen=True)
@@ -52,49 +63,64 @@ def _get_affinities(features: Array) -> Array:
     return np.asarray(np.exp(-0.5 * cdist(features, features, "sqeuclidean").astype(np.float32)))
 
 
+def _create_path_graph(superpixels: Superpixels) -> csr_array:
+    """Link superpixels by lengths that grow with their difference in colour."""
+    count = len(superpixels.areas)
+    jumps = KDTree(superpixels.centers).query_pairs(_MAX_JUMP_DISTANCE, output_type="ndarray").T
+    jumps = jumps[:, ~np.isin((count, 1) @ jumps, (count, 1) @ superpixels.pairs)]
+    lengths = [
+        np.maximum(superpixels.get_color_steps(superpixels.pairs) - _SHADING_STEP, 0.08),
+        _JUMP_LENGTH + superpixels.get_color_steps(jumps) ** 2 / 2,
+    ]
+    links = np.hstack([superpixels.pairs, jumps])
+    return csr_array((np.concatenate(lengths), tuple(links)), shape=(count, count))
+
+
 class Segmenter:
     def __init__(self, lab: Array) -> None:
-        self.superpixels = create_superpixels(lab)
+        self._superpixels = superpixels = create_superpixels(lab)
         # A colour can be the piece's in one area and the background's in another.
-        self._kernel = _get_affinities(self.superpixels.colors / _COLOR_BANDWIDTHS) * (
-            _get_affinities(self.superpixels.centers / _LOCAL_BANDWIDTH) + _GLOBAL_KERNEL_WEIGHT
+        self._kernel = _get_affinities(superpixels.colors / _COLOR_BANDWIDTHS) * (
+            _get_affinities(superpixels.centers / _LOCAL_BANDWIDTH) + _GLOBAL_KERNEL_WEIGHT
         )
         np.fill_diagonal(self._kernel, 0)
-        steps = self.superpixels.get_color_steps()
-        self._cut_costs = (
-            _SMOOTHNESS * self.superpixels.boundary_lengths / (1 + (steps / _HALF_COST_STEP) ** 2)
-        )
+        self._path_graph = _create_path_graph(superpixels)
+        steps = superpixels.get_color_steps(superpixels.pairs) / _HALF_COST_STEP
+        self._cut_costs = _SMOOTHNESS * superpixels.boundary_lengths / (1 + steps**2)
 
     def _get_border_connectivity(self, prior: Array) -> Array:
         """Return 1 where a path without an edge leads to the background at the border, else 0."""
-        superpixels, count = self.superpixels, len(prior)
-        lengths = np.maximum(superpixels.get_color_steps() - _SHADING_STEP, 0.08)
-        graph = csr_array((lengths, tuple(superpixels.pairs)), shape=(count, count))
-        seeds = np.flatnonzero((superpixels.border_lengths > 0) & (prior < 0.15))
-        distances = dijkstra(graph, directed=False, indices=seeds, min_only=True)
-        return np.asarray(np.exp(-distances / 4))
+        seeds = np.flatnonzero((self._superpixels.border_lengths > 0) & (prior < 0.15))
+        distances = dijkstra(self._path_graph, directed=False, indices=seeds, min_only=True)
+        return np.asarray(np.exp(-distances / _CONNECTIVITY_LENGTH))
 
-    def _get_color_log_ratios(self, membership: Array) -> Array:
-        weights = np.column_stack([membership, 1 - membership]) * self.superpixels.areas[:, None]
-        weights /= weights.sum(axis=0) + 1e-6
-        foreground, background = (self._kernel @ weights.astype(np.float32)).T + 1e-4
-        return np.clip(np.log(foreground / background), -_MAX_COLOR_LOG_RATIO, _MAX_COLOR_LOG_RATIO)
+    def _get_color_log_ratios(self, foreground_weights: Array, background_weights: Array) -> Array:
+        weights = np.array([foreground_weights, background_weights]) * self._superpixels.areas
+        weights /= weights.sum(axis=1, keepdims=True) + 1e-6
+        foreground, background = weights.astype(np.float32) @ self._kernel + _DENSITY_FLOOR
+        log_ratios = np.log(foreground / background)
+        return np.asarray(log_ratios.clip(-_MAX_COLOR_LOG_RATIO, _MAX_COLOR_LOG_RATIO))
 
     def segment(self, prior_image: Array, prior_weight: float) -> Segmentation:
         """`prior_image` holds each pixel's probability of being foreground, at any resolution."""
-        superpixels = self.superpixels
+        superpixels = self._superpixels
         height, width = superpixels.labels.shape
         prior = superpixels.get_means(resize_image(prior_image, (width, height)))
         connectivity = self._get_border_connectivity(prior)
         log_odds = prior_weight * logit(prior.clip(0.03, 0.95)) - _CONNECTED_LOG_ODDS * connectivity
-        membership = prior * (1 - connectivity) * (superpixels.border_lengths == 0)
+        # Only trusted samples train the colour models, or a wrong first cut would confirm itself.
+        foreground_trust = (1 - connectivity) ** 2 * (superpixels.border_lengths == 0)
+        background_trust = np.maximum(connectivity, _DOUBTFUL_SAMPLE_WEIGHT * (1 - prior))
+        membership = prior
         for _ in range(_ITERATION_COUNT):
-            log_ratios = self._get_color_log_ratios(membership)
+            log_ratios = self._get_color_log_ratios(
+                membership * foreground_trust, (1 - membership) * background_trust
+            )
             gains = superpixels.areas * (log_ratios + log_odds)
             gains -= _BORDER_COST * superpixels.border_lengths
             selection = _cut_graph(superpixels, gains, self._cut_costs)
             membership = 0.75 * selection + 0.25 * membership
-        foreground = 0.7 * selection + 0.3 * expit(2 * (log_ratios + log_odds))
+        foreground = _CUT_SHARE * selection + (1 - _CUT_SHARE) * expit(2 * (log_ratios + log_odds))
         return Segmentation(
             selection[superpixels.labels], foreground.astype(np.float32)[superpixels.labels]
         )

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.sparse import coo_array
+from scipy.sparse.csgraph import connected_components
 
 from roomwright.catalog.families import Size, build_model
 from roomwright.catalog.modeling import Material, fit_model, merge_meshes
@@ -31,9 +33,9 @@ class Shape:
     # The horizontal direction in which a vertex moves when members get thicker.
     thickness_directions: Array
     faces: Array
-    # Per vertex: the index into `materials`, and an index shared by coincident vertices.
+    # Per vertex: the index into `materials`, and that of its connected component, such as a leg.
     material_indices: Array
-    position_indices: Array
+    component_indices: Array
     materials: tuple[Material, ...]
 
     @property
@@ -54,6 +56,13 @@ def _get_build_size(design: Design, pose: Array) -> Size:
     factors = np.clip(np.array((width_scale, depth_scale)) / height_scale, *REBUILD_FACTOR_RANGE)
     width, depth = (factors * design.size[:2]).tolist()
     return Size(width, depth, design.size.height)
+
+
+def _label_components(faces: Array, position_indices: Array) -> Array:
+    corners = position_indices[faces]
+    links = (corners[:, :2].ravel(), corners[:, 1:].ravel())
+    graph = coo_array((np.ones(len(links[0])), links), shape=(position_indices.max() + 1,) * 2)
+    return np.asarray(connected_components(graph, directed=False)[1][position_indices])
 
 
 def build_shape(design: Design, pose: Array | None = None) -> Shape:
@@ -79,6 +88,6 @@ def build_shape(design: Design, pose: Array | None = None) -> Shape:
         thickness_directions=np.ascontiguousarray(directions.T),
         faces=mesh.faces.astype(np.int32),
         material_indices=np.repeat(np.arange(len(model.parts)), vertex_counts),
-        position_indices=position_indices,
+        component_indices=_label_components(mesh.faces, position_indices),
         materials=tuple(part.material for part in model.parts),
     )

@@ -30,9 +30,9 @@ class Superpixels:
     def get_means(self, image: Array) -> Array:
         return np.asarray(np.bincount(self.labels.ravel(), image.ravel()) / self.areas)
 
-    def get_color_steps(self) -> Array:
-        """Return the CIELAB distance of each of `pairs`."""
-        first, second = self.colors[self.pairs]
+    def get_color_steps(self, pairs: Array) -> Array:
+        """Return the CIELAB distance of each of the (2, n) `pairs`."""
+        first, second = self.colors[pairs]
         return np.asarray(np.linalg.norm(first - second, axis=1))
 
 
