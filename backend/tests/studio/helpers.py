@@ -1,9 +1,20 @@
 import base64
+from collections.abc import Callable
+from dataclasses import dataclass, field
+from io import BytesIO
+from uuid import uuid4
 
 import numpy as np
+from PIL import Image
 
+from roomwright.jobs.handler import JobError
+from roomwright.jobs.schemas import JobErrorCode, JobKind
+from roomwright.media.schemas import MediaPurpose
+from roomwright.rendering.pictures import CONTENT_TYPE, encode_picture
 from roomwright.rendering.prompts.interpreter import interpret_prompt
 from roomwright.rendering.scene_input import SceneInput
+from roomwright.rendering.schemas import RenderResult
+from tests.plans.helpers import Device
 
 WALL_COLOR = "#D9D1C3"
 FLOOR_COLOR = "#C69C68"
@@ -69,3 +80,58 @@ def interpret_chat(*prompts, **scene_options):
             scene = scene.model_copy(update={"camera": history[-1].camera})
         interpretations.append(interpret_prompt(prompt, scene, history))
     return interpretations
+
+
+def post_render(device, prompt, thread_id=None, **overrides):
+    job_input = {
+        "threadId": thread_id or str(uuid4()),
+        "planId": device.plan_id,
+        "title": "Living room",
+        "prompt": prompt,
+        "scene": create_scene(),
+    } | overrides
+    body = {"id": str(uuid4()), "kind": "render", "input": job_input}
+    return device.account.request("POST", "/ai/jobs", json=body)
+
+
+def process_white_picture(context, payload):
+    content = encode_picture(Image.new("RGB", (1280, 720), "white"), has_footer=False)
+    image_key = context.store_file(MediaPurpose.RENDERING, content, CONTENT_TYPE)
+    return RenderResult(kind=JobKind.RENDER, image_key=image_key)
+
+
+def fail_render(context, payload):
+    raise JobError(JobErrorCode.PROCESSING_FAILED)
+
+
+def get_balance(account):
+    return account.get_json("/billing/status")["credits"]["balance"]
+
+
+def has_footer(response):
+    """Return whether the bottom left corner of a white picture is darkened."""
+    picture = Image.open(BytesIO(response.raise_for_status().content)).convert("L")
+    return picture.getpixel((1, picture.height - 2)) < 200
+
+
+@dataclass
+class Chat:
+    device: Device
+    run_job: Callable
+    thread_id: str = field(default_factory=lambda: str(uuid4()))
+
+    @property
+    def account(self):
+        return self.device.account
+
+    def post_prompt(self, prompt, **overrides):
+        return post_render(self.device, prompt, self.thread_id, **overrides)
+
+    def render_prompt(self, prompt, processor=process_white_picture):
+        """Run the prompt's job and return its id."""
+        job_id = self.post_prompt(prompt).raise_for_status().json()["id"]
+        self.run_job(job_id, processor)
+        return job_id
+
+    def get_thread(self):
+        return self.account.get_json(f"/render-threads/{self.thread_id}")

@@ -2,7 +2,7 @@ import pytest
 
 from tests.studio.prompt_table import load_cases, run_case
 
-CASES = load_cases("prompts.txt")
+CASES = load_cases("prompts.txt") + load_cases("prompts_second_set.txt")
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case.prompt)

@@ -2,6 +2,7 @@
 
 import math
 
+from roomwright import limits
 from roomwright.rendering.prompts.answer import TARGET_NAMES, AnswerBuilder
 from roomwright.rendering.prompts.instructions import (
     AimCamera,
@@ -80,7 +81,11 @@ def _move_camera(scene: SceneInput, move: MoveCamera) -> RenderCamera:
             turn_deg = (90 if move.motion is CameraMotion.SIDESTEP else 0) + 180 * (move.size < 0)
             distance_cm = _limit_distance(scene, camera.yaw + turn_deg, 0, abs(move.size))
             x, y, _ = get_direction(camera.yaw + turn_deg)
-            update = {"x": camera.x + x * distance_cm, "y": camera.y + y * distance_cm}
+            limit_cm = limits.MAX_COORDINATE_CM
+            update = {
+                "x": _change_within(camera.x, x * distance_cm, -limit_cm, limit_cm),
+                "y": _change_within(camera.y, y * distance_cm, -limit_cm, limit_cm),
+            }
     return camera.model_copy(update=update)
 
 

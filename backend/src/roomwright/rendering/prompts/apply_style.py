@@ -30,9 +30,12 @@ from roomwright.rendering.style import (
     MAX_LIGHT_LEVEL,
     FlooringMaterial,
     FurnitureKind,
+    FurnitureMaterial,
     RenderStyle,
 )
 
+HARD_MATERIALS = (FurnitureMaterial.WOOD, FurnitureMaterial.METAL, FurnitureMaterial.MARBLE)
+UPHOLSTERED_KINDS = (FurnitureKind.SOFA, FurnitureKind.ARMCHAIR)
 LIGHT_WORDS = {
     ("warmth", 1): ("warmer", "warm"),
     ("warmth", -1): ("cooler", "cool"),
@@ -138,6 +141,9 @@ class StyleEditor:
 
     def _set_finish(self, instruction: SetFinish) -> None:
         targets = instruction.targets or self._choose_subjects(instruction.materials)
+        # "Walnut furniture" leaves the upholstery alone.
+        if any(material.furniture in HARD_MATERIALS for material in instruction.materials):
+            targets = [target for target in targets if target not in UPHOLSTERED_KINDS] or targets
         if FurnitureKind.CURTAINS in targets and not self._is_present(FurnitureKind.CURTAINS):
             self._show_targets([FurnitureKind.CURTAINS])
         self.subjects = tuple(self._select_present(targets))

@@ -49,8 +49,19 @@ VERBLESS_KINDS = (
 )
 
 
+def _is_approach(clause: Clause) -> bool:
+    """Match "closer to the sofa" and "zoom in on the window"."""
+    return any(
+        token.kind is TermKind.DIRECTION
+        and token.term.id in ("forward", "in")
+        and clause.get_kind_at(index + 1) in (TermKind.TARGET, TermKind.WINDOW)
+        and clause.get_kind_at(index - 1) is not TermKind.TARGET
+        for index, token in enumerate(clause.tokens)
+    )
+
+
 def parse_aim(clause: Clause) -> AimCamera | None:
-    if not clause.contains(TermKind.FOCUS) or clause.contains(
+    if not (clause.contains(TermKind.FOCUS) or _is_approach(clause)) or clause.contains(
         *ATTRIBUTE_KINDS, TermKind.NEGATION, TermKind.REMOVAL, TermKind.STYLE, TermKind.LIGHT
     ):
         return None
@@ -62,7 +73,8 @@ def parse_camera(clause: Clause) -> Iterator[CameraInstruction]:
     if clause.contains(TermKind.NEGATION, TermKind.LIGHT_SOURCE):
         return
     is_turn = clause.contains(TermKind.TURN)
-    has_verb = is_turn or clause.contains(TermKind.MOVE)
+    has_verb = is_turn or clause.contains(TermKind.MOVE) or _is_approach(clause)
+    directions = {token.term.id for token in clause.tokens if token.kind is TermKind.DIRECTION}
     for index, token in enumerate(clause.tokens):
         if token.kind is not TermKind.DIRECTION:
             continue
@@ -75,7 +87,9 @@ def parse_camera(clause: Clause) -> Iterator[CameraInstruction]:
         ):
             continue
         if direction == "around":
-            yield MoveCamera(CameraMotion.TURN, _get_size(clause, CameraMotion.TURN, 180))
+            # "Round to the left" is only a turn to the left.
+            if directions.isdisjoint(("left", "right")):
+                yield MoveCamera(CameraMotion.TURN, _get_size(clause, CameraMotion.TURN, 180))
             continue
         turn_motion, move_motion, sign = MOTIONS[direction]
         is_move = not is_turn and (has_verb or direction in ("higher", "lower"))

@@ -68,8 +68,12 @@ def _group_tokens(clause: Clause) -> list[Group]:
         else:
             pending = list(run)
     if pending and groups:
-        # In "make the blue sofa green" the first colour only says which sofa.
-        groups[-1].indices = pending
+        # "Terracotta floor tiles" is one description. In "make the blue sofa green" the first
+        # colour only says which sofa.
+        colors = [index for index in groups[-1].indices if clause.tokens[index].term.color]
+        is_compound = clause.tokens[pending[0]].start - clause.tokens[pending[0] - 1].end == 1
+        is_material = clause.tokens[pending[0]].kind is TermKind.MATERIAL
+        groups[-1].indices = colors + pending if is_compound and is_material else pending
     elif pending:
         groups.append(Group((), pending))
     return groups

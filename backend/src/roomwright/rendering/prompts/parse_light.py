@@ -54,7 +54,7 @@ def is_shade(clause: Clause, index: int) -> bool:
     if light is None or light.shades == "never":
         return False
     next_kind = clause.get_kind_at(index + 1)
-    if next_kind in ATTRIBUTE_KINDS:
+    if light.shades == "only" or next_kind in ATTRIBUTE_KINDS:
         return True
     if next_kind is TermKind.LIGHT_SOURCE or FurnitureKind.LAMP in clause.list_targets():
         return False

@@ -124,7 +124,10 @@ def _parse_return(clause: Clause) -> ReturnToPicture | None:
             is_return or clause.get_kind_at(index - 1) is TermKind.PICTURE
         )
         is_ordinal = token.kind is TermKind.ORDINAL and (
-            is_return or clause.get_kind_at(index + 1) is TermKind.PICTURE
+            is_return
+            or clause.get_kind_at(index + 1) is TermKind.PICTURE
+            # "Like the first", and not "first, paint the walls".
+            or (len(clause.tokens) == 1 and token.start > clause.start)
         )
         if is_numbered or is_ordinal:
             return ReturnToPicture(int(token.term.number), targets)

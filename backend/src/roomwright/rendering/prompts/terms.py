@@ -107,7 +107,7 @@ class LightWord:
     axis: LightAxis
     step: int
     is_comparative: bool
-    shades: Literal["always", "color", "never"]
+    shades: Literal["only", "always", "color", "never"]
 
 
 @dataclass(frozen=True)

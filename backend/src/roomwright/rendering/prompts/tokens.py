@@ -20,6 +20,8 @@ SYMBOL_PATTERN = re.compile(
 )
 # The vocabulary drops the "s" that tells "it looks dark" from "make it look dark".
 STATE_VERB_PATTERN = re.compile(r"looks|feels|it['\u2019]?s", re.IGNORECASE)
+# A longer word is seldom one typo away from another real word.
+MAX_GUESS_LENGTH = 6
 
 
 @dataclass(frozen=True)
@@ -27,7 +29,7 @@ class Token:
     term: Term
     start: int
     end: int
-    # True if the term rests on corrected words alone.
+    # True if the term rests on a short corrected word alone.
     is_guess: bool = False
 
     @property
@@ -60,4 +62,5 @@ def _find_word_tokens(text: str, offset: int) -> Iterator[Token]:
         start, end = phrase.span
         is_state_verb = STATE_VERB_PATTERN.fullmatch(text[start:end])
         term = Term(TermKind.STATE) if is_state_verb else phrase.term or Term(TermKind.UNKNOWN)
-        yield Token(term, offset + start, offset + end, phrase.is_guess)
+        is_guess = phrase.is_guess and end - start <= MAX_GUESS_LENGTH
+        yield Token(term, offset + start, offset + end, is_guess)
