@@ -15,6 +15,11 @@ import {
 import { OFFLINE_EXPO_ENVIRONMENT } from './scripts/expoEnvironment';
 
 const MAX_WORKER_COUNT = 3;
+// The tests use the real renderer, at the lowest quality that serves their purpose.
+const RENDER_ENVIRONMENT =
+  process.env.npm_lifecycle_event === 'screenshots'
+    ? { RENDER_WIDTH_PX: '780', RENDER_SAMPLE_COUNT: '4' }
+    : { RENDER_WIDTH_PX: '256', RENDER_SAMPLE_COUNT: '1' };
 
 // The headless shell has no browser UI to load, so it runs the tests faster.
 const chromiumPath =
@@ -54,7 +59,7 @@ export default defineConfig({
           cwd: 'backend',
           command: `poetry run python -m dev --port ${API_PORT} --reset-database`,
           url: `${API_URL}/health`,
-          env: { DATABASE_URL },
+          env: { DATABASE_URL, ...RENDER_ENVIRONMENT },
           timeout: 300_000,
         },
         {
