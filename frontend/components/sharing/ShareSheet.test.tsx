@@ -7,6 +7,9 @@ import { createSharedPlanServices } from '@/dev/testing/sharingFixtures';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { PlansScreen } from '@/screens/PlansScreen';
 
+/** The library takes the sheet's siblings, a dialog or a toast, as hidden by it. */
+const BESIDE_MODAL = { includeHiddenElements: true };
+
 function createServices(options: Parameters<typeof createSharedPlanServices>[0] = {}) {
   const sharing = { ...createMemoryServices().sharing, shareLink: jest.fn(), copyText: jest.fn() };
   const testServices = createSharedPlanServices({
@@ -26,8 +29,7 @@ async function openFromCard(testServices: ReturnType<typeof createServices>, cho
 
 async function revokeEditLink(): Promise<void> {
   await pressControls('Revoke edit link');
-  // The library takes each of two sibling modals as hidden by the other.
-  await act(async () => fireEvent.press(screen.getByText('Revoke link', { includeHiddenElements: true })));
+  await act(async () => fireEvent.press(screen.getByText('Revoke link', BESIDE_MODAL)));
 }
 
 it('creates a link from the toolbar, sends it and lists it', async () => {
@@ -57,7 +59,7 @@ it('lets a former subscriber revoke, and asks for a subscription for a new link'
   const { getCurrentRoute } = await openFromCard(testServices);
   await screen.findByText('Edit link');
   await revokeEditLink();
-  expect(await screen.findByText('Edit link revoked')).toBeOnTheScreen();
+  expect(await screen.findByText('Edit link revoked', BESIDE_MODAL)).toBeOnTheScreen();
   await pressControls('Create and send link');
   expect(getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { reason: 'share' } });
 });
@@ -78,7 +80,7 @@ it('keeps a link listed when revoking it fails', async () => {
   await screen.findByText('Edit link');
   api.failRequests('DELETE /links/{token}', 'network_error');
   await revokeEditLink();
-  expect(await screen.findByText(/^We can’t reach Roomwright/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^We can’t reach Roomwright/, BESIDE_MODAL)).toBeOnTheScreen();
   expect(screen.getByText('Edit link')).toBeOnTheScreen();
 });
 
