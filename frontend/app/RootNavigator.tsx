@@ -16,9 +16,12 @@ import { PaywallScreen } from '@/screens/PaywallScreen';
 import { PhotoToPlanScreen } from '@/screens/PhotoToPlanScreen';
 import { ProductPickerScreen } from '@/screens/ProductPickerScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
+import { RenderThreadScreen } from '@/screens/RenderThreadScreen';
+import { RenderViewerScreen } from '@/screens/RenderViewerScreen';
 import { ResetPasswordScreen } from '@/screens/ResetPasswordScreen';
 import { SceneScreen } from '@/screens/SceneScreen';
 import { SharedPlanScreen } from '@/screens/SharedPlanScreen';
+import { StudioScreen } from '@/screens/StudioScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -50,6 +53,17 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="ProductPicker" component={ProductPickerScreen} />
           <Stack.Screen name="ArView" component={ArViewScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="ArProductPicker" component={ArProductPickerScreen} />
+          <Stack.Screen name="Studio" component={StudioScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen
+            name="RenderThread"
+            component={RenderThreadScreen}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="RenderViewer"
+            component={RenderViewerScreen}
+            options={{ gestureEnabled: false, animation: 'fade' }}
+          />
           {/* A natively presented modal would cover the root's dialogs and toasts on iOS. */}
           <Stack.Screen
             name="Paywall"

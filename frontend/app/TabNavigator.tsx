@@ -5,6 +5,7 @@ import { TabBar } from '@/components/app/TabBar';
 import { AccountScreen } from '@/screens/AccountScreen';
 import { ArScreen } from '@/screens/ArScreen';
 import { CatalogScreen } from '@/screens/CatalogScreen';
+import { GalleryScreen } from '@/screens/GalleryScreen';
 import { PlansScreen } from '@/screens/PlansScreen';
 import type { TabParamList } from '@/types/navigation';
 
@@ -16,6 +17,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Plans" component={PlansScreen} />
       <Tab.Screen name="Catalog" component={CatalogScreen} />
       <Tab.Screen name="Ar" component={ArScreen} />
+      <Tab.Screen name="Gallery" component={GalleryScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );

@@ -22,6 +22,7 @@ export type TabParamList = {
   Plans: undefined;
   Catalog: undefined;
   Ar: undefined;
+  Gallery: undefined;
   Account: undefined;
 };
 

@@ -11,6 +11,7 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selected
   Plans: { label: 'Plans', icon: 'grid-outline', selectedIcon: 'grid' },
   Catalog: { label: 'Catalogue', icon: 'search-outline', selectedIcon: 'search' },
   Ar: { label: 'AR', icon: 'cube-outline', selectedIcon: 'cube' },
+  Gallery: { label: 'Gallery', icon: 'images-outline', selectedIcon: 'images' },
   Account: { label: 'Account', icon: 'person-outline', selectedIcon: 'person' },
 };
 
