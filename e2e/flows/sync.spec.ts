@@ -117,8 +117,10 @@ test('the 51st offline edit is refused with the reason, and the other 50 sync', 
 
 test('edits to a plan that was deleted elsewhere are saved as a copy', async ({ phone }) => {
   const { editor, account, planId } = await openRoom(phone, 'free');
+  await phone.setAirplaneMode(true);
   await account.request('DELETE', `/plans/${planId}`);
   await moveBottomWallUp(editor);
+  await phone.setAirplaneMode(false);
   await expect(phone.page.getByTestId('refused-edits-notice')).toContainText('deleted on another device');
 
   await phone.getButton('Save as a copy').tap();

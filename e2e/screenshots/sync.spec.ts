@@ -42,9 +42,11 @@ test('pending and conflict', async ({ phone }) => {
 test('refused edits', async ({ phone }) => {
   const plan = createUnfurnishedFlat();
   const { editor, account } = await openEditor(phone, { tier: 'starter', plan });
+  await phone.setAirplaneMode(true);
+  await paintFloor(editor, plan);
   await account.createPlan('Lake house');
   await account.setTier('free');
-  await paintFloor(editor, plan);
+  await phone.setAirplaneMode(false);
   await expect(phone.page.getByTestId('refused-edits-notice')).toBeVisible();
   await captureAllSizes(phone, 'sync-refused');
   await phone.getButton('Discard').tap();
