@@ -16,10 +16,11 @@ export function useDeletion(): Deletion {
 
   async function confirmDeletion(
     title: string,
+    confirmLabel: string,
     sendRequest: () => Promise<{ error?: unknown }>,
   ): Promise<boolean> {
     const message = 'This can’t be undone. Copies in your phone’s photos stay.';
-    if (!(await confirm({ title, message, confirmLabel: 'Delete', isDestructive: true }))) return false;
+    if (!(await confirm({ title, message, confirmLabel, isDestructive: true }))) return false;
     const { error } = await sendRequest();
     if (error) showToast({ message: getErrorMessage(error) });
     return !error;
@@ -27,8 +28,10 @@ export function useDeletion(): Deletion {
 
   return {
     deletePicture: (renderingId) =>
-      confirmDeletion('Delete this picture?', () => deleteRendering(renderingId)),
+      confirmDeletion('Delete this picture?', 'Delete picture', () => deleteRendering(renderingId)),
     deleteThread: (threadId) =>
-      confirmDeletion('Delete this chat and its pictures?', () => deleteRenderThread(threadId)),
+      confirmDeletion('Delete this chat and its pictures?', 'Delete chat', () =>
+        deleteRenderThread(threadId),
+      ),
   };
 }
