@@ -6,24 +6,26 @@ from uuid import uuid4
 
 from sqlmodel import Session
 
-from roomwright.accounts.models import Units
+from roomwright.accounts.models import User
 from roomwright.ar.schemas import Appearance, ArLinks, ArLinksRequest
 from roomwright.ar.tokens import ArClaims, encode_ar_token
 from roomwright.billing.tiers import Capabilities
 from roomwright.catalog.products import load_products
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.settings import Settings
+from roomwright.sharing.object_access import find_visible_object_ids
 
 LINK_LIFETIME = timedelta(minutes=15)
 SCENE_VIEWER_URL = "https://arvr.google.com/scene-viewer/1.0"
 
 
 def authorize_piece(
-    session: Session, capabilities: Capabilities, piece: ArLinksRequest, units: Units
+    session: Session, capabilities: Capabilities, piece: ArLinksRequest, user: User
 ) -> ArClaims:
     if not capabilities.can_use_ar:
         raise ApiError(ErrorCode.SUBSCRIPTION_REQUIRED, "The caller's tier does not include AR.")
-    product = load_products(session, [piece.product_id]).get(piece.product_id)
+    private_ids = find_visible_object_ids(session, [piece.product_id], user.id)
+    product = load_products(session, [piece.product_id], private_ids).get(piece.product_id)
     if product is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Product {piece.product_id} does not exist.")
     if not (product.free_tier or capabilities.has_full_catalog):
@@ -39,7 +41,8 @@ def authorize_piece(
         model_key=variant.model_key,
         name=product.name,
         appearance=appearance,
-        units=units,
+        units=user.units,
+        user_id=user.id if private_ids else None,
     )
 
 

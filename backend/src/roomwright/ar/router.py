@@ -23,6 +23,7 @@ from roomwright.dependencies import (
 )
 from roomwright.errors import ApiError
 from roomwright.rate_limits import AppRateLimiter
+from roomwright.sharing.object_access import find_visible_object_ids
 
 USDZ_CONTENT_TYPE = "model/vnd.usdz+zip"
 # Each download costs a build. A viewer fetches the file again whenever it is reopened.
@@ -41,7 +42,8 @@ Claims = Annotated[ArClaims, Depends(get_claims)]
 def admit_download(request: Request, limiter: AppRateLimiter, claims: Claims) -> ModelSource:
     limiter.count_attempt("AR download", claims.link_id, DOWNLOAD_LIMIT_PER_LINK)
     with open_short_session(request) as session:
-        return require_model_source(session, claims.model_key)
+        private_ids = find_visible_object_ids(session, [claims.model_key], claims.user_id)
+        return require_model_source(session, claims.model_key, private_ids)
 
 
 Source = Annotated[ModelSource, Depends(admit_download, max_concurrency=SHORT_SESSION_CONCURRENCY)]
@@ -70,7 +72,7 @@ def create_ar_links(
     body: ArLinksRequest,
 ) -> ArLinks:
     """Return short-lived URLs that show the piece in the phone's own AR viewer."""
-    claims = links.authorize_piece(session, capabilities, body, user.units)
+    claims = links.authorize_piece(session, capabilities, body, user)
     limiter.count_attempt("AR link", str(user.id), settings.ar_link_limit_per_account)
     return links.create_links(settings, claims)
 

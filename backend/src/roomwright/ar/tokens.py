@@ -1,6 +1,7 @@
 """Signs and verifies the token in an AR URL. It holds all that is needed to build the files."""
 
 from datetime import datetime
+from uuid import UUID
 
 import jwt
 
@@ -21,6 +22,8 @@ class ArClaims(ApiModel):
     name: str
     appearance: Appearance
     units: Units
+    # Set for a private model, to which this user must still have access at each download.
+    user_id: UUID | None = None
 
 
 def encode_ar_token(settings: Settings, claims: ArClaims, expires_at: datetime) -> str:

@@ -1,6 +1,8 @@
 """Tables of the catalogue."""
 
+from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Column, Computed, Index, String
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
@@ -22,6 +24,13 @@ class CatalogProduct(SQLModel, table=True):
     # The digest of the definitions that seeded the product. None for an imported one.
     seed_digest: str | None = None
     is_listed: bool = True
+    # A user's object. It is never listed, and it outlasts its owner's account.
+    is_private: bool = False
+    owner_id: UUID | None = Field(
+        default=None, foreign_key="users.id", ondelete="SET NULL", index=True
+    )
+    # When a private product left its owner's objects.
+    deleted_at: datetime | None = None
     # Lists are in ascending order, which alternates between categories and constructions.
     display_order: int = Field(index=True)
 
@@ -66,7 +75,7 @@ class CatalogModel(SQLModel, table=True):
 
     key: str = Field(primary_key=True)
     product_id: str = Field(foreign_key="catalog_products.id", primary_key=True)
-    # None for an imported model, whose GLB is already in media storage.
+    # None for an imported or private model, whose GLB is already in media storage.
     family: str | None = None
     parameters: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import String, any_, bindparam, select, text
 from sqlalchemy.dialects.postgresql import ARRAY, insert
@@ -15,8 +16,12 @@ PRODUCTS = SQLModel.metadata.tables[CatalogProduct.__tablename__]
 MODELS = SQLModel.metadata.tables[CatalogModel.__tablename__]
 WORDS = SQLModel.metadata.tables[CatalogWord.__tablename__]
 
+# A query finds a private product only if its caller names it in `private_ids`.
+IS_VISIBLE = ~PRODUCTS.c.is_private | (
+    PRODUCTS.c.id == any_(bindparam("private_ids", type_=ARRAY(String)))
+)
 PRODUCTS_BY_ID_QUERY = select(*(PRODUCTS.c[name] for name in Product.model_fields)).where(
-    PRODUCTS.c.id == any_(bindparam("ids", type_=ARRAY(String)))
+    PRODUCTS.c.id == any_(bindparam("ids", type_=ARRAY(String))), IS_VISIBLE
 )
 INSERT_WORDS_STATEMENT = text(
     """
@@ -28,11 +33,22 @@ INSERT_WORDS_STATEMENT = text(
 )
 
 
-def load_products(session: Session, ids: Collection[str]) -> dict[str, Product]:
+def load_products(
+    session: Session, ids: Collection[str], private_ids: Collection[str] = ()
+) -> dict[str, Product]:
     """Return the products with `ids` that exist, listed or not, in the order of `ids`."""
-    rows = session.connection().execute(PRODUCTS_BY_ID_QUERY, {"ids": list(ids)}).mappings()
+    parameters = {"ids": list(ids), "private_ids": list(private_ids)}
+    rows = session.connection().execute(PRODUCTS_BY_ID_QUERY, parameters).mappings()
     products = {row["id"]: Product.model_validate(dict(row)) for row in rows}
     return {product_id: products[product_id] for product_id in ids if product_id in products}
+
+
+def load_private_owner_ids(session: Session, ids: Collection[str]) -> dict[str, UUID | None]:
+    """Return the owner of each private product among `ids`: None if the account is deleted."""
+    query = select(PRODUCTS.c.id, PRODUCTS.c.owner_id).where(
+        PRODUCTS.c.id.in_(ids), PRODUCTS.c.is_private
+    )
+    return {row.id: row.owner_id for row in session.connection().execute(query)}
 
 
 def upsert_products(session: Session, rows: Sequence[Mapping[str, Any]]) -> None:

@@ -1,7 +1,6 @@
 """Asset routes. Each ends its transaction before it waits for a build."""
 
 import asyncio
-from contextlib import suppress
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request, Response
@@ -17,11 +16,11 @@ from roomwright.catalog.assets.sources import ModelSource, load_model_sources, r
 from roomwright.catalog.products import load_products
 from roomwright.catalog.schemas import Product, ProductEntry, ProductLookupRequest, ProductSymbol
 from roomwright.dependencies import SHORT_SESSION_CONCURRENCY, open_short_session
-from roomwright.errors import ApiError
 from roomwright.schemas import Slug
 
 router = APIRouter()
 
+ThumbnailColor = Annotated[str | None, Query(pattern=r"^[0-9A-Fa-f]{6}$")]
 ProductSources = list[tuple[Product, list[ModelSource]]]
 
 
@@ -66,7 +65,7 @@ async def get_thumbnail(
     request: Request,
     assets: AppCatalogAssets,
     source: RequestedModel,
-    color: Annotated[str | None, Query(pattern=r"^[0-9A-Fa-f]{6}$")] = None,
+    color: ThumbnailColor = None,
 ) -> Response:
     """Return a WebP picture in the swatch nearest to `color`, or in the product's default."""
     content = await run_until_disconnect(request, assets.load_thumbnail(source, color))
@@ -76,10 +75,4 @@ async def get_thumbnail(
 async def _create_entry(
     assets: CatalogAssets, product: Product, sources: list[ModelSource]
 ) -> ProductEntry:
-    symbols = {}
-    for source in sources:
-        # A retired product's generator can be gone, which must not fail the whole batch.
-        with suppress(ApiError):
-            content = await assets.load_symbol(source)
-            symbols[source.key] = ProductSymbol.model_validate_json(content)
-    return ProductEntry(product=product, symbols=symbols)
+    return ProductEntry(product=product, symbols=await assets.load_symbols(sources))

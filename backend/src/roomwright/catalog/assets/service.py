@@ -2,13 +2,15 @@
 
 import asyncio
 import math
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
+from contextlib import suppress
 from functools import partial
 
 from roomwright.catalog.assets import builders, keys
 from roomwright.catalog.assets.cache import AssetCache
 from roomwright.catalog.assets.process_pool import ProcessPool
 from roomwright.catalog.assets.sources import ModelSource
+from roomwright.catalog.schemas import ProductSymbol
 from roomwright.catalog.taxonomy import COLORS
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.media.storage import MediaStorage
@@ -35,6 +37,15 @@ class CatalogAssets:
         return await self._load_asset(
             self.geometry, key, keys.SYMBOL_CONTENT_TYPE, source, builders.build_symbol
         )
+
+    async def load_symbols(self, sources: Iterable[ModelSource]) -> dict[str, ProductSymbol]:
+        symbols = {}
+        for source in sources:
+            # A retired product's generator can be gone, which must not fail the whole batch.
+            with suppress(ApiError):
+                content = await self.load_symbol(source)
+                symbols[source.key] = ProductSymbol.model_validate_json(content)
+        return symbols
 
     async def load_thumbnail(self, source: ModelSource, requested_color: str | None) -> bytes:
         color = choose_thumbnail_color(source, requested_color)
@@ -76,11 +87,21 @@ class CatalogAssets:
 
 def choose_thumbnail_color(source: ModelSource, requested_color: str | None) -> str:
     """Return the nearest swatch, which bounds the renders that a public URL can cause."""
-    swatches = (*source.colors, *NAMED_COLORS)
+    swatches = _list_swatches(source)
     if requested_color is None:
         return swatches[0]
     target = _decode_color(requested_color)
     return min(swatches, key=lambda swatch: math.dist(_decode_color(swatch), target))
+
+
+def list_asset_keys(source: ModelSource) -> list[str]:
+    """Return every storage key under which an asset of the model can be."""
+    thumbnail_keys = (keys.get_thumbnail_key(source.key, color) for color in _list_swatches(source))
+    return [keys.get_glb_key(source.key), keys.get_symbol_key(source.key), *thumbnail_keys]
+
+
+def _list_swatches(source: ModelSource) -> tuple[str, ...]:
+    return (*source.colors, *NAMED_COLORS)
 
 
 def _decode_color(color: str) -> bytes:
