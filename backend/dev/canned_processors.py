@@ -14,6 +14,7 @@ from pydantic import BaseModel
 from roomwright.jobs.handler import JobContext, JobError, JobProcessor
 from roomwright.jobs.schemas import JobErrorCode, JobKind
 from roomwright.media.schemas import MediaPurpose
+from roomwright.photo_3d.schemas import ObjectInput
 from roomwright.photo_plan.detection.schemas import DetectedOpening, DetectedPlan, DetectedWall
 from roomwright.photo_plan.schemas import PhotoPlanInput
 from roomwright.rendering.pictures import CONTENT_TYPE, encode_picture
@@ -60,6 +61,14 @@ def process_canned_plan(context: JobContext, payload: PhotoPlanInput) -> BaseMod
     return process_photo_plan(context, payload, detect_canned_plan)
 
 
+def process_canned_object(context: JobContext, payload: ObjectInput) -> BaseModel:
+    # Imported here because they load OpenCV.
+    from dev.canned_object import reconstruct_canned_object
+    from roomwright.photo_3d.processor import process_object
+
+    return process_object(context, payload, reconstruct_canned_object)
+
+
 def process_canned_render(context: JobContext, payload: RenderPayload) -> RenderResult:
     context.report_stage(RenderStage.RENDERING, 0.5)
     with Image.open(CANNED_RENDERING_PATH) as card:
@@ -72,6 +81,7 @@ def process_canned_render(context: JobContext, payload: RenderPayload) -> Render
 
 CANNED_PROCESSORS: Mapping[JobKind, JobProcessor] = {
     JobKind.PHOTO_PLAN: process_canned_plan,
+    JobKind.PHOTO_3D: process_canned_object,
     JobKind.RENDER: process_canned_render,
 }
 

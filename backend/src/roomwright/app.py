@@ -22,6 +22,7 @@ from roomwright.error_handlers import add_error_handlers
 from roomwright.errors import ErrorResponse
 from roomwright.log_redaction import install_log_redaction
 from roomwright.media.router import router as media_router
+from roomwright.photo_3d.router import router as objects_router
 from roomwright.plans.events import PlanEventBus
 from roomwright.plans.router import router as plans_router
 from roomwright.rate_limits import RateLimiter
@@ -41,6 +42,7 @@ ROUTERS = (
     media_router,
     jobs_router,
     rendering_router,
+    objects_router,
     catalog_router,
     ar_router,
 )

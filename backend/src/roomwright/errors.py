@@ -53,6 +53,7 @@ class ErrorCode(StrEnum):
     QUEUE_FULL = "queue_full"
     NOTHING_TO_RENDER = "nothing_to_render"
     RENDERING_IN_PROGRESS = "rendering_in_progress"
+    OBJECT_IN_PROGRESS = "object_in_progress"
 
     INVALID_RECEIPT = "invalid_receipt"
     RECEIPT_ACCOUNT_MISMATCH = "receipt_account_mismatch"
@@ -102,6 +103,7 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.QUEUE_FULL: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.NOTHING_TO_RENDER: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.RENDERING_IN_PROGRESS: HTTPStatus.CONFLICT,
+    ErrorCode.OBJECT_IN_PROGRESS: HTTPStatus.CONFLICT,
     ErrorCode.INVALID_RECEIPT: HTTPStatus.BAD_REQUEST,
     ErrorCode.RECEIPT_ACCOUNT_MISMATCH: HTTPStatus.CONFLICT,
     ErrorCode.PURCHASE_PENDING: HTTPStatus.CONFLICT,

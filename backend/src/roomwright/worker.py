@@ -23,6 +23,7 @@ from roomwright.jobs.runner import JobRunner
 from roomwright.jobs.schemas import JobQueue
 from roomwright.jobs.service import acknowledge_claimed_jobs
 from roomwright.media.purge import purge_media
+from roomwright.photo_3d.purge import purge_objects
 from roomwright.plans.service import purge_deleted_plans
 from roomwright.services import Services
 from roomwright.settings import Settings
@@ -81,6 +82,11 @@ def create_worker(settings: Settings, services: Services) -> Celery:
         "purge_media",
         crontab(minute="*/10"),
         lambda session: purge_media(session, services.media_storage),
+    )
+    schedule_task(
+        "purge_objects",
+        crontab(minute="15"),
+        lambda session: purge_objects(session, services.media_storage),
     )
     schedule_task("purge_deleted_plans", crontab(minute="10"), purge_deleted_plans)
     schedule_task("settle_recent_periods", crontab(minute="20"), settle_recent_periods)

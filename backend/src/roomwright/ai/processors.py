@@ -11,6 +11,7 @@ from roomwright.jobs.schemas import JobKind
 
 PROCESSOR_NAMES: Mapping[JobKind, str] = {
     JobKind.PHOTO_PLAN: "roomwright.photo_plan.processor:process_photo_plan",
+    JobKind.PHOTO_3D: "roomwright.photo_3d.processor:process_object",
     JobKind.RENDER: "roomwright.rendering.processor:process_render",
 }
 

@@ -6,22 +6,19 @@ from roomwright.errors import ApiError, ErrorCode
 from roomwright.media.models import Media
 from roomwright.media.schemas import MediaPurpose
 from roomwright.media.service import create_not_found_error, require_media
-from roomwright.plans.visitors import Visitor, authenticate_visitor, authorize_visitor
+from roomwright.plans.visitors import Visitor, authorize_visitor, identify_visitor
 
 # A rendering has a route of its own, which adds the tier's footer.
 OWNER_READABLE_PURPOSES = (
     MediaPurpose.PHOTO,
     MediaPurpose.TRACING,
     MediaPurpose.PREVIEW,
-    MediaPurpose.OBJECT,
 )
 
 
 def require_readable_media(session: Session, visitor: Visitor, key: str) -> Media:
     """A file that the visitor never had access to is reported as missing."""
-    user_id = authenticate_visitor(session, visitor)
-    if user_id is None and visitor.link_token is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "A bearer token or a link token is required.")
+    user_id = identify_visitor(session, visitor)
     media = require_media(session, key)
     if media.purpose is MediaPurpose.PLAN_PICTURE and media.plan_id is not None:
         try:

@@ -19,7 +19,6 @@ class MediaPurpose(StrEnum):
     TRACING = "tracing"
     PREVIEW = "preview"
     RENDERING = "rendering"
-    OBJECT = "object"
     JOB_INPUT = "job_input"
 
 

@@ -1,11 +1,12 @@
-"""Checks a plan's items against the catalogue and against its owner's tier."""
+"""Checks a plan's items against the catalogue, its owner's tier and the editor's own objects."""
 
 from collections.abc import Iterable
+from uuid import UUID
 
 from sqlmodel import Session
 
 from roomwright import limits
-from roomwright.catalog.products import load_products
+from roomwright.catalog.products import load_private_owner_ids, load_products
 from roomwright.catalog.schemas import Product, ProductVariant
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.plans.batch import BatchEffect
@@ -18,8 +19,8 @@ PRODUCT_FIELDS = ("product_id", "variant", *SIZE_FIELDS)
 FIXED_SIZE_TOLERANCE_CM = 1
 
 
-def admit_items(session: Session, plan: Plan, effect: BatchEffect) -> None:
-    """Check the items whose product or size changes, and record the paid products among them."""
+def admit_items(session: Session, plan: Plan, effect: BatchEffect, editor_id: UUID) -> None:
+    """Check the items whose product or size changes, and record the paid and private products."""
     items = [
         item
         for item in filter_by_type(effect.upserted.values(), PlacedItem)
@@ -27,7 +28,9 @@ def admit_items(session: Session, plan: Plan, effect: BatchEffect) -> None:
     ]
     if not items:
         return
-    products = load_products(session, {item.product_id for item in items})
+    product_ids = {item.product_id for item in items}
+    _unlock_own_objects(session, plan, product_ids, editor_id)
+    products = load_products(session, product_ids, private_ids=plan.unlocked_product_ids)
     for item in items:
         _check_item(item, products.get(item.product_id))
     _unlock_products(session, plan, products.values())
@@ -68,6 +71,14 @@ def _require_variant(item: PlacedItem, product: Product) -> Product | ProductVar
         ErrorCode.INVALID_PLAN,
         f"Item {item.id} references variant {item.variant}, which product {product.id} lacks.",
     )
+
+
+def _unlock_own_objects(
+    session: Session, plan: Plan, product_ids: set[str], editor_id: UUID
+) -> None:
+    owner_ids = load_private_owner_ids(session, product_ids.difference(plan.unlocked_product_ids))
+    if own_ids := sorted(key for key, owner_id in owner_ids.items() if owner_id == editor_id):
+        plan.unlocked_product_ids = [*plan.unlocked_product_ids, *own_ids]
 
 
 def _unlock_products(session: Session, plan: Plan, products: Iterable[Product]) -> None:

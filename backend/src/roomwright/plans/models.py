@@ -45,7 +45,7 @@ class Plan(SQLModel, table=True):
     room_count: int = 0
     item_count: int = 0
     polygon_point_count: int = 0
-    # Every paid product that has been in the plan. These stay usable in it on any tier.
+    # Every paid or private product that has been in the plan. Any editor can place these in it.
     unlocked_product_ids: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
     created_at: datetime
     updated_at: datetime
@@ -162,7 +162,7 @@ class ItemRow(ContentRow, table=True):
     __table_args__ = (Index("ix_items_plan_id_version", "plan_id", "version"),)
 
     updated_at: int = Field(sa_type=BigInteger)
-    product_id: str = Field(foreign_key="catalog_products.id")
+    product_id: str = Field(foreign_key="catalog_products.id", index=True)
     variant: str | None
     x: float
     y: float

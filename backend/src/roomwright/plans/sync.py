@@ -115,7 +115,7 @@ def _apply_operations(
         update_counters(plan, effect)
         check_counters(plan)
         check_openings(stored, effect)
-        admit_items(session, plan, effect)
+        admit_items(session, plan, effect, state.user_id)
         content.write_batch_effect(session, plan.id, new_version, effect)
         editor = PlanEditor(display_name=load_display_name(session, state.user_id), is_caller=False)
         _record_edit(state, new_version, editor)

@@ -42,8 +42,13 @@ def authenticate_visitor(session: Session, visitor: Visitor) -> UUID | None:
     return get_current_user(visitor.session_id, session).id if visitor.session_id else None
 
 
-def authorize_visitor(session: Session, visitor: Visitor, plan_id: UUID) -> PlanAccess:
+def identify_visitor(session: Session, visitor: Visitor) -> UUID | None:
+    """Like `authenticate_visitor`, but refuse a request that has no token of either kind."""
     if visitor.session_id is None and visitor.link_token is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "A bearer token or a link token is required.")
-    user_id = authenticate_visitor(session, visitor)
+    return authenticate_visitor(session, visitor)
+
+
+def authorize_visitor(session: Session, visitor: Visitor, plan_id: UUID) -> PlanAccess:
+    user_id = identify_visitor(session, visitor)
     return require_plan_access(session, plan_id, user_id=user_id, link_token=visitor.link_token)
