@@ -2,6 +2,8 @@
 
 from typing import Literal
 
+from pydantic import Field
+
 from roomwright.schemas import ApiModel
 
 MAX_DETECTED_WALL_COUNT = 400
@@ -34,3 +36,5 @@ class DetectedPlan(ApiModel):
 
     walls: list[DetectedWall]
     openings: list[DetectedOpening]
+    # The homography from the image to a frame whose axes are parallel to the square walls.
+    squaring: list[list[float]] = Field([[1, 0, 0], [0, 1, 0], [0, 0, 1]], exclude=True)
