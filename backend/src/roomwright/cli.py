@@ -192,6 +192,21 @@ def build_catalog_assets(
     typer.echo(f"Media storage has the assets of all {len(sources)} models.")
 
 
+@cli.command("detect-plan")
+def detect_plans(
+    images: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)],
+) -> None:
+    """Print the walls and openings in each of IMAGES as one line of JSON, in its pixels."""
+    # Imported here because it loads the vision libraries, which no other command needs.
+    from roomwright.photo_plan.detection.files import UnreadableImageError, detect_plan_in_file
+
+    for path in images:
+        try:
+            typer.echo(detect_plan_in_file(path).model_dump_json())
+        except UnreadableImageError as error:
+            exit_with_error(str(error))
+
+
 @cli.command()
 def export_openapi() -> None:
     """Print the OpenAPI document."""
