@@ -36,9 +36,14 @@ PLAN_PICTURE_ENCODING = ImageEncoding(format_name="PNG", content_type="image/png
 
 
 def normalize_image(content: bytes, encoding: ImageEncoding) -> EncodedImage:
+    return encode_image(decode_image(content, encoding.max_side_px), encoding)
+
+
+def decode_image(content: bytes, max_side_px: int) -> Image.Image:
+    """Return an upright RGB image of at most `max_side_px` a side, or raise `ApiError`."""
     try:
         with DECODING_LOCK:
-            image = _decode_image(content, encoding.max_side_px)
+            return _decode_image(content, max_side_px)
     except UnidentifiedImageError:
         raise ApiError(ErrorCode.NOT_AN_IMAGE, "The file is not JPEG, PNG or WebP.") from None
     except Image.DecompressionBombError:
@@ -48,7 +53,6 @@ def normalize_image(content: bytes, encoding: ImageEncoding) -> EncodedImage:
     # Pillow's parsers raise many types on corrupt input, IndexError and TypeError among them.
     except Exception:
         raise ApiError(ErrorCode.IMAGE_DAMAGED, "The image is truncated or corrupt.") from None
-    return encode_image(image, encoding)
 
 
 def encode_image(image: Image.Image, encoding: ImageEncoding) -> EncodedImage:
