@@ -14,12 +14,13 @@ from roomwright.catalog.assets.builders import build_glb
 from roomwright.catalog.families import ProductDefinition, list_product_definitions
 from roomwright.rendering.engine.render import RenderSettings, render_image
 from roomwright.rendering.scene_input import SceneInput
-from roomwright.rendering.style import Decor, InteriorStyle, RenderStyle
+from roomwright.rendering.style import InteriorStyle, RenderStyle
 
 _FRONTEND_DIRECTORY = Path(__file__).parents[2] / "frontend"
 _SAMPLE_FLAT_PATH = Path(__file__).with_name("sample_flat.json")
 _CARD_SCENE = "twoBedroomFlat.living-room"
-_CARD_SETTINGS = RenderSettings(576, 432, 16)
+_CARD_SETTINGS = RenderSettings(480, 360, 8)
+_CARD_CAMERA = {"x": 300, "y": 420, "z": 120, "yaw": 243, "pitch": -9, "vertical_fov_deg": 54}
 _CARD_SIZE = (384, 288)
 _CARD_QUALITY = 84
 _SHEET_COLUMN_COUNT = 3
@@ -85,8 +86,9 @@ def write_sheet(
 def write_style_cards() -> None:
     """Render one room in every style into the app's assets."""
     scene = load_sample_scenes()[_CARD_SCENE]
+    scene.camera = scene.camera.model_copy(update=_CARD_CAMERA)
     for interior_style in (None, *InteriorStyle):
-        style = RenderStyle(interior_style=interior_style, added_decor=[Decor.CURTAINS])
+        style = RenderStyle(interior_style=interior_style)
         image = render_image(scene, style, load_sample_glb, _CARD_SETTINGS)
         path = _FRONTEND_DIRECTORY / "assets" / "styles" / f"{interior_style or 'original'}.webp"
         image.resize(_CARD_SIZE, Image.Resampling.LANCZOS).save(path, quality=_CARD_QUALITY)

@@ -15,8 +15,8 @@ from roomwright.rendering.engine.lighting import LAMP_COLOR, Lighting
 from roomwright.rendering.engine.patterns.pattern import Canvas, smooth_step
 
 # The view is brighter than the room, but keeps its detail.
-_SKY_GAIN = 1.25
-_GARDEN_GAIN = 1.7
+_SKY_GAIN = 1.45
+_GARDEN_GAIN = 1.9
 _LIT_WINDOW_RADIANCE = 0.8
 
 
@@ -54,7 +54,7 @@ def paint_backdrop(directions: FloatArray, lighting: Lighting) -> FloatArray:
     v = (strip_height - garden.BOTTOM) / (garden.TOP - garden.BOTTOM)
     strip = garden.paint_garden()
     color = _GARDEN_GAIN * decode_color(lighting.garden_tint) * _sample_image(strip.color, u, v)
-    if lighting.are_windows_lit:
+    if lighting.is_after_dark:
         color += _LIT_WINDOW_RADIANCE * LAMP_COLOR**1.5 * _sample_image(strip.windows, u, v)
     sky = _SKY_GAIN * _paint_sky(directions, lighting)
     return np.asarray(color + (1 - _sample_image(strip.coverage, u, v)) * sky)

@@ -40,15 +40,16 @@ _FLOOR_MATERIALS: dict[FlooringMaterial, MaterialName] = {
     FlooringMaterial.MARBLE: "marble_slabs",
 }
 # The share of a ceiling's glow that the camera sees. The rest would flatten its shading.
-_VISIBLE_GLOW_RATIO = 0.7
+_VISIBLE_GLOW_RATIO = 1.0
 _MAX_METAL_LUMINANCE = 0.2
 _METAL_COLOR = "#3A3B3D"
 _SECTION_COLOR = "#E9E7E2"
 # Just under the slab that the plan stands on.
 _GROUND_HEIGHT = -0.121
-_GROUND_HALF_SIZE = 4_000
+_STUDIO_GROUND_RADIUS = 4_000
+_LAWN_RADIUS = 13.5
 _STUDIO_GROUND_COLOR = "#DAD8D3"
-_LAWN_COLOR = "#74864C"
+_LAWN_COLOR = "#8C9A62"
 
 
 def _create_surface(
@@ -106,8 +107,14 @@ def _create_surfaces(
 
 
 def _create_ground(scene: SceneInput) -> Surface:
-    corners = np.array([(-1, 0, -1), (-1, 0, 1), (1, 0, 1), (1, 0, -1)]) * _GROUND_HALF_SIZE
-    triangles = corners[[[0, 1, 2], [0, 2, 3]]] + np.array((0, _GROUND_HEIGHT, 0))
+    """Create a studio floor for a cutaway, or else a lawn that ends at the backdrop's hedge."""
+    eye = np.array((scene.camera.x, 0, scene.camera.y)) * METERS_PER_CM
+    reaches = (np.abs(mesh.decode_triangles() - eye).max() for mesh in scene.meshes)
+    radius = _STUDIO_GROUND_RADIUS if scene.is_cutaway else max([_LAWN_RADIUS, *reaches])
+    angles = np.linspace(0, -2 * np.pi, 49)
+    rim = radius * np.stack([np.cos(angles), 0 * angles, np.sin(angles)], axis=1)
+    triangles = np.stack([0 * rim[1:], rim[:-1], rim[1:]], axis=1) + eye
+    triangles[..., 1] = _GROUND_HEIGHT
     if scene.is_cutaway:
         return _create_surface(triangles, "matte", _STUDIO_GROUND_COLOR)
     return _create_surface(triangles, "pile", _LAWN_COLOR)

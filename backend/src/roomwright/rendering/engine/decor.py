@@ -36,8 +36,8 @@ _STANDING_DESIGNS: dict[Decor, tuple[_Design, ...]] = {
         ),
     ),
     Decor.PLANTS: (
-        _design_plant("fiddle-leaf fig", "tapered", "#EDEAE3", 66, 155),
-        _design_plant("parlour palm", "cylinder", "#B9714E", 56, 115),
+        _design_plant("weeping fig", "tapered", "#EDEAE3", 72, 160),
+        _design_plant("parlour palm", "cylinder", "#B9714E", 64, 110),
         _design_plant("snake", "cylinder", "#D8D2C6", 34, 72),
     ),
 }  # fmt: skip
@@ -46,6 +46,7 @@ _MAX_GRID_SIDE = 120
 _MAX_REACH_CM = 900
 _MIN_CAMERA_DISTANCE_CM = 130
 _DECOR_SPACING_CM = 90
+_WALL_ZONE_CM = 85
 _DOOR_CLEARANCE_CM = 30
 _CURTAIN_OVERHANG_CM = 28
 _CURTAIN_DEPTH_CM = 12
@@ -103,8 +104,12 @@ def _hang_curtains(window: RenderWindow, space: Space, items: Sequence[RenderIte
 
 
 def _list_door_areas(scene: SceneInput) -> list[BaseGeometry]:
-    """Return the floor around joinery at hip height: door frames and leaves, and tall windows."""
-    areas = []
+    """Return the floor in front of outer doors, and around every door's frame and leaf."""
+    areas = [
+        shapely.Point(window.x, window.y).buffer(window.width_cm / 2 + _DOOR_CLEARANCE_CM)
+        for window in scene.windows
+        if window.is_door
+    ]
     for mesh in scene.meshes:
         if mesh.material is MeshMaterial.TRIM:
             triangles = mesh.decode_triangles() / METERS_PER_CM
@@ -116,13 +121,14 @@ def _list_door_areas(scene: SceneInput) -> list[BaseGeometry]:
 
 
 def _find_position(
-    radius_cm: float,
+    design: _Design,
     free_floor: BaseGeometry,
-    sight_blockers: BaseGeometry,
+    items: Sequence[RenderItem],
     space: Space,
     camera: Camera,
 ) -> FloatArray | None:
-    """Find free floor in the frame, by preference against a wall and near the camera."""
+    """Find free floor that no item hides from the camera, by preference against a wall."""
+    radius_cm, height_cm = design[3]["width"] / 2, design[3]["height"]
     area = free_floor.buffer(-radius_cm)
     if area.is_empty:
         return None
@@ -139,7 +145,8 @@ def _find_position(
         eye = np.broadcast_to(camera.origin[[0, 2]] / METERS_PER_CM, points.shape)
         sight_lines = shapely.linestrings(np.stack([eye, points], axis=1))
         is_visible &= shapely.covers(space.floor.buffer(_DOOR_CLEARANCE_CM), sight_lines)
-        is_visible &= ~shapely.intersects(sight_blockers, sight_lines)
+        blockers = [get_footprint(item) for item in items if item.height_cm > 0.65 * height_cm]
+        is_visible &= ~shapely.intersects(shapely.union_all(blockers), sight_lines)
     if not is_visible.any():
         return None
     wall_distance_cm = shapely.distance(space.floor.boundary, shapely.points(points))
@@ -175,13 +182,11 @@ def create_decor(
     free_floor = space.floor.difference(shapely.union_all(obstacles))
     if space.is_camera_inside:
         free_floor &= shapely.Point(scene.camera.x, scene.camera.y).buffer(_MAX_REACH_CM)
-    sight_blockers = shapely.union_all(
-        [get_footprint(item) for item in low_items if item.height_cm > 110]
-    )
     for kind, designs in _STANDING_DESIGNS.items():
         for design in designs if kind in decor else ():
-            radius_cm = design[3]["width"] / 2
-            position = _find_position(radius_cm, free_floor, sight_blockers, space, camera)
+            position = _find_position(design, free_floor, low_items, space, camera)
             if position is not None:
+                # One piece may stand anywhere. More of them would clutter the middle of the room.
+                free_floor &= space.floor.boundary.buffer(_WALL_ZONE_CM)
                 free_floor -= shapely.Point(position).buffer(_DECOR_SPACING_CM)
                 yield _place_design(design, *position)

@@ -6,8 +6,15 @@ from functools import cache
 
 import numpy as np
 
-from roomwright.catalog.modeling import FloatArray, Material, Mesh, Model, Part, create_box
-from roomwright.catalog.modeling import fit_model as fit_model_to_size
+from roomwright.catalog.modeling import (
+    FloatArray,
+    Material,
+    Mesh,
+    Model,
+    Part,
+    create_box,
+    fit_model,
+)
 from roomwright.catalog.modeling.glb import load_glb
 from roomwright.catalog.modeling.materials import MaterialKind, decode_color
 from roomwright.rendering.engine.camera import Camera
@@ -37,7 +44,7 @@ _MATERIALS_BY_KIND: dict[MaterialKind, MaterialName] = {
     "glass": "glass", "stone": "marble", "ceramic": "ceramic", "rattan": "rattan",
     "foliage": "foliage", "emissive": "matte",
 }  # fmt: skip
-_MATERIALS_BY_FINISH: dict[FurnitureMaterial, MaterialName] = {
+_MATERIALS_BY_FINISH: dict[FurnitureMaterial | None, MaterialName] = {
     FurnitureMaterial.FABRIC: "fabric",
     FurnitureMaterial.VELVET: "velvet",
     FurnitureMaterial.LEATHER: "leather",
@@ -47,6 +54,9 @@ _MATERIALS_BY_FINISH: dict[FurnitureMaterial, MaterialName] = {
     FurnitureMaterial.MARBLE: "marble",
     FurnitureMaterial.RATTAN: "rattan",
 }
+_NO_FINISH = FurnitureFinish()
+# Cloth with every linear channel above this is bed linen, which stays white.
+_MIN_LINEN_CHANNEL = 0.6
 _BOX_MODEL = Model((Part(Material("paint"), create_box(50, 50, 50)),))
 
 
@@ -97,18 +107,21 @@ def _get_look(material: Material, item: RenderItem, palette: Palette) -> tuple[M
     name = _MATERIALS_BY_KIND[material.kind]
     if kind is FurnitureKind.RUG and name == "fabric":
         name = "pile"
-    if material.color:
-        return name, material.color
-    finish = palette.furniture.get(kind, FurnitureFinish()) if kind else FurnitureFinish()
-    return _MATERIALS_BY_FINISH[finish.material] if finish.material else name, (
-        finish.color or item.color
-    )
+    if material.color is None:
+        finish = palette.furniture.get(kind, _NO_FINISH) if kind else _NO_FINISH
+        return _MATERIALS_BY_FINISH.get(finish.material, name), finish.color or item.color
+    is_accent = name == "fabric" and decode_color(material.color).min() < _MIN_LINEN_CHANNEL
+    if is_accent and kind in (FurnitureKind.BED, FurnitureKind.SOFA):
+        # Throws and scatter cushions are part of these models.
+        cushions = palette.furniture.get(FurnitureKind.CUSHIONS, _NO_FINISH)
+        return name, cushions.color or material.color
+    return name, material.color
 
 
 def create_item_surfaces(placed: PlacedModel, palette: Palette) -> Iterator[Surface]:
     item = placed.item
     size = np.array([item.width_cm, item.depth_cm, item.height_cm]) * METERS_PER_CM
-    for part in fit_model_to_size(placed.model, *size).parts:
+    for part in fit_model(placed.model, *size).parts:
         mesh, uvs = map_pieces(part.mesh)
         material, color = _get_look(part.material, item, palette)
         linear_color = decode_color(color)

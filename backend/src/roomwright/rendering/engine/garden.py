@@ -18,7 +18,12 @@ _PIXEL_SIZE = 0.022
 # Where the lawn meets the hedge, below the eye.
 _LAWN_EDGE = -1.5
 _HAZE = decode_color("#CFDDE6")
-_LEAF_COLORS = ("#8FAE4E", "#6F9A4A", "#A5B85A", "#5F8A50", "#86A558")
+_LEAF_COLORS = ("#93A562", "#78935A", "#A3AC6A", "#69865A", "#8A9C66")
+# Each tree's position along the strip, and its height.
+_TREES = (
+    (2.4, 5.0), (7, 3.2), (10.2, 7.4), (14.5, 4.2), (18, 3.4), (22.6, 5.8), (27.4, 3.9),
+    (31.4, 3.6), (36.8, 7.0), (41.5, 4.4),
+)  # fmt: skip
 
 
 @dataclass(frozen=True, eq=False)
@@ -42,23 +47,30 @@ class _Painter:
         self.pixels[rows, round(x / _PIXEL_SIZE) : round((x + width) / _PIXEL_SIZE)] = value
 
     def paint_house(self, x: float, width: float, wall_color: str) -> None:
-        def mix(color: str, window: float = 0) -> FloatArray:
-            return np.array([*(0.8 * decode_color(color) + 0.2 * _HAZE), 1, window])
+        def mix(color: str, shade: float = 1, window: float = 0) -> FloatArray:
+            return np.array([*(0.7 * shade * decode_color(color) + 0.16 * _HAZE), 1, window])
 
-        eaves, ridge = 1.75, 3.0
+        eaves, ridge = 0.95, 1.85
         self.fill_box(x, _LAWN_EDGE, width, eaves - _LAWN_EDGE, mix(wall_color))
-        self.fill_box(x, eaves - 0.14, width, 0.14, mix("#857C74"))
-        self.fill_box(x + width * 0.7, ridge - 0.4, 0.32, 0.85, mix("#A5745C"))
-        for index, y in enumerate(np.arange(eaves, ridge, 0.044)):
-            inset = (y - eaves) * 0.9 - 0.2
-            color = mix("#7A7C84" if index % 2 else "#6C6E77")
-            self.fill_box(x + inset, y, width - 2 * inset, 0.05, color)
-        for left in np.arange(x + 0.45, x + width - 0.8, 1.15):
-            for y in (-0.75, 0.65):
-                glass = mix("#566674", self.random.choice([0, 0.5, 1]))
-                self.fill_box(left, y, 0.62, 0.76, mix("#FFFFFF"))
-                for pane_x, pane_y in ((0.05, 0.05), (0.33, 0.05), (0.05, 0.4), (0.33, 0.4)):
-                    self.fill_box(left + pane_x, y + pane_y, 0.24, 0.31, glass)
+        self.fill_box(x, _LAWN_EDGE, width * 0.22, eaves - _LAWN_EDGE, mix(wall_color, 0.5))
+        self.fill_box(x, eaves - 0.13, width, 0.13, mix(wall_color, 0.3))
+        self.fill_box(x + width * 0.62, ridge - 0.3, 0.22, 0.6, mix("#94705E"))
+        for y in np.arange(eaves, ridge, _PIXEL_SIZE):
+            inset = (y - eaves) * 0.9 - 0.15
+            color = mix("#6B6562", self.random.uniform(0.75, 1.2))
+            self.fill_box(x + inset, y, width - 2 * inset, 0.03, color)
+        for left in np.arange(x + width * 0.3, x + width - 0.5, 0.85):
+            for y in (-0.9, 0.1):
+                glass = mix("#46525C", self.random.uniform(0.2, 1), self.random.choice([0, 0.5, 1]))
+                self.fill_box(left, y, 0.42, 0.52, mix("#E8E6E0"))
+                for pane_x in (0.03, 0.23):
+                    self.fill_box(left + pane_x, y + 0.05, 0.17, 0.44, glass)
+
+    def add_weathering(self) -> None:
+        mottling = 0.07 * self.canvas.create_noise(0.06, 0.03) + 0.07 * self.canvas.create_noise(
+            0.9
+        )
+        self.pixels[..., :3] *= 1 + mottling[..., None]
 
     def paint_foliage(self, x: float, y: float, radii: tuple[float, float], haze: float) -> None:
         """Scatter leaves over clumps within an ellipsoid, lit from the upper left."""
@@ -77,8 +89,8 @@ class _Painter:
         # Nearer leaves are written last, and each covers two by two pixels.
         order = np.argsort(points[:, 2])
         row_count, column_count = self.canvas.shape
-        rows = ((points[order, 1:2] + y - BOTTOM) / _PIXEL_SIZE).astype(int) + (0, 0, 1, 1)
-        columns = ((points[order, :1] + x) / _PIXEL_SIZE).astype(int) + (0, 1, 0, 1)
+        rows = np.add.outer((points[order, 1] + y - BOTTOM) / _PIXEL_SIZE, (0, 0, 1, 1)).astype(int)
+        columns = np.add.outer((points[order, 0] + x) / _PIXEL_SIZE, (0, 1, 0, 1)).astype(int)
         values = np.pad(colors[order], ((0, 0), (0, 2)))
         values[:, 3] = 1
         self.pixels[rows.clip(0, row_count - 1), columns % column_count] = values[:, None]
@@ -95,7 +107,7 @@ class _Painter:
         sunlight = smooth_step(dapple + 1.6 * (_LAWN_EDGE - canvas.v - BOTTOM), 0.2, 0.9)
         tone = (0.42 + 0.58 * sunlight) * (1 + 0.09 * canvas.create_noise(0.05, 0.03))
         self.pixels[is_lawn] = (0, 0, 0, 1, 0)
-        self.pixels[is_lawn, :3] = tone[is_lawn, None] * decode_color("#A3B869")
+        self.pixels[is_lawn, :3] = tone[is_lawn, None] * decode_color("#9AA870")
 
 
 @cache
@@ -104,11 +116,12 @@ def paint_garden() -> Garden:
     random = painter.random
     painter.fill_box(0, _LAWN_EDGE - 0.2, WIDTH, 1.9, np.array([*(0.3 * _HAZE), 1, 0]))
     for x in np.arange(0, WIDTH, 1.3):
-        painter.paint_foliage(x, random.uniform(0.1, 0.9), (1.1, random.uniform(0.7, 1.2)), 0.3)
-    for x, width, color in ((3, 5.0, "#EFE6D6"), (17.5, 3.9, "#B98468"), (31, 5.0, "#E4DED6")):
+        painter.paint_foliage(x, random.uniform(0.1, 0.9), (1.1, random.uniform(0.7, 1.2)), 0.2)
+    for x, width, color in ((3, 3.8, "#DCD2C0"), (18.5, 3.2, "#B39580"), (32, 3.8, "#D2CCC4")):
         painter.paint_house(x, width, color)
-    for x, height in ((1.9, 5.2), (9.6, 7.4), (14, 4.2), (23, 5.8), (27.6, 3.9), (37.4, 7.0)):
-        painter.paint_tree(x, height, 0.08)
+    painter.add_weathering()
+    for x, height in _TREES:
+        painter.paint_tree(x, height, 0.06)
     painter.fill_box(0, _LAWN_EDGE - 0.2, WIDTH, 0.75, np.array((0.02, 0.04, 0.015, 1, 0)))
     for x in np.arange(0, WIDTH, 0.75):
         radius = random.uniform(0.3, 0.65)

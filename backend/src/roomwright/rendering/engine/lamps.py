@@ -4,15 +4,18 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 import numpy as np
+import shapely
 
 from roomwright.catalog.modeling import FloatArray, Mesh, merge_meshes
 from roomwright.rendering.engine.furniture import get_center
 from roomwright.rendering.engine.lighting import LAMP_COLOR, Lighting
+from roomwright.rendering.engine.space import Space
 from roomwright.rendering.engine.surface import (
     METERS_PER_CM,
     Surface,
     get_piece_bounds,
     label_pieces,
+    subdivide_surface,
 )
 from roomwright.rendering.scene_input import RenderItem
 
@@ -20,18 +23,21 @@ _INTENSITIES_BY_CATEGORY = {
     "pendant-lights": 2.2,
     "chandeliers": 2.6,
     "flush-mount-lights": 2.2,
-    "floor-lamps": 1.7,
-    "table-lamps": 0.7,
+    "floor-lamps": 1.2,
+    "table-lamps": 0.45,
     "wall-lights": 0.35,
     "vanity-lights": 0.4,
 }
+_CEILING_CATEGORIES = ("pendant-lights", "chandeliers", "flush-mount-lights")
 _MAX_BULB_COUNT = 3
 # A thinner glowing piece is the diffuser on top of a shade.
 _MIN_BULB_HEIGHT = 0.015
 _BULB_RADIANCE = 7
-_SHADE_RADIANCE = 2.2
-# A shade also passes light to the room, which its own radiance is too low to stand for.
-_SHADE_TRANSMISSION_GAIN = 2.5
+_SHADE_RADIANCE = 3.6
+_SHADE_REFLECTANCE = 0.6
+_MAX_COARSE_FACE_COUNT = 2_000
+# The light that a shade passes to the room, over the radiance that the camera sees on it.
+_SHADE_TRANSMISSION_GAIN = 1.0
 # A bulb's holder lies within this distance of its axis, and would block half of a point light.
 _HOLDER_RADIUS = 0.035
 # A point light any nearer to a ceiling burns a spot into it.
@@ -39,13 +45,20 @@ _FLUSH_LIGHT_DROP = 0.25
 
 
 @dataclass(frozen=True, eq=False)
-class PointLight:
+class Light:
     position: FloatArray
     intensity: FloatArray
 
 
 def is_lamp(item: RenderItem) -> bool:
     return item.category in _INTENSITIES_BY_CATEGORY
+
+
+def has_ceiling_lamp(items: Sequence[RenderItem], space: Space) -> bool:
+    return any(
+        item.category in _CEILING_CATEGORIES and shapely.contains_xy(space.floor, item.x, item.y)
+        for item in items
+    )
 
 
 def _find_bulbs(item: RenderItem, surfaces: Sequence[Surface]) -> FloatArray:
@@ -65,18 +78,30 @@ def _find_bulbs(item: RenderItem, surfaces: Sequence[Surface]) -> FloatArray:
     return get_center(item)[None] + (0, 0.35 * item.height_cm * METERS_PER_CM, 0)
 
 
+def _light_shade(surface: Surface, bulbs: FloatArray, level: float) -> Surface:
+    """Make a cloth shade glow, most brightly and least orange where it is nearest to the bulb."""
+    shade = (
+        subdivide_surface(surface) if len(surface.mesh.faces) < _MAX_COARSE_FACE_COUNT else surface
+    )
+    distances = np.linalg.norm(shade.mesh.vertices[:, None] - bulbs, axis=2).min(axis=1)[:, None]
+    falloff = (np.percentile(distances, 25) / np.maximum(distances, 0.01)).clip(0, 1.05) ** 5
+    emission = _SHADE_RADIANCE * level**0.3 * falloff * LAMP_COLOR ** (1.6 - 0.7 * falloff)
+    indirect_emission = _SHADE_TRANSMISSION_GAIN * level**0.7 * emission
+    return replace(
+        shade,
+        color=_SHADE_REFLECTANCE * shade.color,
+        emission=emission * shade.color,
+        indirect_emission=indirect_emission * shade.color,
+    )
+
+
 def _light_surface(surface: Surface, bulbs: FloatArray, level: float) -> list[Surface]:
     if surface.emission.any():
         emission = _BULB_RADIANCE * level**0.5 * LAMP_COLOR
         return [replace(surface, emission=emission, visibility="primary")]
-    offsets = surface.mesh.vertices[:, None] - bulbs
     if surface.material == "fabric":
-        # A shade is brightest where it is nearest to the bulb.
-        distances = np.linalg.norm(offsets, axis=2).min(axis=1, keepdims=True)
-        falloff = (np.median(distances) / np.maximum(distances, 0.01)).clip(0, 1.2) ** 2
-        emission = _SHADE_RADIANCE * level**0.7 * falloff * LAMP_COLOR * surface.color
-        indirect_emission = _SHADE_TRANSMISSION_GAIN * emission
-        surface = replace(surface, emission=emission, indirect_emission=indirect_emission)
+        surface = _light_shade(surface, bulbs, level)
+    offsets = surface.mesh.vertices[:, None] - bulbs
     is_on_axis = np.linalg.norm(offsets[..., [0, 2]], axis=2) < _HOLDER_RADIUS
     is_near = (is_on_axis & (np.abs(offsets[..., 1]) < 0.3)).any(axis=1)
     faces = surface.mesh.faces
@@ -89,10 +114,10 @@ def _light_surface(surface: Surface, bulbs: FloatArray, level: float) -> list[Su
 
 def switch_on_lamp(
     item: RenderItem, surfaces: Sequence[Surface], lighting: Lighting
-) -> tuple[list[Surface], list[PointLight]]:
+) -> tuple[list[Surface], list[Light]]:
     bulbs = _find_bulbs(item, surfaces)
     total_intensity = _INTENSITIES_BY_CATEGORY[item.category or ""] * lighting.lamp_level
-    lights = [PointLight(bulb, total_intensity / len(bulbs) * LAMP_COLOR) for bulb in bulbs]
+    lights = [Light(bulb, total_intensity / len(bulbs) * LAMP_COLOR) for bulb in bulbs]
     lit_surfaces = [
         piece
         for surface in surfaces

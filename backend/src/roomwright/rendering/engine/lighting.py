@@ -31,7 +31,7 @@ class Lighting:
     horizon_color: str
     cloud_color: str
     garden_tint: str
-    are_windows_lit: bool = False
+    is_after_dark: bool = False
 
 
 LIGHTINGS = {
@@ -40,9 +40,9 @@ LIGHTINGS = {
         sun_slant_deg=-38,
         sun_irradiance=(9, 7.9, 6.2),
         daylight=(0.68, 0.75, 0.86),
-        ceiling_radiance=(0.2, 0.2, 0.2),
-        lamp_level=0.2,
-        white=(0.92, 0.92, 0.92),
+        ceiling_radiance=(0.12, 0.125, 0.13),
+        lamp_level=0.13,
+        white=(0.74, 0.74, 0.73),
         zenith_color="#9CC2EE",
         horizon_color="#FBF3E4",
         cloud_color="#FFFAF2",
@@ -53,9 +53,9 @@ LIGHTINGS = {
         sun_slant_deg=14,
         sun_irradiance=(12, 11.4, 10.2),
         daylight=(0.8, 0.86, 0.96),
-        ceiling_radiance=(0.2, 0.2, 0.2),
-        lamp_level=0.15,
-        white=(0.98, 0.97, 0.95),
+        ceiling_radiance=(0.12, 0.125, 0.13),
+        lamp_level=0.1,
+        white=(0.78, 0.77, 0.75),
         zenith_color="#7FB2F2",
         horizon_color="#E6F1FC",
         cloud_color="#FFFFFF",
@@ -66,9 +66,9 @@ LIGHTINGS = {
         sun_slant_deg=30,
         sun_irradiance=(11, 9.7, 7.6),
         daylight=(0.74, 0.8, 0.9),
-        ceiling_radiance=(0.2, 0.195, 0.185),
-        lamp_level=0.22,
-        white=(0.97, 0.93, 0.87),
+        ceiling_radiance=(0.12, 0.122, 0.125),
+        lamp_level=0.15,
+        white=(0.76, 0.73, 0.68),
         zenith_color="#86B6F0",
         horizon_color="#EEF3F8",
         cloud_color="#FFFDF8",
@@ -77,30 +77,30 @@ LIGHTINGS = {
     TimeOfDay.EVENING: Lighting(
         sun_elevation_deg=9,
         sun_slant_deg=40,
-        sun_irradiance=(6, 3.1, 1.2),
-        daylight=(0.2, 0.2, 0.26),
-        ceiling_radiance=(0.17, 0.14, 0.11),
+        sun_irradiance=(4.2, 2.1, 0.75),
+        daylight=(0.085, 0.08, 0.1),
+        ceiling_radiance=(0.075, 0.063, 0.05),
         lamp_level=0.75,
-        white=(0.76, 0.62, 0.47),
+        white=(0.66, 0.56, 0.45),
         zenith_color="#7C8FC4",
         horizon_color="#FFC58A",
         cloud_color="#FFB99A",
-        garden_tint="#B08E72",
-        are_windows_lit=True,
+        garden_tint="#A68E80",
+        is_after_dark=True,
     ),
     TimeOfDay.NIGHT: Lighting(
         sun_elevation_deg=40,
         sun_slant_deg=20,
         sun_irradiance=(0.02, 0.03, 0.06),
         daylight=(0.006, 0.011, 0.028),
-        ceiling_radiance=(0.2, 0.165, 0.125),
+        ceiling_radiance=(0.085, 0.071, 0.054),
         lamp_level=1,
-        white=(0.68, 0.56, 0.42),
+        white=(0.62, 0.53, 0.42),
         zenith_color="#16244A",
         horizon_color="#3A4F82",
         cloud_color="#3B4668",
         garden_tint="#2E3A58",
-        are_windows_lit=True,
+        is_after_dark=True,
     ),
 }
 

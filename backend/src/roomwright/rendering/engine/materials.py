@@ -50,6 +50,6 @@ MATERIALS: dict[MaterialName, TexturedMaterial] = {
     "ceramic": TexturedMaterial(create_flat_pattern, 0.12),
     "metal": TexturedMaterial(create_flat_pattern, 0.34, metallic=0.8),
     "chrome": TexturedMaterial(create_flat_pattern, 0.13, metallic=1),
-    "foliage": TexturedMaterial(textiles.create_velvet, 0.4),
+    "foliage": TexturedMaterial(textiles.create_velvet, 0.52),
     "matte": TexturedMaterial(create_flat_pattern),
 }

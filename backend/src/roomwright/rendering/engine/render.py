@@ -10,7 +10,7 @@ import pyoidn  # type: ignore[import-untyped]
 from PIL import Image
 
 from roomwright.catalog.modeling import FloatArray
-from roomwright.catalog.modeling.tracing import mi
+from roomwright.catalog.modeling.tracing import describe_integrator, mi
 from roomwright.rendering.engine.backdrop import paint_backdrop
 from roomwright.rendering.engine.camera import Camera, create_camera
 from roomwright.rendering.engine.furniture import GlbLoader
@@ -21,6 +21,7 @@ from roomwright.rendering.scene_input import RenderCamera, SceneInput
 from roomwright.rendering.style import RenderStyle
 
 _SAMPLES_PER_PASS = 4
+_PATH_OPTIONS = {"max_depth": 4, "clamp_indirect": 8}
 _PREVIEW_WIDTH = 426
 # The progress after the preview, and after the last pass.
 _PREVIEW_PROGRESS = 0.15
@@ -36,8 +37,13 @@ class RenderSettings:
     time_budget_seconds: float = 75
 
 
-def _trace_pass(scene: Any, sensor: Any, seed: int) -> FloatArray:
-    return np.nan_to_num(np.array(mi.render(scene, sensor=sensor, seed=seed)), posinf=0, neginf=0)
+def _trace_pass(scene: Any, sensor: Any, index: int) -> FloatArray:
+    """Return RGBA. The first pass adds albedo and normals, which would slow the others by a quarter."""
+    plugin = (
+        describe_integrator(**_PATH_OPTIONS) if index == 0 else {"type": "path", **_PATH_OPTIONS}
+    )
+    image = mi.render(scene, sensor=sensor, integrator=mi.load_dict(plugin), seed=index)
+    return np.nan_to_num(np.array(image), posinf=0, neginf=0)
 
 
 def _finish_image(
@@ -76,16 +82,18 @@ def render_image(
 
     sensor = load_sensor(camera, settings.width, settings.height, _SAMPLES_PER_PASS)
     max_pass_count = max(settings.sample_count // _SAMPLES_PER_PASS, 1)
-    total = np.zeros((settings.height, settings.width, 10), np.float32)
-    for pass_count in range(1, max_pass_count + 1):
+    channels = np.zeros((settings.height, settings.width, 10), np.float32)
+    for index in range(max_pass_count):
         start_time = time.monotonic()
-        total += _trace_pass(traced_scene, sensor, pass_count)
-        traced_ratio = pass_count / max_pass_count
+        traced = _trace_pass(traced_scene, sensor, index)
+        mean = channels[..., : traced.shape[-1]]
+        mean += (traced - mean) / (index + 1)
+        traced_ratio = (index + 1) / max_pass_count
         on_progress(_PREVIEW_PROGRESS + (_TRACED_PROGRESS - _PREVIEW_PROGRESS) * traced_ratio)
         end_time = time.monotonic()
         if end_time + (end_time - start_time) > deadline:
             break
-    image = _finish_image(total / pass_count, camera, style, "balanced")
+    image = _finish_image(channels, camera, style, "balanced")
     on_progress(1)
     return image
 
@@ -94,5 +102,5 @@ def warm_up(settings: RenderSettings = RenderSettings()) -> None:
     """Render an empty scene, which compiles the kernels for pictures of the size in `settings`."""
     camera = RenderCamera(x=0, y=0, z=100, yaw=0, pitch=45, vertical_fov_deg=10)
     scene = SceneInput(camera=camera, is_cutaway=False, meshes=[], windows=[], rooms=[], items=[])
-    one_pass = RenderSettings(settings.width, settings.height, _SAMPLES_PER_PASS)
-    render_image(scene, RenderStyle(), lambda _: None, one_pass, on_preview=lambda _: None)
+    two_passes = RenderSettings(settings.width, settings.height, 2 * _SAMPLES_PER_PASS)
+    render_image(scene, RenderStyle(), lambda _: None, two_passes, on_preview=lambda _: None)

@@ -1,6 +1,6 @@
 """A mesh with its look, and the ways of laying a pattern on it. Lengths are in metres, Y up."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from typing import Literal
 
 import numpy as np
@@ -40,6 +40,24 @@ def create_flat_mesh(triangles: FloatArray) -> Mesh:
     vertices = triangles[has_area].reshape(-1, 3)
     normals = np.repeat(normalize_vectors(normals[has_area]), 3, axis=0)
     return Mesh(vertices, normals, np.arange(len(vertices)).reshape(-1, 3))
+
+
+def subdivide_surface(surface: Surface) -> Surface:
+    """Split each triangle in four, so that a value on its vertices can vary across it."""
+    corners = surface.mesh.faces
+
+    def add_midpoints(values: FloatArray) -> FloatArray:
+        midpoints = (values[corners] + values[np.roll(corners, -1, axis=1)]) / 2
+        return np.concatenate([values, midpoints.reshape(-1, values.shape[1])])
+
+    middles = len(surface.uvs) + np.arange(corners.size).reshape(-1, 3)
+    outer_faces = np.stack([corners, middles, np.roll(middles, 1, axis=1)], axis=-1).reshape(-1, 3)
+    mesh = Mesh(
+        add_midpoints(surface.mesh.vertices),
+        normalize_vectors(add_midpoints(surface.mesh.normals)),
+        np.concatenate([outer_faces, middles]),
+    )
+    return replace(surface, mesh=mesh, uvs=add_midpoints(surface.uvs))
 
 
 def map_building(mesh: Mesh, rotation_deg: float) -> FloatArray:

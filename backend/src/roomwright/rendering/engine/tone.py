@@ -19,9 +19,13 @@ _METERING_WIDTH = 160
 _DARK_ROOM_LIFT = 0.22
 _TYPICAL_ALBEDO = 0.55
 # The share of the large differences in illumination that is evened out.
-_LOCAL_COMPRESSION = 0.3
+_LOCAL_COMPRESSION = 0.15
+# Illumination more than this many stops over the metered level, such as sunlight, is held back.
+_HIGHLIGHT_STOPS = 1.1
+_HIGHLIGHT_COMPRESSION = 0.5
 _SHOULDER_START = 0.55
-_CONTRAST = 1.12
+_CONTRAST = 1.14
+_MIDDLE_GRAY = 0.25
 _BLOOM_STRENGTH = 0.035
 _VIGNETTE_STRENGTH = 0.1
 _SHARPENING = 0.45
@@ -56,14 +60,18 @@ def expose_radiance(radiance: FloatArray, albedo: FloatArray, style: RenderStyle
     white *= 2 ** (_STOPS_PER_BRIGHTNESS_STEP * style.brightness)
     white *= (_TYPICAL_ALBEDO / get_luminance(sample_albedo).mean()) ** _DARK_ROOM_LIFT
 
-    stops = np.log2(get_luminance(illumination) / level).clip(-3, 3) * is_metered
-    local_gain = 2 ** (-_LOCAL_COMPRESSION * _blur(stops, 0.05))
+    stops = np.log2(get_luminance(illumination) / level).clip(-3, 5) * is_metered
+    excess_stops = np.maximum(cv2.medianBlur(stops.astype(np.float32), 3) - _HIGHLIGHT_STOPS, 0)
+    local_gain = 2 ** -(
+        _LOCAL_COMPRESSION * _blur(stops - excess_stops, 0.05)
+        + _HIGHLIGHT_COMPRESSION * excess_stops
+    )
     return np.asarray(radiance * local_gain[..., None] * (white / (level * cast)), np.float32)
 
 
 def _apply_filmic_curve(color: FloatArray) -> FloatArray:
     """Add contrast about middle grey, then roll highlights off toward white with their hue kept."""
-    color = 0.25 * (color / 0.25) ** _CONTRAST
+    color = color * (get_luminance(color)[..., None] / _MIDDLE_GRAY) ** (_CONTRAST - 1)
     peak = np.maximum(color.max(axis=-1, keepdims=True), 1e-6)
     excess, headroom = np.maximum(peak - _SHOULDER_START, 0), 1 - _SHOULDER_START
     new_peak = peak - excess + headroom * excess / (excess + headroom)
