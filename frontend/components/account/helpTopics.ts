@@ -90,6 +90,52 @@ export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic
     ],
   },
   {
+    title: 'Photos and renderings',
+    topics: [
+      {
+        icon: 'scan-circle-outline',
+        title: 'Turn a photo into a plan',
+        answer:
+          'In My Plans, tap Photo to plan. Crop the drawing, mark one wall and type its length. The new plan opens over your photo, so that mistakes are easy to see and mend. If the scale is wrong, tap a length and choose “Rescale the plan from this wall”, which is free.',
+      },
+      {
+        icon: 'cube-outline',
+        title: 'Add your own furniture',
+        answer:
+          'In the Catalogue, tap My objects and photograph the whole piece from a front corner. Say what kind of piece it is and, if you know it, its width. You can then place it like any product.',
+      },
+      {
+        icon: 'sparkles-outline',
+        title: 'Render a room',
+        answer:
+          'In a plan, tap Render. Choose a view, then pick a style or describe one, such as “cosy Scandinavian evening, sage walls”. Reply with changes, such as “warmer” or “make the sofa navy”. Your pictures are in the Gallery tab.',
+      },
+      {
+        icon: 'refresh-outline',
+        title: 'What uses a credit',
+        answer:
+          'Each photo and each rendered picture uses one. It comes back if the action fails or takes more than three minutes, and a reply that we don’t understand is free.',
+      },
+    ],
+  },
+  {
+    title: 'Sharing',
+    topics: [
+      {
+        icon: 'people-outline',
+        title: 'Share a plan or design together',
+        answer:
+          'Tap Share, choose Can view or Can edit, and send the link. A view link needs no account. With an edit link, people sign in and design with you live, and find the plan under Shared with me. Revoke a link to end its access at once.',
+      },
+      {
+        icon: 'print-outline',
+        title: 'Print to scale',
+        answer:
+          'Tap Share, then PDF to scale, and choose the paper. Print it at 100%, not “fit to page”. The pages after the drawing list your rooms, paint, doors, windows and furniture.',
+      },
+    ],
+  },
+  {
     title: 'Your plans',
     topics: [
       {

@@ -23,11 +23,15 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
       },
       {
         heading: 'Your plans',
-        text: 'You own what you draw. You allow us to store it and copy it between your devices, which is all that we do with it. Commercial use needs the Professional tier.',
+        text: 'You own what you draw. You allow us to store it, copy it between your devices, show it to the people you share it with and make the renderings that you ask for. That is all that we do with it. Only import photos and plans that you have the right to use.',
+      },
+      {
+        heading: 'Commercial use',
+        text: 'Using exports or renderings commercially needs the Professional tier. On every other tier they carry a small footer, which must stay on them.',
       },
       {
         heading: 'Measurements',
-        text: 'A plan is only as accurate as the lengths that go into it. It is not a survey or a construction drawing. Measure on site before you order, cut or build anything.',
+        text: 'A plan is only as accurate as the lengths that go into it. One that is read from a photo can hold mistakes, and a rendering is an impression. None is a survey or a construction drawing. Measure on site before you order, cut or build anything.',
       },
       {
         heading: 'Subscriptions',
@@ -35,7 +39,7 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
       },
       {
         heading: 'Credits',
-        text: 'Monthly credits lapse at the end of their period. Credits from a pack never lapse, and need a subscription to be spent. Credits have no cash value and are lost if you delete your account.',
+        text: 'Each AI action uses one credit, which comes back if the action fails. Monthly credits lapse at the end of their period. Credits from a pack never lapse, and need a subscription to be spent. Credits have no cash value and are lost if you delete your account.',
       },
       {
         heading: 'Fair use',
@@ -54,11 +58,19 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
     sections: [
       {
         heading: 'What we store',
-        text: 'Your name, e-mail address and choice of units; a one-way hash of your password; your plans, with a random identifier for each device that edits them; and your tier, purchases and credit history. We never see your card details.',
+        text: 'Your name, e-mail address and choice of units; a one-way hash of your password; your plans, with a random identifier for each device that edits them; your objects, renderings and what you typed to get them; and your tier, purchases and credit history. We never see your card details.',
       },
       {
         heading: 'Keeping accounts safe',
-        text: 'Our server sees your IP address and may log it with each request. It counts sign-in attempts for a short time, to stop people guessing passwords.',
+        text: 'Our server sees your IP address and may log it with each request. It counts sign-in attempts and other requests for a short time, to stop people guessing passwords or overloading it.',
+      },
+      {
+        heading: 'Photos and AI',
+        text: 'A photo that you import is sent to our own server, which removes its location and camera details. It goes to no other company and trains nothing. A floor plan photo is deleted after a day, and its straightened copy stays with that plan. A furniture photo stays until you delete its object. Only you can see them.',
+      },
+      {
+        heading: 'Sharing',
+        text: 'Anyone with a link can see that plan and the pieces in it, your name, who edited it last and who has it open, but never an e-mail address. Revoking the link ends that at once, though a social network may keep a preview that it has already made.',
       },
       {
         heading: 'Who else is involved',
@@ -78,7 +90,7 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
       },
       {
         heading: 'Deleting your data',
-        text: `A deleted plan can be restored for ${LIMITS.deletedPlanRetentionDays} days and is then erased. Deleting your account erases it and its plans from our database and from every phone that is signed in to it. The store’s reference for each purchase is kept, without your name, so that a receipt can’t be used twice.`,
+        text: `A deleted plan can be restored for ${LIMITS.deletedPlanRetentionDays} days and is then erased. Deleting your account erases it and its plans from our database and from every phone that is signed in to it, and its photos and renderings normally within 30 minutes. What you added to someone else’s plan stays there, without your name. The store’s reference for each purchase is kept, without your name, so that a receipt can’t be used twice.`,
       },
       {
         heading: 'Questions and requests',
