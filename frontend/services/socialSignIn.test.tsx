@@ -28,13 +28,13 @@ function redirectBrowser(parameters: Record<string, string>): void {
 }
 
 it('returns the ID token with the verifier of the challenge that it sent', async () => {
-  redirectBrowser({ id_token: 'id-token', display_name: 'Ada' });
+  redirectBrowser({ id_token: 'id-token', code: 'code', display_name: 'Ada' });
 
   const grant = await socialSignIn.requestGrant('apple');
 
   const [url, returnUrl] = openBrowser.mock.lastCall!;
   const challenge = createHash('sha256').update(grant!.codeVerifier).digest('base64url');
-  expect(grant).toMatchObject({ idToken: 'id-token', displayName: 'Ada' });
+  expect(grant).toMatchObject({ idToken: 'id-token', authorizationCode: 'code', displayName: 'Ada' });
   expect(url).toContain(`https://api.example.com/auth/social/apple/authorize?code_challenge=${challenge}&`);
   expect(returnUrl).toBe('roomwright://social-sign-in');
 });

@@ -11,6 +11,8 @@ export interface SocialGrant {
   idToken: string;
   /** The preimage of the ID token's nonce. Without it, an intercepted token is useless. */
   codeVerifier: string;
+  /** The server exchanges Apple's for the token that it revokes when the account is deleted. */
+  authorizationCode?: string;
   /** Apple gives the name once, beside the token and not in it. */
   displayName: string | null;
 }
@@ -36,6 +38,7 @@ export function createSocialSignIn(apiUrl: string): SocialSignIn {
       return {
         idToken: result.params.id_token,
         codeVerifier: request.codeVerifier,
+        authorizationCode: result.params.code,
         displayName: result.params.display_name ?? null,
       };
     },

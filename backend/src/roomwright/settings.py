@@ -67,6 +67,9 @@ class Settings(DatabaseSettings):
     job_limit_per_account: RateLimit = "120/hour"
     link_lookup_limit_per_address: RateLimit = "120/minute"
     live_connection_limit_per_address: RateLimit = "300/minute"
+    catalog_search_limit_per_address: RateLimit = "600/minute"
+    # Thumbnails, symbols, models and product lookups.
+    catalog_asset_limit_per_address: RateLimit = "3000/minute"
 
     # How often live connections are compared with PostgreSQL, which finds what Redis missed.
     live_check_interval_seconds: float = Field(default=2, gt=0)
