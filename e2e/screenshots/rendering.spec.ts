@@ -53,6 +53,10 @@ test('a chat, the viewer and the gallery', async ({ phone }) => {
   await phone.getButton('Generate').tap();
   await expect(page.getByRole('progressbar', { name: 'Rendering' })).toBeVisible();
   await captureScreenshot(phone, 'thread-running');
+  await expect(phone.getText('Rough preview').or(phone.getText('Picture 1'))).toBeVisible({
+    timeout: 120_000,
+  });
+  await captureScreenshot(phone, 'thread-preview');
   await studio.waitForPicture(1);
   await captureAllSizes(phone, 'thread-first');
 

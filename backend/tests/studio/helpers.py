@@ -21,7 +21,7 @@ FLOOR_COLOR = "#C69C68"
 ITEM_COLOR = "#8FA88F"
 CAMERA = {"x": 250, "y": 200, "z": 135, "yaw": 90, "pitch": 0, "verticalFovDeg": 52}
 ITEM_POSITIONS = {
-    "sofas": (100, 200),
+    "sofas": (150, 340),
     "armchairs": (400, 330),
     "dining-chairs": (380, 80),
     "coffee-tables": (250, 300),

@@ -51,6 +51,7 @@ def test_answer_lists_the_changes_in_the_users_words():
     [
         (["navy sofa", "navy sofa"], "The picture looks like that already."),
         (["much warmer", "warmer", "warmer"], "The light is as warm as it goes."),
+        (["red bed"], "This view doesn\u2019t show the bed."),
         (["gold mirror"], "This plan has no mirrors."),
         (["leather floor"], "The floor can\u2019t be leather."),
         (["move the sofa left"], "Furniture is moved in the plan editor."),
@@ -62,6 +63,12 @@ def test_reply_that_cannot_change_the_picture_says_why(prompts, note):
     result = interpret_reply(*prompts)
 
     assert (result.is_actionable, result.answer.notes, result.answer.applied) == (False, [note], [])
+
+
+def test_change_out_of_view_is_rendered_with_a_turn_toward_it():
+    result = interpret_reply("red bed, and look at the bed")
+
+    assert (result.is_actionable, result.answer.notes) == (True, [])
 
 
 def test_camera_stops_short_of_a_wall():

@@ -33,6 +33,8 @@ interface Subject extends Point {
   /** From nearer than this it falls below the frame. */
   minDistanceCm: number;
   front?: Point;
+  /** From nearer than this it fills the foreground. */
+  crowdingDistanceCm?: number;
 }
 
 const GRID_STEP_COUNT = 7;
@@ -46,6 +48,8 @@ const WINDOW_WEIGHT = 0.9;
 /** A surface nearer than this fills its part of the picture. */
 const CROWDING_DISTANCE_CM = 130;
 const CROWDING_WEIGHT = 1.5;
+const ITEM_CROWDING_WEIGHT = 6;
+const MIN_CROWDING_HEIGHT_CM = 60;
 /** The camera may stand over an item up to this height. */
 const MAX_LOW_ITEM_HEIGHT_CM = 30;
 const STANDING_ON_ITEM_PENALTY = 3;
@@ -67,6 +71,10 @@ function createItemSubject(item: PlacedItem): Subject {
     radiusCm: Math.hypot(item.widthCm, item.depthCm) / 2,
     minDistanceCm: Math.max(60, (FRAME_CENTER_HEIGHT_CM - getItemTopCm(item) / 2) * DISTANCE_PER_DROP),
     front: getItemAxes(item).front,
+    crowdingDistanceCm:
+      getItemTopCm(item) > MIN_CROWDING_HEIGHT_CM
+        ? Math.min(item.widthCm, item.depthCm) / 2 + CROWDING_DISTANCE_CM
+        : 0,
   };
 }
 
@@ -98,15 +106,17 @@ function scoreRays(
     getSightDistanceCm(position, index * RAY_STEP_DEG, obstacles),
   );
   const values = distancesCm.map((cm) => DEPTH_WEIGHT * Math.sqrt(cm / MAX_SIGHT_DISTANCE_CM));
+  const penalties = distancesCm.map((cm) => CROWDING_WEIGHT * Math.max(0, 1 - cm / CROWDING_DISTANCE_CM));
   for (const subject of subjects) {
     const distanceCm = getDistance(position, subject);
     const index = Math.round(getAngleDeg(subtractPoints(subject, position)) / RAY_STEP_DEG) % RAY_COUNT;
     if (distanceCm - subject.radiusCm > distancesCm[index]) continue;
+    if (subject.crowdingDistanceCm)
+      penalties[index] += ITEM_CROWDING_WEIGHT * Math.max(0, 1 - distanceCm / subject.crowdingDistanceCm);
     const facing = subject.front ? getDotProduct(subject.front, getDirection(subject, position)) : 1;
     values[index] +=
       subject.weight * (0.65 + 0.35 * facing) * Math.min(1, distanceCm / subject.minDistanceCm) ** 3;
   }
-  const penalties = distancesCm.map((cm) => CROWDING_WEIGHT * Math.max(0, 1 - cm / CROWDING_DISTANCE_CM));
   return { values, penalties };
 }
 
@@ -156,16 +166,16 @@ export function suggestView(plan: Plan, roomId: string): Walker | null {
   return best?.view ?? null;
 }
 
-/** The rooms that a camera can stand in: indoor ones first, then those with more furniture, then larger ones. */
+/** The rooms that a camera can stand in: indoor ones first, then furnished ones, then larger ones. */
 export function listViewableRooms(plan: Plan): Room[] {
   return [...getPlanGeometry(plan).rooms]
     .filter(([roomId, { floorRings }]) => plan.rooms[roomId].kind !== 'solid' && floorRings.length > 0)
     .map(([roomId, geometry]) => ({
       room: plan.rooms[roomId],
       isIndoor: Number(plan.rooms[roomId].kind === 'indoor'),
-      itemCount: findRoomItems(plan, geometry).length,
+      isFurnished: Number(findRoomItems(plan, geometry).length > 0),
       areaCm2: geometry.floorAreaCm2,
     }))
-    .sort((a, b) => b.isIndoor - a.isIndoor || b.itemCount - a.itemCount || b.areaCm2 - a.areaCm2)
+    .sort((a, b) => b.isIndoor - a.isIndoor || b.isFurnished - a.isFurnished || b.areaCm2 - a.areaCm2)
     .map(({ room }) => room);
 }

@@ -46,12 +46,8 @@ function describeRefusal(error: ApiError): RenderRefusal {
   if (error.code === 'nothing_to_render') {
     const { answer, suggestions } = error.body as { answer: Answer; suggestions: string[] };
     return {
-      title: answer.notes.length > 0 ? 'Nothing to change' : 'We didn’t understand that',
-      message: [
-        ...listAnswerNotes(answer),
-        NO_CHARGE_TEXT,
-        'Try a style, a colour, the light or one of these.',
-      ].join(' '),
+      title: 'Nothing to change',
+      message: [...listAnswerNotes(answer), NO_CHARGE_TEXT, 'Try one of these.'].join(' '),
       suggestions,
     };
   }

@@ -49,7 +49,8 @@ class RenderHandler(JobHandler[RenderInput, RenderPayload, RenderResult]):
         ]
         interpretation = interpret_prompt(job_input.prompt, job_input.scene, history)
         state = interpretation.state
-        suggestions = suggest_replies(state.style, job_input.scene)
+        scene = job_input.scene.model_copy(update={"camera": state.camera})
+        suggestions = suggest_replies(state.style, scene)
         if not interpretation.is_actionable:
             raise NothingToRenderError(interpretation.answer, suggestions)
 
@@ -67,7 +68,7 @@ class RenderHandler(JobHandler[RenderInput, RenderPayload, RenderResult]):
             )
         )
         return RenderPayload(
-            scene=job_input.scene.model_copy(update={"camera": state.camera}),
+            scene=scene,
             style=state.style,
             has_preview_footer=admission.capabilities.has_export_footer,
         )

@@ -11,9 +11,10 @@ from roomwright.jobs.schemas import JobKind
 from roomwright.media.schemas import MediaPurpose
 from roomwright.rendering.engine.render import RenderSettings, render_image
 from roomwright.rendering.pictures import CONTENT_TYPE, encode_picture
+from roomwright.rendering.prompts.room import ASPECT_RATIO
 from roomwright.rendering.schemas import RenderPayload, RenderResult, RenderStage
+from roomwright.sharing.object_access import find_visible_object_ids
 
-ASPECT_RATIO = 16 / 9
 FINISHING_PROGRESS = 0.97
 
 
@@ -48,7 +49,8 @@ def process_render(context: JobContext, payload: RenderPayload) -> RenderResult:
 def load_glb(context: JobContext, model_key: str) -> bytes | None:
     """Return None for an unknown model, which is then drawn as a box."""
     with context.open_session() as session:
-        source = load_model_sources(session, [model_key]).get(model_key)
+        private_ids = find_visible_object_ids(session, [model_key], context.user_id)
+        source = load_model_sources(session, [model_key], private_ids).get(model_key)
     if source is None:
         return None
     # The 3D view that set the camera has usually cached the model.

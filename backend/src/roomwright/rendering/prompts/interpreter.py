@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from roomwright.rendering.prompts.answer import Answer, AnswerBuilder
+from roomwright.rendering.prompts.answer import TARGET_NAMES, Answer, AnswerBuilder
 from roomwright.rendering.prompts.apply_camera import apply_camera_instruction
 from roomwright.rendering.prompts.apply_style import StyleEditor
 from roomwright.rendering.prompts.instructions import (
@@ -13,10 +13,12 @@ from roomwright.rendering.prompts.instructions import (
     Restart,
     ReturnToPicture,
 )
+from roomwright.rendering.prompts.parse_finishes import DECOR_BY_KIND
 from roomwright.rendering.prompts.parser import parse_prompt
+from roomwright.rendering.prompts.room import may_be_in_view
 from roomwright.rendering.prompts.terms import Target
 from roomwright.rendering.scene_input import RenderCamera, SceneInput
-from roomwright.rendering.style import RenderStyle
+from roomwright.rendering.style import FurnitureKind, RenderStyle
 from roomwright.schemas import ApiModel
 
 # Bounds the ray casts of one prompt.
@@ -80,12 +82,21 @@ def interpret_prompt(
         editor.scene = scene
 
     has_changed = (editor.style, scene.camera) != (start.style, start.camera)
-    is_actionable = is_repeat or has_changed or (bool(answer.changes) and not history)
-    if history and start.camera != history[-1].camera:
+    unseen_kinds = _list_unseen_kinds(scene, answer)
+    for kind in unseen_kinds:
+        answer.add_note(f"This view doesn\u2019t show the {TARGET_NAMES[kind]}.")
+    has_moved = bool(history) and start.camera != history[-1].camera
+    if not history:
+        is_actionable = is_repeat or bool(answer.changes)
+    else:
+        is_visible = has_moved or len(unseen_kinds) < len(answer.changes)
+        is_actionable = is_repeat or (has_changed and is_visible)
+
+    if is_actionable and has_moved:
         answer.add_change("view", "New view")
-    if not is_actionable and answer.changes.keys() - {"view"}:
-        answer.add_note("The picture looks like that already.")
     if not is_actionable:
+        if answer.changes and not has_changed:
+            answer.add_note("The picture looks like that already.")
         answer.changes.clear()
     state = PictureState(
         style=editor.style,
@@ -96,6 +107,15 @@ def interpret_prompt(
     return Interpretation(
         state=state, answer=answer.build_answer(parsed.unknown_phrases), is_actionable=is_actionable
     )
+
+
+def _list_unseen_kinds(scene: SceneInput, answer: AnswerBuilder) -> list[FurnitureKind]:
+    """List the changed kinds that the picture will not show. Decor may be added in view."""
+    return [
+        kind
+        for kind in FurnitureKind
+        if kind in answer.changes and kind not in DECOR_BY_KIND and not may_be_in_view(scene, kind)
+    ]
 
 
 def _return_to_picture(

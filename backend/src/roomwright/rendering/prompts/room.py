@@ -18,6 +18,8 @@ from roomwright.rendering.style import KINDS_BY_CATEGORY, FurnitureKind
 
 Vector = tuple[float, float, float]
 
+ASPECT_RATIO = 16 / 9
+MAX_LEVEL_PITCH_DEG = 25
 CENTIMETERS_PER_METER = 100
 # Stands in for a surface that no ray from the camera meets.
 NEUTRAL_COLOR = "#E4E1DA"
@@ -40,6 +42,25 @@ def list_items(scene: SceneInput, kinds: Collection[Target]) -> list[RenderItem]
     camera = scene.camera
     items = [item for item in scene.items if KINDS_BY_CATEGORY.get(item.category or "") in kinds]
     return sorted(items, key=lambda item: math.hypot(item.x - camera.x, item.y - camera.y))
+
+
+def may_be_in_view(scene: SceneInput, kind: FurnitureKind) -> bool:
+    """Return False only if every item of `kind` is beside or behind the camera."""
+    camera = scene.camera
+    half_fov = math.atan(math.tan(math.radians(camera.vertical_fov_deg / 2)) * ASPECT_RATIO)
+
+    def is_within_angle(item: RenderItem) -> bool:
+        distance_cm = math.hypot(item.x - camera.x, item.y - camera.y)
+        radius_cm = math.hypot(item.width_cm, item.depth_cm) / 2
+        bearing = math.atan2(item.y - camera.y, item.x - camera.x) - math.radians(camera.yaw)
+        return distance_cm <= radius_cm or (
+            abs(math.remainder(bearing, math.tau)) <= half_fov + math.asin(radius_cm / distance_cm)
+        )
+
+    items = list_items(scene, {kind})
+    # A tilted camera sees more to its sides.
+    is_tilted = scene.is_cutaway or abs(camera.pitch) > MAX_LEVEL_PITCH_DEG
+    return any(is_tilted or is_within_angle(item) for item in items)
 
 
 def cast_ray(

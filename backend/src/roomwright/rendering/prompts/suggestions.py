@@ -1,8 +1,8 @@
 """Replies worth trying next. Each one changes the picture that it is offered for."""
 
+from roomwright.rendering.prompts.room import may_be_in_view
 from roomwright.rendering.scene_input import SceneInput
 from roomwright.rendering.style import (
-    KINDS_BY_CATEGORY,
     MAX_LIGHT_LEVEL,
     Decor,
     FlooringMaterial,
@@ -16,7 +16,9 @@ MAX_SUGGESTION_COUNT = 7
 
 
 def suggest_replies(style: RenderStyle, scene: SceneInput) -> list[str]:
-    kinds = {KINDS_BY_CATEGORY.get(item.category or "") for item in scene.items}
+    kinds = {
+        kind for kind in (FurnitureKind.SOFA, FurnitureKind.RUG) if may_be_in_view(scene, kind)
+    }
     shown_kinds = kinds.difference(style.hidden_kinds)
     sofa = style.furniture.get(FurnitureKind.SOFA)
     is_leather = sofa is not None and sofa.material is FurnitureMaterial.LEATHER
