@@ -8,11 +8,16 @@ import { PRODUCT_IMAGE_ASPECT_RATIO } from './ProductImage';
 
 const CARD_DETAILS_HEIGHT = 86;
 
-export function GridSkeleton({ rowCount }: { rowCount: number }): ReactElement {
+interface GridSkeletonProps {
+  rowCount: number;
+  label?: string;
+}
+
+export function GridSkeleton({ rowCount, label = 'Loading the catalogue' }: GridSkeletonProps): ReactElement {
   const { columnCount, cardWidth } = useGridLayout();
   const size = { width: cardWidth, height: cardWidth / PRODUCT_IMAGE_ASPECT_RATIO + CARD_DETAILS_HEIGHT };
   return (
-    <View accessible aria-label="Loading the catalogue" style={styles.grid}>
+    <View accessible aria-label={label} style={styles.grid}>
       {Array.from({ length: rowCount * columnCount }, (_, index) => (
         <Skeleton key={index} style={[gridStyles.card, size]} />
       ))}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui';
+import { isObjectId } from '@/domain/objects';
 import { useThumbnail } from '@/hooks/catalog';
 import type { Product } from '@/types/catalog';
 
@@ -37,10 +38,11 @@ export function ProductImage({
       )}
       <Image
         key={attemptIndex}
-        source={{ uri }}
+        source={uri === null ? null : { uri }}
         recyclingKey={product.id}
         contentFit="contain"
-        cachePolicy="memory-disk"
+        // A copy of a private picture in the image view's disk cache would outlive the account's files.
+        cachePolicy={isObjectId(modelKey) ? 'memory' : 'memory-disk'}
         transition={FADE_DURATION_MS}
         onLoad={() => setLoadedProductId(product.id)}
         onError={() => {

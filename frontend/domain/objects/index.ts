@@ -1,0 +1,4 @@
+export * from './objectIds';
+export * from './objectText';
+export * from './objectWidth';
+export * from './photoCrop';

@@ -1,0 +1,3 @@
+export { useObjectPicker } from './useObjectPicker';
+export { useObjects } from './useObjects';
+export { useTurntable } from './useTurntable';

@@ -1,0 +1,6 @@
+export {
+  invalidateObjects,
+  useDeleteObjectMutation,
+  useListObjectsQuery,
+  useRenameObjectMutation,
+} from './objectsApi';
