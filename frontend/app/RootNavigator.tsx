@@ -12,7 +12,10 @@ import { HelpScreen } from '@/screens/HelpScreen';
 import { IntroScreen } from '@/screens/IntroScreen';
 import { LegalScreen } from '@/screens/LegalScreen';
 import { NewPlanScreen } from '@/screens/NewPlanScreen';
+import { ObjectScreen } from '@/screens/ObjectScreen';
+import { ObjectsScreen } from '@/screens/ObjectsScreen';
 import { PaywallScreen } from '@/screens/PaywallScreen';
+import { PhotoTo3dScreen } from '@/screens/PhotoTo3dScreen';
 import { PhotoToPlanScreen } from '@/screens/PhotoToPlanScreen';
 import { ProductPickerScreen } from '@/screens/ProductPickerScreen';
 import { RecentlyDeletedScreen } from '@/screens/RecentlyDeletedScreen';
@@ -53,6 +56,9 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
           <Stack.Screen name="ProductPicker" component={ProductPickerScreen} />
           <Stack.Screen name="ArView" component={ArViewScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="ArProductPicker" component={ArProductPickerScreen} />
+          <Stack.Screen name="Objects" component={ObjectsScreen} />
+          <Stack.Screen name="Object" component={ObjectScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="PhotoTo3d" component={PhotoTo3dScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Studio" component={StudioScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen
             name="RenderThread"

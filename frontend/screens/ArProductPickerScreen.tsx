@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { CatalogBrowser } from '@/components/catalog/CatalogBrowser';
+import { MyObjectsButton } from '@/components/objects/MyObjectsButton';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { createPiece } from '@/domain/ar';
 import type { Product } from '@/types/catalog';
@@ -16,7 +17,16 @@ export function ArProductPickerScreen(): ReactElement {
   }
 
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title="Choose a piece" onBack={navigation.goBack} />}>
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title="Choose a piece"
+          onBack={navigation.goBack}
+          trailing={<MyObjectsButton originRouteName="ArView" />}
+        />
+      }
+    >
       <CatalogBrowser onSelect={showProduct} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { AdBanner } from '@/components/billing';
 import { CatalogBrowser } from '@/components/catalog/CatalogBrowser';
 import { ProductSheet } from '@/components/catalog/ProductSheet';
+import { MyObjectsButton } from '@/components/objects/MyObjectsButton';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { createPiece } from '@/domain/ar';
 import { useOpenAr } from '@/hooks/ar';
@@ -35,7 +36,7 @@ export function CatalogScreen(): ReactElement {
     <Screen
       isInTab
       isScrollable={false}
-      header={<ScreenHeader title="Catalogue" />}
+      header={<ScreenHeader title="Catalogue" trailing={<MyObjectsButton />} />}
       footer={showsAds && <AdBanner />}
     >
       <CatalogBrowser onSelect={(product, color) => setShownChoice({ product, color, variant: null })} />

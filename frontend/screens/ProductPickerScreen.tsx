@@ -2,6 +2,7 @@ import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-na
 import type { ReactElement } from 'react';
 
 import { CatalogBrowser } from '@/components/catalog/CatalogBrowser';
+import { MyObjectsButton } from '@/components/objects/MyObjectsButton';
 import { PlanCatalogProvider } from '@/components/sharing/PlanCatalogProvider';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { usePlanDocument } from '@/hooks/sync';
@@ -21,7 +22,13 @@ export function ProductPickerScreen(): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={`Add to ${planName}`} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          title={`Add to ${planName}`}
+          onBack={navigation.goBack}
+          trailing={<MyObjectsButton originRouteName={originRouteName} />}
+        />
+      }
     >
       <PlanCatalogProvider planId={planId}>
         <CatalogBrowser onSelect={returnProduct} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { ArPiece } from './ar';
 import type { PickedProduct } from './catalog';
+import type { ObjectRouteParams } from './objects';
 
 /** What the user tried to do before the Paywall opened. It selects the headline. */
 export type PaywallReason =
@@ -44,6 +45,9 @@ export type RootStackParamList = {
   /** Without a `piece` the first in the tray is shown. The items of `planId` lead the tray. */
   ArView: { piece?: ArPiece; planId?: string };
   ArProductPicker: undefined;
+  Objects: ObjectRouteParams;
+  Object: ObjectRouteParams & { objectId: string };
+  PhotoTo3d: ObjectRouteParams;
   /** Without a `planId` the user chooses a plan first. */
   Studio: { planId?: string };
   RenderThread: { threadId: string };

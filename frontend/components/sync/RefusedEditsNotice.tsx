@@ -47,7 +47,11 @@ export function RefusedEditsNotice({
     setIsSaving(false);
     if (outcome.status === 'done') {
       navigation.dispatch(StackActions.replace('Editor', { planId: outcome.planId }));
-      showToast({ message: 'Your changes are saved.' });
+      showToast({
+        message: outcome.hasOmittedObjects
+          ? 'Your changes are saved, without the objects that other people made from photos.'
+          : 'Your changes are saved.',
+      });
     } else if (outcome.status === 'plan_limit') {
       navigation.navigate('Paywall', { reason: 'plan_limit' });
     } else if (outcome.status === 'product_locked') {

@@ -87,6 +87,7 @@ const PATH_TEMPLATES = [
   '/shared/{token}',
   '/ai/jobs/{job_id}',
   '/media/{key}',
+  '/objects/{object_id}',
   '/render-threads/{thread_id}',
   '/renderings/{rendering_id}',
 ];
@@ -95,8 +96,9 @@ const getPathPrefix = (template: string): string => template.slice(0, template.i
 
 /** Turns "put" and "/plans/<uuid>" into the route "PUT /plans/{plan_id}" and its path parameter. */
 export function parseRoute(method: string, url: string): { route: Route; pathId: string } {
-  const assetMatch = /^(\/catalog\/(?:models|thumbnails))\/([^?]+)/.exec(url);
+  const assetMatch = /^(\/(?:catalog|objects)\/(?:models|thumbnails))\/([^?]+)/.exec(url);
   if (assetMatch) return { route: `GET ${assetMatch[1]}/{model_key}` as Route, pathId: assetMatch[2] };
+  if (url === '/objects/lookup') return { route: 'POST /objects/lookup', pathId: '' };
   const template = PATH_TEMPLATES.find((entry) => url.startsWith(getPathPrefix(entry)));
   const pathId = template ? url.slice(getPathPrefix(template).length).split(/[/?]/)[0] : '';
   const path = template ? url.replace(getPathPrefix(template) + pathId, template) : url;

@@ -1,3 +1,4 @@
+import { isObjectId } from '@/domain/objects/objectIds';
 import type { Product } from '@/types/catalog';
 import type { PlacedItem, Plan } from '@/types/plan';
 
@@ -6,6 +7,7 @@ export type ProductUse = Pick<PlacedItem, 'productId' | 'variant' | 'color'>;
 
 /** A download, and the name of its file on the device. */
 export interface Asset {
+  modelKey: string;
   fileName: string;
   url: string;
 }
@@ -30,15 +32,20 @@ export function getEntryFileName(productId: string): string {
   return `product-${productId}.json`;
 }
 
+function getAssetRoot(modelKey: string): string {
+  return isObjectId(modelKey) ? '/objects' : '/catalog';
+}
+
 export function getModelAsset(modelKey: string): Asset {
-  return { fileName: `model-${modelKey}.glb`, url: `/catalog/models/${modelKey}` };
+  return { modelKey, fileName: `model-${modelKey}.glb`, url: `${getAssetRoot(modelKey)}/models/${modelKey}` };
 }
 
 export function getThumbnailAsset(modelKey: string, color: string): Asset {
   const hexDigits = color.slice(1);
   return {
+    modelKey,
     fileName: `thumbnail-${modelKey}-${hexDigits}.webp`,
-    url: `/catalog/thumbnails/${modelKey}?color=${hexDigits}`,
+    url: `${getAssetRoot(modelKey)}/thumbnails/${modelKey}?color=${hexDigits}`,
   };
 }
 

@@ -1,6 +1,8 @@
+import { omitForeignObjects } from '@/domain/objects';
 import { repairPlan } from '@/domain/plan';
 import { createReplica, getCopyName } from '@/domain/sync';
 
+import { loadProducts } from '../catalog/catalogThunks';
 import type { AppThunk } from '../createStore';
 import { createActionThunk, type PlanActionThunk } from './actionContext';
 import { addPlan, isAtPlanLimit } from './planActions';
@@ -40,11 +42,15 @@ export function saveRefusedEditsAsCopy(planId: string): PlanActionThunk {
     if (!record.refusalReason) return { status: 'done', planId };
     if (isAtLimit) return { status: 'plan_limit' };
 
-    const content = repairPlan(replica.plan);
+    // The server admits another person's object only to the plan in which they placed it.
+    await dispatch(loadProducts(Object.values(replica.plan.items).map(({ productId }) => productId)));
+    const items = omitForeignObjects(replica.plan.items, getState().catalog.entries);
+    const content = repairPlan({ ...replica.plan, items });
     const outcome = await addPlan(context, createUuid(), getCopyName(getPlanName(record)), content);
     if (outcome.status !== 'done') return outcome;
     const isCopyOnServer = selectPlanRecord(getState(), outcome.planId)?.pendingOperationCount === 0;
     if (isCopyOnServer || (await engine.persister.flush())) await dispatch(discardRefusedEdits(planId));
-    return outcome;
+    const hasOmittedObjects = Object.keys(items).length < Object.keys(replica.plan.items).length;
+    return hasOmittedObjects ? { ...outcome, hasOmittedObjects } : outcome;
   });
 }

@@ -16,7 +16,7 @@ export type EditRefusalReason = 'offline_limit' | 'read_only' | 'plan_changed';
 export type EditOutcome = { status: 'accepted' } | { status: 'refused'; reason: EditRefusalReason };
 
 export type PlanActionOutcome =
-  | { status: 'done'; planId: string }
+  | { status: 'done'; planId: string; hasOmittedObjects?: true }
   | { status: 'plan_limit' }
   | { status: 'offline' }
   | { status: 'read_only' }
