@@ -30,4 +30,4 @@ def estimate_color(pixels: Array) -> Array:
 def format_color(lab: Array) -> str:
     """Return sRGB `#RRGGBB`."""
     rgb = cv2.cvtColor(lab.astype(np.float32).reshape(1, 1, 3), cv2.COLOR_Lab2RGB)
-    return "#" + (rgb.clip(0, 1) * 255).round().astype(np.uint8).tobytes().hex().upper()
+    return "#" + bytes((rgb.clip(0, 1) * 255).round().astype(np.uint8)).hex().upper()

@@ -1,5 +1,12 @@
-"""Loads `designs.toml`: the catalogue designs from which each kind's search starts."""
+"""Loads `designs.toml`: the catalogue designs from which each kind's search starts.
 
+A row of a kind's `designs` names a table under `families`, a category, the usual width, depth and
+height, an optional rarity, and parameters that replace the family's `defaults`. A family's
+`options`, and its `category_options` for the row's category, list the values that the search tries.
+Its `generator` names the catalogue family, where that differs from the table's name.
+"""
+
+import math
 import tomllib
 from dataclasses import dataclass, replace
 from functools import cache
@@ -10,6 +17,8 @@ from roomwright.catalog.families import Size
 from roomwright.photo_3d.reconstruction.schemas import ObjectKind
 
 ParameterValue = str | float | bool
+
+_MAX_WIDTH_FACTOR = 1.65
 
 
 @dataclass(frozen=True)
@@ -63,8 +72,18 @@ def _parse_design(row: dict[str, Any], prior: KindPrior) -> Design:
     )
 
 
-def list_designs(kind: ObjectKind) -> list[Design]:
-    """List the designs of any kind but `OTHER`."""
+def list_designs(kind: ObjectKind, width_cm: float | None = None) -> list[Design]:
+    """List the designs of any kind but `OTHER`, leaving out those that are never `width_cm` wide.
+
+    A photo has no scale, so only the width tells a side table from a dining table.
+    """
     fields = dict(_load_table()["kinds"][kind])
     rows = fields.pop("designs")
-    return [_parse_design(row, KindPrior(**fields)) for row in rows]
+    designs = [_parse_design(row, KindPrior(**fields)) for row in rows]
+    if width_cm is None:
+        return designs
+    widths = [design.size.width for design in designs]
+    target_cm = min(max(width_cm, min(widths)), max(widths))
+    errors = [abs(math.log(width / target_cm)) for width in widths]
+    max_error = max(math.log(_MAX_WIDTH_FACTOR), min(errors))
+    return [design for design, error in zip(designs, errors, strict=True) if error <= max_error]

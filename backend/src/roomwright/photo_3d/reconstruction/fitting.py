@@ -27,10 +27,11 @@ _COARSE_SIDE_PX = 96
 _FINE_SIDE_PX = 160
 _START_COUNT = 64
 _MAX_STARTS_PER_SHAPE = 10
-_FINALIST_COUNT = 14
+_FINALIST_COUNT = 15
+_MAX_FINALISTS_PER_FAMILY = 9
 _MAX_REFINED_COUNT = 3
 # A finalist this far behind the best does not catch up by changing its options.
-_MAX_SCORE_DEFICIT = 0.07
+_MAX_SCORE_DEFICIT = 0.08
 _SAME_VIEW_RADIANS = 0.2
 # Search radii in image space, one per Gauss-Newton step.
 _COARSE_RADII = (0.07, 0.06, 0.045, 0.03, 0.02)
@@ -86,23 +87,35 @@ def _select_distinct_fits(fits: list[Fit], count: int) -> list[Fit]:
     selected: list[Fit] = []
     for fit in sorted(fits, key=lambda fit: -fit.score):
         rivals = [other for other in selected if other.shape.design == fit.shape.design]
-        if not any(_has_same_view(fit, other) for other in rivals):
+        family_count = sum(
+            other.shape.design.family == fit.shape.design.family for other in selected
+        )
+        is_repeat = any(_has_same_view(fit, other) for other in rivals)
+        if not is_repeat and family_count < _MAX_FINALISTS_PER_FAMILY:
             selected.append(fit)
     return selected[:count]
 
 
+def _is_same_construction(first: Fit, second: Fit) -> bool:
+    """Return whether a change of options can turn one fit into the other."""
+    design, other = first.shape.design, second.shape.design
+    return (
+        design.options == other.options
+        and design.get_fixed_parameters() == other.get_fixed_parameters()
+        and _has_same_view(first, second)
+    )
+
+
 def _select_contenders(fits: list[Fit]) -> list[Fit]:
-    """Select the best fits that a change of options cannot turn into each other."""
-    min_score = max(fit.score for fit in fits) - _MAX_SCORE_DEFICIT
-    selected: list[Fit] = []
-    for fit in sorted(fits, key=lambda fit: -fit.score):
-        design = fit.shape.design
-        if fit.score >= min_score and not any(
-            design.get_fixed_parameters() == other.shape.design.get_fixed_parameters()
-            and design.category == other.shape.design.category
-            and _has_same_view(fit, other)
-            for other in selected
-        ):
+    """Select the best fit, the best of another family, and the best other constructions."""
+    best, *others = sorted(fits, key=lambda fit: -fit.score)
+    others = [fit for fit in others if fit.score > best.score - _MAX_SCORE_DEFICIT]
+    selected = [
+        best,
+        *[fit for fit in others if fit.shape.design.family != best.shape.design.family][:1],
+    ]
+    for fit in others:
+        if not any(_is_same_construction(fit, other) for other in selected):
             selected.append(fit)
     return selected[:_MAX_REFINED_COUNT]
 

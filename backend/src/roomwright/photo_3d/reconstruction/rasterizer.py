@@ -62,8 +62,8 @@ class Rendering:
     projection: Array
     perspective: float
 
-    def get_material_indices(self, selection: Array) -> Array:
-        return (self.attributes[..., 2][selection] * _MAX_MATERIAL_COUNT).astype(np.intp)
+    def get_material_indices(self, pixels: tuple[Array, Array]) -> Array:
+        return (self.attributes[..., 2][pixels] * _MAX_MATERIAL_COUNT).astype(np.intp)
 
     def get_edge_field(self) -> Array:
         """Return the outline, creases and occlusion edges, in the form of a photo's edges."""

@@ -10,7 +10,7 @@ from roomwright.catalog.families import Size
 from roomwright.catalog.modeling import Model, fit_model, merge_meshes
 from roomwright.photo_3d.reconstruction.arrays import Array, RgbImage
 from roomwright.photo_3d.reconstruction.coloring import color_fit
-from roomwright.photo_3d.reconstruction.designs import list_designs
+from roomwright.photo_3d.reconstruction.designs import Design, list_designs
 from roomwright.photo_3d.reconstruction.evidence import convert_to_lab, resize_to_area
 from roomwright.photo_3d.reconstruction.fitting import fit_shape, segment_with_templates
 from roomwright.photo_3d.reconstruction.pose import PITCH, YAW
@@ -63,11 +63,11 @@ class ReconstructedObject:
         )[0]
 
 
-def _fit_known_kind(
-    lab: Array, kind: ObjectKind, report_stage: StageReporter
+def _fit_designs(
+    lab: Array, designs: list[Design], report_stage: StageReporter
 ) -> ReconstructedObject:
     segmenter = Segmenter(lab)
-    templates = create_templates([build_shape(design) for design in list_designs(kind)], lab)
+    templates = create_templates([build_shape(design) for design in designs], lab)
     segmentation = segment_with_templates(lab, segmenter, templates)
     require_object(lab, segmentation.mask)
     report_stage(ReconstructionStage.FITTING)
@@ -124,7 +124,8 @@ def reconstruct_object(
         source = _build_unknown_kind(lab, report_stage)
         default_scale = _DEFAULT_SOLID_LENGTH_CM / max(source.size)
     else:
-        source, default_scale = _fit_known_kind(lab, kind, report_stage), 1
+        source = _fit_designs(lab, list_designs(kind, width_cm), report_stage)
+        default_scale = 1
     scale = default_scale if width_cm is None else width_cm / source.size.width
     pixel_scales = (image.shape[1] / lab.shape[1], image.shape[0] / lab.shape[0])
     return _normalize_object(source, scale, pixel_scales)

@@ -9,6 +9,7 @@ class ObjectKind(StrEnum):
     SOFA = "sofa"
     ARMCHAIR = "armchair"
     CHAIR = "chair"
+    OFFICE_CHAIR = "office_chair"
     STOOL = "stool"
     TABLE = "table"
     DESK = "desk"

@@ -7,11 +7,17 @@ import numpy as np
 from roomwright.photo_3d.reconstruction.arrays import Array
 from roomwright.photo_3d.reconstruction.designs import Design
 from roomwright.photo_3d.reconstruction.edges import blur_image
-from roomwright.photo_3d.reconstruction.evidence import Evidence
+from roomwright.photo_3d.reconstruction.evidence import (
+    EDGE_TOLERANCE_PX,
+    Evidence,
+    get_outline_band,
+)
 from roomwright.photo_3d.reconstruction.pose import YAW
 from roomwright.photo_3d.reconstruction.rasterizer import Rendering, render_shape
 from roomwright.photo_3d.reconstruction.shape import Shape
 
+# The share of the overlap that is measured along the outline, where legs and arms count.
+_BAND_SHARE = 0.35
 # Weights relative to the overlap of the silhouette with the foreground, which is at most 1.
 EDGE_WEIGHT = 0.7
 _APPEARANCE_WEIGHT = 0.12
@@ -48,7 +54,7 @@ def _get_explained_variance(rendering: Rendering, evidence: Evidence, material_c
     if len(indices) < 50:
         return 0
     pixels = np.divmod(indices[:: len(indices) // _APPEARANCE_SAMPLE_COUNT + 1], evidence.size[0])
-    materials = np.eye(material_count)[rendering.get_material_indices(np.s_[pixels])]
+    materials = np.eye(material_count)[rendering.get_material_indices(pixels)]
     features = np.hstack([materials, rendering.attributes[pixels][:, :2]])
     colors = evidence.lab[pixels] - evidence.lab[pixels].mean(axis=0)
     moments = features.T @ colors
@@ -57,14 +63,21 @@ def _get_explained_variance(rendering: Rendering, evidence: Evidence, material_c
     return float((factors * moments).sum() / ((colors**2).sum() + 30 * len(colors)))
 
 
+def _get_overlap(mask: Array, probabilities: Array) -> float:
+    """Return the expected intersection over the expected union."""
+    intersection = np.vdot(mask, probabilities)
+    return float(intersection / (mask.sum() + probabilities.sum() - intersection + 1))
+
+
 def score_fit(shape: Shape, pose: Array, evidence: Evidence) -> Fit:
     rendering = render_shape(shape, pose, evidence.size)
-    intersection = evidence.foreground[rendering.mask].sum()
-    overlap = intersection / (evidence.foreground.sum() + rendering.mask.sum() - intersection + 1)
-    edges = blur_image(rendering.get_edge_field(), 1)
+    silhouette = rendering.mask.astype(np.float32)
+    band_overlap = _get_overlap(get_outline_band(silhouette), evidence.foreground_band)
+    edges = blur_image(rendering.get_edge_field(), EDGE_TOLERANCE_PX)
     correlation = np.vdot(edges, evidence.object_edges) / (np.linalg.norm(edges) + 1e-6)
     score = (
-        overlap
+        (1 - _BAND_SHARE) * _get_overlap(silhouette, evidence.foreground)
+        + _BAND_SHARE * band_overlap
         + EDGE_WEIGHT * correlation
         + _APPEARANCE_WEIGHT * _get_explained_variance(rendering, evidence, len(shape.materials))
         - _POSE_COST_WEIGHT * shape.prior.get_cost(pose)

@@ -25,6 +25,8 @@ _SMOOTHNESS = 14
 # The CIELAB step at which that cost is halved.
 _HALF_COST_STEP = 2.8
 _BORDER_COST = 10
+_MIN_PIECE_COLOR_SHARE = 0.08
+_MAX_OTHER_SIDES_SHARE = 0.025
 # Path lengths are in CIELAB units. A step below _SHADING_STEP is shading or noise, and is free.
 _SHADING_STEP = 1.2
 _CONNECTIVITY_LENGTH = 4
@@ -79,8 +81,9 @@ def _create_path_graph(superpixels: Superpixels) -> csr_array:
 class Segmenter:
     def __init__(self, lab: Array) -> None:
         self._superpixels = superpixels = create_superpixels(lab)
+        self._color_affinities = _get_affinities(superpixels.colors / _COLOR_BANDWIDTHS)
         # A colour can be the piece's in one area and the background's in another.
-        self._kernel = _get_affinities(superpixels.colors / _COLOR_BANDWIDTHS) * (
+        self._kernel = self._color_affinities * (
             _get_affinities(superpixels.centers / _LOCAL_BANDWIDTH) + _GLOBAL_KERNEL_WEIGHT
         )
         np.fill_diagonal(self._kernel, 0)
@@ -88,9 +91,22 @@ class Segmenter:
         steps = superpixels.get_color_steps(superpixels.pairs) / _HALF_COST_STEP
         self._cut_costs = _SMOOTHNESS * superpixels.boundary_lengths / (1 + steps**2)
 
-    def _get_border_connectivity(self, prior: Array) -> Array:
+    def _get_background_border(self, prior: Array) -> Array:
+        """Return each superpixel's length of border, or 0 where the piece itself touches it.
+
+        That shows as a colour that is common in the piece and absent from the other three sides.
+        """
+        side_lengths = self._superpixels.side_lengths
+        border_lengths = side_lengths.sum(axis=0)
+        weights = np.vstack([prior * self._superpixels.areas, border_lengths - side_lengths])
+        weights /= weights.sum(axis=1, keepdims=True) + 1e-6
+        shares = weights.astype(np.float32) @ self._color_affinities
+        is_piece = (shares[0] > _MIN_PIECE_COLOR_SHARE) & (shares[1:] < _MAX_OTHER_SIDES_SHARE)
+        return np.asarray((side_lengths * ~is_piece).sum(axis=0))
+
+    def _get_border_connectivity(self, border_lengths: Array, prior: Array) -> Array:
         """Return 1 where a path without an edge leads to the background at the border, else 0."""
-        seeds = np.flatnonzero((self._superpixels.border_lengths > 0) & (prior < 0.15))
+        seeds = np.flatnonzero((border_lengths > 0) & (prior < 0.15))
         distances = dijkstra(self._path_graph, directed=False, indices=seeds, min_only=True)
         return np.asarray(np.exp(-distances / _CONNECTIVITY_LENGTH))
 
@@ -106,10 +122,11 @@ class Segmenter:
         superpixels = self._superpixels
         height, width = superpixels.labels.shape
         prior = superpixels.get_means(resize_image(prior_image, (width, height)))
-        connectivity = self._get_border_connectivity(prior)
+        border_lengths = self._get_background_border(prior)
+        connectivity = self._get_border_connectivity(border_lengths, prior)
         log_odds = prior_weight * logit(prior.clip(0.03, 0.95)) - _CONNECTED_LOG_ODDS * connectivity
         # Only trusted samples train the colour models, or a wrong first cut would confirm itself.
-        foreground_trust = (1 - connectivity) ** 2 * (superpixels.border_lengths == 0)
+        foreground_trust = (1 - connectivity) ** 2 * (border_lengths == 0)
         background_trust = np.maximum(connectivity, _DOUBTFUL_SAMPLE_WEIGHT * (1 - prior))
         membership = prior
         for _ in range(_ITERATION_COUNT):
@@ -117,7 +134,7 @@ class Segmenter:
                 membership * foreground_trust, (1 - membership) * background_trust
             )
             gains = superpixels.areas * (log_ratios + log_odds)
-            gains -= _BORDER_COST * superpixels.border_lengths
+            gains -= _BORDER_COST * border_lengths
             selection = _cut_graph(superpixels, gains, self._cut_costs)
             membership = 0.75 * selection + 0.25 * membership
         foreground = _CUT_SHARE * selection + (1 - _CUT_SHARE) * expit(2 * (log_ratios + log_odds))

@@ -31,6 +31,7 @@ _MAX_COLOR_COUNT = 6
 _COLOR_MERGE_DISTANCE = 13
 _MIN_COLOR_SHARE = 0.02
 _RELAXATION_COUNT = 4
+_BORDER_EDGE_WEIGHT = 50
 
 
 def segment_unknown_piece(segmenter: Segmenter) -> Segmentation:
@@ -68,9 +69,10 @@ def _inflate_outline(mask: Array, cell_px: float) -> Mesh:
     outline = blur_image(coverage, 0.6)
     outline = outline - 0.45 * outline.max()
     potential = _solve_poisson(outline > 0)
-    # The root of twice the potential gives a strip a circular section.
+    # The root of the potential gives a strip a circular section, and makes a disc a ball.
     exponent = np.interp(mask.mean(), _BOX_FILL_RANGE, (0.5, 0.06))
-    radius = np.sqrt(2 * potential.max()) * (0.75 + 0.7 * exponent)
+    inradius = cv2.distanceTransform((outline > 0).astype(np.uint8), cv2.DIST_L2, 5).max()
+    radius = inradius * (0.75 + exponent / 2)
     half_depths = np.maximum(
         blur_image(radius * (potential / potential.max()) ** exponent, 0.7), 0.7
     )
@@ -118,9 +120,13 @@ def _relax_mesh(mesh: Mesh, face_labels: Array) -> Mesh:
     """Smooth the grid's steps out of the surface, and out of the borders between colours."""
     edges = mesh.faces[:, (0, 1, 1, 2, 2, 0)].reshape(-1, 2)
     shape = (len(mesh.vertices),) * 2
-    labels = sparse.csr_array((np.repeat(face_labels + 1, 3), tuple(edges.T)), shape=shape)
+    starts, ends = edges.T
+    # Each edge occurs once in each direction, with the label of the face on that side.
+    own_labels = np.repeat(face_labels + 1.0, 3)
+    opposite_labels = sparse.csr_array((own_labels, (starts, ends)), shape=shape)[ends, starts]
     # A vertex on a border moves along it.
-    weights = (labels > 0) * 1.0 + (labels != labels.T) * 50.0
+    edge_weights = np.where(own_labels == opposite_labels, 1.0, _BORDER_EDGE_WEIGHT)
+    weights = sparse.csr_array((edge_weights, (starts, ends)), shape=shape)
     vertices = mesh.vertices
     for _ in range(_RELAXATION_COUNT):
         vertices = (vertices + weights @ vertices / weights.sum(axis=1)[:, None]) / 2

@@ -21,8 +21,8 @@ class Superpixels:
     colors: Array
     # (x, y), in units of the square root of the photo's area.
     centers: Array
-    # Per superpixel, the count of its pixels on the photo's border.
-    border_lengths: Array
+    # (4, n): per side of the photo, the count of each superpixel's pixels on it.
+    side_lengths: Array
     # The (2, n) indices of adjacent superpixels, and the length of their common boundary.
     pairs: Array
     boundary_lengths: Array
@@ -45,9 +45,7 @@ def _list_adjacent_pairs(labels: Array, count: int) -> tuple[Array, Array]:
 
 
 def create_superpixels(lab: Array) -> Superpixels:
-    regions = felzenszwalb(  # type: ignore[no-untyped-call]
-        lab / 100, scale=_MERGE_SCALE, sigma=0.5, min_size=_MIN_REGION_AREA_PX
-    )
+    regions = felzenszwalb(lab / 100, scale=_MERGE_SCALE, sigma=0.5, min_size=_MIN_REGION_AREA_PX)
     rows, columns = np.indices(regions.shape)
     cells = rows // _GRID_CELL_PX * regions.shape[1] + columns // _GRID_CELL_PX
     _, labels, areas = np.unique(
@@ -55,12 +53,12 @@ def create_superpixels(lab: Array) -> Superpixels:
     )
     channels = (*lab.transpose(2, 0, 1), columns, rows)
     means = np.array([np.bincount(labels.ravel(), values.ravel()) / areas for values in channels]).T
-    border = np.concatenate([labels[0], labels[-1], labels[:, 0], labels[:, -1]])
+    sides = (labels[0], labels[-1], labels[:, 0], labels[:, -1])
     return Superpixels(
         labels,
         areas,
         means[:, :3],
         means[:, 3:] / np.sqrt(labels.size),
-        np.bincount(border, minlength=len(areas)),
+        np.array([np.bincount(side, minlength=len(areas)) for side in sides]),
         *_list_adjacent_pairs(labels, len(areas)),
     )

@@ -87,7 +87,7 @@ def create_templates(shapes: list[Shape], photo: Array) -> list[Template]:
 
 
 def get_usual_box() -> Array:
-    return np.array((0, 0, 1, 1)) + _USUAL_MARGIN * np.array((1, 1, -1, -1))
+    return np.repeat((_USUAL_MARGIN, 1 - _USUAL_MARGIN), 2)
 
 
 def _list_boxes(foreground: Array) -> Array:
