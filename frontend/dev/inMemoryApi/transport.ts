@@ -28,7 +28,7 @@ export interface InMemoryTransport {
 function createResponse(config: InternalAxiosRequestConfig, status: number, body: unknown): AxiosResponse {
   const response = { config, status, statusText: '' };
   if (body instanceof ArrayBuffer) return { ...response, headers: {}, data: body };
-  const text = JSON.stringify(body);
+  const text = body === undefined ? '' : JSON.stringify(body);
   const data = config.responseType === 'arraybuffer' ? new TextEncoder().encode(text).buffer : text;
   return { ...response, headers: { 'content-type': 'application/json' }, data };
 }
