@@ -26,12 +26,13 @@ function createProductCache(context: CatalogContext, { fileCache, http }: ThunkE
   const isPublic = userId === null;
   const runExclusive = createKeyedMutex();
 
-  const loadAsset: ProductCache['loadAsset'] = ({ fileName, url }) =>
-    runExclusive(fileName, async () => {
+  const loadAsset: ProductCache['loadAsset'] = (asset) =>
+    runExclusive(asset.fileName, async () => {
+      const { fileName, url } = asset;
       await files.restore();
       const storedBytes = await files.readBytes(fileName);
       if (storedBytes) return storedBytes;
-      const grant = selectAssetGrant(getState(), fileName);
+      const grant = selectAssetGrant(getState(), asset);
       const bytes = await http.request<ArrayBuffer>({
         url,
         isPublic,

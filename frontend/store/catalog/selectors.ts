@@ -7,6 +7,7 @@ import {
   type Asset,
   type ProductUse,
 } from '@/domain/catalog';
+import { isObjectId } from '@/domain/objects';
 import type { HttpRequest } from '@/services/http';
 import type { Product, ProductEntry } from '@/types/catalog';
 
@@ -41,11 +42,19 @@ export const selectPlacedAssets = createSelector(
     }),
 );
 
-/** What a request for the model `fileName` adds when only someone else's plan entitles the device to it. */
+/** The token of an open link whose plan places the product. */
+export function selectProductLinkToken(state: RootState, productId: string): string | undefined {
+  return Object.entries(state.sharing.links).find(([, link]) =>
+    Object.values(link?.linkedPlan?.replica.plan.items ?? {}).some((item) => item.productId === productId),
+  )?.[0];
+}
+
+/** What a request for the asset adds when only someone else's plan entitles the device to it. */
 export function selectAssetGrant(
   state: RootState,
-  fileName: string,
+  { fileName, modelKey }: Asset,
 ): Pick<HttpRequest, 'params' | 'linkToken'> {
+  if (isObjectId(modelKey)) return { linkToken: selectProductLinkToken(state, modelKey) };
   if (selectCapabilities(state)?.hasFullCatalog) return {};
   const needsAsset = (use: ProductUse): boolean => {
     const entry = selectProductEntry(state, use.productId);
@@ -78,7 +87,9 @@ export const selectArePlacedProductsCached = createSelector(
 export const selectCachedProducts = createSelector(
   [(state: RootState) => state.catalog.seenProducts, selectEntries],
   (seenProducts, entries): Product[] => [
-    ...Object.values(entries).flatMap((entry) => entry?.product ?? []),
+    ...Object.values(entries).flatMap((entry) =>
+      entry && !isObjectId(entry.product.id) ? entry.product : [],
+    ),
     ...seenProducts.filter(({ id }) => !(id in entries)),
   ],
 );

@@ -1,4 +1,4 @@
-"""Presents an object as a private product, which plans, 3D, AR and renderings use like any other."""
+"""Presents an object as a private product, which plans, 3D, AR and renderings use unchanged."""
 
 from datetime import UTC, datetime
 from uuid import UUID
