@@ -45,7 +45,7 @@ test('a photographed plan is claimed after a restart, lies over its photo and ca
   await phone.getButton('Create plan').tap();
   await expect(phone.page.getByRole('progressbar', { name: 'Progress' })).toBeVisible();
 
-  await phone.page.reload();
+  await phone.page.goto('/');
   await phone.getButton(/^Your plan is ready/).tap(JOB_TIMEOUT);
   await editor.waitUntilSynced();
   const plans = await account.listPlans();
@@ -68,7 +68,7 @@ test('a photographed plan is claimed after a restart, lies over its photo and ca
 
   await editor.waitUntilSynced();
   await phone.setServerReachable(false);
-  await phone.page.reload();
+  await phone.page.goto('/');
   await phone.openPlan('Plan from photo');
   await expect(tracingImage).toBeVisible();
   await phone.getButton('Hide the photo').tap();

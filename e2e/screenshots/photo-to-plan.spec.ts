@@ -31,6 +31,10 @@ test('the steps of Photo to Plan', async ({ phone }) => {
   await choosePhoto(phone, photo.jpeg);
   await cropPhoto(phone, photo.paperCorners);
   await captureAllSizes(phone, 'photo-plan-crop');
+  await phone.getButton('Turn the photo').tap();
+  await expect(phone.getButton('Next')).toBeEnabled();
+  await captureScreenshot(phone, 'photo-plan-turned');
+  for (let turnIndex = 0; turnIndex < 3; turnIndex++) await phone.getButton('Turn the photo').tap();
   await phone.getButton('Next').tap();
   await markWall(phone, photo.wallEnds);
   await phone.touch.pinch(
@@ -74,6 +78,11 @@ test('the steps of Photo to Plan', async ({ phone }) => {
   const editor = new Editor(phone);
   await expect(page.getByTestId('tracing-image')).toBeVisible(JOB_TIMEOUT);
   await captureAllSizes(phone, 'photo-plan-editor');
+  await editor.selectTool('wall');
+  await editor.startDrag([300, 300], [300, 570]);
+  await captureScreenshot(phone, 'photo-plan-editor-loupe');
+  await phone.touch.cancel();
+  await editor.selectTool('select');
   await editor.tapLabel('5.04 m');
   await captureAllSizes(phone, 'photo-plan-wall-length');
   await new EditorSheet(phone).tap('Rescale the plan from this wall');
@@ -107,7 +116,7 @@ test('a result that waits at the plan limit', async ({ phone }) => {
   await expect(phone.getButton(/^Your plan is ready/)).toBeVisible(JOB_TIMEOUT);
   await captureAllSizes(phone, 'photo-plan-waiting');
   await account.setTier('free');
-  await phone.page.reload();
+  await phone.page.goto('/');
   await phone.getButton(/^Your plan is ready/).tap();
   await expect(phone.getButton('Upgrade')).toBeVisible();
   await captureAllSizes(phone, 'photo-plan-limit');
