@@ -18,7 +18,7 @@ from roomwright.rendering.style import InteriorStyle, RenderStyle
 
 _FRONTEND_DIRECTORY = Path(__file__).parents[2] / "frontend"
 _SAMPLE_FLAT_PATH = Path(__file__).with_name("sample_flat.json")
-_CARD_SCENE = "twoBedroomFlat.living-room"
+CARD_SCENE_NAME = "twoBedroomFlat.living-room"
 _CARD_SETTINGS = RenderSettings(480, 360, 8)
 _CARD_CAMERA = {"x": 300, "y": 420, "z": 120, "yaw": 243, "pitch": -9, "vertical_fov_deg": 54}
 _CARD_SIZE = (384, 288)
@@ -85,7 +85,7 @@ def write_sheet(
 @app.command("cards")
 def write_style_cards() -> None:
     """Render one room in every style into the app's assets."""
-    scene = load_sample_scenes()[_CARD_SCENE]
+    scene = load_sample_scenes()[CARD_SCENE_NAME]
     scene.camera = scene.camera.model_copy(update=_CARD_CAMERA)
     for interior_style in (None, *InteriorStyle):
         style = RenderStyle(interior_style=interior_style)

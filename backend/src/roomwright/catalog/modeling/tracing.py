@@ -31,7 +31,7 @@ def create_shape(
     attributes: Mapping[str, FloatArray],
     uvs: FloatArray | None = None,
 ) -> Any:
-    """Create a shape whose varying values are vertex attributes, which keeps the kernel the same."""
+    """Create a shape whose values are vertex attributes, which keeps the kernel the same."""
     shape_properties = mi.Properties()
     for name, value in properties.items():
         shape_properties[name] = mi.load_dict(value) if isinstance(value, dict) else value

@@ -27,7 +27,7 @@ _PACKING_EFFICIENCY = 0.96
 _JOINT_STEP = 4
 _JOINT_STEP_COUNT = 15
 
-# The attribute `repeat` holds u and v in repeats and the first block. `size` holds the columns and rows.
+# in[0] holds u and v in repeats, and the first block. in[1] holds the columns and the rows.
 _INDEX_EXPRESSION = f"""
     tmp[0] = round(in[1]);
     tmp[1] = min(floor((in[0] - floor(in[0])) * tmp[0]), tmp[0] - 1);

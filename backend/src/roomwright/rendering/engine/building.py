@@ -39,8 +39,8 @@ _FLOOR_MATERIALS: dict[FlooringMaterial, MaterialName] = {
     FlooringMaterial.CONCRETE: "concrete",
     FlooringMaterial.MARBLE: "marble_slabs",
 }
-# The share of a ceiling's glow that the camera sees. The rest would flatten its shading.
-_VISIBLE_GLOW_RATIO = 1.0
+# A ceiling glows by this much of the ambient light, as under a photographer's bounced flash.
+_CEILING_GLOW_RATIO = 1.9
 _MAX_METAL_LUMINANCE = 0.2
 _METAL_COLOR = "#3A3B3D"
 _SECTION_COLOR = "#E9E7E2"
@@ -48,7 +48,7 @@ _SECTION_COLOR = "#E9E7E2"
 _GROUND_HEIGHT = -0.121
 _STUDIO_GROUND_RADIUS = 4_000
 _LAWN_RADIUS = 13.5
-_STUDIO_GROUND_COLOR = "#DAD8D3"
+_STUDIO_GROUND_COLOR = "#B9BDC2"
 _LAWN_COLOR = "#8C9A62"
 
 
@@ -99,9 +99,9 @@ def _create_surfaces(
             yield _create_surface(triangles, "paint", source.color)
         case MeshMaterial.CEILING:
             ceiling = _apply_finish(triangles, source.color, palette.ceiling)
-            glow = (ceiling.mesh.normals[:, 1:2] < 0) * np.array(lighting.ceiling_radiance)
-            emission = _VISIBLE_GLOW_RATIO * glow * ceiling.color
-            yield replace(ceiling, emission=emission, indirect_emission=glow)
+            is_underside = ceiling.mesh.normals[:, 1:2] < 0
+            glow = _CEILING_GLOW_RATIO * is_underside * np.array(lighting.ambient_light)
+            yield replace(ceiling, emission=glow * ceiling.color, indirect_emission=glow)
         case _:
             yield from _create_floors(source, triangles, space, palette)
 

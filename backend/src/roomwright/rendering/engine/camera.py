@@ -3,7 +3,9 @@
 import math
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
+from numpy.typing import NDArray
 
 from roomwright.catalog.modeling import FloatArray
 from roomwright.catalog.modeling.mesh import normalize_vectors
@@ -12,6 +14,7 @@ from roomwright.rendering.scene_input import SceneInput
 
 # A steeper pitch tilts the camera by the remainder, since a larger shift stretches the picture.
 _MAX_SHIFT_DEG = 25
+_MIN_SUBJECT_DEPTH = 0.1
 
 
 @dataclass(frozen=True, eq=False)
@@ -53,3 +56,15 @@ def create_camera(scene: SceneInput, aspect_ratio: float) -> Camera:
         half_height=half_height,
         shift=math.tan(math.radians(shift_deg)),
     )
+
+
+def find_subject(scene: SceneInput, camera: Camera, width: int, height: int) -> NDArray[np.bool_]:
+    """Return the pixels to expose for: the rooms of a cutaway, or else the whole frame."""
+    mask = np.zeros((height, width), np.uint8)
+    for room in scene.rooms if scene.is_cutaway else ():
+        corners = np.insert(np.array(room.polygon), 1, 0, axis=1) * METERS_PER_CM
+        x, y, depth = camera.project_points(corners).T
+        if depth.min() > _MIN_SUBJECT_DEPTH:
+            pixels = np.stack([(1 + x) * width, (1 - y) * height], axis=1) / 2
+            cv2.fillPoly(mask, [pixels.clip(-1e5, 1e5).astype(np.int32)], [1])
+    return mask > 0 if mask.any() else np.ones_like(mask, dtype=bool)

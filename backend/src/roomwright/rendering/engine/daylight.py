@@ -14,14 +14,14 @@ from roomwright.rendering.scene_input import RenderWindow, SceneInput
 _MAP_HEIGHT = 256
 # Wider than the real sun, which softens the edges of shadows.
 _SUN_RADIUS_DEG = 0.8
-# The window area over the floor area. Beyond these, a room gets darker or brighter.
-_GLAZING_RATIO_RANGE = (0.07, 0.4)
+# Beyond these glazing ratios, a room gets darker or brighter.
+_GLAZING_RATIO_RANGE = (0.07, 0.3)
 # With no roof in the way, this share of the sun matches a sky of the daylight's own radiance.
-_OPEN_AIR_SUN_RATIO = 0.25
+_OPEN_AIR_SUN_RATIO = 0.2
 # The ground is neutral, because a green lawn would tint the ceiling.
 _GROUND_RATIO = 0.42
 _OPEN_AIR_SUN_YAW_DEG = 55
-_CURTAIN_TRANSMITTANCE = 0.16
+_CURTAIN_TRANSMITTANCE = 0.09
 
 
 def rank_windows(scene: SceneInput, space: Space) -> list[RenderWindow]:
@@ -55,11 +55,6 @@ def backlight_cloth(surface: Surface, lighting: Lighting) -> Surface:
     return replace(surface, emission=_CURTAIN_TRANSMITTANCE * daylight * surface.color**1.5)
 
 
-def _get_glazing_ratio(space: Space) -> float:
-    window_area = sum(window.width_cm * window.height_cm for window in space.windows)
-    return float(np.clip(window_area / space.floor.area, *_GLAZING_RATIO_RANGE))
-
-
 def create_environment(scene: SceneInput, space: Space, lighting: Lighting) -> FloatArray:
     """Return a latitude-longitude map in Mitsuba's layout, with the sky scaled to the windows."""
     polar, azimuth = np.meshgrid(
@@ -71,7 +66,7 @@ def create_environment(scene: SceneInput, space: Space, lighting: Lighting) -> F
     directions = np.stack([sine * np.sin(azimuth), height, -sine * np.cos(azimuth)], axis=-1)
     sky, sun = np.array(lighting.daylight), np.array(lighting.sun_irradiance)
     if space.is_camera_inside:
-        sky /= _get_glazing_ratio(space)
+        sky /= np.clip(space.glazing_ratio, *_GLAZING_RATIO_RANGE)
     else:
         sun *= _OPEN_AIR_SUN_RATIO
     ground = np.full(3, _GROUND_RATIO * get_luminance(sky))

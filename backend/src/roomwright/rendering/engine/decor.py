@@ -44,7 +44,8 @@ _STANDING_DESIGNS: dict[Decor, tuple[_Design, ...]] = {
 _GRID_STEP_CM = 12
 _MAX_GRID_SIDE = 120
 _MAX_REACH_CM = 900
-_MIN_CAMERA_DISTANCE_CM = 130
+# Any nearer to the camera than this many times its height, a piece would fill the frame.
+_MIN_DISTANCE_RATIO = 1.7
 _DECOR_SPACING_CM = 90
 _WALL_ZONE_CM = 85
 _DOOR_CLEARANCE_CM = 30
@@ -140,7 +141,7 @@ def _find_position(
         np.insert(points, 1, 60, axis=1) * METERS_PER_CM
     ).T
     is_visible = (np.abs(frame_x) < 0.88) & (np.abs(frame_y) < 0.9)
-    is_visible &= depth > _MIN_CAMERA_DISTANCE_CM * METERS_PER_CM
+    is_visible &= depth > _MIN_DISTANCE_RATIO * height_cm * METERS_PER_CM
     if space.is_camera_inside:
         eye = np.broadcast_to(camera.origin[[0, 2]] / METERS_PER_CM, points.shape)
         sight_lines = shapely.linestrings(np.stack([eye, points], axis=1))

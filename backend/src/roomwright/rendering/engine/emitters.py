@@ -82,7 +82,7 @@ def describe_lights(
             for light in ranked[:count]
         ]
 
-    spot = {"type": "spot", "cutoff_angle": 62, "beam_width": 25}
+    spot = {"type": "spot", "cutoff_angle": 72, "beam_width": 32}
     return [
         *describe_group(lamps, _LAMP_COUNT, {"type": "point"}),
         *describe_group(downlights, DOWNLIGHT_COUNT, spot),

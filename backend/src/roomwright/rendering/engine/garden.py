@@ -14,7 +14,7 @@ from roomwright.rendering.engine.patterns.pattern import Canvas, smooth_step
 RADIUS = 14.0
 WIDTH = np.pi * RADIUS
 BOTTOM, TOP = -6.0, 9.0
-_PIXEL_SIZE = 0.022
+_PIXEL_SIZE = 0.018
 # Where the lawn meets the hedge, below the eye.
 _LAWN_EDGE = -1.5
 _HAZE = decode_color("#CFDDE6")
@@ -80,7 +80,7 @@ class _Painter:
         clumps *= random.uniform(0.45, 1, (clump_count, 1, 1)) / np.linalg.norm(
             clumps, axis=2, keepdims=True
         )
-        leaves = random.normal(size=(clump_count, 130, 3))
+        leaves = random.normal(size=(clump_count, 170, 3))
         points = (clumps * (*radii, radii[0]) + leaves * (0.16, 0.1, 0.16)).reshape(-1, 3)
         light = ((0.75 * clumps + 0.3 * leaves) @ (-0.45, 0.8, 0.4)).ravel()
         light += random.normal(0, 0.28, len(light))
@@ -96,7 +96,7 @@ class _Painter:
         self.pixels[rows.clip(0, row_count - 1), columns % column_count] = values[:, None]
 
     def paint_tree(self, x: float, height: float, haze: float) -> None:
-        bark = np.array([*(0.5 * decode_color("#75644F") + 0.5 * haze * _HAZE), 1, 0])
+        bark = np.array([*(0.5 * decode_color("#645C50") + 0.5 * haze * _HAZE), 1, 0])
         self.fill_box(x - height * 0.018, _LAWN_EDGE, height * 0.036, height * 0.6, bark)
         self.paint_foliage(x, _LAWN_EDGE + height * 0.64, (height * 0.3, height * 0.36), haze)
 
@@ -104,10 +104,11 @@ class _Painter:
         canvas = self.canvas
         is_lawn = canvas.v + BOTTOM < _LAWN_EDGE + 0.03 * canvas.create_noise(0.2)
         dapple = canvas.create_noise(2.2, 0.22) + 0.4 * canvas.create_noise(0.35, 0.06)
+        blades = canvas.create_noise(0.04, 0.03) + 0.6 * canvas.create_noise(0.5, 0.07)
         sunlight = smooth_step(dapple + 1.6 * (_LAWN_EDGE - canvas.v - BOTTOM), 0.2, 0.9)
-        tone = (0.42 + 0.58 * sunlight) * (1 + 0.09 * canvas.create_noise(0.05, 0.03))
+        tone = (0.42 + 0.58 * sunlight) * (1 + 0.13 * blades)
         self.pixels[is_lawn] = (0, 0, 0, 1, 0)
-        self.pixels[is_lawn, :3] = tone[is_lawn, None] * decode_color("#9AA870")
+        self.pixels[is_lawn, :3] = tone[is_lawn, None] * decode_color("#939F6E")
 
 
 @cache
@@ -117,9 +118,12 @@ def paint_garden() -> Garden:
     painter.fill_box(0, _LAWN_EDGE - 0.2, WIDTH, 1.9, np.array([*(0.3 * _HAZE), 1, 0]))
     for x in np.arange(0, WIDTH, 1.3):
         painter.paint_foliage(x, random.uniform(0.1, 0.9), (1.1, random.uniform(0.7, 1.2)), 0.2)
-    for x, width, color in ((3, 3.8, "#DCD2C0"), (18.5, 3.2, "#B39580"), (32, 3.8, "#D2CCC4")):
+    for x, width, color in ((3, 3.8, "#DCD2C0"), (18.5, 3.2, "#B5A292"), (32, 3.8, "#D2CCC4")):
         painter.paint_house(x, width, color)
     painter.add_weathering()
+    for x in np.arange(0.5, WIDTH, 2.1):
+        height = random.uniform(0.7, 1.25)
+        painter.paint_foliage(x, _LAWN_EDGE + 0.9 * height, (0.85, height), 0.1)
     for x, height in _TREES:
         painter.paint_tree(x, height, 0.06)
     painter.fill_box(0, _LAWN_EDGE - 0.2, WIDTH, 0.75, np.array((0.02, 0.04, 0.015, 1, 0)))
@@ -128,5 +132,5 @@ def paint_garden() -> Garden:
         painter.paint_foliage(x, _LAWN_EDGE + radius, (0.65, radius), 0.03)
     painter.paint_lawn()
     # The lens is focused on the room.
-    pixels = np.asarray(cv2.GaussianBlur(painter.pixels, (0, 0), 0.8))
+    pixels = np.asarray(cv2.GaussianBlur(painter.pixels, (0, 0), 1))
     return Garden(pixels[..., :3], pixels[..., 3:4], pixels[..., 4:])

@@ -4,12 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 import numpy as np
-import shapely
 
 from roomwright.catalog.modeling import FloatArray, Mesh, merge_meshes
 from roomwright.rendering.engine.furniture import get_center
 from roomwright.rendering.engine.lighting import LAMP_COLOR, Lighting
-from roomwright.rendering.engine.space import Space
 from roomwright.rendering.engine.surface import (
     METERS_PER_CM,
     Surface,
@@ -28,16 +26,15 @@ _INTENSITIES_BY_CATEGORY = {
     "wall-lights": 0.35,
     "vanity-lights": 0.4,
 }
-_CEILING_CATEGORIES = ("pendant-lights", "chandeliers", "flush-mount-lights")
 _MAX_BULB_COUNT = 3
 # A thinner glowing piece is the diffuser on top of a shade.
 _MIN_BULB_HEIGHT = 0.015
 _BULB_RADIANCE = 7
-_SHADE_RADIANCE = 3.6
+_SHADE_RADIANCE = 3.3
 _SHADE_REFLECTANCE = 0.6
 _MAX_COARSE_FACE_COUNT = 2_000
-# The light that a shade passes to the room, over the radiance that the camera sees on it.
-_SHADE_TRANSMISSION_GAIN = 1.0
+# The light that a shade passes to the room at night, over the radiance that the camera sees.
+_SHADE_TRANSMISSION_GAIN = 0.9
 # A bulb's holder lies within this distance of its axis, and would block half of a point light.
 _HOLDER_RADIUS = 0.035
 # A point light any nearer to a ceiling burns a spot into it.
@@ -52,13 +49,6 @@ class Light:
 
 def is_lamp(item: RenderItem) -> bool:
     return item.category in _INTENSITIES_BY_CATEGORY
-
-
-def has_ceiling_lamp(items: Sequence[RenderItem], space: Space) -> bool:
-    return any(
-        item.category in _CEILING_CATEGORIES and shapely.contains_xy(space.floor, item.x, item.y)
-        for item in items
-    )
 
 
 def _find_bulbs(item: RenderItem, surfaces: Sequence[Surface]) -> FloatArray:
@@ -85,8 +75,8 @@ def _light_shade(surface: Surface, bulbs: FloatArray, level: float) -> Surface:
     )
     distances = np.linalg.norm(shade.mesh.vertices[:, None] - bulbs, axis=2).min(axis=1)[:, None]
     falloff = (np.percentile(distances, 25) / np.maximum(distances, 0.01)).clip(0, 1.05) ** 5
-    emission = _SHADE_RADIANCE * level**0.3 * falloff * LAMP_COLOR ** (1.6 - 0.7 * falloff)
-    indirect_emission = _SHADE_TRANSMISSION_GAIN * level**0.7 * emission
+    emission = _SHADE_RADIANCE * falloff * LAMP_COLOR ** (1.4 - 0.75 * falloff)
+    indirect_emission = _SHADE_TRANSMISSION_GAIN * level * emission
     return replace(
         shade,
         color=_SHADE_REFLECTANCE * shade.color,

@@ -21,8 +21,8 @@ class Lighting:
     sun_irradiance: Rgb
     # The light that enters by the windows, for each square metre of floor.
     daylight: Rgb
-    # A ceiling glows faintly, as under a photographer's bounced flash, so that no room is dark.
-    ceiling_radiance: Rgb
+    # The radiance of a white surface that no light reaches directly.
+    ambient_light: Rgb
     lamp_level: float
     # What a white surface looks like after exposure and white balance.
     white: Rgb
@@ -40,7 +40,7 @@ LIGHTINGS = {
         sun_slant_deg=-38,
         sun_irradiance=(9, 7.9, 6.2),
         daylight=(0.68, 0.75, 0.86),
-        ceiling_radiance=(0.12, 0.125, 0.13),
+        ambient_light=(0.06, 0.06, 0.059),
         lamp_level=0.13,
         white=(0.74, 0.74, 0.73),
         zenith_color="#9CC2EE",
@@ -53,7 +53,7 @@ LIGHTINGS = {
         sun_slant_deg=14,
         sun_irradiance=(12, 11.4, 10.2),
         daylight=(0.8, 0.86, 0.96),
-        ceiling_radiance=(0.12, 0.125, 0.13),
+        ambient_light=(0.06, 0.06, 0.059),
         lamp_level=0.1,
         white=(0.78, 0.77, 0.75),
         zenith_color="#7FB2F2",
@@ -66,7 +66,7 @@ LIGHTINGS = {
         sun_slant_deg=30,
         sun_irradiance=(11, 9.7, 7.6),
         daylight=(0.74, 0.8, 0.9),
-        ceiling_radiance=(0.12, 0.122, 0.125),
+        ambient_light=(0.06, 0.058, 0.054),
         lamp_level=0.15,
         white=(0.76, 0.73, 0.68),
         zenith_color="#86B6F0",
@@ -79,9 +79,9 @@ LIGHTINGS = {
         sun_slant_deg=40,
         sun_irradiance=(4.2, 2.1, 0.75),
         daylight=(0.085, 0.08, 0.1),
-        ceiling_radiance=(0.075, 0.063, 0.05),
+        ambient_light=(0.04, 0.032, 0.024),
         lamp_level=0.75,
-        white=(0.66, 0.56, 0.45),
+        white=(0.76, 0.65, 0.52),
         zenith_color="#7C8FC4",
         horizon_color="#FFC58A",
         cloud_color="#FFB99A",
@@ -92,10 +92,10 @@ LIGHTINGS = {
         sun_elevation_deg=40,
         sun_slant_deg=20,
         sun_irradiance=(0.02, 0.03, 0.06),
-        daylight=(0.006, 0.011, 0.028),
-        ceiling_radiance=(0.085, 0.071, 0.054),
+        daylight=(0.008, 0.013, 0.03),
+        ambient_light=(0.042, 0.034, 0.025),
         lamp_level=1,
-        white=(0.62, 0.53, 0.42),
+        white=(0.68, 0.58, 0.46),
         zenith_color="#16244A",
         horizon_color="#3A4F82",
         cloud_color="#3B4668",

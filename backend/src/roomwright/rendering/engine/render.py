@@ -12,16 +12,17 @@ from PIL import Image
 from roomwright.catalog.modeling import FloatArray
 from roomwright.catalog.modeling.tracing import describe_integrator, mi
 from roomwright.rendering.engine.backdrop import paint_backdrop
-from roomwright.rendering.engine.camera import Camera, create_camera
+from roomwright.rendering.engine.camera import Camera, create_camera, find_subject
 from roomwright.rendering.engine.furniture import GlbLoader
 from roomwright.rendering.engine.lighting import LIGHTINGS
 from roomwright.rendering.engine.scene import load_scene, load_sensor
 from roomwright.rendering.engine.tone import develop_image, expose_radiance
-from roomwright.rendering.scene_input import RenderCamera, SceneInput
+from roomwright.rendering.scene_input import SceneInput
 from roomwright.rendering.style import RenderStyle
 
 _SAMPLES_PER_PASS = 4
-_PATH_OPTIONS = {"max_depth": 4, "clamp_indirect": 8}
+# Direct light and one bounce. Each further bounce would add a third to the time.
+_PATH_OPTIONS = {"max_depth": 3, "clamp_indirect": 8}
 _PREVIEW_WIDTH = 426
 # The progress after the preview, and after the last pass.
 _PREVIEW_PROGRESS = 0.15
@@ -38,7 +39,7 @@ class RenderSettings:
 
 
 def _trace_pass(scene: Any, sensor: Any, index: int) -> FloatArray:
-    """Return RGBA. The first pass adds albedo and normals, which would slow the others by a quarter."""
+    """Return RGBA, and from the first pass alone the albedo and normals for the denoiser."""
     plugin = (
         describe_integrator(**_PATH_OPTIONS) if index == 0 else {"type": "path", **_PATH_OPTIONS}
     )
@@ -47,13 +48,14 @@ def _trace_pass(scene: Any, sensor: Any, index: int) -> FloatArray:
 
 
 def _finish_image(
-    channels: FloatArray, camera: Camera, style: RenderStyle, quality: str
+    channels: FloatArray, scene: SceneInput, camera: Camera, style: RenderStyle, quality: str
 ) -> Image.Image:
     radiance, alpha, albedo, normal = np.split(channels, [3, 4, 7], axis=-1)
     albedo = albedo.clip(0, 1)
     radiance = pyoidn.denoise(radiance, albedo, normal, hdr=True, quality=quality)
-    exposed = expose_radiance(radiance, albedo, style) * (alpha > 0)
     height, width = alpha.shape[:2]
+    subject = find_subject(scene, camera, width, height)
+    exposed = expose_radiance(radiance, albedo, subject, style) * (alpha > 0)
     is_open = alpha[..., 0] < 1
     directions = camera.get_directions(width, height)[is_open]
     backdrop = paint_backdrop(directions, LIGHTINGS[style.time_of_day])
@@ -65,7 +67,7 @@ def render_image(
     scene: SceneInput,
     style: RenderStyle,
     load_glb: GlbLoader,
-    settings: RenderSettings = RenderSettings(),
+    settings: RenderSettings,
     on_preview: Callable[[Image.Image], None] | None = None,
     on_progress: Callable[[float], None] = lambda _: None,
 ) -> Image.Image:
@@ -77,7 +79,8 @@ def render_image(
         width = min(_PREVIEW_WIDTH, settings.width)
         height = round(width * settings.height / settings.width)
         sensor = load_sensor(camera, width, height, _SAMPLES_PER_PASS)
-        on_preview(_finish_image(_trace_pass(traced_scene, sensor, 0), camera, style, "fast"))
+        preview = _trace_pass(traced_scene, sensor, 0)
+        on_preview(_finish_image(preview, scene, camera, style, "fast"))
     on_progress(_PREVIEW_PROGRESS)
 
     sensor = load_sensor(camera, settings.width, settings.height, _SAMPLES_PER_PASS)
@@ -93,14 +96,6 @@ def render_image(
         end_time = time.monotonic()
         if end_time + (end_time - start_time) > deadline:
             break
-    image = _finish_image(channels, camera, style, "balanced")
+    image = _finish_image(channels, scene, camera, style, "balanced")
     on_progress(1)
     return image
-
-
-def warm_up(settings: RenderSettings = RenderSettings()) -> None:
-    """Render an empty scene, which compiles the kernels for pictures of the size in `settings`."""
-    camera = RenderCamera(x=0, y=0, z=100, yaw=0, pitch=45, vertical_fov_deg=10)
-    scene = SceneInput(camera=camera, is_cutaway=False, meshes=[], windows=[], rooms=[], items=[])
-    two_passes = RenderSettings(settings.width, settings.height, 2 * _SAMPLES_PER_PASS)
-    render_image(scene, RenderStyle(), lambda _: None, two_passes, on_preview=lambda _: None)

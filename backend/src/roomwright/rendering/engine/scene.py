@@ -3,12 +3,18 @@
 import math
 from typing import Any
 
+import numpy as np
+
 from roomwright.catalog.modeling.tracing import describe_sensor, mi
 from roomwright.rendering.engine.building import create_building
 from roomwright.rendering.engine.camera import Camera
 from roomwright.rendering.engine.daylight import backlight_cloth
 from roomwright.rendering.engine.decor import create_decor
-from roomwright.rendering.engine.downlights import create_downlights
+from roomwright.rendering.engine.downlights import (
+    create_downlights,
+    create_room_lights,
+    needs_downlights,
+)
 from roomwright.rendering.engine.emitters import describe_daylight, describe_lights
 from roomwright.rendering.engine.furniture import (
     GlbLoader,
@@ -16,7 +22,7 @@ from roomwright.rendering.engine.furniture import (
     get_kind,
     load_models,
 )
-from roomwright.rendering.engine.lamps import Light, has_ceiling_lamp, is_lamp, switch_on_lamp
+from roomwright.rendering.engine.lamps import Light, is_lamp, switch_on_lamp
 from roomwright.rendering.engine.lighting import LIGHTINGS
 from roomwright.rendering.engine.shapes import create_shapes
 from roomwright.rendering.engine.space import find_space
@@ -44,10 +50,11 @@ def load_scene(scene: SceneInput, style: RenderStyle, camera: Camera, load_glb: 
         surfaces += item_surfaces
 
     downlights: list[Light] = []
-    is_dark = lighting.is_after_dark or not space.windows
-    if space.is_camera_inside and is_dark and not has_ceiling_lamp(items, space):
+    if needs_downlights(items, space, lighting):
         fittings, downlights = create_downlights(space, camera)
         surfaces += fittings
+    if lighting.is_after_dark and not space.is_camera_inside:
+        lights += create_room_lights(scene, camera)
 
     emitters = [
         *describe_daylight(scene, space, lighting),
@@ -60,7 +67,7 @@ def load_scene(scene: SceneInput, style: RenderStyle, camera: Camera, load_glb: 
             "emitter_tree": False,
             "compact_accel": False,
             **{f"emitter_{index}": emitter for index, emitter in enumerate(emitters)},
-            **create_shapes(surfaces),
+            **create_shapes(surfaces, np.array(lighting.ambient_light)),
         },
         optimize=False,
         parallel=False,

@@ -1,7 +1,7 @@
 """Turns surfaces into Mitsuba shapes.
 
 Each surface is there twice. The camera sees it with its texture, relief and gloss, and all later
-bounces meet a plain diffuse copy, which is much cheaper to shade. Every scene holds the same six
+bounces meet a plain diffuse copy, which is much cheaper to shade. Every scene holds the same five
 shapes, so that LLVM compiles one kernel for all of them.
 """
 
@@ -40,8 +40,9 @@ _PLACEHOLDER = Surface(
 )
 _GLOW: Plugin = {"type": "area", "radiance": describe_attribute("emission"), "sampling_weight": 0}
 _GLASS: Plugin = {"type": "thindielectric", "int_ior": 1.3}
-# A perfect mirror would show windows as black, since only secondary rays see the sky.
-_MIRROR: Plugin = {"type": "roughconductor", "alpha": 0.002, "specular_reflectance": 0.9}
+# A perfect mirror would show windows as black, since only secondary rays see the sky. Its
+# reflectance makes up for the bounce that the reflection uses.
+_MIRROR: Plugin = {"type": "roughconductor", "alpha": 0.002, "specular_reflectance": 1.15}
 
 
 def _describe_two_sided(bsdf: Plugin) -> Plugin:
@@ -127,22 +128,20 @@ def _create_primary_shapes(surfaces: Sequence[Surface]) -> dict[str, Any]:
     return shapes
 
 
-def _create_secondary_shapes(surfaces: Sequence[Surface]) -> dict[str, Any]:
-    casters = [s for s in surfaces if s.visibility == "all" and s.material != "glass"]
+def _create_secondary_shape(surfaces: Sequence[Surface], ambient_light: FloatArray) -> Any:
     diffuse = {"type": "diffuse", "reflectance": describe_attribute("color")}
-    properties = {"visibility": "secondary", "bsdf": _describe_two_sided(diffuse)}
-    return {
-        "unlit": _merge_surfaces(
-            [s for s in casters if not s.indirect_emission.any()], properties, {"color": _get_color}
-        ),
-        "glowing": _merge_surfaces(
-            [s for s in casters if s.indirect_emission.any()],
-            properties | {"emitter": _GLOW},
-            {"color": _get_color, "emission": lambda surface: surface.indirect_emission},
-        ),
-    }
+    return _merge_surfaces(
+        [s for s in surfaces if s.visibility == "all" and s.material != "glass"],
+        {"visibility": "secondary", "bsdf": _describe_two_sided(diffuse), "emitter": _GLOW},
+        {
+            "color": _get_color,
+            "emission": lambda surface: surface.indirect_emission + ambient_light * surface.color,
+        },
+    )
 
 
-def create_shapes(all_surfaces: Sequence[Surface]) -> dict[str, Any]:
+def create_shapes(all_surfaces: Sequence[Surface], ambient_light: FloatArray) -> dict[str, Any]:
+    """`ambient_light` stands for the bounces that are not traced. Only secondary rays meet it."""
     surfaces = [surface for surface in all_surfaces if len(surface.mesh.faces) > 0]
-    return _create_primary_shapes(surfaces) | _create_secondary_shapes(surfaces)
+    secondary_shape = _create_secondary_shape(surfaces, ambient_light)
+    return _create_primary_shapes(surfaces) | {"secondary": secondary_shape}

@@ -25,6 +25,12 @@ class Space:
     height_cm: float
     windows: tuple[RenderWindow, ...]
 
+    @property
+    def glazing_ratio(self) -> float:
+        """The area of the windows over that of the floor."""
+        window_area = sum(window.width_cm * window.height_cm for window in self.windows)
+        return window_area / max(self.floor.area, 1)
+
 
 def get_inward_direction(window: RenderWindow) -> tuple[float, float]:
     angle = math.radians(window.inward_angle_deg)

@@ -2,6 +2,7 @@
 
 import cv2
 import numpy as np
+from numpy.typing import NDArray
 from PIL import Image
 
 from roomwright.catalog.modeling import FloatArray
@@ -13,16 +14,21 @@ _STOPS_PER_BRIGHTNESS_STEP = 0.4
 _TINT_PER_WARMTH_STEP = np.array((1.085, 1, 0.85))
 # Dark surfaces tell little about the light, since their gloss outweighs their colour.
 _MIN_METERED_ALBEDO = 0.03
+_MIN_ALBEDO = 0.012
+# Keeps a dark garden from being exposed as if by day.
+_MIN_LEVEL = 0.13
+# The most that white balance takes out of each channel. Moonlight stays blue.
+_CAST_RANGE = ((0.85, 0.85, 0.35), (1.6, 1.1, 1.2))
 _METERED_PERCENTILE = 55
 _METERING_WIDTH = 160
 # How far the exposure lifts a dark room. At 1 its average would match that of a white one.
-_DARK_ROOM_LIFT = 0.22
+_DARK_ROOM_LIFT = 0.28
 _TYPICAL_ALBEDO = 0.55
 # The share of the large differences in illumination that is evened out.
 _LOCAL_COMPRESSION = 0.15
 # Illumination more than this many stops over the metered level, such as sunlight, is held back.
-_HIGHLIGHT_STOPS = 1.1
-_HIGHLIGHT_COMPRESSION = 0.5
+_HIGHLIGHT_STOPS = 1.2
+_HIGHLIGHT_COMPRESSION = 0.42
 _SHOULDER_START = 0.55
 _CONTRAST = 1.14
 _MIDDLE_GRAY = 0.25
@@ -43,24 +49,27 @@ def _blur(image: FloatArray, radius_ratio: float) -> FloatArray:
     return _resize(blurred, width, height, cv2.INTER_LINEAR)
 
 
-def expose_radiance(radiance: FloatArray, albedo: FloatArray, style: RenderStyle) -> FloatArray:
-    """Meter the light that falls on the surfaces, so that a green wall is not balanced to grey."""
-    is_metered = albedo.min(axis=-1) > _MIN_METERED_ALBEDO
+def expose_radiance(
+    radiance: FloatArray, albedo: FloatArray, subject: NDArray[np.bool_], style: RenderStyle
+) -> FloatArray:
+    """Meter the light that falls on the subject, so that a green wall is not balanced to grey."""
+    is_lit = albedo.max(axis=-1) > _MIN_METERED_ALBEDO
+    is_metered = is_lit & subject
     if not is_metered.any():
         return radiance
-    illumination = radiance / np.maximum(albedo, _MIN_METERED_ALBEDO) + 1e-6
+    illumination = radiance / np.maximum(albedo, _MIN_ALBEDO) + 1e-6
     step = max(1, int(is_metered.sum()) // _METERING_WIDTH**2)
     samples, sample_albedo = illumination[is_metered][::step], albedo[is_metered][::step]
     levels = get_luminance(samples)
-    level = np.percentile(levels, _METERED_PERCENTILE)
-    cast = np.median(samples / levels[:, None], axis=0)
+    level = max(float(np.percentile(levels, _METERED_PERCENTILE)), _MIN_LEVEL)
+    cast = np.median(samples / levels[:, None], axis=0).clip(*_CAST_RANGE)
 
     warmth_tint = _TINT_PER_WARMTH_STEP**style.warmth
     white = LIGHTINGS[style.time_of_day].white * warmth_tint / get_luminance(warmth_tint)
     white *= 2 ** (_STOPS_PER_BRIGHTNESS_STEP * style.brightness)
     white *= (_TYPICAL_ALBEDO / get_luminance(sample_albedo).mean()) ** _DARK_ROOM_LIFT
 
-    stops = np.log2(get_luminance(illumination) / level).clip(-3, 5) * is_metered
+    stops = np.log2(get_luminance(illumination) / level).clip(-3, 5) * is_lit
     excess_stops = np.maximum(cv2.medianBlur(stops.astype(np.float32), 3) - _HIGHLIGHT_STOPS, 0)
     local_gain = 2 ** -(
         _LOCAL_COMPRESSION * _blur(stops - excess_stops, 0.05)

@@ -46,10 +46,10 @@ def create_leather() -> Pattern:
 
 def create_pile() -> Pattern:
     canvas = Canvas(1.2, 1.2, 0.002, seed=16)
-    tufts = canvas.create_noise(0.006)
+    tufts = canvas.create_noise(0.004)
     rows = canvas.create_noise(0.12, 0.008)
-    tone = 1 + 0.13 * tufts + 0.045 * rows + 0.03 * canvas.create_fractal_noise(0.2, 4, 0.8)
-    return Pattern(canvas.size, tone, 0.0007 * tufts + 0.0004 * rows)
+    tone = 1 + 0.1 * tufts + 0.035 * rows + 0.03 * canvas.create_fractal_noise(0.2, 4, 0.8)
+    return Pattern(canvas.size, tone, 0.0003 * tufts + 0.0002 * rows)
 
 
 def create_cane() -> Pattern:

@@ -16,7 +16,7 @@ from roomwright.rendering.engine.patterns.pattern import (
 _PLANK_SIZE = (1.5, 0.18)
 _PARQUET_SIZE = (0.7, 0.14)
 _PANEL_WIDTH = 0.12
-_GROWTH_RING_SPACING = 0.011
+_GROWTH_RING_SPACING = 0.014
 
 
 @cache
@@ -27,9 +27,9 @@ def _create_grain() -> tuple[Canvas, FloatArray]:
     ring_count = round(canvas.size[1] / _GROWTH_RING_SPACING)
     phase = (canvas.v + bend) / canvas.size[1] * ring_count % 1
     late_wood = smooth_step(phase, 0.45, 0.9) * smooth_step(phase, 1, 0.9)
-    ring_strength = (0.15 + 0.06 * canvas.create_noise(0.5, 0.05)).clip(0.02, None)
+    ring_strength = (0.24 + 0.1 * canvas.create_noise(0.5, 0.05)).clip(0.02, None)
     pores = canvas.create_noise(0.03, 0.0015)
-    streaks = 0.05 * canvas.create_noise(0.5, 0.007) + 0.05 * canvas.create_noise(0.7, 0.045)
+    streaks = 0.06 * canvas.create_noise(0.5, 0.007) + 0.07 * canvas.create_noise(0.7, 0.045)
     tone = (1 - ring_strength * late_wood) * (1 + streaks + 0.05 * pores)
     return canvas, tone / tone.mean()
 
@@ -54,11 +54,11 @@ def _lay_boards(
     edge_distance = np.minimum(
         get_edge_distance(along, board_size[0]), get_edge_distance(across, board_size[1])
     )
-    face = smooth_step(edge_distance, 0, 0.0028)
+    face = smooth_step(edge_distance, 0.0004, 0.003)
     tilt = 0.004 * (slope - 0.5) * (across % board_size[1])
     return Pattern(
         canvas.size,
-        tone * (0.86 + 0.28 * shade) * (0.45 + 0.55 * face),
+        tone * (0.8 + 0.4 * shade) * (0.3 + 0.7 * face),
         0.0005 * face + 0.00008 * tone + tilt,
     )
 
