@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from io import BytesIO
 from typing import Any
 
-import mitsuba
 import numpy as np
 import pyoidn  # type: ignore[import-untyped]
 from PIL import Image
@@ -19,10 +18,13 @@ from roomwright.catalog.modeling.studio import (
     create_environment,
     draw_floor_shadow,
 )
-
-# Mitsuba's classes exist only once a variant is set, so its stubs cannot describe them.
-mi: Any = mitsuba
-mi.set_variant("llvm_ad_rgb", "scalar_rgb")
+from roomwright.catalog.modeling.tracing import (
+    create_shape,
+    describe_attribute,
+    describe_integrator,
+    describe_sensor,
+    mi,
+)
 
 _SAMPLE_COUNT = 4
 _GLASS_OPACITY = 0.55
@@ -37,14 +39,9 @@ def _get_surface_values(part: Part, primary_color: str) -> list[float]:
     return [*color, max(surface.roughness, 0.15), surface.metallic]
 
 
-def _create_tensor(values: FloatArray) -> Any:
-    return mi.TensorXf(values.astype(np.float32, order="C"))
-
-
 def _create_shape(parts: Sequence[Part], color: str) -> Any:
-    """Create one shape with materials as vertex attributes, so all models share one kernel."""
     names = ("color", "roughness", "metallic")
-    textures = {name: {"type": "mesh_attribute", "name": f"vertex_{name}"} for name in names}
+    textures = {name: describe_attribute(name) for name in names}
     surface = {
         "type": "principled",
         "base_color": textures["color"],
@@ -52,22 +49,16 @@ def _create_shape(parts: Sequence[Part], color: str) -> Any:
         "metallic": textures["metallic"],
         "specular": 0.25,
     }
-    mesh = merge_meshes(part.mesh for part in parts)
-    shape = mi.Mesh("model")
-    shape.from_fields(
-        faces=mi.TensorXu(mesh.faces.astype(np.uint32, order="C")),
-        positions=_create_tensor(mesh.vertices),
-        normals=_create_tensor(mesh.normals),
-    )
-    shape.set_bsdf(mi.load_dict({"type": "twosided", "surface": surface}))
     values = np.repeat(
         np.array([_get_surface_values(part, color) for part in parts]),
         [len(part.mesh.vertices) for part in parts],
         axis=0,
     )
-    for name, columns in zip(names, np.split(values, [3, 4], axis=1), strict=True):
-        shape.add_attribute(f"vertex_{name}", _create_tensor(columns))
-    return shape
+    return create_shape(
+        merge_meshes(part.mesh for part in parts),
+        {"bsdf": {"type": "twosided", "surface": surface}},
+        dict(zip(names, np.split(values, [3, 4], axis=1), strict=True)),
+    )
 
 
 def _trace_paths(shape: Any, camera: Camera, width: int, height: int) -> FloatArray:
@@ -81,27 +72,16 @@ def _trace_paths(shape: Any, camera: Camera, width: int, height: int) -> FloatAr
                 "visibility": "secondary",
                 "bitmap": mi.Bitmap(create_environment().astype(np.float32)),
             },
-            "integrator": {
-                "type": "aov",
-                "aovs": "albedo:albedo,normal:sh_normal",
-                "image": {"type": "path", "max_depth": 3},
-            },
-            "sensor": {
-                "type": "perspective",
-                "fov": FIELD_OF_VIEW_DEGREES,
-                "far_clip": 100_000,
-                "to_world": mi.ScalarTransform4f().look_at(
+            "integrator": describe_integrator(max_depth=3),
+            "sensor": describe_sensor(
+                width,
+                height,
+                _SAMPLE_COUNT,
+                fov=FIELD_OF_VIEW_DEGREES,
+                to_world=mi.ScalarTransform4f().look_at(
                     camera.origin.tolist(), (camera.origin - camera.axes[2]).tolist(), [0, 1, 0]
                 ),
-                "sampler": {"type": "ldsampler", "sample_count": _SAMPLE_COUNT},
-                "film": {
-                    "type": "hdrfilm",
-                    "width": width,
-                    "height": height,
-                    "pixel_format": "rgba",
-                    "rfilter": {"type": "box"},
-                },
-            },
+            ),
         }
     )
     return np.array(mi.render(scene))
