@@ -11,9 +11,12 @@ from uuid import UUID
 
 from celery import Celery
 from celery.schedules import crontab
+from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
 from roomwright.accounts.cleanup import purge_expired_tokens
+from roomwright.accounts.social.apple_grants import revoke_orphaned_grants
+from roomwright.accounts.social.providers import SocialProviderName
 from roomwright.ai.kinds import HANDLERS
 from roomwright.billing.credits import list_users_with_period_change, settle_credits
 from roomwright.billing.play_sync import revoke_voided_purchases, verify_due_purchases
@@ -29,6 +32,7 @@ from roomwright.services import Services
 from roomwright.settings import Settings
 
 TASK_TIME_LIMIT_SECONDS = 600
+MAX_JOB_RETRY_COUNT = 7
 SETTLEMENT_LOOKBACK = timedelta(hours=3)
 
 
@@ -63,7 +67,14 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     engine = create_database_engine(settings.database_url)
     runner = JobRunner(engine=engine, settings=settings, services=services, handlers=HANDLERS)
 
-    @worker.task(name=RUN_JOB_TASK, shared=False)
+    # The retries keep a queued job through a restart of PostgreSQL. A started job is not run again.
+    @worker.task(
+        name=RUN_JOB_TASK,
+        shared=False,
+        autoretry_for=(OperationalError,),
+        retry_backoff=True,
+        max_retries=MAX_JOB_RETRY_COUNT,
+    )
     def run_job(job_id: str) -> None:
         runner.run_job(UUID(job_id))
 
@@ -90,6 +101,13 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     )
     schedule_task("purge_deleted_plans", crontab(minute="10"), purge_deleted_plans)
     schedule_task("settle_recent_periods", crontab(minute="20"), settle_recent_periods)
+    apple = services.social_providers.get(SocialProviderName.APPLE)
+    if apple and (token_client := apple.token_client):
+        schedule_task(
+            "revoke_orphaned_grants",
+            crontab(minute="*"),
+            lambda session: revoke_orphaned_grants(session, token_client),
+        )
     if play_verifier := services.play_verifier:
         schedule_task(
             "verify_due_purchases",

@@ -6,11 +6,11 @@ from tests.accounts.helpers import (
     PASSWORD,
     create_headers,
     get_account,
-    get_error,
     log_in,
     refresh,
     register,
 )
+from tests.helpers import get_error
 
 
 def update_account(client, tokens, **body):

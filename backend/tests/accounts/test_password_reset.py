@@ -14,9 +14,9 @@ from tests.accounts.helpers import (
     PASSWORD,
     create_headers,
     get_account,
-    get_error,
     log_in,
 )
+from tests.helpers import get_error
 
 REFUSED = (400, "invalid_reset_token")
 

@@ -5,7 +5,8 @@ from fastapi.testclient import TestClient
 from pydantic import ValidationError
 
 from roomwright.settings import Settings
-from tests.accounts.helpers import EMAIL, create_headers, get_error, log_in, register
+from tests.accounts.helpers import EMAIL, create_headers, log_in, register
+from tests.helpers import get_error
 
 RATE_LIMITED = (429, "rate_limited")
 
@@ -96,3 +97,22 @@ def test_guessing_the_current_password_is_limited(client, settings, tokens):
 def test_malformed_limit_is_refused_at_startup(settings):
     with pytest.raises(ValidationError, match="sign_in_limit_per_account"):
         Settings(**settings.model_dump() | {"sign_in_limit_per_account": "often"})
+
+
+@pytest.mark.parametrize(
+    ("first_host", "second_host", "expected_status"),
+    [
+        ("2001:db8::1", "2001:db8::2", 429),
+        ("2001:db8::1", "2001:db8:0:1::1", 204),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 204),
+    ],
+)
+def test_ipv6_network_counts_as_one_address(
+    app, client, settings, first_host, second_host, expected_status
+):
+    settings.password_reset_limit_per_address = "1/hour"
+    request_reset(TestClient(app, client=(first_host, 1000)), EMAIL).raise_for_status()
+
+    response = request_reset(TestClient(app, client=(second_host, 1000)), EMAIL)
+
+    assert response.status_code == expected_status

@@ -4,7 +4,8 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from roomwright.accounts.service import find_user_by_email
-from tests.accounts.helpers import EMAIL, PASSWORD, get_account, get_error, log_in, register
+from tests.accounts.helpers import EMAIL, PASSWORD, get_account, log_in, register
+from tests.helpers import get_error
 
 
 def test_registration_signs_the_new_user_in(client):

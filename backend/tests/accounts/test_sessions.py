@@ -4,7 +4,8 @@ from datetime import UTC, datetime, timedelta
 import jwt
 import pytest
 
-from tests.accounts.helpers import get_account, get_error, log_in, refresh
+from tests.accounts.helpers import get_account, log_in, refresh
+from tests.helpers import get_error
 
 REFUSED = (401, "invalid_refresh_token")
 UNAUTHENTICATED = (401, "unauthenticated")

@@ -11,15 +11,14 @@ from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from dev.social_provider import LocalKeyClient, LocalSocialProvider
 from roomwright.accounts.social.providers import (
-    SocialProviderName,
     SocialSettings,
     create_social_providers,
 )
-from tests.accounts.helpers import EMAIL, get_account, get_error, log_in
+from tests.accounts.helpers import EMAIL, get_account, log_in
+from tests.accounts.social_helpers import APPLE, GOOGLE, create_grant, exchange_grant, post_callback
+from tests.helpers import get_error
 
 REFUSED = (401, "invalid_social_token")
-GOOGLE = SocialProviderName.GOOGLE
-APPLE = SocialProviderName.APPLE
 
 
 @pytest.fixture(scope="module")
@@ -30,28 +29,6 @@ def provider():
 @pytest.fixture
 def services(services, provider):
     return replace(services, social_providers=provider.create_providers())
-
-
-def create_grant(provider, name=GOOGLE, /, **claims):
-    code_verifier = token_urlsafe()
-    return {
-        "provider": name,
-        "idToken": provider.issue_id_token(
-            name, create_s256_code_challenge(code_verifier), **claims
-        ),
-        "codeVerifier": code_verifier,
-    }
-
-
-def exchange_grant(client, grant):
-    return client.post("/auth/social", json={"displayName": None, "units": "imperial"} | grant)
-
-
-def post_callback(client, **form):
-    response = client.post("/auth/social/callback", data=form, follow_redirects=False)
-    address, _, query = response.headers["Location"].partition("?")
-    assert address == "roomwright://social-sign-in"
-    return dict(parse_qsl(query))
 
 
 def test_browser_round_trip_ends_in_a_session(app, client, provider):

@@ -54,3 +54,14 @@ class SocialIdentity(SQLModel, table=True):
     provider: str = Field(primary_key=True)
     subject: str = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+
+
+class AppleGrant(SQLModel, table=True):
+    """A Sign in with Apple refresh token, which is kept only to be revoked."""
+
+    __tablename__ = "apple_grants"
+
+    subject: str = Field(primary_key=True)
+    # None once the account is deleted, until the revocation.
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
+    refresh_token: str = Field(repr=False)

@@ -3,6 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
 from roomwright.accounts import schemas
@@ -10,6 +11,9 @@ from roomwright.accounts.models import AuthSession, User
 from roomwright.accounts.tokens import create_token_pair, decode_refresh_token
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.settings import Settings
+
+# Built once, like every query that a save runs: building one costs as much as executing it.
+SESSION_USER_QUERY = select(User).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
 def get_session_expiry(settings: Settings) -> datetime:
@@ -51,7 +55,7 @@ def refresh_session(session: Session, settings: Settings, refresh_token: str) ->
 
 
 def find_session_user(session: Session, session_id: UUID) -> User | None:
-    return session.exec(select(User).join(AuthSession).where(AuthSession.id == session_id)).first()
+    return session.exec(SESSION_USER_QUERY, params={"session_id": session_id}).first()
 
 
 def revoke_session(session: Session, session_id: UUID) -> None:

@@ -17,6 +17,12 @@ ACCESS_AUDIENCE = "access"
 REFRESH_AUDIENCE = "refresh"
 
 
+class AccessClaims(NamedTuple):
+    session_id: UUID
+    # In seconds since the epoch.
+    expiry_time: float
+
+
 class RefreshClaims(NamedTuple):
     user_id: UUID
     session_id: UUID
@@ -59,9 +65,14 @@ def decode_token(
         raise ApiError(error_code, f"The {audience} token is invalid or expired.") from None
 
 
+def decode_access_claims(settings: Settings, token: str) -> AccessClaims:
+    claims = decode_token(settings, token, ACCESS_AUDIENCE, ErrorCode.UNAUTHENTICATED)
+    return AccessClaims(session_id=UUID(claims["sid"]), expiry_time=claims["exp"])
+
+
 def decode_access_token(settings: Settings, token: str) -> UUID:
     """Return the id of the token's `AuthSession`."""
-    return UUID(decode_token(settings, token, ACCESS_AUDIENCE, ErrorCode.UNAUTHENTICATED)["sid"])
+    return decode_access_claims(settings, token).session_id
 
 
 def decode_refresh_token(settings: Settings, token: str) -> RefreshClaims:

@@ -13,6 +13,7 @@ from pydantic import BaseModel, Json
 
 from roomwright.accounts.schemas import SessionResponse, Token
 from roomwright.accounts.sessions import start_session
+from roomwright.accounts.social.apple_grants import record_apple_grant
 from roomwright.accounts.social.id_tokens import spend_nonce, verify_id_token
 from roomwright.accounts.social.providers import SocialProvider, SocialProviderName
 from roomwright.accounts.social.schemas import (
@@ -38,6 +39,7 @@ router = APIRouter()
 class ProviderCallback(BaseModel):
     state: ShortText
     id_token: Token | None = None
+    code: Token | None = None
     error: ShortText | None = None
     user: Json[AppleUser] | None = None
 
@@ -70,7 +72,7 @@ async def redirect_to_provider(
     parameters = {
         "client_id": provider.client_id,
         "redirect_uri": settings.get_public_url(CALLBACK_PATH),
-        # Apple issues an ID token only together with a code. The code is never exchanged.
+        # Apple issues an ID token only together with a code.
         "response_type": "code id_token",
         "response_mode": "form_post",
         "scope": provider.scope,
@@ -89,6 +91,8 @@ async def redirect_to_app(callback: Annotated[ProviderCallback, Form()]) -> Redi
     else:
         is_cancelled = callback.error in CANCELLATION_ERRORS
         parameters["error"] = "access_denied" if is_cancelled else "server_error"
+    if callback.code:
+        parameters["code"] = callback.code
     if callback.user:
         name = callback.user.name
         parameters["display_name"] = f"{name.first_name} {name.last_name}"
@@ -110,4 +114,12 @@ def log_in_with_provider(
     provider = get_provider(services, body.provider)
     claims = verify_id_token(provider, body.id_token, body.code_verifier)
     spend_nonce(redis, settings.redis_key_prefix, claims)
-    return start_session(session, settings, find_or_create_user(session, body, claims))
+    user = find_or_create_user(session, body, claims)
+    if provider.token_client is not None:
+        if body.authorization_code is None:
+            raise ApiError(ErrorCode.INVALID_SOCIAL_TOKEN, "authorizationCode is required.")
+        refresh_token = provider.token_client.exchange_code(
+            body.authorization_code, settings.get_public_url(CALLBACK_PATH), claims.sub
+        )
+        record_apple_grant(session, user.id, claims.sub, refresh_token)
+    return start_session(session, settings, user)

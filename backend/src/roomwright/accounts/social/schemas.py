@@ -20,6 +20,8 @@ class SocialSignInRequest(ApiModel):
     provider: SocialProviderName
     id_token: Token
     code_verifier: PkceValue
+    # Required for Apple.
+    authorization_code: Token | None = None
     # These two are used only when the sign-in creates the account.
     display_name: ShortText | None
     units: Units
