@@ -10,6 +10,7 @@ from fastapi.testclient import TestClient
 from dev.database import create_temporary_database, get_redis_url
 from dev.media_directory import DirectoryMediaStorage
 from dev.outbox_mailer import OutboxMailer
+from roomwright.accounts import passwords
 from roomwright.accounts.sessions import start_session
 from roomwright.ai.kinds import HANDLERS
 from roomwright.ai.processors import create_job_processors
@@ -18,11 +19,25 @@ from roomwright.billing.grants import grant_tier
 from roomwright.billing.tiers import Tier
 from roomwright.database import create_database_engine, create_session
 from roomwright.jobs.runner import JobRunner
+from roomwright.media import images
+from roomwright.media.transcoder import transcode_image
 from roomwright.redis_client import create_redis_client
 from roomwright.services import Services
 from roomwright.settings import Settings
 from roomwright.tables import metadata
 from tests.helpers import Account, create_test_user
+
+
+@pytest.fixture(autouse=True)
+def use_minimum_bcrypt_cost(monkeypatch):
+    context = passwords.password_context.copy(bcrypt_sha256__rounds=4)
+    monkeypatch.setattr(passwords, "password_context", context)
+
+
+@pytest.fixture(autouse=True)
+def transcode_in_process(monkeypatch):
+    """Spare each upload the start of an interpreter."""
+    monkeypatch.setattr(images, "run_transcoder", transcode_image)
 
 
 @pytest.fixture(scope="session")

@@ -5,7 +5,7 @@ from contextlib import suppress
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from roomwright.errors import ApiError
 from roomwright.media.images import PHOTO_ENCODING, PLAN_PICTURE_ENCODING, normalize_image
@@ -123,3 +123,28 @@ def test_corruption_is_refused_or_repaired(format_name):
             accepted_count += 1
 
     assert 0 < accepted_count < 150
+
+
+def create_red_blue_swapped_profile():
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return profile.replace(b"rXYZ", b"____").replace(b"bXYZ", b"rXYZ").replace(b"____", b"bXYZ")
+
+
+@pytest.mark.parametrize(
+    ("format_name", "mode"),
+    [("JPEG", "RGB"), ("WEBP", "RGB"), ("PNG", "RGB"), ("PNG", "RGBA"), ("PNG", "P")],
+)
+def test_color_profile_is_converted_to_srgb(format_name, mode):
+    profile = create_red_blue_swapped_profile()
+    content = encode_image(Image.new(mode, (8, 8), "red"), format_name, icc_profile=profile)
+
+    image = normalize(content)
+
+    assert image.getpixel((4, 4)) == pytest.approx((0, 0, 255), abs=5)
+    assert "icc_profile" not in image.info
+
+
+def test_corrupt_color_profile_is_ignored():
+    content = encode_image(Image.new("RGB", (8, 8), "red"), icc_profile=b"corrupt")
+
+    assert normalize(content).getpixel((4, 4)) == pytest.approx((255, 0, 0), abs=5)
