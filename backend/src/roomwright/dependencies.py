@@ -1,9 +1,11 @@
 """FastAPI dependencies that every router can use."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
+from anyio import CancelScope
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from redis import Redis
 from sqlmodel import Session
 
@@ -24,11 +26,20 @@ async def get_redis(request: Request) -> Redis:
     return cast(Redis, request.app.state.redis)
 
 
-def get_session(request: Request) -> Iterator[Session]:
-    """Yield the request's transaction, which commits unless the handler raises."""
-    with create_session(request.app.state.engine) as session:
+async def get_session(request: Request) -> AsyncIterator[Session]:
+    """Yield the request's transaction, which commits unless the handler raises.
+
+    A switch to a thread costs as much as a query, so it is made only to end a transaction.
+    """
+    session = create_session(request.app.state.engine)
+    try:
         yield session
-        session.commit()
+        if session.in_transaction():
+            await run_in_threadpool(session.commit)
+    finally:
+        if session.in_transaction():
+            with CancelScope(shield=True):
+                await run_in_threadpool(session.close)
 
 
 def open_short_session(request: Request) -> Session:

@@ -3,22 +3,28 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
+from sqlalchemy import and_, bindparam
 from sqlmodel import Session, col, func, select
 
 from roomwright.billing.models import Entitlement
 from roomwright.billing.tiers import CAPABILITIES_BY_TIER, Capabilities, Tier, get_tier_rank
 
+IS_ACTIVE_FOR_USER = and_(
+    col(Entitlement.user_id) == bindparam("user_id"),
+    col(Entitlement.period_start) <= bindparam("at"),
+    col(Entitlement.period_end) > bindparam("at"),
+    func.coalesce(Entitlement.replaced_at, Entitlement.period_end) > bindparam("at"),
+    ~col(Entitlement.is_revoked),
+)
+ACTIVE_ENTITLEMENTS_QUERY = (
+    select(Entitlement).where(IS_ACTIVE_FOR_USER).order_by(col(Entitlement.period_end))
+)
+ACTIVE_TIERS_QUERY = select(Entitlement.tier).where(IS_ACTIVE_FOR_USER)
+
 
 def list_active_entitlements(session: Session, user_id: UUID, at: datetime) -> list[Entitlement]:
     """Return the periods that include `at`, the one that ends first leading."""
-    query = select(Entitlement).where(
-        Entitlement.user_id == user_id,
-        Entitlement.period_start <= at,
-        Entitlement.period_end > at,
-        func.coalesce(Entitlement.replaced_at, Entitlement.period_end) > at,
-        ~col(Entitlement.is_revoked),
-    )
-    return list(session.exec(query.order_by(col(Entitlement.period_end))))
+    return list(session.exec(ACTIVE_ENTITLEMENTS_QUERY, params={"user_id": user_id, "at": at}))
 
 
 def find_current_entitlement(session: Session, user_id: UUID) -> Entitlement | None:
@@ -30,8 +36,8 @@ def find_current_entitlement(session: Session, user_id: UUID) -> Entitlement | N
 
 
 def get_tier(session: Session, user_id: UUID) -> Tier:
-    entitlement = find_current_entitlement(session, user_id)
-    return entitlement.tier if entitlement else Tier.FREE
+    tiers = session.exec(ACTIVE_TIERS_QUERY, params={"user_id": user_id, "at": datetime.now(UTC)})
+    return max(tiers, key=get_tier_rank, default=Tier.FREE)
 
 
 def get_capabilities(session: Session, user_id: UUID, tier: Tier) -> Capabilities:

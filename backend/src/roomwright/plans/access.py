@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import BindParameter, ColumnElement, bindparam
 from sqlmodel import Session, col, func, select
 
 from roomwright.errors import ApiError, ErrorCode
@@ -20,8 +20,16 @@ class Caller:
     plan_limit: int | None
 
 
-def is_live_plan_of(owner_id: UUID) -> ColumnElement[bool]:
+def is_live_plan_of(owner_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return (col(Plan.owner_id) == owner_id) & col(Plan.deleted_at).is_(None)
+
+
+EDITABLE_IDS_QUERY = (
+    select(Plan.id)
+    .where(is_live_plan_of(bindparam("owner_id")))
+    .order_by(*EDIT_RANK_ORDER)
+    .limit(bindparam("plan_limit"))
+)
 
 
 def check_not_deleted(plan: Plan) -> None:
@@ -44,5 +52,5 @@ def check_plan_limit(session: Session, caller: Caller) -> None:
 def is_read_only(session: Session, plan: Plan, owner_plan_limit: int | None) -> bool:
     if owner_plan_limit is None or plan.deleted_at is not None:
         return False
-    query = select(Plan.id).where(is_live_plan_of(plan.owner_id)).order_by(*EDIT_RANK_ORDER)
-    return plan.id not in session.exec(query.limit(owner_plan_limit)).all()
+    parameters = {"owner_id": plan.owner_id, "plan_limit": owner_plan_limit}
+    return plan.id not in session.exec(EDITABLE_IDS_QUERY, params=parameters).all()

@@ -68,6 +68,7 @@ def load_content_by_id(session: Session, plan_id: UUID, ids: Collection[str]) ->
 def create_plan_changes(
     entities: Collection[Entity], deleted_ids: Iterable[str], editors: list[PlanEditor]
 ) -> PlanChanges:
+    entities = sorted(entities, key=lambda entity: entity.id)
     return PlanChanges(
         walls=filter_by_type(entities, Wall),
         openings=filter_by_type(entities, Opening),
@@ -122,7 +123,7 @@ def _load_content(
     entities: dict[str, Entity] = {}
     tombstone_ids: set[str] = set()
     rows = session.connection().execute(query, parameters)
-    for table_name, row_id, row_json in sorted(map(tuple, rows)):
+    for table_name, row_id, row_json in rows:
         if table_name == TOMBSTONE_TABLE.name:
             tombstone_ids.add(row_id)
         else:

@@ -6,7 +6,8 @@ from datetime import UTC, datetime, timedelta
 from enum import Enum, StrEnum, auto
 from uuid import UUID
 
-from sqlmodel import Session, col, or_, select
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, select
 
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.limits import DELETED_PLAN_RETENTION_DAYS
@@ -30,6 +31,21 @@ class PlanLock(Enum):
     EXCLUSIVE = auto()
 
 
+PLAN_QUERY = (
+    select(Plan)
+    .where(
+        Plan.id == bindparam("plan_id"),
+        col(Plan.deleted_at).is_(None) | (col(Plan.deleted_at) > bindparam("retention_cutoff")),
+    )
+    .execution_options(populate_existing=True)
+)
+PLAN_QUERY_BY_LOCK = {
+    None: PLAN_QUERY,
+    PlanLock.SHARED: PLAN_QUERY.with_for_update(read=True),
+    PlanLock.EXCLUSIVE: PLAN_QUERY.with_for_update(),
+}
+
+
 @dataclass(frozen=True, kw_only=True)
 class PlanAccess:
     plan: Plan
@@ -45,13 +61,8 @@ def get_retention_cutoff() -> datetime:
 
 def find_plan(session: Session, plan_id: UUID, lock: PlanLock | None = None) -> Plan | None:
     """Return the plan, whoever owns it."""
-    query = select(Plan).where(
-        Plan.id == plan_id,
-        or_(col(Plan.deleted_at).is_(None), col(Plan.deleted_at) > get_retention_cutoff()),
-    )
-    if lock is not None:
-        query = query.with_for_update(read=lock is PlanLock.SHARED)
-    return session.exec(query.execution_options(populate_existing=True)).one_or_none()
+    parameters = {"plan_id": plan_id, "retention_cutoff": get_retention_cutoff()}
+    return session.exec(PLAN_QUERY_BY_LOCK[lock], params=parameters).one_or_none()
 
 
 def require_plan_access(

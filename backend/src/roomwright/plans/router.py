@@ -3,10 +3,12 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Depends, Query
+from fastapi.concurrency import run_in_threadpool
 
-from roomwright.accounts.dependencies import CurrentUser
-from roomwright.billing.dependencies import CurrentCapabilities
-from roomwright.dependencies import DatabaseSession
+from roomwright.accounts.dependencies import CurrentSessionId, CurrentUser, get_current_user
+from roomwright.billing.dependencies import load_current_tier
+from roomwright.billing.tiers import CAPABILITIES_BY_TIER
+from roomwright.dependencies import AppServices, DatabaseSession
 from roomwright.plans import service, summaries, sync
 from roomwright.plans.access import Caller
 from roomwright.plans.events import AppPlanNotifier, PlanOutdated
@@ -23,8 +25,9 @@ from roomwright.plans.schemas import (
 router = APIRouter(prefix="/plans", tags=["plans"])
 
 
-async def get_caller(user: CurrentUser, capabilities: CurrentCapabilities) -> Caller:
-    return Caller(user_id=user.id, plan_limit=capabilities.plan_limit)
+def get_caller(session: DatabaseSession, services: AppServices, user: CurrentUser) -> Caller:
+    tier = load_current_tier(session, services, user.id)
+    return Caller(user_id=user.id, plan_limit=CAPABILITIES_BY_TIER[tier].plan_limit)
 
 
 CurrentCaller = Annotated[Caller, Depends(get_caller)]
@@ -57,15 +60,24 @@ def get_plan(
 
 
 @router.put("/{plan_id}", responses={HTTPStatus.CONFLICT.value: {"model": VersionConflictResponse}})
-def save_plan(
+async def save_plan(
     session: DatabaseSession,
-    caller: CurrentCaller,
+    session_id: CurrentSessionId,
+    services: AppServices,
     notifier: AppPlanNotifier,
     plan_id: UUID,
     body: SavePlanRequest,
 ) -> PlanSyncResponse:
     """Apply the operations that are new for the device. `baseVersion` 0 creates the plan."""
-    result = sync.save_plan(session, caller, plan_id, body)
+
+    # The most frequent request takes one switch to a thread, where dependencies would take five.
+    def commit_save() -> sync.SaveResult:
+        user = get_current_user(session_id, session)
+        result = sync.save_plan(session, get_caller(session, services, user), plan_id, body)
+        session.commit()
+        return result
+
+    result = await run_in_threadpool(commit_save)
     if result.event is not None:
         notifier.notify(plan_id, result.event)
     return result.response

@@ -23,7 +23,12 @@ from roomwright.plans.schemas import (
 )
 from roomwright.plans.service import create_plan
 from roomwright.plans.summaries import load_display_name
-from roomwright.plans.sync_state import SyncState, create_sync_response, load_sync_state
+from roomwright.plans.sync_state import (
+    SyncState,
+    create_sync_response,
+    load_sync_response,
+    load_sync_state,
+)
 from roomwright.plans.validation import check_counters, check_openings, update_counters
 
 MAX_EVENT_CHANGES_LENGTH = 32 * 1024
@@ -53,7 +58,7 @@ def get_plan_changes(
 ) -> PlanSyncResponse:
     access = require_plan_access(session, plan_id, user_id=caller.user_id, lock=PlanLock.SHARED)
     state = load_sync_state(session, caller, access, since_version, device_id)
-    return create_sync_response(session, state, include_tombstones=since_version > 0)
+    return load_sync_response(session, state, include_tombstones=since_version > 0)
 
 
 def save_plan(
@@ -78,7 +83,7 @@ def save_plan(
         if operation.sequence_number > state.writer.last_applied_sequence_number
     ]
     if not operations:
-        return SaveResult(create_sync_response(session, state))
+        return SaveResult(load_sync_response(session, state))
     check_not_deleted(plan)
     if state.summary.read_only:
         raise ApiError(
@@ -87,9 +92,17 @@ def save_plan(
         )
     # A device's own writes never conflict: it misses them only when a response was lost.
     if state.editors or request.base_version > plan.version:
-        raise VersionConflictError(request.base_version, create_sync_response(session, state))
+        raise VersionConflictError(request.base_version, load_sync_response(session, state))
     event = _apply_operations(session, state, operations, plan.version + 1)
-    return SaveResult(create_sync_response(session, state), event)
+    if (
+        event is not None
+        and event.changes is not None
+        and request.base_version == event.version - 1
+    ):
+        # This save is the only change after the base, so the rows need not be read back.
+        changes = event.changes.model_copy(update={"editors": []})
+        return SaveResult(create_sync_response(state, changes), event)
+    return SaveResult(load_sync_response(session, state), event)
 
 
 def _save_new_plan(
@@ -100,7 +113,7 @@ def _save_new_plan(
     state = load_sync_state(session, caller, access, 0, request.device_id)
     if request.operations:
         _apply_operations(session, state, request.operations, plan.version)
-    return create_sync_response(session, state)
+    return load_sync_response(session, state)
 
 
 def _apply_operations(

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from roomwright.accounts.models import User
@@ -11,8 +12,25 @@ from roomwright.plans.access import Caller
 from roomwright.plans.content import load_plan_changes
 from roomwright.plans.models import Plan, PlanWriter
 from roomwright.plans.roles import PlanAccess, PlanRole
-from roomwright.plans.schemas import ANONYMOUS_NAME, PlanEditor, PlanSummary, PlanSyncResponse
+from roomwright.plans.schemas import (
+    ANONYMOUS_NAME,
+    PlanChanges,
+    PlanEditor,
+    PlanSummary,
+    PlanSyncResponse,
+)
 from roomwright.plans.summaries import summarize_own_plan, summarize_plan
+
+WRITERS_QUERY = (
+    select(PlanWriter, User.display_name)
+    .outerjoin(User)
+    .where(
+        PlanWriter.plan_id == bindparam("plan_id"),
+        (col(PlanWriter.device_id) == bindparam("device_id"))
+        | (col(PlanWriter.last_written_version) > bindparam("base_version")),
+    )
+    .order_by(col(PlanWriter.last_written_version).desc())
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,16 +55,8 @@ def load_sync_state(
 ) -> SyncState:
     plan = access.plan
     base_version = get_base_version(plan, version)
-    rows = session.exec(
-        select(PlanWriter, User.display_name)
-        .outerjoin(User)
-        .where(
-            PlanWriter.plan_id == plan.id,
-            (col(PlanWriter.device_id) == device_id)
-            | (col(PlanWriter.last_written_version) > base_version),
-        )
-        .order_by(col(PlanWriter.last_written_version).desc())
-    ).all()
+    parameters = {"plan_id": plan.id, "device_id": device_id, "base_version": base_version}
+    rows = session.exec(WRITERS_QUERY, params=parameters).all()
     own_writer = next((writer for writer, _ in rows if writer.device_id == device_id), None)
     editor_by_user_id = {
         writer.user_id: PlanEditor(
@@ -68,18 +78,23 @@ def load_sync_state(
     )
 
 
-def create_sync_response(
+def load_sync_response(
     session: Session, state: SyncState, *, include_tombstones: bool = True
 ) -> PlanSyncResponse:
+    changes = load_plan_changes(
+        session,
+        state.access.plan.id,
+        state.base_version,
+        state.editors,
+        include_tombstones=include_tombstones,
+    )
+    return create_sync_response(state, changes)
+
+
+def create_sync_response(state: SyncState, changes: PlanChanges) -> PlanSyncResponse:
     return PlanSyncResponse(
         plan=state.summary,
-        changes=load_plan_changes(
-            session,
-            state.access.plan.id,
-            state.base_version,
-            state.editors,
-            include_tombstones=include_tombstones,
-        ),
+        changes=changes,
         last_applied_sequence_number=state.writer.last_applied_sequence_number,
         server_time_ms=int(datetime.now(UTC).timestamp() * 1000),
     )
