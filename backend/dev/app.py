@@ -22,24 +22,20 @@ HIGH_RATE_LIMIT = "10000/minute"
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
+def raise_rate_limits(settings: Settings) -> Settings:
+    limits = {name: HIGH_RATE_LIMIT for name, _ in settings if "_limit_per_" in name}
+    return settings.model_copy(update=limits)
+
+
 def create_dev_settings(database_url: str) -> Settings:
-    return Settings(
+    settings = Settings(
         database_url=database_url,
         redis_url=get_redis_url(),
         redis_key_prefix=str(make_url(database_url).database),
         secret_key=SecretStr("development-only-secret-key-0123456789"),
         public_url=HttpUrl(os.environ.get("PUBLIC_URL") or DEFAULT_PUBLIC_URL),
-        sign_in_limit_per_account=HIGH_RATE_LIMIT,
-        sign_in_limit_per_address=HIGH_RATE_LIMIT,
-        registration_limit_per_address=HIGH_RATE_LIMIT,
-        password_reset_limit_per_account=HIGH_RATE_LIMIT,
-        password_reset_limit_per_address=HIGH_RATE_LIMIT,
-        link_lookup_limit_per_address=HIGH_RATE_LIMIT,
-        live_connection_limit_per_address=HIGH_RATE_LIMIT,
-        upload_limit_per_account=HIGH_RATE_LIMIT,
-        upload_limit_per_address=HIGH_RATE_LIMIT,
-        job_limit_per_account=HIGH_RATE_LIMIT,
     )
+    return raise_rate_limits(settings)
 
 
 def create_dev_app() -> FastAPI:

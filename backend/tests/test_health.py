@@ -21,6 +21,19 @@ def test_health_names_unreachable_dependency(settings, services, closed_port, na
     assert (response.status_code, response.json()["fields"]) == (503, {name: "unreachable"})
 
 
+@pytest.mark.parametrize(
+    ("scheme", "setting", "expected_status"),
+    [("postgresql", "database_url", 503), ("redis", "redis_url", 200)],
+)
+def test_readiness_depends_only_on_postgresql(
+    settings, services, closed_port, scheme, setting, expected_status
+):
+    settings = settings.model_copy(update={setting: f"{scheme}://127.0.0.1:{closed_port}/0"})
+
+    with TestClient(create_app(settings, services)) as client:
+        assert client.get("/health/ready").status_code == expected_status
+
+
 def test_request_during_database_outage_is_unavailable(settings, services, account, closed_port):
     database_url = f"postgresql://127.0.0.1:{closed_port}/roomwright"
     app = create_app(settings.model_copy(update={"database_url": database_url}), services)

@@ -6,8 +6,8 @@ import httpx2
 import pytest
 import uvicorn
 
+from dev.server_processes import wait_until
 from roomwright.log_redaction import redact_url
-from tests.sharing.helpers import wait_until
 
 TOKEN = secrets.token_urlsafe(24)
 PLAN_URL = "/plans/0b337bc0-1111-4222-8333-444455556666/links"

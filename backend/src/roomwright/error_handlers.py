@@ -86,7 +86,8 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(redis.RedisError)
     @app.exception_handler(MediaStorageError)
     async def handle_unavailable_dependency(_: Request, error: Exception) -> Response:
-        logger.error("PostgreSQL, Redis or media storage failed.", exc_info=error)
+        # Every request fails alike during an outage, and a traceback costs more than the request.
+        logger.error("PostgreSQL, Redis or media storage failed: %r", error)
         return create_error_response(
             ApiError(ErrorCode.SERVICE_UNAVAILABLE, "A dependency of the server is unavailable.")
         )

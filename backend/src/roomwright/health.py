@@ -33,16 +33,24 @@ def is_redis_reachable(redis: Redis) -> bool:
     return True
 
 
-@router.get("/health")
-def check_health(request: Request, redis: RedisClient) -> Health:
-    """Answer 503 with the names of the unreachable dependencies in `fields`, if there are any."""
-    results = {
-        "postgresql": is_database_reachable(request.app.state.engine),
-        "redis": is_redis_reachable(redis),
-    }
-    failures = {name: "unreachable" for name, is_reachable in results.items() if not is_reachable}
+def require_dependencies(**is_reachable_by_name: bool) -> Health:
+    failures = {name: "unreachable" for name, value in is_reachable_by_name.items() if not value}
     if failures:
         raise ApiError(
             ErrorCode.SERVICE_UNAVAILABLE, "A dependency is unreachable.", fields=failures
         )
     return Health(status="ok")
+
+
+@router.get("/health")
+def check_health(request: Request, redis: RedisClient) -> Health:
+    """Answer 503 with the names of the unreachable dependencies in `fields`, if there are any."""
+    return require_dependencies(
+        postgresql=is_database_reachable(request.app.state.engine), redis=is_redis_reachable(redis)
+    )
+
+
+@router.get("/health/ready")
+def check_readiness(request: Request) -> Health:
+    """For a load balancer. It ignores Redis, without which plans can still be saved."""
+    return require_dependencies(postgresql=is_database_reachable(request.app.state.engine))

@@ -1,54 +1,18 @@
-"""A Redis server and Celery workers that a test starts, breaks and stops."""
+"""Celery workers that a test starts, breaks and stops."""
 
 import multiprocessing
 import os
 import signal
-import subprocess
 import time
 from contextlib import contextmanager, suppress
 
-from redis import Redis, RedisError
-
-from benchmarks.server import find_free_port
 from dev.media_directory import DirectoryMediaStorage
 from dev.outbox_mailer import OutboxMailer
+from dev.server_processes import POLL_INTERVAL_SECONDS, wait_until
 from roomwright.jobs.schemas import JobKind
 from roomwright.services import Services
 from roomwright.worker import consume_queue, create_worker
 from tests.jobs.helpers import process_without_detection
-
-WAIT_TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.05
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"{condition} stayed false."
-        time.sleep(POLL_INTERVAL_SECONDS)
-
-
-class RedisServer:
-    """Keeps nothing across a restart."""
-
-    def __init__(self, directory):
-        self.directory = directory
-        self.port = find_free_port()
-        self.url = f"redis://127.0.0.1:{self.port}/0"
-
-    def start(self):
-        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""]
-        self.process = subprocess.Popen(command, cwd=self.directory, stdout=subprocess.DEVNULL)
-        wait_until(self.is_reachable)
-
-    def is_reachable(self):
-        with suppress(RedisError), Redis.from_url(self.url, retry=None) as redis:
-            return redis.ping()
-        return False
-
-    def kill(self):
-        self.process.kill()
-        self.process.wait()
 
 
 class ProcessorGate:

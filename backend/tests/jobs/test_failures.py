@@ -9,6 +9,7 @@ from uuid import UUID
 import pytest
 from sqlmodel import select, update
 
+from dev.server_processes import RedisServer, wait_until
 from roomwright.jobs import broker
 from roomwright.jobs.models import AiJob
 from roomwright.jobs.schemas import JobQueue
@@ -23,7 +24,7 @@ from tests.jobs.helpers import (
     list_job_charges,
     post_job,
 )
-from tests.jobs.processes import ProcessorGate, RedisServer, kill_worker, start_worker, wait_until
+from tests.jobs.processes import ProcessorGate, kill_worker, start_worker
 
 TIMED_OUT = ("failed", "timed_out")
 DONE = ("done", None)
@@ -31,10 +32,8 @@ DONE = ("done", None)
 
 @pytest.fixture
 def redis_server(tmp_path):
-    server = RedisServer(tmp_path)
-    server.start()
-    yield server
-    server.kill()
+    with RedisServer(tmp_path) as server:
+        yield server
 
 
 @pytest.fixture

@@ -3,13 +3,14 @@ from concurrent.futures import ThreadPoolExecutor
 from sqlalchemy import text
 
 from dev.plan_entities import create_wall
+from dev.server_processes import wait_until
 from roomwright.billing.grants import grant_tier
 from roomwright.billing.tiers import Tier
 from roomwright.sharing import links
 from tests.helpers import get_error
 from tests.jobs.helpers import post_job
 from tests.plans.helpers import Device, create_plan, get_ids
-from tests.sharing.helpers import create_link, join_plan, leave_plan, revoke_link, wait_until
+from tests.sharing.helpers import create_link, join_plan, leave_plan, revoke_link
 
 BLOCKED_QUERY_COUNT = text(
     "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"

@@ -8,11 +8,12 @@ import pytest
 import time_machine
 
 from dev.plan_entities import create_wall
+from dev.server_processes import wait_until
 from roomwright.accounts.models import User
 from roomwright.accounts.sessions import revoke_user_sessions
 from roomwright.app import create_app
 from roomwright.redis_client import create_redis_client
-from tests.sharing.helpers import follow_plan, receive_update, revoke_link, wait_until
+from tests.sharing.helpers import follow_plan, receive_update, revoke_link
 from tests.sharing.redis_proxy import POLL_INTERVAL_SECONDS, RedisProxy
 
 

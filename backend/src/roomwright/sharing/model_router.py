@@ -8,11 +8,12 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 from roomwright.catalog.assets.keys import GLB_CONTENT_TYPE
 from roomwright.catalog.assets.responses import AppCatalogAssets, create_asset_response
 from roomwright.catalog.assets.router import RequestedModel
+from roomwright.catalog.rate_limits import CATALOG_ASSET_LIMIT
 from roomwright.dependencies import SHORT_SESSION_CONCURRENCY, open_short_session
 from roomwright.plans.visitors import CurrentVisitor
 from roomwright.sharing.model_access import check_model_access
 
-router = APIRouter()
+router = APIRouter(dependencies=[CATALOG_ASSET_LIMIT])
 
 
 def admit_download(

@@ -7,6 +7,7 @@ PKCE_VALUE = "v" * 43
 # The routes under /auth take their credentials from the body. No header may stand in for them.
 ROWS = [
     Row("GET", "/health", allow_everyone()),
+    Row("GET", "/health/ready", allow_everyone()),
     Row("GET", "/openapi.json", allow_everyone()),
     Row("POST", "/auth/register", allow_everyone(422), options=send_json({})),
     Row("POST", "/auth/login", allow_everyone(422), options=send_json({})),

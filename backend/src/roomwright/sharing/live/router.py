@@ -8,17 +8,16 @@ from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
-from roomwright.accounts.tokens import ACCESS_AUDIENCE, decode_access_token, decode_token
+from roomwright.accounts.tokens import decode_access_claims
 from roomwright.errors import ApiError, ErrorCode
 from roomwright.plans.visitors import Visitor
-from roomwright.rate_limits import get_client_address
+from roomwright.rate_limits import ADDRESS_LIMIT_CONCURRENCY, get_client_address
 from roomwright.schemas import ApiModel
 from roomwright.settings import Settings
 from roomwright.sharing.live.connection import Connection, LiveClient
 from roomwright.sharing.live.grants import GrantLoader
 from roomwright.sharing.live.hub import LiveHub
 from roomwright.sharing.live.schemas import MAX_CLIENT_MESSAGE_BYTES, LiveHello, LiveRefusal
-from roomwright.sharing.lookup_limit import LIMITER_CONCURRENCY, count_link_attempt
 
 HELLO_TIMEOUT_SECONDS = 10
 SEND_TIMEOUT_SECONDS = 10
@@ -27,7 +26,7 @@ SEND_TIMEOUT_SECONDS = 10
 @asynccontextmanager
 async def run_hub(app: FastAPI) -> AsyncIterator[None]:
     state = app.state
-    state.live_rate_limit_threads = CapacityLimiter(LIMITER_CONCURRENCY)
+    state.live_rate_limit_threads = CapacityLimiter(ADDRESS_LIMIT_CONCURRENCY)
     state.live_hub = LiveHub(
         state.plan_event_bus, GrantLoader(state.engine), state.settings.live_check_interval_seconds
     )
@@ -71,10 +70,7 @@ async def _receive_client(websocket: WebSocket, plan_id: UUID) -> LiveClient:
     settings: Settings = websocket.app.state.settings
     session_id = expiry_time = None
     if (token := hello.access_token) is not None:
-        session_id = decode_access_token(settings, token)
-        expiry_time = decode_token(settings, token, ACCESS_AUDIENCE, ErrorCode.UNAUTHENTICATED)[
-            "exp"
-        ]
+        session_id, expiry_time = decode_access_claims(settings, token)
     return LiveClient(
         plan_id=plan_id,
         visitor=Visitor(session_id=session_id, link_token=hello.link_token),
@@ -86,8 +82,7 @@ async def _receive_client(websocket: WebSocket, plan_id: UUID) -> LiveClient:
 async def _count_connection(websocket: WebSocket) -> None:
     state = websocket.app.state
     await to_thread.run_sync(
-        count_link_attempt,
-        state.rate_limiter,
+        state.rate_limiter.count_attempt_if_available,
         "live connection",
         await get_client_address(websocket),
         state.settings.live_connection_limit_per_address,
