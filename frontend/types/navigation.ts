@@ -16,6 +16,8 @@ export type PaywallReason =
   | 'share'
   | 'export'
   | 'render'
+  | 'photo_plan'
+  | 'photo_3d'
   | 'ads'
   | 'browse';
 
@@ -29,7 +31,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Intro: undefined;
-  Welcome: undefined;
+  Welcome: { isNewUser: boolean } | undefined;
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { token: string };
   SharedPlan: { token: string };
