@@ -1,3 +1,5 @@
+import { normalizeAngleDeg } from '@/domain/geometry';
+import { listViewableRooms, suggestView } from '@/domain/rendering';
 import { createStudio } from '@/domain/templates/studio';
 
 import { expect, test } from '../support/fixtures';
@@ -26,13 +28,20 @@ test('a rendering appears and costs one credit', { tag: '@acceptance-5' }, async
 
 test('a chat survives a restart, and its picture is compared, saved and applied', async ({ phone }) => {
   const { page, touch } = phone;
-  const studio = await Studio.create(phone, 'plus', { ...createStudio(), items: {} });
+  const plan = { ...createStudio(), items: {} };
+  const studio = await Studio.create(phone, 'plus', plan);
   await studio.openGallery();
   await phone.getButton('New rendering').tap();
   await phone.getButton(new RegExp(`^${PLAN_NAME}, `)).tap();
+  await studio.waitForViewfinder();
+  await touch.drag({ x: 300, y: 220 }, { x: 150, y: 220 });
   await phone.getButton('Next').tap();
   await studio.getChoice('Coastal').tap();
+  const request = page.waitForRequest((sent) => sent.method() === 'POST' && sent.url().endsWith('/ai/jobs'));
   await phone.getButton('Generate').tap();
+  const { yaw } = (await request).postDataJSON().input.scene.camera;
+  const suggestedView = suggestView(plan, listViewableRooms(plan)[0].id)!;
+  expect(normalizeAngleDeg(yaw - suggestedView.headingDeg)).toBeCloseTo(30, -1);
   await studio.waitForPicture(1);
 
   await studio.sendReply('flibbertigibbet');

@@ -20,8 +20,10 @@ test('choosing the view and the look', async ({ phone }) => {
   await phone.getButton(PLAN_ROW).tap();
   await studio.waitForViewfinder();
   await captureAllSizes(phone, 'studio-view');
-  await studio.getChoice('Bedroom').first().tap();
-  await captureScreenshot(phone, 'studio-view-bedroom');
+  for (const name of ['Kitchen', 'Main bedroom', 'Bathroom', 'Hall', 'Balcony']) {
+    await studio.getChoice(name).tap();
+    await captureScreenshot(phone, `studio-view-${name.toLowerCase().replace(' ', '-')}`);
+  }
 
   const map = (await phone.page.getByTestId('camera-map').boundingBox())!;
   const { x, y } = toScreenPoint(

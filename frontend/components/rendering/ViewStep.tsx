@@ -3,7 +3,17 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Joystick } from '@/components/scene/Joystick';
-import { AppText, Button, Card, Chip, ChipRow, Screen, ScreenHeader, spacing } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  contentColumn,
+  Screen,
+  ScreenHeader,
+  spacing,
+} from '@/components/ui';
 import { getRoomName } from '@/domain/editor/descriptions';
 import { listViewableRooms, PICTURE_ASPECT_RATIO } from '@/domain/rendering';
 import { useBackHandler } from '@/hooks/app/useBackHandler';
@@ -106,7 +116,13 @@ export function ViewStep({
 }
 
 const styles = StyleSheet.create({
-  controls: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  controls: {
+    ...contentColumn,
+    flex: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   card: { flex: 1, padding: spacing.md },
   cardRow: { flexDirection: 'row' },
   joystickRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -54,6 +54,9 @@ const MIN_CROWDING_HEIGHT_CM = 60;
 const MAX_LOW_ITEM_HEIGHT_CM = 30;
 const STANDING_ON_ITEM_PENALTY = 3;
 const PITCH_DEG = -6;
+/** With the far wall this near, the camera looks further down to keep the floor in the picture. */
+const SHALLOW_VIEW_CM = 280;
+const SHALLOW_PITCH_DEG = -14;
 /** Items lower than this leave the frame as the camera nears them, by `DISTANCE_PER_DROP`. */
 const FRAME_CENTER_HEIGHT_CM = 130;
 const DISTANCE_PER_DROP = 1.9;
@@ -163,7 +166,9 @@ export function suggestView(plan: Plan, roomId: string): Walker | null {
         best = { score, view: { ...position, headingDeg: index * RAY_STEP_DEG, pitchDeg: PITCH_DEG } };
     }
   }
-  return best?.view ?? null;
+  if (!best) return null;
+  const isShallow = getSightDistanceCm(best.view, best.view.headingDeg, obstacles) < SHALLOW_VIEW_CM;
+  return isShallow ? { ...best.view, pitchDeg: SHALLOW_PITCH_DEG } : best.view;
 }
 
 /** The rooms that a camera can stand in: indoor ones first, then furnished ones, then larger ones. */

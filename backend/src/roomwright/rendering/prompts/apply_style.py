@@ -144,8 +144,9 @@ class StyleEditor:
         # "Walnut furniture" leaves the upholstery alone.
         if any(material.furniture in HARD_MATERIALS for material in instruction.materials):
             targets = [target for target in targets if target not in UPHOLSTERED_KINDS] or targets
-        if FurnitureKind.CURTAINS in targets and not self._is_present(FurnitureKind.CURTAINS):
-            self._show_targets([FurnitureKind.CURTAINS])
+        self._show_targets(
+            [kind for kind in DECOR_BY_KIND if kind in targets and not self._is_present(kind)]
+        )
         self.subjects = tuple(self._select_present(targets))
         for target in self.subjects:
             finish = resolve_finish(self.style, self.scene, target, instruction)

@@ -4,15 +4,17 @@ from roomwright.rendering.palettes import resolve_palette
 from roomwright.rendering.prompts.answer import TARGET_NAMES
 from roomwright.rendering.prompts.colors import shade_color
 from roomwright.rendering.prompts.instructions import SetFinish
-from roomwright.rendering.prompts.room import find_plan_color
+from roomwright.rendering.prompts.room import find_plan_color, find_surface_mesh
 from roomwright.rendering.prompts.terms import Surface, Target
 from roomwright.rendering.scene_input import SceneInput
 from roomwright.rendering.style import (
     FloorFinish,
+    FlooringMaterial,
     FurnitureFinish,
     Palette,
     RenderStyle,
     SurfaceFinish,
+    SurfaceMaterial,
 )
 
 Finish = SurfaceFinish | FloorFinish | FurnitureFinish
@@ -76,6 +78,25 @@ def resolve_finish(
     finish = get_finish(style, target)
     material = materials[0].get_value(target) if materials else finish.material
     return finish.model_copy(update={"color": color or finish.color, "material": material})
+
+
+def keep_finish(
+    style: RenderStyle, earlier_style: RenderStyle, scene: SceneInput, target: Target
+) -> RenderStyle:
+    """Return `style` with the finish that `target` showed under `earlier_style`."""
+    finish = get_finish(resolve_palette(earlier_style), target)
+    if finish == get_finish(resolve_palette(style), target):
+        return style
+    material = finish.material
+    # Without a material of its own, the target would take the new preset's.
+    if material is None and target is Surface.FLOOR:
+        mesh = find_surface_mesh(scene, Surface.FLOOR)
+        material = FlooringMaterial(mesh.material) if mesh else None
+    elif material is None and isinstance(target, Surface):
+        material = SurfaceMaterial.PAINT
+    color = _get_shown_color(earlier_style, scene, target)
+    kept_finish = finish.model_copy(update={"color": color, "material": material})
+    return replace_finish(style, target, kept_finish)
 
 
 def describe_finish(target: Target, instruction: SetFinish) -> str:

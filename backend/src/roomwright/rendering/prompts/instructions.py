@@ -52,6 +52,13 @@ class ClearFinish:
 
 
 @dataclass(frozen=True)
+class KeepFinish:
+    """Protects `targets` from a change of style in the same prompt."""
+
+    targets: tuple[Target, ...]
+
+
+@dataclass(frozen=True)
 class RemoveMaterial:
     material: Material
 
@@ -120,4 +127,4 @@ StyleInstruction = (
     | SetVisibility
     | MoveFurniture
 )
-Instruction = StyleInstruction | CameraInstruction | ReturnToPicture | Restart | Repeat
+Instruction = StyleInstruction | CameraInstruction | KeepFinish | ReturnToPicture | Restart | Repeat

@@ -6,8 +6,11 @@ from dataclasses import dataclass
 from roomwright.rendering.prompts.answer import TARGET_NAMES, Answer, AnswerBuilder
 from roomwright.rendering.prompts.apply_camera import apply_camera_instruction
 from roomwright.rendering.prompts.apply_style import StyleEditor
+from roomwright.rendering.prompts.finishes import keep_finish
 from roomwright.rendering.prompts.instructions import (
     AimCamera,
+    Instruction,
+    KeepFinish,
     MoveCamera,
     Repeat,
     Restart,
@@ -61,17 +64,16 @@ def interpret_prompt(
     is_repeat = not text.strip()
     if len(parsed.instructions) > MAX_INSTRUCTION_COUNT:
         answer.add_note(f"Only the first {MAX_INSTRUCTION_COUNT} changes were made.")
-    # The picture to go back to comes first, wherever the reply names it.
-    for instruction in sorted(
-        parsed.instructions[:MAX_INSTRUCTION_COUNT],
-        key=lambda instruction: not isinstance(instruction, ReturnToPicture | Restart),
-    ):
+    for instruction in sorted(parsed.instructions[:MAX_INSTRUCTION_COUNT], key=_get_phase):
         match instruction:
             case ReturnToPicture():
                 scene = _return_to_picture(instruction, history, editor)
             case Restart():
                 editor.style = RenderStyle()
                 answer.add_change("restart", "Your plan\u2019s own colours")
+            case KeepFinish(targets):
+                for target in set(targets).difference(answer.changes):
+                    editor.style = keep_finish(editor.style, start.style, scene, target)
             case Repeat():
                 is_repeat = True
             case MoveCamera() | AimCamera():
@@ -107,6 +109,13 @@ def interpret_prompt(
     return Interpretation(
         state=state, answer=answer.build_answer(parsed.unknown_phrases), is_actionable=is_actionable
     )
+
+
+def _get_phase(instruction: Instruction) -> int:
+    """Going back comes first and keeping last, wherever the prompt names them."""
+    if isinstance(instruction, ReturnToPicture | Restart):
+        return 0
+    return 2 if isinstance(instruction, KeepFinish) else 1
 
 
 def _list_unseen_kinds(scene: SceneInput, answer: AnswerBuilder) -> list[FurnitureKind]:

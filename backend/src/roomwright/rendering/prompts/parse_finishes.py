@@ -34,8 +34,6 @@ class Group:
 
 
 def parse_finishes(clause: Clause) -> Iterator[StyleInstruction]:
-    if clause.contains(TermKind.PRESERVATION) and not clause.contains(*ATTRIBUTE_KINDS):
-        return
     for group in _group_tokens(clause):
         if group.indices:
             yield from _read_described_group(clause, group)

@@ -7,6 +7,7 @@ from itertools import groupby
 from roomwright.rendering.prompts.clauses import ATTRIBUTE_KINDS, Clause, split_clauses
 from roomwright.rendering.prompts.instructions import (
     Instruction,
+    KeepFinish,
     Repeat,
     Restart,
     ReturnToPicture,
@@ -72,6 +73,10 @@ def _resolve_ambiguous_words(clause: Clause, text: str) -> Clause:
         # "Go back" by itself is about pictures, and "go back a bit" about the camera.
         if word == "go back" and clause.contains(TermKind.AMOUNT, TermKind.UNIT):
             return replace(token, term=Term(TermKind.DIRECTION, "back"))
+        # A colour goes to every wall, so "the left wall" must not pass as understood.
+        is_selector = word in ("left", "right") and clause.get_kind_at(index + 1) is TermKind.TARGET
+        if is_selector and not clause.contains(TermKind.TURN, TermKind.MOVE):
+            return replace(token, term=Term(TermKind.UNKNOWN))
         if word == "pictures":
             return replace(token, term=Term(TermKind.TARGET, targets=(FurnitureKind.ART,)))
         return token
@@ -92,6 +97,8 @@ def _parse_clause(clause: Clause) -> Iterator[Instruction]:
     yield from parse_light(clause)
     if aim:
         yield aim
+    elif clause.contains(TermKind.PRESERVATION) and clause.list_targets():
+        yield KeepFinish(tuple(clause.list_targets()))
     elif not (picture and picture.targets):
         yield from parse_finishes(clause)
     if not picture:

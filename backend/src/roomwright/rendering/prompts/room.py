@@ -93,13 +93,19 @@ def cast_ray(
     return float(distances[index]), meshes[int(np.searchsorted(mesh_ends, index, side="right"))]
 
 
+def find_surface_mesh(scene: SceneInput, surface: Surface) -> RenderMesh | None:
+    """Return the mesh of `surface` that the camera faces, or else one around it."""
+    camera = scene.camera
+    meshes = [mesh for mesh in scene.meshes if mesh.material in MESH_MATERIALS_BY_SURFACE[surface]]
+    directions = [get_direction(camera.yaw, pitch) for pitch in (camera.pitch, -89, 89)]
+    directions += [get_direction(camera.yaw + turn) for turn in (30, -30, 180)]
+    hits = (cast_ray(meshes, camera, direction) for direction in directions)
+    return next((hit[1] for hit in hits if hit), None)
+
+
 def find_plan_color(scene: SceneInput, target: Target) -> str:
     """Return the plan's own colour of the `target` that the camera is nearest to or faces."""
     if isinstance(target, FurnitureKind):
         return next((item.color for item in list_items(scene, {target})), NEUTRAL_COLOR)
-    camera = scene.camera
-    meshes = [mesh for mesh in scene.meshes if mesh.material in MESH_MATERIALS_BY_SURFACE[target]]
-    directions = [get_direction(camera.yaw, pitch) for pitch in (camera.pitch, -89, 89)]
-    directions += [get_direction(camera.yaw + turn) for turn in (30, -30, 180)]
-    hits = (cast_ray(meshes, camera, direction) for direction in directions)
-    return next((hit[1].color for hit in hits if hit), NEUTRAL_COLOR)
+    mesh = find_surface_mesh(scene, target)
+    return mesh.color if mesh else NEUTRAL_COLOR
