@@ -16,6 +16,7 @@ import { startCatalogListeners } from './catalog/catalogListeners';
 import type { ProductCache } from './catalog/productCache';
 import { startJobListeners } from './jobs/jobListeners';
 import { startMediaListeners } from './media/mediaListeners';
+import { startTracingListeners } from './photo/tracingListeners';
 import { rootReducer } from './rootReducer';
 import { startSessionListeners } from './session';
 import type { SyncEngine } from './sync/syncEngine';
@@ -61,5 +62,6 @@ export function createStore(services: Services): AppStore {
   startJobListeners(startAppListening);
   startMediaListeners(startAppListening);
   startSyncListeners(startAppListening);
+  startTracingListeners(startAppListening);
   return store;
 }

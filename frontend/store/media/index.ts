@@ -1,2 +1,2 @@
-export { getMediaPath, mediaApi, useGetMediaFileQuery } from './mediaApi';
+export { deleteMediaFile, getMediaPath, mediaApi, useGetMediaFileQuery } from './mediaApi';
 export { uploadMedia, uploadPhoto, type MediaUpload } from './uploadMedia';

@@ -3,7 +3,7 @@ import { ApiError, toApiError } from '@/services/http';
 import type { FileCache } from '@/services/types';
 
 import { baseApi } from '../api';
-import type { RootState, ThunkExtra } from '../createStore';
+import type { AppThunk, RootState, ThunkExtra } from '../createStore';
 import { selectUser } from '../session/sessionSlice';
 
 const MAX_CACHE_BYTE_COUNT = 256 * 1024 * 1024;
@@ -19,7 +19,7 @@ export function getMediaPath(mediaKey: string): string {
 }
 
 /** Distinct paths give distinct names, which hold only letters, digits, "-" and "_". */
-function getFileName(path: string): string {
+export function getMediaFileName(path: string): string {
   return path.replace(/[^A-Za-z0-9-]/g, (character) => `_${character.charCodeAt(0).toString(16)}_`);
 }
 
@@ -33,13 +33,14 @@ async function listStoredFiles(fileCache: FileCache, directoryName: string): Pro
   );
 }
 
-// Both results hold for the session, whose end empties the query cache.
-const storedFilesApi = baseApi.injectEndpoints({
+// Both results hold until a file is deleted or the session ends, which empties the query cache.
+const storedFilesApi = baseApi.enhanceEndpoints({ addTagTypes: ['MediaFile'] }).injectEndpoints({
   endpoints: (build) => ({
     listMediaFiles: build.query<UrisByFileName, string>({
       queryFn: async (directoryName, { extra }) => ({
         data: await listStoredFiles((extra as ThunkExtra).fileCache, directoryName).catch(() => ({})),
       }),
+      providesTags: (_uris, _error, directoryName) => [{ type: 'MediaFile', id: directoryName }],
       keepUnusedDataFor: Infinity,
     }),
   }),
@@ -59,19 +60,29 @@ export const mediaApi = storedFilesApi.injectEndpoints({
           const listing = dispatch(
             storedFilesApi.endpoints.listMediaFiles.initiate(directoryName, { subscribe: false }),
           );
-          const storedUri = (await listing).data?.[getFileName(path)];
+          const storedUri = (await listing).data?.[getMediaFileName(path)];
           if (getUserId() !== userId) throw new ApiError('cancelled');
           if (storedUri) return { data: storedUri };
           const bytes = await http.request<ArrayBuffer>({ url: path, isBinary: true, isBackground: true });
-          return { data: (await fileCache.writeFile(directoryName, getFileName(path), bytes)).uri };
+          return { data: (await fileCache.writeFile(directoryName, getMediaFileName(path), bytes)).uri };
         } catch (error) {
           const { code, status, fields } = toApiError(error);
           return { error: { code, status, fields } };
         }
       },
+      providesTags: (_uri, _error, path) => [{ type: 'MediaFile', id: path }],
       keepUnusedDataFor: Infinity,
     }),
   }),
 });
 
 export const { useGetMediaFileQuery } = mediaApi;
+
+/** Deletes the local copy of the picture at an API path. */
+export function deleteMediaFile(userId: string, path: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { fileCache }) => {
+    const directoryName = getMediaDirectoryName(userId);
+    await fileCache.deleteFile(directoryName, getMediaFileName(path));
+    dispatch(mediaApi.util.invalidateTags([directoryName, path].map((id) => ({ type: 'MediaFile', id }))));
+  };
+}

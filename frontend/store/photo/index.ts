@@ -1,3 +1,3 @@
 export { claimPlanImport, selectCanImportPlan, selectPlanImports } from './planImports';
 export { selectTracing } from './tracingSlice';
-export { loadTracing, saveTracing } from './tracingThunks';
+export { copyTracing, loadTracing, saveTracing } from './tracingThunks';

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Tracing } from '@/domain/photo';
 
+import { plansRemoved } from '../plans/plansSlice';
 import { sessionEnded } from '../session/sessionSlice';
 
 /** The tracing layers that were loaded in this session, by plan id. */
@@ -18,7 +19,12 @@ const tracingSlice = createSlice({
       [payload.planId]: payload.tracing,
     }),
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(plansRemoved, (state, { payload: planIds }) => {
+        for (const planId of planIds) delete state[planId];
+      })
+      .addCase(sessionEnded, () => initialState),
   selectors: {
     selectTracing: (state, planId: string) => state[planId],
   },
