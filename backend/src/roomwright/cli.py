@@ -31,6 +31,12 @@ from roomwright.settings import DatabaseSettings, InvalidSettingsError, load_set
 from roomwright.sharing.live.schemas import MAX_CLIENT_MESSAGE_BYTES
 from roomwright.worker import WorkerQueue, consume_queue
 
+# Above a proxy's usual 60 s, so that it never reuses a connection that the API is closing.
+KEEP_ALIVE_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 25
+# Uvicorn kills a process that does not answer in time, and a new one is silent while it imports.
+PROCESS_START_TIMEOUT_SECONDS = 120
+
 cli = typer.Typer(
     help="Operate a Roomwright server.",
     no_args_is_help=True,
@@ -95,6 +101,9 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         workers=workers,
         ws_max_size=MAX_CLIENT_MESSAGE_BYTES,
         ws_per_message_deflate=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=PROCESS_START_TIMEOUT_SECONDS,
     )
 
 
