@@ -5,20 +5,29 @@ import { PagedList } from '@/components/editor/sheets/PagedList';
 import { PlanListError } from '@/components/plans/PlanListStates';
 import { StoredPlanThumbnail } from '@/components/plans/StoredPlanThumbnail';
 import { Button, ListRow, radii, Skeleton, StateView } from '@/components/ui';
+import { isProductLocked } from '@/domain/catalog';
 import { formatEditDate } from '@/domain/planList';
 import { useCurrentTime } from '@/hooks/app/useCurrentTime';
-import { useIsOnline, usePlanList } from '@/hooks/sync';
+import { useIsOnline, usePlanList, useSharedPlans } from '@/hooks/sync';
+import type { Product } from '@/types/catalog';
 
 const THUMBNAIL_SIZE = { width: 68, height: 52 };
 
 interface PlanChooserProps {
+  product: Product;
   onChoose: (planId: string) => void;
   onCreatePlan: () => void;
 }
 
-/** The plans that can take a new item now, the last edited first. */
-export function PlanChooser({ onChoose, onCreatePlan }: PlanChooserProps): ReactElement {
-  const { status, plans, refresh } = usePlanList();
+/** The plans that can take `product` now: the account's own, then the joined ones, the last edited first. */
+export function PlanChooser({ product, onChoose, onCreatePlan }: PlanChooserProps): ReactElement {
+  const { status, plans: ownPlans, refresh } = usePlanList();
+  const sharedPlans = useSharedPlans();
+  const plans = [
+    ...ownPlans,
+    // The owner's tier decides what a joined plan can hold.
+    ...sharedPlans.filter(({ sharedBy }) => !isProductLocked(product, sharedBy?.hasFullCatalog ?? false)),
+  ];
   const isOnline = useIsOnline();
   const nowMs = useCurrentTime();
   const editablePlans = plans.filter(

@@ -35,7 +35,11 @@ export function ProductSheet({
         onBack={() => setIsChoosingPlan(false)}
         onClose={onClose}
       >
-        <PlanChooser onChoose={(planId) => onAdd(choice, planId)} onCreatePlan={onCreatePlan} />
+        <PlanChooser
+          product={product}
+          onChoose={(planId) => onAdd(choice, planId)}
+          onCreatePlan={onCreatePlan}
+        />
       </ModalSheet>
     );
   }

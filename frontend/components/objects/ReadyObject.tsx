@@ -94,7 +94,7 @@ export function ReadyObject({ header, input, product, originRouteName }: ReadyOb
           subtitle={product.name}
           onClose={() => setIsChoosingPlan(false)}
         >
-          <PlanChooser onChoose={addToPlan} onCreatePlan={openNewPlan} />
+          <PlanChooser product={product} onChoose={addToPlan} onCreatePlan={openNewPlan} />
         </ModalSheet>
       )}
     </Screen>

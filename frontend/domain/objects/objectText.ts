@@ -5,6 +5,7 @@ export const OBJECT_KIND_LABELS: Record<ObjectKind, string> = {
   sofa: 'Sofa',
   armchair: 'Armchair',
   chair: 'Chair',
+  office_chair: 'Office chair',
   stool: 'Stool',
   table: 'Table',
   desk: 'Desk',
@@ -17,7 +18,7 @@ export const OBJECT_KIND_LABELS: Record<ObjectKind, string> = {
 
 /** What a kind covers beyond its label. */
 export const OBJECT_KIND_HINTS: Partial<Record<ObjectKind, string>> = {
-  chair: 'A dining, office or folding chair.',
+  chair: 'A dining or folding chair.',
   stool: 'A stool, bench or pouffe.',
   storage: 'A wardrobe, chest of drawers, sideboard or bedside table.',
   other: 'We make a simple solid from its outline and colours.',
