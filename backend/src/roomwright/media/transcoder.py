@@ -36,8 +36,13 @@ class ImageRefusedError(Exception):
 
 
 def transcode_image(content: bytes, format_name: str, max_side_px: int) -> bytes:
+    return encode_pixels(decode_image(content, max_side_px), format_name)
+
+
+def decode_image(content: bytes, max_side_px: int) -> Image.Image:
+    """Return an upright RGB image of at most `max_side_px` a side. `detect-plan` also calls it."""
     try:
-        image = _decode_image(content, max_side_px)
+        return _decode_image(content, max_side_px)
     except UnidentifiedImageError:
         raise ImageRefusedError(RefusalReason.NOT_AN_IMAGE) from None
     except Image.DecompressionBombError:
@@ -47,7 +52,6 @@ def transcode_image(content: bytes, format_name: str, max_side_px: int) -> bytes
     # Pillow's parsers raise many types on corrupt input, IndexError and TypeError among them.
     except Exception:
         raise ImageRefusedError(RefusalReason.DAMAGED) from None
-    return encode_pixels(image, format_name)
 
 
 def encode_pixels(image: Image.Image, format_name: str) -> bytes:
