@@ -1,3 +1,4 @@
+import { createPlan, getSideAt, RECTANGLE } from '@/domain/edits/testing/planFixtures';
 import { getBounds } from '@/domain/geometry';
 import { createOpening, createWall } from '@/domain/plan';
 
@@ -27,6 +28,26 @@ test('a wall has a handle at each end', () => {
     { type: 'corner', point: { x: 0, y: 0 } },
     { type: 'corner', point: { x: 400, y: 0 } },
   ]);
+});
+
+describe('a wall with a partition on its far side', () => {
+  // prettier-ignore
+  const partitioned = createPlan([RECTANGLE, [[0, 150], [410, 150]], [[200, 0], [200, 150]]]);
+  const selection = { type: 'wall', ...getSideAt(partitioned, 100, 152) } as const;
+
+  test('is highlighted from corner to corner', () => {
+    const shapes = drawSelection(partitioned, selection);
+    expect([100, 300].map((x) => getFillColorAt(shapes, x, 151))).toEqual(['accent', 'accent']);
+  });
+
+  test('has its handles at the corners of the room', () => {
+    expect(getSelectionHandles(partitioned, selection).map(({ point }) => point.x)).toEqual([0, 410]);
+  });
+
+  test('is highlighted up to the partition when selected from that side', () => {
+    const shapes = drawSelection(partitioned, { type: 'wall', ...getSideAt(partitioned, 100, 148) });
+    expect([100, 300].map((x) => getFillColorAt(shapes, x, 151))).toEqual(['accent', null]);
+  });
 });
 
 test('an opening has a handle at each edge', () => {

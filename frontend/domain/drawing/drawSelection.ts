@@ -1,6 +1,7 @@
+import { getLabeledFace } from '@/domain/edits';
 import type { Point } from '@/domain/geometry';
 import { getItemFootprint } from '@/domain/items';
-import { getOpeningsOfWall, getPlanGeometry } from '@/domain/plan';
+import { getOpeningsOfWall, getOppositeSide, getPlanGeometry, type WallSideReference } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import type { Plan, WallSide } from '@/types/plan';
 
@@ -11,17 +12,19 @@ import { getOpeningRing } from './openingFrame';
 import { getBandRing, getSideColor } from './paintBand';
 import { formatPolygon } from './path';
 import { fillPath, LAYERS, mergeShapes, strokePath, type Shape } from './shape';
-import { drawWallBody, formatCenterLine } from './wallBody';
+import { drawWallBody, formatCenterLine, formatWallBody } from './wallBody';
 
 const SELECTED_BAND_WIDTH_CM = 13;
+/** The tapped segment stands out, because Height, Type and Delete apply to it alone. */
+const ADJOINING_SEGMENT_OPACITY = 0.65;
 const HIGHLIGHT_GLOW_OPACITY = 0.35;
 
 function formatRings([outerRing = [], ...holes]: readonly Point[][]): string {
   return formatPolygon(outerRing, holes);
 }
 
-/** The wall in the accent colour, with the true colour of the chosen side in an outlined band. */
-function drawSelectedWall(plan: Plan, wallId: string, side: WallSide): Shape[] {
+/** The segment in the accent colour, with the true colour of the chosen side in an outlined band. */
+function drawSelectedSegment(plan: Plan, wallId: string, side: WallSide, isTapped: boolean): Shape[] {
   const geometry = getPlanGeometry(plan).walls.get(wallId);
   if (!geometry) return [];
   const wall = plan.walls[wallId];
@@ -29,11 +32,36 @@ function drawSelectedWall(plan: Plan, wallId: string, side: WallSide): Shape[] {
     return [strokePath(formatCenterLine(wall), LAYERS.overlay, 'accent', { widthPx: 3 })];
   }
   const bandPath = formatPolygon(getBandRing(wall, geometry[side], SELECTED_BAND_WIDTH_CM));
+  const openings = getOpeningsOfWall(plan, wallId);
+  const body = isTapped
+    ? drawWallBody(wall, geometry, openings, 'accent')
+    : [
+        fillPath(
+          formatWallBody(wall, geometry.outline, openings),
+          LAYERS.wall,
+          'accent',
+          ADJOINING_SEGMENT_OPACITY,
+        ),
+      ];
   return [
     fillPath(bandPath, LAYERS.paint, getSideColor(wall, side)),
-    ...drawWallBody(wall, geometry, getOpeningsOfWall(plan, wallId), 'accent'),
+    ...body,
     strokePath(bandPath + formatPolygon(geometry.outline), LAYERS.overlay, 'accent', { widthPx: 1.5 }),
   ];
+}
+
+/** Every segment of the face that the wall's length spans. */
+function drawSelectedWall(plan: Plan, reference: WallSideReference): Shape[][] {
+  if (!(reference.wallId in plan.walls)) return [];
+  const face = getLabeledFace(plan, reference);
+  return face.segments.map(({ wallId, side }) =>
+    drawSelectedSegment(
+      plan,
+      wallId,
+      face.side === reference.side ? side : getOppositeSide(side),
+      wallId === reference.wallId,
+    ),
+  );
 }
 
 /** An outline only, so that the floor colour stays true while the user chooses it. */
@@ -57,7 +85,7 @@ function drawSelectedOpening(plan: Plan, openingId: string): Shape[] {
 export function drawSelection(plan: Plan, selection: Selection | null): Shape[] {
   switch (selection?.type) {
     case 'wall':
-      return mergeShapes([drawSelectedWall(plan, selection.wallId, selection.side)]);
+      return mergeShapes(drawSelectedWall(plan, selection));
     case 'opening':
       return mergeShapes([drawSelectedOpening(plan, selection.openingId)]);
     case 'room':

@@ -1,3 +1,4 @@
+import { getLabeledFace, getWholeFaceJunctions } from '@/domain/edits';
 import {
   getBounds,
   getDirectionFromAngle,
@@ -7,7 +8,7 @@ import {
   type Point,
 } from '@/domain/geometry';
 import { getItemBounds, getItemFootprint } from '@/domain/items';
-import { getOpeningSpan, getPlanGeometry, getWallEnd, getWallStart } from '@/domain/plan';
+import { getOpeningSpan, getPlanGeometry } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import type { PlacedItem, Plan, WallEnd } from '@/types/plan';
 
@@ -39,8 +40,8 @@ export function findSelectedItem(plan: Plan, selection: Selection | null): Place
 export function getSelectionHandles(plan: Plan, selection: Selection | null): SelectionHandle[] {
   if (selection?.type === 'corner') return [{ type: 'corner', point: selection.point }];
   if (selection?.type === 'wall' && selection.wallId in plan.walls) {
-    const wall = plan.walls[selection.wallId];
-    return [getWallStart(wall), getWallEnd(wall)].map((point) => ({ type: 'corner', point }));
+    const junctions = getWholeFaceJunctions(plan, getLabeledFace(plan, selection));
+    return junctions.map(({ x, y }) => ({ type: 'corner', point: { x, y } }));
   }
   if (selection?.type === 'opening' && selection.openingId in plan.openings) {
     const { openingId } = selection;
@@ -56,11 +57,13 @@ export function getSelectionHandles(plan: Plan, selection: Selection | null): Se
   return [];
 }
 
-/** The ids of the selected entity and of the wall that carries it. */
+/** The ids of the selected entity and of the wall that carries it. A wall has one for each segment of its face. */
 export function getSelectionIds(plan: Plan, selection: Selection | null): string[] {
   switch (selection?.type) {
     case 'wall':
-      return [selection.wallId];
+      return selection.wallId in plan.walls
+        ? getLabeledFace(plan, selection).segments.map(({ wallId }) => wallId)
+        : [];
     case 'room':
       return [selection.roomId];
     case 'item':

@@ -1,4 +1,5 @@
 import { getLeftNormal } from '@/domain/geometry';
+import { getItemsFollowingWalls } from '@/domain/items/followWalls';
 import {
   commitEdit,
   getOpeningsOfWall,
@@ -25,9 +26,13 @@ import { isOpeningBetweenCorners } from './openings/openingFit';
 import { combineEdits, createDraft, refuseEdit } from './results';
 import { getWallJunctions, getWallsWithNeighbors } from './topology/branches';
 
+function commitSquarely(plan: Plan, draft: EditDraft): EditResult {
+  return commitEdit(plan, draft, { keepsSquare: true });
+}
+
 /** `edit` followed by `draft`, or `edit` alone when `draft` is refused. */
 export function extendEdit(plan: Plan, edit: AppliedEdit, draft: EditDraft): AppliedEdit {
-  const result = commitEdit(edit.plan, draft);
+  const result = commitSquarely(edit.plan, draft);
   return result.status === 'refused' ? edit : combineEdits(plan, edit, result);
 }
 
@@ -55,7 +60,10 @@ function finishEdit(plan: Plan, edit: AppliedEdit): EditResult {
   const unlockedWalls = getLocks(edit.plan)
     .filter((lock) => !hasClearLength(edit.plan, lock))
     .map(({ wallId }) => ({ ...edit.plan.walls[wallId], lockedLength: null }));
-  return extendEditWithWalls(plan, edit, unlockedWalls);
+  const items = getItemsFollowingWalls(plan, edit.changes.walls);
+  return unlockedWalls.length + items.length === 0
+    ? edit
+    : extendEdit(plan, edit, createDraft({ walls: unlockedWalls, items }));
 }
 
 function restoreLockedLengths(
@@ -94,7 +102,7 @@ function restoreLockedLengths(
 
 /** Commits `draft` and unlocks every length that it changes. */
 export function commitReleasingLocks(plan: Plan, draft: EditDraft): EditResult {
-  const result = commitEdit(plan, draft);
+  const result = commitSquarely(plan, draft);
   return result.status === 'refused' ? result : finishEdit(plan, result);
 }
 
@@ -103,7 +111,7 @@ export function commitReleasingLocks(plan: Plan, draft: EditDraft): EditResult {
  * A lock that cannot be restored is released.
  */
 export function commitKeepingLocks(plan: Plan, draft: EditDraft, fixedWallIds: string[] = []): EditResult {
-  const result = commitEdit(plan, draft);
+  const result = commitSquarely(plan, draft);
   if (result.status === 'refused') return result;
   const addsWalls = draft.changes.walls.some(({ id }) => !(id in plan.walls));
   const relockedWalls = [

@@ -1,5 +1,6 @@
 export { addItem, duplicateItem, getDefaultItemCenter, type AddItemResult } from './addItem';
 export { getItemClearances, type ItemClearance } from './clearances';
+export { getItemsFollowingWalls } from './followWalls';
 export * from './footprint';
 export { draftMoveItem, draftRotateItem, type ItemDraft } from './moveItem';
 export * from './products';

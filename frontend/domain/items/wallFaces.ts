@@ -1,11 +1,12 @@
 import type { Bounds, Point } from '@/domain/geometry';
 import { findWallsInBounds, getPlanGeometry, getWallNormal, type WallFace } from '@/domain/plan';
-import type { Plan, Wall } from '@/types/plan';
+import type { Plan, Wall, WallSide } from '@/types/plan';
 
 /** A side of a wall or railing that an item can stand against. */
 export interface SolidFace {
   key: string;
   wall: Wall;
+  side: WallSide;
   start: Point;
   end: Point;
   /** Points away from the wall. */
@@ -13,7 +14,7 @@ export interface SolidFace {
 }
 
 export function toSolidFace(wall: Wall, { side, start, end }: WallFace): SolidFace {
-  return { key: `${wall.id} ${side}`, wall, start, end, normal: getWallNormal(wall, side) };
+  return { key: `${wall.id} ${side}`, wall, side, start, end, normal: getWallNormal(wall, side) };
 }
 
 /** Both faces of every wall and railing that reaches into `bounds`. */

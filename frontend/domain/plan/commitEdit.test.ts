@@ -6,8 +6,10 @@ import {
   createOpening,
   createPlanFromWalls,
   EMPTY_PLAN,
+  findJunctionAt,
   keepOpeningPosition,
 } from '.';
+import { MAX_JUNCTION_WALL_COUNT } from './repair/WallGraph';
 import {
   commitChanges,
   createRectangle,
@@ -142,5 +144,25 @@ describe('limits', () => {
     );
     const crossing = createWallBetween([-50, 50], [150, 50]);
     expect(commit({ walls: [crossing] }, createPlanFromWalls(rooms.flat())).reason).toBe('too_many_walls');
+  });
+});
+
+describe('walls that cross at one point', () => {
+  const createDiameter = (angleRad: number) => {
+    const [x, y] = [2000 * Math.cos(angleRad), 2000 * Math.sin(angleRad)];
+    return createWallBetween([-x, -y], [x, y]);
+  };
+  const createStar = (count: number) =>
+    createPlanFromWalls(
+      Array.from({ length: count }, (_, index) => createDiameter((Math.PI * index) / count)),
+    );
+
+  it('are kept only up to the junction limit', () => {
+    expect(findJunctionAt(createStar(200), { x: 0, y: 0 })?.wallEnds).toHaveLength(MAX_JUNCTION_WALL_COUNT);
+  });
+
+  it('refuse a wall past that limit', () => {
+    const result = commit({ walls: [createDiameter(0.09)] }, createStar(MAX_JUNCTION_WALL_COUNT / 2));
+    expect(result).toEqual({ status: 'refused', reason: 'walls_cannot_join' });
   });
 });

@@ -89,9 +89,10 @@ function getAutomaticIds(changes: ChangeSet, draft: ChangeSet): string[] {
 
 /**
  * Applies `draft` to the repaired `plan`, joins the walls and updates the rooms. Refuses an edit that would
- * break a limit, or cut, strand or overlap an opening.
+ * break a limit, or cut, strand or overlap an opening. With `keepsSquare` it also refuses one whose joins
+ * would tilt a horizontal or vertical wall.
  */
-export function commitEdit(plan: Plan, draft: EditDraft): EditResult {
+export function commitEdit(plan: Plan, draft: EditDraft, { keepsSquare = false } = {}): EditResult {
   if (
     !draft.changes.walls.every(isWallInsidePlanBounds) ||
     !draft.changes.items.every(isItemInsidePlanBounds)
@@ -102,8 +103,14 @@ export function commitEdit(plan: Plan, draft: EditDraft): EditResult {
   const draftChanges = prepareChanges(plan, draft.changes);
   const drafted = applyChangeSet(plan, draftChanges);
   const editedIds = [...draftChanges.walls.map((wall) => wall.id), ...draftChanges.deletedIds];
-  const walls = joinEditedWalls(plan.walls, drafted.walls, editedIds, createEntityId);
-  if (walls === null) return { status: 'refused', reason: 'walls_cannot_join' };
+  const { walls, hasDroppedWall, hasTiltedWall } = joinEditedWalls(
+    plan.walls,
+    drafted.walls,
+    editedIds,
+    createEntityId,
+  );
+  if (hasDroppedWall) return { status: 'refused', reason: 'walls_cannot_join' };
+  if (hasTiltedWall && keepsSquare) return { status: 'refused', reason: 'wall_would_tilt' };
   const result: Plan = {
     walls,
     openings: relocateOpenings(drafted, walls),

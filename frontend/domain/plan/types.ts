@@ -6,6 +6,7 @@ export type EditLimitReason =
   | 'wall_too_short'
   | 'wall_too_long'
   | 'walls_cannot_join'
+  | 'wall_would_tilt'
   | 'outside_plan_bounds'
   | 'too_many_walls'
   | 'too_many_openings'

@@ -99,6 +99,8 @@ export interface ItemPreview {
 export interface DragPreview {
   walls: Wall[];
   openings: Opening[];
+  /** The items that go with the moved walls. */
+  items: PlacedItem[];
   accentIds: string[];
   /** Entities of the plan that the preview replaces. */
   hiddenIds: string[];

@@ -15,7 +15,7 @@ export interface GestureViewport {
   zoomBy(factor: number, screenFocus: Point): void;
   stopAnimation(): void;
   fitBounds(bounds: Bounds | null, options: { insets: ViewInsets; isAnimated?: boolean }): void;
-  revealBounds(bounds: Bounds, options: { insets: ViewInsets }): void;
+  revealBounds(bounds: Bounds, options: { insets: ViewInsets; planBounds?: Bounds | null }): void;
 }
 
 export interface CanvasCallbacks {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { getEntityBounds, getSelectionBounds, type ViewInsets } from '@/domain/drawing';
+import { getContentBounds, getEntityBounds, getSelectionBounds, type ViewInsets } from '@/domain/drawing';
 import { getBoundsAround, type Point } from '@/domain/geometry';
 import type { Selection } from '@/domain/tools';
 import type { Plan } from '@/types/plan';
@@ -27,11 +27,11 @@ export function useAutomaticFraming(viewport: GestureViewport, inputs: FramingIn
     (markedPoint
       ? getBoundsAround(markedPoint, MARKED_RADIUS_CM)
       : getEntityBounds(plan, highlightedIds ?? []));
-  const revealSelection = useEffectEvent(() => {
-    if (bounds && !isDragging) viewport.revealBounds(bounds, { insets });
+  const revealSelection = useEffectEvent((hasAreaChanged: boolean) => {
+    if (!bounds || isDragging) return;
+    viewport.revealBounds(bounds, { insets, planBounds: hasAreaChanged ? getContentBounds(plan) : null });
   });
 
-  useEffect(() => {
-    revealSelection();
-  }, [bounds?.minX, bounds?.minY, bounds?.maxX, bounds?.maxY, insets.top, insets.bottom]);
+  useEffect(() => revealSelection(false), [bounds?.minX, bounds?.minY, bounds?.maxX, bounds?.maxY]);
+  useEffect(() => revealSelection(true), [insets.top, insets.bottom]);
 }

@@ -1,4 +1,4 @@
-import { getWholeFace, type WholeFace } from '@/domain/edits';
+import { getLabeledFace, getWholeFace, type WholeFace } from '@/domain/edits';
 import { movePoint } from '@/domain/geometry';
 import {
   getBodyThickness,
@@ -203,10 +203,8 @@ export function getFaceLabels(
 
 /** The pill of a selected wall. A side that is not measured shows the length of the side that is. */
 export function getSelectedFaceLabels(plan: Plan, wall: Wall, side: WallSide, units: Units): LengthLabel[] {
-  const faces = getMeasuredFaces(plan, wall.id);
-  const measuredFace = faces.find((candidate) => candidate.side === side) ?? faces.at(0);
-  if (!measuredFace) return [];
-  const face = getWholeFace(plan, measuredFace);
+  if (getMeasuredFaces(plan, wall.id).length === 0) return [];
+  const face = getLabeledFace(plan, { wallId: wall.id, side });
   const options = getDimensionOptions(wall, face, getPlacement(plan, face).side, units);
   return [toLengthLabel(createPillDimension({ ...options, isLocked: isFaceLocked(plan, face) }), face)];
 }

@@ -7,11 +7,18 @@ import {
   type Bounds,
   type Point,
 } from '@/domain/geometry';
-import { findRoomAt, getBodyThickness, getPlanGeometry, type EditDraft } from '@/domain/plan';
+import {
+  findRoomAt,
+  getBodyThickness,
+  getPlanGeometry,
+  type EditDraft,
+  type EditResult,
+} from '@/domain/plan';
 import { LIMITS } from '@/types/limits.generated';
 import type { Plan, Wall } from '@/types/plan';
 
 import { extendEdit } from '../commitDraft';
+import { commitDrag } from '../commitDrag';
 import { hasClearLength, lockWall } from '../lengths/locks';
 import { limitDrag } from '../movement/limitDrag';
 import { createDraft, refuseEdit } from '../results';
@@ -30,6 +37,12 @@ interface NewRoomParameters {
   label?: string;
 }
 
+/** Opposite corners of the centre lines. */
+interface RoomCorners {
+  cornerA: Point;
+  cornerB: Point;
+}
+
 const DETACHED_ROOM_GAP_CM = 100;
 
 function getCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
@@ -41,11 +54,8 @@ function getCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
   ];
 }
 
-/** `cornerA` and `cornerB` are opposite centre-line corners. The draft is empty while the room is too narrow. */
-export function draftAddRectangularRoom(
-  plan: Plan,
-  { cornerA, cornerB }: { cornerA: Point; cornerB: Point },
-): EditDraft {
+/** The draft is empty while the room is too narrow. */
+export function draftAddRectangularRoom(plan: Plan, { cornerA, cornerB }: RoomCorners): EditDraft {
   const style = getStyleAt(
     plan,
     getMidpoint(cornerA, cornerB),
@@ -60,6 +70,12 @@ export function draftAddRectangularRoom(
     if (narrowestCm < style.thicknessCm + LIMITS.minWallLengthCm) return createDraft();
     return createDraft({ walls: createRingWalls(getCorners(getBounds([cornerA, corner])), style) });
   }).draft;
+}
+
+export function addRectangularRoom(plan: Plan, { cornerA, cornerB }: RoomCorners): EditResult {
+  return commitDrag(plan, getDistance(cornerA, cornerB), (ratio) =>
+    draftAddRectangularRoom(plan, { cornerA, cornerB: interpolatePoints(cornerA, cornerB, ratio) }),
+  );
 }
 
 /** Locks one wall for each typed size of `shape`, where a single unlocked face has that length. */

@@ -26,6 +26,7 @@ import { LIMITS } from '@/types/limits.generated';
 import type { Plan, Wall } from '@/types/plan';
 
 import { commitReleasingLocks } from '../commitDraft';
+import { commitDrag } from '../commitDrag';
 import { getClearanceCm } from '../movement/clearance';
 import { findDraftViolation } from '../movement/draftViolations';
 import { limitDrag } from '../movement/limitDrag';
@@ -41,6 +42,11 @@ import { getSolidBlockFrame, type BlockEdge } from './solidBlockFrame';
 export interface SolidBlockSize {
   widthCm: number;
   depthCm: number;
+}
+
+interface SolidBlockMove {
+  roomId: string;
+  offset: Point;
 }
 
 const BLOCK_WALL_THICKNESS_CM = LIMITS.minWallThicknessCm;
@@ -147,10 +153,7 @@ export function resizeSolidBlock(
 }
 
 /** Moves a block as one piece, up to the walls around it. A block against a wall slides along that wall. */
-export function draftMoveSolidBlock(
-  plan: Plan,
-  { roomId, offset }: { roomId: string; offset: Point },
-): EditDraft {
+export function draftMoveSolidBlock(plan: Plan, { roomId, offset }: SolidBlockMove): EditDraft {
   const frame = getSolidBlockFrame(plan, roomId);
   if (!frame) return createDraft();
   const edges = [frame.widthEdges, frame.depthEdges]
@@ -178,4 +181,10 @@ export function draftMoveSolidBlock(
     return createDraft({ ...wallDraft.changes, rooms: [{ ...room, polygon }] }, wallDraft.limitReason);
   });
   return createDraft(draft.changes, draft.limitReason ?? limitReason);
+}
+
+export function moveSolidBlock(plan: Plan, { roomId, offset }: SolidBlockMove): EditResult {
+  return commitDrag(plan, getVectorLength(offset), (ratio) =>
+    draftMoveSolidBlock(plan, { roomId, offset: scaleVector(offset, ratio) }),
+  );
 }

@@ -105,19 +105,9 @@ function getRoomShape({ variant, sizeCm, offset }: EditParameters): edits.RoomSh
 
 const EDIT_FUNCTIONS = {
   addWall: (plan, { point, offset, variant }) =>
-    edits.commitDraft(
-      plan,
-      edits.draftAddWall(plan, {
-        start: point,
-        end: addPoints(point, offset),
-        kind: pickItem(WALL_KINDS, variant),
-      }),
-    ),
+    edits.addWall(plan, { start: point, end: addPoints(point, offset), kind: pickItem(WALL_KINDS, variant) }),
   dragRoom: (plan, { point, offset }) =>
-    edits.commitDraft(
-      plan,
-      edits.draftAddRectangularRoom(plan, { cornerA: point, cornerB: addPoints(point, offset) }),
-    ),
+    edits.addRectangularRoom(plan, { cornerA: point, cornerB: addPoints(point, offset) }),
   addRoomShape: (plan, edit) => edits.addRoomShape(plan, { shape: getRoomShape(edit), center: edit.point }),
   addAdjacentRoom: editRoom((plan, roomId, edit) =>
     edits.addAdjacentRoom(plan, {
@@ -139,13 +129,10 @@ const EDIT_FUNCTIONS = {
     edits.continueWall(plan, { from, angleDeg: 90 * variant, lengthCm: sizeCm, kind: 'wall' }),
   ),
   moveCorner: editCorner((plan, from, { offset, variant }) =>
-    edits.commitDraft(
-      plan,
-      edits.draftMoveCorner(plan, { from, to: addPoints(from, offset), keepSquare: variant % 3 > 0 }),
-    ),
+    edits.moveCorner(plan, { from, to: addPoints(from, offset), keepSquare: variant % 3 > 0 }),
   ),
   moveWall: editWall((plan, { wallId }, { offset }) =>
-    edits.commitDraft(plan, edits.draftMoveWall(plan, { wallId, distanceCm: offset.x })),
+    edits.moveWall(plan, { wallId, distanceCm: offset.x }),
   ),
   setWallLength: editWall((plan, reference, { sizeCm, variant }) =>
     edits.setWallLength(plan, {

@@ -1,5 +1,6 @@
 import { getDotProduct, movePoint, subtractPoints } from '@/domain/geometry';
 import {
+  getMeasuredFaces,
   getOppositeEnd,
   getWallDirection,
   type Junction,
@@ -49,6 +50,12 @@ export function getWholeFace(plan: Plan, reference: WallSideReference): WholeFac
     clearLengthCm: endCm - startCm,
     segments,
   };
+}
+
+/** The whole face whose length is shown for a wall side: that side if it has a label, else the one that has. */
+export function getLabeledFace(plan: Plan, reference: WallSideReference): WholeFace {
+  const faces = getMeasuredFaces(plan, reference.wallId);
+  return getWholeFace(plan, faces.find(({ side }) => side === reference.side) ?? faces[0] ?? reference);
 }
 
 /** The outermost segment at `end` of `face`, with its own end that lies there. */

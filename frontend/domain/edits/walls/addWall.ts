@@ -3,6 +3,7 @@ import {
   getDistance,
   getDistanceToSegment,
   getDotProduct,
+  interpolatePoints,
   movePoint,
   type Point,
 } from '@/domain/geometry';
@@ -13,23 +14,28 @@ import {
   getWallStart,
   type AppliedEdit,
   type EditDraft,
+  type EditResult,
 } from '@/domain/plan';
 import { LIMITS } from '@/types/limits.generated';
 import type { Plan, Wall, WallKind } from '@/types/plan';
 
+import { commitDrag } from '../commitDrag';
 import { limitDrag } from '../movement/limitDrag';
 import { createDraft } from '../results';
 import { getNewWallStyle, type WallStyle } from './wallDefaults';
+
+interface NewWall {
+  start: Point;
+  end: Point;
+  kind: WallKind;
+}
 
 export function createWallBetween(start: Point, end: Point, style: Partial<WallStyle>): Wall {
   return createWall({ ...style, x1: start.x, y1: start.y, x2: end.x, y2: end.y });
 }
 
 /** The draft is empty while the wall is shorter than the minimum. */
-export function draftAddWall(
-  plan: Plan,
-  { start, end, kind }: { start: Point; end: Point; kind: WallKind },
-): EditDraft {
+export function draftAddWall(plan: Plan, { start, end, kind }: NewWall): EditDraft {
   const style = getNewWallStyle(plan, start, end, kind);
   const direction = getDirection(start, end);
   return limitDrag(plan, getDistance(start, end), (lengthCm) =>
@@ -37,6 +43,12 @@ export function draftAddWall(
       ? createDraft()
       : createDraft({ walls: [createWallBetween(start, movePoint(start, direction, lengthCm), style)] }),
   ).draft;
+}
+
+export function addWall(plan: Plan, { start, end, kind }: NewWall): EditResult {
+  return commitDrag(plan, getDistance(start, end), (ratio) =>
+    draftAddWall(plan, { start, end: interpolatePoints(start, end, ratio), kind }),
+  );
 }
 
 /** cos 25°. Keeping a locked length can turn a closing wall a little. */

@@ -3,13 +3,15 @@ import {
   getDistance,
   getDotProduct,
   getLeftNormal,
+  interpolatePoints,
   movePoint,
   subtractPoints,
   type Point,
 } from '@/domain/geometry';
-import { type EditDraft, type Junction } from '@/domain/plan';
+import { type EditDraft, type EditResult, type Junction } from '@/domain/plan';
 import type { Plan } from '@/types/plan';
 
+import { commitDrag } from '../commitDrag';
 import { findDraftViolation } from '../movement/draftViolations';
 import { limitDrag } from '../movement/limitDrag';
 import { limitRunShift } from '../movement/limitRunShift';
@@ -19,6 +21,12 @@ import { draftSlideJunctions } from '../movement/slideJunctions';
 import { createDraft } from '../results';
 import { arePerpendicular, findCorner, getBranches } from '../topology/branches';
 import { getRuns, type Run } from '../topology/runs';
+
+interface CornerMove {
+  from: Point;
+  to: Point;
+  keepSquare: boolean;
+}
 
 function draftFreeMove(plan: Plan, junction: Junction, to: Point): EditDraft {
   const direction = getDirection(junction, to);
@@ -57,10 +65,7 @@ function draftSquareMove(plan: Plan, [firstRun, secondRun]: Run[], displacement:
  * Moves the corner at `from`. With `keepSquare`, the walls of a right-angled corner stay parallel to
  * themselves. A corner dropped exactly on another always moves alone, so that the two become one.
  */
-export function draftMoveCorner(
-  plan: Plan,
-  { from, to, keepSquare }: { from: Point; to: Point; keepSquare: boolean },
-): EditDraft {
+export function draftMoveCorner(plan: Plan, { from, to, keepSquare }: CornerMove): EditDraft {
   const junction = findCorner(plan, from);
   const targetJunction = findCorner(plan, to);
   if (!junction || junction === targetJunction) return createDraft();
@@ -72,4 +77,10 @@ export function draftMoveCorner(
     }
   }
   return draftFreeMove(plan, junction, to);
+}
+
+export function moveCorner(plan: Plan, { from, to, keepSquare }: CornerMove): EditResult {
+  return commitDrag(plan, getDistance(from, to), (ratio) =>
+    draftMoveCorner(plan, { from, to: interpolatePoints(from, to, ratio), keepSquare }),
+  );
 }

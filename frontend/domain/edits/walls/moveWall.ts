@@ -1,8 +1,9 @@
 import { getLeftNormal, movePoint, scaleVector, type Point } from '@/domain/geometry';
-import { createEntityId, type EditDraft, type Junction } from '@/domain/plan';
+import { createEntityId, type EditDraft, type EditResult, type Junction } from '@/domain/plan';
 import { LIMITS } from '@/types/limits.generated';
 import type { Plan, Wall } from '@/types/plan';
 
+import { commitDrag } from '../commitDrag';
 import { limitDrag } from '../movement/limitDrag';
 import { limitRunShift } from '../movement/limitRunShift';
 import { setWallEndpoints } from '../movement/moveJunctions';
@@ -11,6 +12,11 @@ import { draftSlideJunctions } from '../movement/slideJunctions';
 import { createDraft } from '../results';
 import { findBranchToward, getWallJunctions, isSplitPoint } from '../topology/branches';
 import { getRun, getRunEnds, type Run } from '../topology/runs';
+
+interface WallMove {
+  wallId: string;
+  distanceCm: number;
+}
 
 /** A segment that the user split off moves alone. Any other wall takes its run with it, up to a split. */
 function getDraggedRun(plan: Plan, wall: Wall): Run {
@@ -56,10 +62,7 @@ export function draftShiftRunPart(plan: Plan, { run, distanceCm }: RunShift, wal
 }
 
 /** Moves a wall parallel to itself by `distanceCm`, positive toward its left side. */
-export function draftMoveWall(
-  plan: Plan,
-  { wallId, distanceCm }: { wallId: string; distanceCm: number },
-): EditDraft {
+export function draftMoveWall(plan: Plan, { wallId, distanceCm }: WallMove): EditDraft {
   const wall = plan.walls[wallId];
   if (!wall) return createDraft();
   const run = getDraggedRun(plan, wall);
@@ -68,4 +71,10 @@ export function draftMoveWall(
     draftShiftRunPart(plan, { run, distanceCm: shiftCm }, wall),
   );
   return createDraft(draft.changes, draft.limitReason ?? shift.limitReason);
+}
+
+export function moveWall(plan: Plan, { wallId, distanceCm }: WallMove): EditResult {
+  return commitDrag(plan, Math.abs(distanceCm), (ratio) =>
+    draftMoveWall(plan, { wallId, distanceCm: distanceCm * ratio }),
+  );
 }

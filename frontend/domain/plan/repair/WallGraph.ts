@@ -20,6 +20,8 @@ export const MAX_JOIN_GAP_CM = 15;
 const RECHECK_RADIUS_CM = 120;
 /** Rules that keep moving one wall back and forth end by dropping it, so repair always terminates. */
 const MAX_MOVE_COUNT = 32;
+/** One wall every 10°. The work at a junction grows with the square of this count. */
+export const MAX_JUNCTION_WALL_COUNT = 36;
 
 /** A wall that goes into the repair. */
 export interface SourceWall {
@@ -66,6 +68,10 @@ export function getOtherNode(edge: GraphEdge, node: GraphNode): GraphNode {
   return edge.start === node ? edge.end : edge.start;
 }
 
+function isFull({ edges }: GraphNode): boolean {
+  return edges.length >= MAX_JUNCTION_WALL_COUNT;
+}
+
 export function toStoredCoordinate(valueCm: number): number {
   return roundCoordinate(clampNumber(valueCm, -LIMITS.maxCoordinateCm, LIMITS.maxCoordinateCm));
 }
@@ -75,7 +81,7 @@ export class WallGraph {
   /** Every edge ever added, removed ones included. */
   readonly edges: GraphEdge[] = [];
   edgeCount = 0;
-  /** Set once an edge has passed `MAX_MOVE_COUNT`. */
+  /** Set once an edge has passed `MAX_MOVE_COUNT` or `MAX_JUNCTION_WALL_COUNT`. */
   hasDroppedEdge = false;
   private readonly nodes = new PointMap<GraphNode>();
   private readonly index: GridIndex<GraphEdge>;
@@ -91,6 +97,7 @@ export class WallGraph {
       const end = this.getExactNode(source.wall.x2, source.wall.y2);
       if (source.status === 'fixed') start.isPinned = end.isPinned = true;
       if (start === end) source.isModified = true;
+      else if (isFull(start) || isFull(end)) source.isModified = this.hasDroppedEdge = true;
       else boundsList.push(this.linkEdge(start, end, source, NO_SOURCES, 'whole', 0).bounds);
     }
     this.index = new GridIndex(getGridCellSize(boundsList));
@@ -111,7 +118,7 @@ export class WallGraph {
   addEdge(start: GraphNode, end: GraphNode, { source, absorbed, role, moveCount }: EdgeLineage): void {
     source.isModified = true;
     if (start === end) return;
-    if (moveCount > MAX_MOVE_COUNT) {
+    if (moveCount > MAX_MOVE_COUNT || isFull(start) || isFull(end)) {
       this.hasDroppedEdge = true;
       return;
     }

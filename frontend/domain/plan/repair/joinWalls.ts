@@ -1,13 +1,39 @@
+import type { Point } from '@/domain/geometry';
 import type { Plan, Wall } from '@/types/plan';
 
 import { updateCollection } from '../changeSet';
 import { getWallEnd, getWallStart, haveSameShape } from '../wall';
+import { ON_LINE_TOLERANCE_CM } from './edgeMeasures';
 import type { IdFactory } from './repairIds';
 import { dropExcessEdges, settleGraph } from './settleGraph';
 import { getWallChanges } from './wallChanges';
 import { WallGraph, type SourceWall } from './WallGraph';
 
 type Walls = Plan['walls'];
+
+interface JoinResult {
+  walls: Walls;
+  /** The join rules settled only by dropping a wall. */
+  hasDroppedWall: boolean;
+  /** The join rules tilted a horizontal or vertical wall. */
+  hasTiltedWall: boolean;
+}
+
+function isAxisAligned(start: Point, end: Point): boolean {
+  return Math.min(Math.abs(end.x - start.x), Math.abs(end.y - start.y)) <= 2 * ON_LINE_TOLERANCE_CM;
+}
+
+/** A wall that is drawn alone may turn as a whole, which is how it closes a gap between two corners. */
+function hasTiltedEdge(graph: WallGraph, isSingleWallEdit: boolean): boolean {
+  return graph.edges.some(
+    ({ source, start, end, role, isRemoved }) =>
+      source.isModified &&
+      !isRemoved &&
+      !(isSingleWallEdit && source.status === 'added' && role === 'whole') &&
+      !isAxisAligned(start, end) &&
+      isAxisAligned(getWallStart(source.wall), getWallEnd(source.wall)),
+  );
+}
 
 function applyGraph(walls: Walls, graph: WallGraph, sources: SourceWall[], createId: IdFactory): Walls {
   const changes = getWallChanges(graph, sources, createId);
@@ -34,21 +60,20 @@ export function joinAllWalls(
 
 /**
  * Joins the walls that an edit touched. `before` is repaired, `after` is the same walls with the edit applied,
- * and `editedIds` includes every id in which they differ. The result may exceed the wall limit. It is
- * `null` if the join rules settle only by dropping a wall.
+ * and `editedIds` includes every id in which they differ. The result may exceed the wall limit.
  */
 export function joinEditedWalls(
   before: Walls,
   after: Walls,
   editedIds: readonly string[],
   createId: IdFactory,
-): Walls | null {
+): JoinResult {
   const reshapedIds = new Set(
     editedIds.filter((id) =>
       id in before && id in after ? !haveSameShape(before[id], after[id]) : id in before || id in after,
     ),
   );
-  if (reshapedIds.size === 0) return after;
+  if (reshapedIds.size === 0) return { walls: after, hasDroppedWall: false, hasTiltedWall: false };
 
   const sources = Object.values(after).map((wall, order): SourceWall => {
     const status = !reshapedIds.has(wall.id) ? 'fixed' : wall.id in before ? 'changed' : 'added';
@@ -64,5 +89,9 @@ export function joinEditedWalls(
     }
   }
   settleGraph(graph);
-  return graph.hasDroppedEdge ? null : applyGraph(after, graph, sources, createId);
+  return {
+    walls: applyGraph(after, graph, sources, createId),
+    hasDroppedWall: graph.hasDroppedEdge,
+    hasTiltedWall: hasTiltedEdge(graph, reshapedIds.size === 1),
+  };
 }

@@ -58,6 +58,6 @@ export const selectBehavior: ToolBehavior = {
       const item = plan.items[grabbed.itemId];
       return item.locked ? null : startItemMove(point, item);
     }
-    return grabbed?.type === 'room' ? startSolidBlockMove(point, grabbed.roomId) : null;
+    return grabbed?.type === 'room' ? startSolidBlockMove(point, plan.rooms[grabbed.roomId]) : null;
   },
 };

@@ -1,4 +1,4 @@
-import { commitDraft, draftAddRectangularRoom } from '@/domain/edits';
+import { addRectangularRoom, draftAddRectangularRoom } from '@/domain/edits';
 import { getBounds, type Point } from '@/domain/geometry';
 import { getBodyThickness, getWallStart } from '@/domain/plan';
 import type { EditDraft } from '@/domain/plan/types';
@@ -119,7 +119,7 @@ export function startRoomDrawing(startContext: ToolContext, pressPoint: Point): 
         tintedRing: insideCorners,
         dimensions: wall && insideCorners ? getRoomDimensions(insideCorners, wall, cornerB, scale) : [],
       }),
-      finish: () => createEditOutcome(commitDraft(plan, draft)),
+      finish: () => createEditOutcome(addRectangularRoom(plan, { cornerA, cornerB })),
     };
   };
 }

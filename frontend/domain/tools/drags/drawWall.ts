@@ -1,4 +1,4 @@
-import { commitDraft, draftAddWall, findDrawnWall } from '@/domain/edits';
+import { addWall, draftAddWall, findDrawnWall } from '@/domain/edits';
 import { getAngleDeg, getDistance, getSignedAngleDeg, type Point } from '@/domain/geometry';
 import { getWallDirection, getWallEnd, getWallNormal } from '@/domain/plan';
 import type { EditDraft } from '@/domain/plan/types';
@@ -54,7 +54,8 @@ export function startWallDrawing(startContext: ToolContext, pressPoint: Point, k
     const snap = isSnapping
       ? roundFreeLength(context, start, snapWallEnd(context, start, referenceAnglesDeg, point), kind)
       : null;
-    const draft = draftAddWall(plan, { start, end: snap?.point ?? point, kind });
+    const newWall = { start, end: snap?.point ?? point, kind };
+    const draft = draftAddWall(plan, newWall);
     const wall = draft.changes.walls.at(0);
 
     return {
@@ -65,7 +66,7 @@ export function startWallDrawing(startContext: ToolContext, pressPoint: Point, k
         dimensions: wall ? getWallDimensions(plan, draft, wall, branches) : [],
       }),
       finish: () =>
-        createEditOutcome(commitDraft(plan, draft), (edit) => {
+        createEditOutcome(addWall(plan, newWall), (edit) => {
           const drawnWall = wall && findDrawnWall(edit, wall);
           return drawnWall ? [{ type: 'wallDrawn', ...drawnWall }] : [];
         }),

@@ -1,4 +1,4 @@
-import { commitDraft, draftMoveCorner } from '@/domain/edits';
+import { draftMoveCorner, moveCorner } from '@/domain/edits';
 import { addPoints, arePointsClose, subtractPoints, type Point } from '@/domain/geometry';
 import { findJunctionAt, getWallEndpoint } from '@/domain/plan';
 import type { EditDraft, Junction } from '@/domain/plan/types';
@@ -37,11 +37,8 @@ export function startCornerMove(pressPoint: Point, pressedCorner: Point, pressed
 
     const requestedPoint = addPoints(point, grabOffset);
     const snap = isSnapping ? snapCorner(context, corner, requestedPoint) : null;
-    const draft = draftMoveCorner(plan, {
-      from: corner,
-      to: snap?.point ?? requestedPoint,
-      keepSquare: isSnapping,
-    });
+    const move = { from: corner, to: snap?.point ?? requestedPoint, keepSquare: isSnapping };
+    const draft = draftMoveCorner(plan, move);
     const focus = getMovedPosition(junction, draft);
     const draggedWalls = junction.wallEnds.map(({ wallId }) => plan.walls[wallId]);
     const wasSelected = selection?.type === 'corner' && arePointsClose(selection.point, corner);
@@ -49,9 +46,10 @@ export function startCornerMove(pressPoint: Point, pressedCorner: Point, pressed
     return {
       preview: createMovePreview(context, draft, draggedWalls, { focus, hasLoupe: true, snap }),
       finish: () =>
-        createEditOutcome(commitDraft(plan, draft), (edit): ToolEffect[] => {
+        createEditOutcome(moveCorner(plan, move), (edit): ToolEffect[] => {
           if (!wasSelected) return [];
-          const moved = findJunctionAt(edit.plan, focus);
+          const moved =
+            findJunctionAt(edit.plan, focus) ?? findJunctionAt(edit.plan, getMovedPosition(junction, edit));
           return [
             { type: 'select', selection: moved && { type: 'corner', point: { x: moved.x, y: moved.y } } },
           ];

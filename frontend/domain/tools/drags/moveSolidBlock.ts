@@ -1,5 +1,13 @@
-import { commitDraft, draftMoveSolidBlock } from '@/domain/edits';
-import { addPoints, subtractPoints, type Point } from '@/domain/geometry';
+import { draftMoveSolidBlock, moveSolidBlock } from '@/domain/edits';
+import {
+  addPoints,
+  getBounds,
+  getBoundsCenter,
+  subtractPoints,
+  toPoints,
+  type Point,
+} from '@/domain/geometry';
+import type { Room } from '@/types/plan';
 
 import { createEditOutcome } from '../outcomes';
 import { createDraftPreview } from '../preview/draftPreview';
@@ -7,14 +15,22 @@ import { roundLength } from '../snapping/lengthStep';
 import { createPointSnap } from '../snapping/snapTargets';
 import type { Drag } from '../types';
 
-export function startSolidBlockMove(pressPoint: Point, roomId: string): Drag {
+function getRoomCenter({ polygon }: Room): Point {
+  return getBoundsCenter(getBounds(toPoints(polygon)));
+}
+
+/** The move starts from `pressedRoom`, so the block stays under the finger when it is moved elsewhere. */
+export function startSolidBlockMove(pressPoint: Point, pressedRoom: Room): Drag {
+  const roomId = pressedRoom.id;
   return (context, { point, isSnapping }) => {
     const { plan } = context;
     if (!plan.rooms[roomId]?.isEnclosed) return null;
 
     const { x, y } = subtractPoints(point, pressPoint);
-    const offset = isSnapping ? { x: roundLength(context, x), y: roundLength(context, y) } : { x, y };
-    const focus = addPoints(pressPoint, offset);
+    const dragOffset = isSnapping ? { x: roundLength(context, x), y: roundLength(context, y) } : { x, y };
+    const focus = addPoints(pressPoint, dragOffset);
+    const center = addPoints(getRoomCenter(pressedRoom), dragOffset);
+    const offset = subtractPoints(center, getRoomCenter(plan.rooms[roomId]));
     const draft = draftMoveSolidBlock(plan, { roomId, offset });
 
     return {
@@ -22,7 +38,7 @@ export function startSolidBlockMove(pressPoint: Point, roomId: string): Drag {
         focus,
         snap: isSnapping ? createPointSnap(focus, 'grid') : null,
       }),
-      finish: () => createEditOutcome(commitDraft(plan, draft)),
+      finish: () => createEditOutcome(moveSolidBlock(plan, { roomId, offset })),
     };
   };
 }

@@ -1,4 +1,4 @@
-import { commitDraft, draftMoveWall } from '@/domain/edits';
+import { draftMoveWall, moveWall } from '@/domain/edits';
 import { getDistance, getDotProduct, movePoint, subtractPoints, type Point } from '@/domain/geometry';
 import {
   getOffsetOnWall,
@@ -63,7 +63,7 @@ export function startWallMove(pressPoint: Point, pressedWall: Wall): Drag {
 
     return {
       preview: createMovePreview(context, draft, draggedWalls, { focus, hasLoupe: false, snap }),
-      finish: () => createEditOutcome(commitDraft(plan, draft)),
+      finish: () => createEditOutcome(moveWall(plan, { wallId, distanceCm })),
     };
   };
 }

@@ -1,4 +1,5 @@
-import { commitDraft, draftMoveWall } from '@/domain/edits';
+import { addSolidBlock, commitDraft, draftMoveWall, moveSolidBlock } from '@/domain/edits';
+import { assertApplied, getEditedPlan, getRoomAt } from '@/domain/edits/testing/planFixtures';
 import { applyChangeSet, createChangeSet, createItem } from '@/domain/plan';
 import { createRoomPlan, requireApplied } from '@/domain/sync/testing/fixtures';
 import type { PlacedItem, Plan } from '@/types/plan';
@@ -53,4 +54,14 @@ it('drops a corner under the finger after someone else moved one of its walls', 
     moveWall(current, 'bottom', 80),
   );
   expect(Math.hypot(plan.walls.bottom.x2 + 100, plan.walls.bottom.y2 - 300)).toBeLessThan(15);
+});
+
+it('drops a solid block under the finger after someone else moved it', () => {
+  const { plan: original, roomId } = assertApplied(
+    addSolidBlock(createRoomPlan(), { center: { x: 150, y: 200 }, widthCm: 80, depthCm: 80 }),
+  );
+  const plan = dragAcrossRemoteEdit(original, [150, 200], [150, 300], (current) =>
+    getEditedPlan(moveSolidBlock(current, { roomId, offset: { x: 0, y: -100 } })),
+  );
+  expect(getRoomAt(plan, 150, 300).id).toBe(roomId);
 });

@@ -1,4 +1,5 @@
 import type { Point } from '@/domain/geometry';
+import { getItemsFollowingWalls } from '@/domain/items';
 import { getOpeningsOfWall, getWallEnd, getWallStart } from '@/domain/plan';
 import type { EditDraft } from '@/domain/plan/types';
 import type { Plan, Wall } from '@/types/plan';
@@ -10,6 +11,7 @@ export function createPreview(fields: Partial<DragPreview> & { focus: Point }): 
   return {
     walls: [],
     openings: [],
+    items: [],
     accentIds: [],
     hiddenIds: [],
     floorPatches: [],
@@ -46,16 +48,21 @@ export function createDraftPreview(
   const unchangedOpenings = walls
     .flatMap(({ id }) => getOpeningsOfWall(plan, id))
     .filter(({ id }) => !replacedIds.has(id));
+  const items = getItemsFollowingWalls(plan, changes.walls);
+  const hiddenIds =
+    fields.hiddenIds ??
+    [...replacedIds, ...hostWalls.map(({ id }) => id)].filter(
+      (id) => id in plan.walls || id in plan.openings,
+    );
 
   return createPreview({
     walls,
+    items,
     openings: [...unchangedOpenings, ...changes.openings],
     accentIds: draftIds,
     limitReason,
-    hiddenIds: [...replacedIds, ...hostWalls.map(({ id }) => id)].filter(
-      (id) => id in plan.walls || id in plan.openings,
-    ),
     ...fields,
+    hiddenIds: [...hiddenIds, ...items.map(({ id }) => id)],
     // A draft that has stopped short has not reached what the finger snapped to.
     snap: limitReason ? null : (fields.snap ?? null),
   });

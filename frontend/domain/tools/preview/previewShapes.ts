@@ -8,6 +8,7 @@ import {
   type Shape,
 } from '@/domain/drawing';
 import { movePoint } from '@/domain/geometry';
+import { compareStackingOrder, EMPTY_PRODUCT_INDEX } from '@/domain/items';
 import type { ProductIndex } from '@/types/catalog';
 
 import type { DragPreview, ItemPreview, Tape } from '../types';
@@ -16,7 +17,11 @@ import type { DragPreview, ItemPreview, Tape } from '../types';
 const GUIDE_HALF_LENGTH_PX = 1800;
 
 /** The shapes of a drag frame, in painting order. */
-export function drawDragPreview(preview: DragPreview, scale: number): Shape[] {
+export function drawDragPreview(
+  preview: DragPreview,
+  scale: number,
+  products: ProductIndex = EMPTY_PRODUCT_INDEX,
+): Shape[] {
   const { floorPatches, tintedRing, snap } = preview;
   const guideLines = (snap?.guides ?? []).map(({ source, direction }) =>
     [-1, 1].map((sign) => movePoint(source, direction, (sign * GUIDE_HALF_LENGTH_PX) / scale)),
@@ -24,6 +29,10 @@ export function drawDragPreview(preview: DragPreview, scale: number): Shape[] {
   return [
     ...floorPatches.map(({ ring, color }) => createFill([ring], color ?? 'canvas')),
     ...(tintedRing ? [createFill([tintedRing], 'accent', 0.12)] : []),
+    ...drawItemPreview(
+      [...preview.items].sort((a, b) => compareStackingOrder(a, b, products)),
+      products,
+    ),
     ...drawPreview(preview),
     ...(guideLines.length > 0 ? [createStroke(guideLines, 'guide', { widthPx: 1.5, dashPx: [5, 4] })] : []),
   ];
