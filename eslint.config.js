@@ -5,6 +5,23 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const LAYERS = ['app', 'screens', 'components', 'hooks', 'store', 'services', 'domain'];
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
+// TypeScript's libraries and the browser preview have these, and a phone does not.
+const BROWSER_AND_NODE_GLOBALS = [
+  ...['window', 'self', 'document', 'navigator', 'location', 'localStorage', 'sessionStorage', 'indexedDB'],
+  ...['Buffer', 'Blob', 'crypto', 'Image', 'Worker', 'WebAssembly', 'Iterator', 'createImageBitmap'],
+];
+const BUILT_INS_MISSING_IN_HERMES = [
+  ...['toSorted', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'symmetricDifference'].map((property) => ({
+    property,
+  })),
+  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Promise', property: 'try' },
+  { object: 'Promise', property: 'withResolvers' },
+].map((builtIn) => ({ ...builtIn, message: 'Hermes may lack it.' }));
+
 const layerZones = LAYERS.flatMap((layer, index) =>
   [...LAYERS.slice(0, index), 'dev', 'bench'].map((forbiddenLayer) => ({
     target: `./frontend/${layer}`,
@@ -47,7 +64,8 @@ module.exports = defineConfig([
         'error',
         { zones: [...layerZones, { target: './frontend/index.ts', from: './frontend/dev' }] },
       ],
-      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage', 'Buffer'],
+      'no-restricted-globals': ['error', '__DEV__', ...BROWSER_AND_NODE_GLOBALS],
+      'no-restricted-properties': ['error', ...BUILT_INS_MISSING_IN_HERMES],
     },
   },
   {
