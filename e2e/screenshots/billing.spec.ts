@@ -1,5 +1,5 @@
 import { expect, test, TestAccount } from '../support/fixtures';
-import { captureAllSizes, captureScreenshot } from '../support/screenshots';
+import { captureAllSizes, captureScreenshot, captureSmallWithLargeText } from '../support/screenshots';
 
 test('Paywall on the free tier', async ({ phone }) => {
   const account = await TestAccount.create();
@@ -12,6 +12,19 @@ test('Paywall on the free tier', async ({ phone }) => {
   await phone.getButton('Buy 10 credits for €2.99').tap();
   await expect(phone.getText('Subscribe first')).toBeVisible();
   await captureScreenshot(phone, 'paywall-subscribe-first');
+});
+
+test('Paywall before an AI action', async ({ phone }) => {
+  await phone.signIn(await TestAccount.create());
+  await captureSmallWithLargeText(phone, 'plans-empty');
+  await phone.getButton('Import a floor plan photo').tap();
+  await expect(phone.getButton('Continue with Plus')).toBeVisible();
+  await captureScreenshot(phone, 'paywall-photo-plan');
+  await phone.getButton('Close').tap();
+  await phone.page.getByRole('tab', { name: 'Gallery' }).tap();
+  await phone.getButton('New rendering').tap();
+  await expect(phone.getButton('Continue with Plus')).toBeVisible();
+  await captureAllSizes(phone, 'paywall-render');
 });
 
 test('Paywall offline', async ({ phone }) => {

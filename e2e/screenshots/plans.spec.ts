@@ -32,9 +32,6 @@ test('no plans', async ({ phone }) => {
   await phone.signIn(await TestAccount.create());
   await expect(phone.getButton('Draw your first room')).toBeVisible();
   await captureAllSizes(phone, 'plans-empty');
-  await phone.getButton('Recently deleted').tap();
-  await captureScreenshot(phone, 'plans-deleted-empty');
-  await phone.getButton('Back').tap();
   await phone.getButton('Draw your first room').tap();
   await captureAllSizes(phone, 'plans-new');
   await phone.getButton(/^A room by its measurements/).tap();
@@ -64,6 +61,9 @@ test('plans and their actions', async ({ phone }) => {
   await phone.getButton('Recently deleted').tap();
   await expect(phone.getButton('Restore Studio')).toBeVisible();
   await captureScreenshot(phone, 'plans-deleted');
+  await phone.getButton('Restore Studio').tap();
+  await expect(phone.getButton('Restore Studio')).toBeHidden();
+  await captureScreenshot(phone, 'plans-deleted-empty');
   await phone.getButton('Back').tap();
   await phone.setAirplaneMode(true);
   await captureScreenshot(phone, 'plans-offline');

@@ -4,7 +4,7 @@ import { openEditor } from '../support/editor';
 import { EditorSheet } from '../support/editorSheet';
 import { expect, test } from '../support/fixtures';
 import { observeRenderers, SceneView } from '../support/scene';
-import { captureScreenshot } from '../support/screenshots';
+import { captureAllSizes, captureScreenshot, captureSmallWithLargeText } from '../support/screenshots';
 
 test.beforeEach(({ phone }) => observeRenderers(phone.page));
 
@@ -14,7 +14,9 @@ test('a furnished flat in 3D', async ({ phone }) => {
   const scene = new SceneView(phone);
   const sheet = new EditorSheet(phone);
   await scene.open();
-  await captureScreenshot(phone, 'scene-orbit');
+  await captureAllSizes(phone, 'scene-orbit');
+  await captureSmallWithLargeText(phone, 'scene-orbit');
+  await scene.waitUntilIdle();
 
   const sofa = Object.values(plan.items).find(({ productId }) => productId.includes('sofa'))!;
   await scene.tapAt(sofa, 40);

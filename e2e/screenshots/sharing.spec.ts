@@ -39,6 +39,28 @@ test('the Share sheet', async ({ phone }) => {
   await captureScreenshot(phone, 'share-error');
 });
 
+test('the Share sheet while links load, and before the plan has synced', async ({ phone }) => {
+  const account = await TestAccount.create({ tier: 'professional' });
+  await account.createPlan('Maple Street', createRoomPlan());
+  await phone.signIn(account);
+  await phone.page.route('**/links', () => undefined);
+  await phone.openPlan('Maple Street');
+  await phone.getButton('Share').tap();
+  await expect(phone.page.getByRole('progressbar', { name: 'Loading links' })).toBeVisible();
+  await captureScreenshot(phone, 'share-loading');
+  await phone.getButton('Close').tap();
+  await phone.getButton('Back').tap();
+
+  await phone.page.route('**/plans/*', (route) =>
+    route.request().method() === 'PUT' ? undefined : route.fallback(),
+  );
+  await phone.getButton('New plan').tap();
+  await phone.getButton(/^Blank plan/).tap();
+  await phone.getButton('Share').tap();
+  await expect(phone.getText(/^This plan is only on this device/)).toBeVisible();
+  await captureScreenshot(phone, 'share-unsynced');
+});
+
 test('the viewer', async ({ phone }) => {
   const { owner, planId, link } = await createSharedPlan(createTwoBedroomFlat(), 'view');
   const scene = new SceneView(phone);
@@ -70,8 +92,9 @@ test('a collaborator', async ({ phone, createPhone }) => {
   await openLink(phone, link);
   await expect(getPresence(phone)).toContainText('Alex is here');
   await captureAllSizes(phone, 'invitation');
+  await phone.getButton('Join').tap();
+  await captureAllSizes(phone, 'invitation-join');
   await phone.getButton('Sign in').tap();
-  await captureAllSizes(phone, 'invitation-sign-in');
   await phone.getField('E-mail').fill(collaborator.email);
   await phone.getField('Password').fill(collaborator.password);
   await phone.getButton('Sign in').tap();

@@ -23,7 +23,8 @@ const PLAN_SVG = `
 export const MARKED_WALL = { start: { x: 110, y: 110 }, end: { x: 614, y: 110 }, lengthCm: 504 };
 
 const PHOTO_SIZE = { width: 1200, height: 1000 };
-const PAPER_TRANSFORM = 'perspective(2000px) rotateX(16deg) rotateZ(-3deg) scale(0.88)';
+/** The perspective distance is the focal length of a phone's main camera at this photo size. */
+const PAPER_TRANSFORM = 'perspective(940px) rotateX(16deg) rotateZ(-3deg) scale(0.8)';
 
 /** Points are fractions of the photo's width and height. */
 export interface PlanPhoto {

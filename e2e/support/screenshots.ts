@@ -29,6 +29,13 @@ function scaleText(page: Page, scale: number | null): Promise<void> {
   }, scale);
 }
 
+async function saveWithLargeText(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_TIMEOUT_MS);
+  await scaleText(page, LARGE_TEXT_SCALE);
+  await saveScreenshot(page, fileName);
+  await scaleText(page, null);
+}
+
 /** Saves `screenshots/<name>.png` and `<name>-dark.png`. */
 export async function captureScreenshot({ page }: Phone, name: string): Promise<void> {
   await saveScreenshot(page, name);
@@ -45,8 +52,12 @@ export async function captureAllSizes(phone: Phone, name: string): Promise<void>
     await saveScreenshot(phone.page, `${name}-${size}`);
   }
   await phone.setScreenSize('regular');
-  await phone.page.waitForTimeout(SETTLE_TIMEOUT_MS);
-  await scaleText(phone.page, LARGE_TEXT_SCALE);
-  await saveScreenshot(phone.page, `${name}-large-text`);
-  await scaleText(phone.page, null);
+  await saveWithLargeText(phone.page, `${name}-large-text`);
+}
+
+/** The tightest case: large text on a small phone. */
+export async function captureSmallWithLargeText(phone: Phone, name: string): Promise<void> {
+  await phone.setScreenSize('small');
+  await saveWithLargeText(phone.page, `${name}-small-large-text`);
+  await phone.setScreenSize('regular');
 }

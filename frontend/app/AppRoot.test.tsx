@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Dimensions, Text } from 'react-native';
 
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { createTestServices } from '@/dev/testing/createTestServices';
@@ -19,6 +19,14 @@ test('the intro shows on the first launch only', async () => {
   await renderWithProviders(<AppRoot />, { testServices, store, route: null });
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('the last intro slide leads to registration', async () => {
+  await renderWithProviders(<AppRoot />, { isSignedIn: false, route: null });
+  const contentOffset = { x: 2 * Dimensions.get('window').width };
+  fireEvent.scroll(await screen.findByTestId('intro-slides'), { nativeEvent: { contentOffset } });
+  fireEvent.press(screen.getByRole('button', { name: 'Get started' }));
+  expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
 });
 
 test('the offline banner follows the connection', async () => {

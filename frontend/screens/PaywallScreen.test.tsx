@@ -25,6 +25,7 @@ describe('Paywall', () => {
     ['plan_limit', 'free', 'Starter'],
     ['plan_limit', 'plus', 'Professional'],
     ['credits', 'starter', 'Plus'],
+    ['photo_plan', 'free', 'Plus'],
     ['offline_limit', 'starter', 'Professional'],
   ])('%s on %s suggests %s', async (reason, tier, expectedTierName) => {
     await renderPaywall(reason, createServicesWithStore(tier));
@@ -35,7 +36,11 @@ describe('Paywall', () => {
 
   test('describes a tier by what it adds to the one below', async () => {
     await renderPaywall('browse', createServicesWithStore('free'));
-    expect(await screen.findByText('Everything in Starter, and 20 AI credits a month')).toBeOnTheScreen();
+    expect(
+      await screen.findByText(
+        'Everything in Starter, and 20 AI credits a month for renderings and photo imports',
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('closes after a purchase', async () => {

@@ -133,13 +133,16 @@ describe('the job', () => {
 
 describe('My Plans', () => {
   test.each([
-    [0, 'credits'],
-    [5, 'plan_limit'],
-  ])('with %d credits at the plan limit, the tile opens the Paywall for %s', async (balance, reason) => {
+    ['free', 5, 'photo_plan'],
+    ['starter', 0, 'photo_plan'],
+    ['starter', 5, 'plan_limit'],
+  ])('%s with %d pack credits at the plan limit meets the Paywall for %s', async (tier, balance, reason) => {
     const testServices = createTestServices();
-    testServices.api.billing.status = createBillingStatus('free', {
+    testServices.api.billing.status = createBillingStatus(tier, {
       credits: { balance, monthly: 0, pack: balance },
     });
+    const { status } = testServices.api.billing;
+    status.capabilities = { ...status.capabilities, planLimit: 1 };
     testServices.api.addPlan(testServices.user.id);
     const { getCurrentRoute } = await renderWithProviders(<PlansScreen />, { testServices });
     await pressControls('Photo to plan');

@@ -31,7 +31,8 @@ it.each(['roomwright://s/', 'http://localhost/s/'])(
 it('goes from an edit link through sign-in to the editor, above My Plans', async () => {
   const testServices = createSharedPlanServices({ role: 'stranger' });
   await launchApp(testServices, `roomwright://s/${testServices.token}`, false);
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }, LOAD_OPTIONS));
+  fireEvent.press(await screen.findByRole('button', { name: 'Join' }, LOAD_OPTIONS));
+  fireEvent.press(screen.getByText('Sign in'));
   fireEvent.changeText(screen.getByLabelText('E-mail'), testServices.user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
   await pressControls('Sign in');

@@ -41,7 +41,7 @@ export function OfflineReadinessRow(): ReactElement {
       subtitle={
         operationLimit ? `${operationLimit} edits, or unlimited on Professional` : 'Unlimited on Professional'
       }
-      onPress={() => navigation.navigate('Paywall', { reason: 'browse' })}
+      onPress={() => navigation.navigate('Paywall', { reason: 'offline_limit' })}
     />
   );
 }

@@ -13,20 +13,29 @@ import { SignInForm } from './SignInForm';
 import { SocialSignInButtons } from './SocialSignInButtons';
 import { TextLink } from './TextLink';
 
+interface WelcomePanelProps {
+  /** Starts with registration, unless a session has just expired. */
+  isNewUser?: boolean;
+  invitedPlanName?: string;
+}
+
 /** Sign-in and registration. Switching between them keeps the typed e-mail address. */
-export function WelcomePanel({ invitedPlanName }: { invitedPlanName?: string }): ReactElement {
+export function WelcomePanel({ isNewUser = false, invitedPlanName }: WelcomePanelProps): ReactElement {
   const invitation = invitedPlanName && `You’ll go straight to “${invitedPlanName}”, ready to edit.`;
   const lastSessionEnd = useAppSelector(selectLastSessionEnd);
   const hasExpired = lastSessionEnd?.reason === 'expired';
   const [email, setEmail] = useState(hasExpired ? lastSessionEnd.email : '');
-  const [isRegistering, setIsRegistering] = useState(false);
+  const [isRegistering, setIsRegistering] = useState(isNewUser && !hasExpired);
   const isFocused = useIsFocused();
-  useBackHandler(() => setIsRegistering(false), isRegistering && isFocused);
+  useBackHandler(() => setIsRegistering(isNewUser), isRegistering !== isNewUser && isFocused);
 
   if (isRegistering) {
     return (
       <>
-        <Heading title="Get started" message={invitation ?? 'Your first plan is free.'} />
+        <Heading
+          title={invitation ? 'Design together' : 'Get started'}
+          message={invitation ?? 'Your first plan is free.'}
+        />
         <RegistrationForm initialEmail={email} onEmailChange={setEmail} />
         <SocialSignInButtons />
         <View>

@@ -19,9 +19,9 @@ export function AdBanner(): ReactElement {
     >
       <HomeIllustration height={52} />
       <View style={styles.text}>
-        <AppText variant="label">Plan the whole house</AppText>
+        <AppText variant="label">See it in 3D and share it</AppText>
         <AppText variant="caption" color="secondaryText">
-          Ad · More plans with Starter
+          Ad · Do more with Starter
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="ai" />

@@ -57,7 +57,7 @@ export function CreditHistory(): ReactElement {
         icon="sparkles"
         tone="ai"
         title="No credits yet"
-        message="Credits that you get and spend are listed here."
+        message="A credit makes one rendering, or turns one photo into a plan or a 3D object."
       >
         <Button label="Get credits" variant="tinted" onPress={() => openPaywall('credits', refetch)} />
       </StateView>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Notice, radii, Skeleton, spacing, useToast } from '@/components/ui';
+import { AppText, Button, Notice, radii, Skeleton, spacing, StateView, useToast } from '@/components/ui';
 import { PAYWALL_CONTENT, TIER_NAMES } from '@/domain/billing';
 import { usePaywallOffers, usePurchases } from '@/hooks/billing';
 import type { Tier } from '@/types/billing';
@@ -19,11 +19,11 @@ export function Paywall({ reason }: { reason: PaywallReason }): ReactElement {
   const offers = usePaywallOffers(reason);
   const purchases = usePurchases();
   const [chosenTier, setChosenTier] = useState<Tier | null>(null);
-  const { headline, getMessage } = PAYWALL_CONTENT[reason];
+  const { getMessage, needsCredit } = PAYWALL_CONTENT[reason];
 
   if (offers.state === 'loading') {
     return (
-      <PaywallFrame headline={headline}>
+      <PaywallFrame reason={reason}>
         <View accessible aria-label="Loading prices" style={styles.tiers}>
           {[0, 1, 2].map((index) => (
             <Skeleton key={index} style={styles.skeleton} />
@@ -34,13 +34,15 @@ export function Paywall({ reason }: { reason: PaywallReason }): ReactElement {
   }
   if (offers.state === 'error') {
     return (
-      <PaywallFrame headline={headline} footer={<Button label="Try again" onPress={offers.retry} />}>
-        <Notice
+      <PaywallFrame reason={reason}>
+        <StateView
           icon="cloud-offline-outline"
           tone="warning"
           title="We couldn’t load the prices"
           message="Check your connection, then try again."
-        />
+        >
+          <Button label="Try again" onPress={offers.retry} />
+        </StateView>
       </PaywallFrame>
     );
   }
@@ -71,7 +73,10 @@ export function Paywall({ reason }: { reason: PaywallReason }): ReactElement {
             }
           />
           <AppText variant="caption" color="secondaryText" align="center" style={styles.terms}>
-            Renews monthly. Cancel any time.
+            {selectedOffer.displayPrice
+              ? `Renews at ${selectedOffer.displayPrice} a month.`
+              : 'Renews monthly.'}{' '}
+            Cancel any time.
           </AppText>
         </>
       ) : (
@@ -115,10 +120,10 @@ export function Paywall({ reason }: { reason: PaywallReason }): ReactElement {
       }
     />
   );
-  const arePacksFirst = reason === 'credits' && status.capabilities.canBuyCreditPacks;
+  const arePacksFirst = needsCredit === true && status.capabilities.canBuyCreditPacks;
 
   return (
-    <PaywallFrame headline={headline} message={getMessage(status)} footer={footer}>
+    <PaywallFrame reason={reason} message={getMessage(status)} footer={footer}>
       {!isStoreAvailable && (
         <Notice
           icon="storefront-outline"

@@ -1,29 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ArIllustration } from '@/components/illustrations/ArIllustration';
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
+import { RenderingIllustration } from '@/components/illustrations/RenderingIllustration';
+import { ObjectIllustration } from '@/components/objects/ObjectIllustration';
+import { PlanPhotoIllustration } from '@/components/photo/plan/PlanPhotoIllustration';
 import { AppText, IconButton, Screen, spacing } from '@/components/ui';
+import { PAYWALL_CONTENT } from '@/domain/billing';
+import type { PaywallReason } from '@/types/navigation';
+
+const ILLUSTRATIONS: Partial<Record<PaywallReason, ComponentType<{ height: number }>>> = {
+  ar: ArIllustration,
+  credits: RenderingIllustration,
+  render: RenderingIllustration,
+  photo_plan: PlanPhotoIllustration,
+  photo_3d: ObjectIllustration,
+};
+const MIN_ILLUSTRATION_HEIGHT = 64;
 
 interface PaywallFrameProps {
-  headline: string;
+  reason: PaywallReason;
   message?: string;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function PaywallFrame({ headline, message, footer, children }: PaywallFrameProps): ReactElement {
+export function PaywallFrame({ reason, message, footer, children }: PaywallFrameProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const Illustration = ILLUSTRATIONS[reason] ?? HomeIllustration;
   return (
     <View style={styles.container}>
       <Screen footer={footer}>
         <View style={styles.hero}>
-          <HomeIllustration height={Math.max(64, (height - 480) * 0.33)} />
+          <Illustration height={Math.max(MIN_ILLUSTRATION_HEIGHT, (height - 480) * 0.3)} />
           <AppText role="heading" variant="headline" align="center">
-            {headline}
+            {PAYWALL_CONTENT[reason].headline}
           </AppText>
           {message && (
             <AppText color="secondaryText" align="center">

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlanThumbnail } from '@/components/drawing';
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
-import { SyncBadge } from '@/components/sync';
+import { RenderingIllustration } from '@/components/illustrations/RenderingIllustration';
 import { AppText, Card, radii, shadows, spacing, useTheme } from '@/components/ui';
 import { drawThumbnail } from '@/domain/drawing';
-import { createTwoBedroomFlat, PLAN_TEMPLATES } from '@/domain/templates';
+import { createTwoBedroomFlat } from '@/domain/templates';
 import { formatLength } from '@/domain/units';
 import { getPlanGeometry } from '@/domain/plan';
 import { useServices } from '@/hooks/app/useServices';
@@ -39,34 +39,12 @@ export function DrawingPicture({ size }: IntroPictureProps): ReactElement {
   );
 }
 
-export function ColorPicture({ size }: IntroPictureProps): ReactElement {
+export function FurnishingPicture({ size }: IntroPictureProps): ReactElement {
   return <HomeIllustration height={size * 0.86} />;
 }
 
-export function SyncPicture({ size }: IntroPictureProps): ReactElement {
-  const cardWidth = size * 0.56;
-  const templates = useMemo(
-    () =>
-      PLAN_TEMPLATES.filter(({ id }) => id === 'studio' || id === 'house').map(({ name, createPlan }) => ({
-        name,
-        plan: createPlan(),
-      })),
-    [],
-  );
-  return (
-    <View style={styles.cards}>
-      {templates.map(({ name, plan }, index) => (
-        <Card
-          key={name}
-          style={[styles.planCard, index === 0 ? styles.backCard : styles.frontCard, { width: cardWidth }]}
-        >
-          <PlanThumbnail plan={plan} width={cardWidth - 2 * spacing.md} height={cardWidth * 0.75} />
-          <AppText variant="heading">{name}</AppText>
-          <SyncBadge state="synced" />
-        </Card>
-      ))}
-    </View>
-  );
+export function RenderingPicture({ size }: IntroPictureProps): ReactElement {
+  return <RenderingIllustration height={size * 0.6} />;
 }
 
 const styles = StyleSheet.create({
@@ -83,8 +61,4 @@ const styles = StyleSheet.create({
   },
   dimensionStroke: { height: 1.5 },
   pill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.pill },
-  cards: { flexDirection: 'row', alignItems: 'center' },
-  planCard: { ...shadows.floating, gap: spacing.xs, padding: spacing.md },
-  backCard: { marginRight: -spacing.xl, transform: [{ rotate: '-6deg' }, { translateY: -spacing.xl }] },
-  frontCard: { transform: [{ rotate: '5deg' }, { translateY: spacing.xl }] },
 });

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText, Button, contentColumn, radii, Screen, spacing, useTheme } from '@/components/ui';
 
-import { ColorPicture, DrawingPicture, SyncPicture } from './IntroPictures';
+import { DrawingPicture, FurnishingPicture, RenderingPicture } from './IntroPictures';
 
 const SLIDES = [
   {
@@ -13,18 +13,23 @@ const SLIDES = [
     message: 'Drag a finger to make a wall, then type what your tape measure says.',
   },
   {
-    Picture: ColorPicture,
-    title: 'Make it your own',
-    message: 'Add doors and windows, and try colours and floors before you lift a brush.',
+    Picture: FurnishingPicture,
+    title: 'Furnish it your way',
+    message: 'Try colours and true-to-size furniture, then walk through it in 3D.',
   },
   {
-    Picture: SyncPicture,
-    title: 'Saved as you go',
-    message: 'Every change is kept, and your plans follow you to any phone or tablet.',
+    Picture: RenderingPicture,
+    title: 'See it, then share it',
+    message: 'Turn your plan into a realistic picture, and send a link to design together.',
   },
 ];
 
-export function IntroSlides({ onFinish }: { onFinish: () => void }): ReactElement {
+interface IntroSlidesProps {
+  onSkip: () => void;
+  onFinish: () => void;
+}
+
+export function IntroSlides({ onSkip, onFinish }: IntroSlidesProps): ReactElement {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -41,7 +46,7 @@ export function IntroSlides({ onFinish }: { onFinish: () => void }): ReactElemen
     <Screen
       isScrollable={false}
       header={
-        <Button label="Skip" variant="plain" size="compact" onPress={onFinish} style={styles.skipButton} />
+        <Button label="Skip" variant="plain" size="compact" onPress={onSkip} style={styles.skipButton} />
       }
       footer={
         <Button

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { darkColors, radii, spacing } from '@/components/ui';
 import type { ViewSize } from '@/domain/drawing';
-import { getBounds, type Point } from '@/domain/geometry';
+import { getBounds, type Bounds, type Point } from '@/domain/geometry';
 import {
   FULL_PHOTO_CORNERS,
   getPhotoLayout,
@@ -40,6 +40,8 @@ interface PhotoStageProps {
   corners: CropCorners;
   /** Shows only the crop. Otherwise the whole photo is in view, shaded outside the crop. */
   fitsCrop?: boolean;
+  /** The part to fit in the stage, in fractions of the photo. It replaces the crop or the whole photo. */
+  region?: Bounds;
   /** Draws over the photo, in a layer that fills the stage. */
   children?: (view: StageView) => ReactNode;
 }
@@ -48,11 +50,11 @@ function StageContent({
   photo,
   corners,
   fitsCrop = false,
+  region = getBounds(fitsCrop ? corners : FULL_PHOTO_CORNERS),
   children,
   stageSize,
 }: PhotoStageProps & { stageSize: ViewSize }): ReactElement {
   const { zoom, pinchGesture } = usePhotoZoom(stageSize);
-  const region = getBounds(fitsCrop ? corners : FULL_PHOTO_CORNERS);
   const layout = zoomPhotoLayout(
     getPhotoLayout(photo, region, stageSize, fitsCrop ? spacing.lg : spacing.xl),
     zoom,

@@ -15,6 +15,7 @@ import { PlanGrid } from './PlanGrid';
 import { NoPlans, PlanGridSkeleton, PlanListError } from './PlanListStates';
 import { PlanMenuSheet, type PlanMenuChoice } from './PlanMenuSheet';
 import { PlanStartTiles } from './PlanStartTiles';
+import { RecentlyDeletedButton } from './RecentlyDeletedButton';
 import { RenamePlanDialog } from './RenamePlanDialog';
 import { usePlanCommands } from './usePlanCommands';
 
@@ -44,16 +45,6 @@ export function MyPlans(): ReactElement {
     if (choice === 'delete') void commands.deletePlan(plan);
   }
 
-  const recentlyDeletedButton = (
-    <Button
-      label="Recently deleted"
-      icon="trash-outline"
-      variant="plain"
-      size="compact"
-      onPress={() => navigation.navigate('RecentlyDeleted')}
-    />
-  );
-
   return (
     <Screen
       isInTab
@@ -69,7 +60,7 @@ export function MyPlans(): ReactElement {
         <NoPlans>
           <Button label="Draw your first room" icon="pencil" onPress={openNewPlan} />
           <ImportPlanButton />
-          {recentlyDeletedButton}
+          <RecentlyDeletedButton />
         </NoPlans>
       )}
       {showsGrid && (
@@ -77,7 +68,7 @@ export function MyPlans(): ReactElement {
           plans={plans}
           sharedPlans={sharedPlans}
           header={<PlanStartTiles onNewPlan={openNewPlan} />}
-          footer={recentlyDeletedButton}
+          footer={<RecentlyDeletedButton />}
           isRefreshing={isRefreshing}
           onRefresh={refresh}
           onOpenMenu={setMenuPlan}

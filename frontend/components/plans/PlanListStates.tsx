@@ -3,24 +3,36 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
 import { PlanImportList } from '@/components/photo/plan/PlanImportList';
-import { Button, GRID_GAP, radii, Skeleton, spacing, StateView, useGridLayout } from '@/components/ui';
+import {
+  Button,
+  GRID_GAP,
+  radii,
+  Skeleton,
+  spacing,
+  StateView,
+  useGridLayout,
+  useTheme,
+} from '@/components/ui';
 
 import { THUMBNAIL_ASPECT_RATIO } from './PlanCard';
 
 export function PlanGridSkeleton(): ReactElement {
+  const { colors } = useTheme();
   const { columnCount, cardWidth } = useGridLayout();
   return (
     <View accessible aria-label="Loading plans" style={styles.skeletonGrid}>
-      <Skeleton style={styles.skeletonTile} />
+      <View style={styles.skeletonTiles}>
+        <Skeleton style={styles.skeletonTile} />
+        <Skeleton style={styles.skeletonTile} />
+      </View>
       {Array.from({ length: 2 * columnCount }, (_, index) => (
-        <Skeleton
-          key={index}
-          style={{
-            width: cardWidth,
-            height: cardWidth / THUMBNAIL_ASPECT_RATIO + 64,
-            borderRadius: radii.lg,
-          }}
-        />
+        <View key={index} style={[styles.skeletonCard, { width: cardWidth, backgroundColor: colors.card }]}>
+          <Skeleton
+            style={{ height: cardWidth / THUMBNAIL_ASPECT_RATIO - spacing.md, borderRadius: radii.md }}
+          />
+          <Skeleton style={styles.skeletonName} />
+          <Skeleton style={styles.skeletonDate} />
+        </View>
       ))}
     </View>
   );
@@ -73,5 +85,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
-  skeletonTile: { width: '100%', height: 110, borderRadius: radii.lg },
+  skeletonTiles: { width: '100%', flexDirection: 'row', gap: GRID_GAP },
+  skeletonTile: { flex: 1, height: 110, borderRadius: radii.lg },
+  skeletonCard: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.lg - 2 },
+  skeletonName: { width: '65%', height: 16, marginTop: spacing.xs },
+  skeletonDate: { width: '40%', height: 12 },
 });

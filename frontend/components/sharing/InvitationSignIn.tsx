@@ -12,7 +12,7 @@ interface InvitationSignInProps {
 export function InvitationSignIn({ planName, onBack }: InvitationSignInProps): ReactElement {
   return (
     <WelcomeLayout onBack={onBack}>
-      <WelcomePanel invitedPlanName={planName} />
+      <WelcomePanel isNewUser invitedPlanName={planName} />
     </WelcomeLayout>
   );
 }

@@ -54,7 +54,7 @@ export function SharedPlan({ token }: { token: string }): ReactElement {
           title="You’re invited to edit"
           message="A free account is all you need."
         >
-          <Button label="Sign in" size="compact" onPress={() => setIsSigningIn(true)} />
+          <Button label="Join" size="compact" onPress={() => setIsSigningIn(true)} />
         </ModeCard>
       )}
       {ownSummary && (

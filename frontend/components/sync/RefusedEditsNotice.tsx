@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useConfirm, useToast } from '@/components/ui';
 import { INACTIVE_LINK_TITLE } from '@/domain/sharing';
+import { useOpenPaywall } from '@/hooks/billing';
 import type { PlanActionOutcome, RefusalReason } from '@/hooks/sync';
 
 import { NoticeButton, NoticeCard } from './NoticeCard';
@@ -37,6 +38,7 @@ export function RefusedEditsNotice({
   onDiscard,
 }: RefusedEditsNoticeProps): ReactElement {
   const navigation = useNavigation();
+  const openPaywall = useOpenPaywall();
   const confirm = useConfirm();
   const showToast = useToast();
   const [isSaving, setIsSaving] = useState(false);
@@ -53,9 +55,9 @@ export function RefusedEditsNotice({
           : 'Your changes are saved.',
       });
     } else if (outcome.status === 'plan_limit') {
-      navigation.navigate('Paywall', { reason: 'plan_limit' });
+      openPaywall('plan_limit', () => void saveAsCopy());
     } else if (outcome.status === 'product_locked') {
-      navigation.navigate('Paywall', { reason: 'full_catalog' });
+      openPaywall('full_catalog', () => void saveAsCopy());
     } else if (outcome.status === 'offline') {
       showToast({ message: 'Connect to the internet to save a copy.' });
     } else {

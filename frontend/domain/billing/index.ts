@@ -1,2 +1,3 @@
-export { PAYWALL_CONTENT } from './paywallText';
+export { countSpendableCredits } from './credits';
+export { isPaywallResolved, PAYWALL_CONTENT } from './paywallText';
 export { describeTier, formatCount, TIER_NAMES } from './tierText';

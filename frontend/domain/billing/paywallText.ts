@@ -1,6 +1,7 @@
 import type { BillingStatus, Capabilities } from '@/types/billing';
 import type { PaywallReason } from '@/types/navigation';
 
+import { countSpendableCredits } from './credits';
 import { formatCount, TIER_NAMES } from './tierText';
 
 interface PaywallContent {
@@ -8,6 +9,8 @@ interface PaywallContent {
   getMessage(status: BillingStatus): string;
   /** Whether a tier with `offered` capabilities does what the user tried to do. */
   isSolvedBy(offered: Capabilities, current: Capabilities): boolean;
+  /** A credit pack does it too. */
+  needsCredit?: boolean;
 }
 
 function describePlanLimit({ tier, capabilities: { planLimit } }: BillingStatus): string {
@@ -18,6 +21,25 @@ function describePlanLimit({ tier, capabilities: { planLimit } }: BillingStatus)
 
 function hasMorePlans(offered: Capabilities, current: Capabilities): boolean {
   return (offered.planLimit ?? Infinity) > (current.planLimit ?? Infinity);
+}
+
+function hasMoreCredits(offered: Capabilities, current: Capabilities): boolean {
+  return offered.monthlyCredits > current.monthlyCredits;
+}
+
+function describeCreditNeed({ credits, capabilities }: BillingStatus): string {
+  if (capabilities.canBuyCreditPacks) return 'It takes one AI credit, and you have none.';
+  if (credits.pack === 0) return 'It takes one AI credit.';
+  return `Subscribe to spend your ${formatCount(credits.pack, 'pack credit')}.`;
+}
+
+function createAiActionContent(headline: string, description: string): PaywallContent {
+  return {
+    headline,
+    getMessage: (status) => `${description} ${describeCreditNeed(status)}`,
+    isSolvedBy: hasMoreCredits,
+    needsCredit: true,
+  };
 }
 
 export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
@@ -39,18 +61,21 @@ export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
   },
   credits: {
     headline: 'More AI credits',
-    getMessage: ({ credits }) => `You have ${formatCount(credits.balance, 'credit')}.`,
-    isSolvedBy: (offered, current) => offered.monthlyCredits > current.monthlyCredits,
+    getMessage: ({ credits }) =>
+      `You have ${formatCount(credits.balance, 'credit')}. Each rendering or photo import takes one.`,
+    isSolvedBy: hasMoreCredits,
+    needsCredit: true,
   },
+  render: createAiActionContent('See your room as a photo', 'Your own plan, in any style that you describe.'),
+  photo_plan: createAiActionContent(
+    'Turn a photo into a plan',
+    'Get walls, doors and windows that you can edit.',
+  ),
+  photo_3d: createAiActionContent('Turn a photo into 3D', 'Place your own furniture in any plan.'),
   ar: {
     headline: 'See it in your room',
     getMessage: () => 'Stand any piece on your own floor at its true size, then walk around it.',
     isSolvedBy: (offered) => offered.canUseAr,
-  },
-  render: {
-    headline: 'See your room as a photo',
-    getMessage: () => 'Each AI credit makes one picture of your own plan, in the style that you describe.',
-    isSolvedBy: (offered) => offered.monthlyCredits > 0,
   },
   scene: {
     headline: 'See your plan in 3D',
@@ -59,7 +84,7 @@ export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
   },
   share: {
     headline: 'Share your plan',
-    getMessage: () => 'Send a link that anyone can open in 3D, or invite them to design with you.',
+    getMessage: () => 'Send a link that opens in 3D, design together, or export a PDF to scale.',
     isSolvedBy: (offered) => offered.canShare,
   },
   export: {
@@ -68,13 +93,24 @@ export const PAYWALL_CONTENT: Record<PaywallReason, PaywallContent> = {
     isSolvedBy: (offered) => offered.canExport,
   },
   ads: {
-    headline: 'Plan without ads',
-    getMessage: () => 'Every subscription removes them.',
+    headline: 'Do more, with no ads',
+    getMessage: () => 'Every subscription adds 3D, AR, sharing and the whole catalogue.',
     isSolvedBy: (offered) => !offered.showsAds,
   },
   browse: {
     headline: 'Get more from Roomwright',
     getMessage: ({ tier }) => `You’re on ${tier === 'free' ? 'the free tier' : TIER_NAMES[tier]}.`,
-    isSolvedBy: (offered, current) => offered.monthlyCredits > current.monthlyCredits,
+    isSolvedBy: hasMoreCredits,
   },
 };
+
+/** Whether what was bought between the two statuses allows the action that opened the Paywall. */
+export function isPaywallResolved(
+  reason: PaywallReason,
+  before: BillingStatus,
+  after: BillingStatus,
+): boolean {
+  const { isSolvedBy, needsCredit } = PAYWALL_CONTENT[reason];
+  if (needsCredit) return countSpendableCredits(after) > countSpendableCredits(before);
+  return after.tier !== before.tier && isSolvedBy(after.capabilities, before.capabilities);
+}

@@ -34,5 +34,7 @@ export function describeTier(
   if (!lowerTier) return benefits.join(', ');
   const lowerBenefits = listBenefits(lowerTier.capabilities);
   const addedBenefits = benefits.filter((benefit) => !lowerBenefits.includes(benefit));
-  return `Everything in ${TIER_NAMES[lowerTier.tier]}, and ${addedBenefits.join(', ')}`;
+  const introducesCredits = lowerTier.capabilities.monthlyCredits === 0 && capabilities.monthlyCredits > 0;
+  const creditUses = introducesCredits ? ' for renderings and photo imports' : '';
+  return `Everything in ${TIER_NAMES[lowerTier.tier]}, and ${addedBenefits.join(', ')}${creditUses}`;
 }

@@ -6,6 +6,7 @@ export * from './labels';
 export * from './limitMessages';
 export * from './openingSizes';
 export * from './outline';
+export * from './planFraming';
 export * from './roomNames';
 export * from './roomPlacement';
 export * from './roomShapeFields';

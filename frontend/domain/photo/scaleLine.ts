@@ -1,9 +1,12 @@
 import {
+  expandBounds,
+  getBounds,
   getClosestPointOnSegment,
   getDistance,
   getMidpoint,
   interpolatePoints,
   isPointInPolygon,
+  type Bounds,
   type Point,
 } from '@/domain/geometry';
 
@@ -14,6 +17,9 @@ export type ScaleLine = readonly [Point, Point];
 
 /** Of the crop's diagonal. A finger's error on a shorter line would distort the scale by more than a tenth. */
 const MIN_LENGTH_RATIO = 0.05;
+
+/** Of the crop's diagonal. A wall's length is printed about this close to it. */
+const CLOSE_UP_MARGIN_RATIO = 0.1;
 
 /** A line across the middle half of the crop. */
 export function createScaleLine([topLeft, topRight, bottomRight, bottomLeft]: CropCorners): ScaleLine {
@@ -27,6 +33,11 @@ export function clampToCrop(point: Point, corners: CropCorners): Point {
   return corners
     .map((corner, index) => getClosestPointOnSegment(point, corner, corners[(index + 1) % corners.length]))
     .reduce((a, b) => (getDistance(point, b) < getDistance(point, a) ? b : a));
+}
+
+/** The part of the photo that shows the marked wall and the figures printed beside it. */
+export function getCloseUpRegion(line: ScaleLine, corners: CropCorners): Bounds {
+  return expandBounds(getBounds(line), CLOSE_UP_MARGIN_RATIO * getDistance(corners[0], corners[2]));
 }
 
 export function isScaleLineLongEnough([start, end]: ScaleLine, corners: CropCorners): boolean {

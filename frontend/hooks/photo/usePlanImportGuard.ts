@@ -7,7 +7,7 @@ import { selectCanImportPlan } from '@/store/photo';
 export function usePlanImportGuard(): (action: () => void) => void {
   const store = useAppStore();
   const openPaywall = useOpenPaywall();
-  const runWithCredit = useCreditGuard();
+  const runWithCredit = useCreditGuard('photo_plan');
   // Credits come first, because the tier that has them also holds more plans than the free one.
   return (action) =>
     runWithCredit(() =>

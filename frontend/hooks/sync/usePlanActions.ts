@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useAppDispatch } from '@/store/hooks';
+import { copyTracing } from '@/store/photo';
 import {
   createPlan,
   deletePlan,
@@ -28,7 +29,11 @@ export function usePlanActions(): PlanActions {
     () => ({
       createPlan: (name, content) => dispatch(createPlan(name, content)),
       renamePlan: (planId, name) => dispatch(renamePlan(planId, name)),
-      duplicatePlan: (planId) => dispatch(duplicatePlan(planId)),
+      async duplicatePlan(planId) {
+        const outcome = await dispatch(duplicatePlan(planId));
+        if (outcome.status === 'done') void dispatch(copyTracing(planId, outcome.planId));
+        return outcome;
+      },
       deletePlan: (planId) => dispatch(deletePlan(planId)),
       restorePlan: (planId) => dispatch(restorePlan(planId)),
       leavePlan: (planId) => dispatch(leaveSharedPlan(planId)),

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { findEntity } from '@/domain/plan';
 import { type Conflict } from '@/domain/sync';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { copyTracing } from '@/store/photo';
 import {
   conflictReviewed,
   discardRefusedEdits,
@@ -59,7 +60,11 @@ export function useSyncNotices(planId: string): SyncNoticeState {
   const commands = useMemo(
     () => ({
       reviewConflict: () => void dispatch(conflictReviewed({ planId })),
-      saveAsCopy: () => dispatch(saveRefusedEditsAsCopy(planId)),
+      async saveAsCopy() {
+        const outcome = await dispatch(saveRefusedEditsAsCopy(planId));
+        if (outcome.status === 'done') void dispatch(copyTracing(planId, outcome.planId));
+        return outcome;
+      },
       discardEdits: () => dispatch(discardRefusedEdits(planId)),
       retryStorage: () => dispatch(savePlans()),
     }),

@@ -14,7 +14,8 @@ import {
   type ViewSize,
   type ViewTransform,
 } from '@/domain/drawing';
-import { getBoundsCenter, type Bounds, type Point } from '@/domain/geometry';
+import { liftPlan } from '@/domain/editor';
+import { getBoundsCenter, mergeBounds, type Bounds, type Point } from '@/domain/geometry';
 
 /** The view transform as shared values. Changing it moves the drawing on the UI thread, with no React render. */
 export interface Viewport {
@@ -35,8 +36,8 @@ export interface Viewport {
   setSize(size: ViewSize): void;
   /** `null` bounds, those of an empty plan, centre the origin at the default scale. */
   fitBounds(bounds: Bounds | null, options: { insets: ViewInsets; isAnimated?: boolean }): void;
-  /** Pans as little as possible, and zooms out only if `bounds` do not fit. */
-  revealBounds(bounds: Bounds, options: { insets: ViewInsets }): void;
+  /** Pans as little as possible, and zooms out only if `bounds` do not fit. With `planBounds` it also uses the empty canvas above the plan. */
+  revealBounds(bounds: Bounds, options: { insets: ViewInsets; planBounds?: Bounds | null }): void;
   /** The plan point in the middle of the area inside `insets`. */
   getViewCenter(insets: ViewInsets): Point;
 }
@@ -120,9 +121,10 @@ function createViewport(): Viewport {
       );
       (isAnimated ? animateTransform : setTransform)(transform);
     },
-    revealBounds: (bounds, { insets }) => {
+    revealBounds: (bounds, { insets, planBounds }) => {
       const area = getContentArea(currentSize, insets, REVEAL_MARGIN_PX);
-      animateTransform(getRevealTransform(getTransform(), bounds, area));
+      const transform = getRevealTransform(getTransform(), bounds, area);
+      animateTransform(planBounds ? liftPlan(transform, mergeBounds(planBounds, bounds), area) : transform);
     },
     getViewCenter: (insets) =>
       toPlanPoint(getTransform(), getBoundsCenter(getContentArea(currentSize, insets, 0))),

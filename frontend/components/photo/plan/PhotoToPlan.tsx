@@ -87,7 +87,7 @@ export function PhotoToPlan({ initialJobId, onOpenPlan, onClose }: PhotoToPlanPr
             <PlanPhotoIllustration height={Math.min(MAX_ILLUSTRATION_HEIGHT, (windowHeight - 340) * 0.5)} />
           }
           title="From paper to plan"
-          message="Use a brochure, a screenshot or your own sketch. Keep it flat, well lit and all in view."
+          message="Use a brochure, a screenshot or a sketch. Keep it flat, well lit and all in view, and don’t zoom in."
           onPhoto={(photo) => {
             changeCrop({ photo, corners: FULL_PHOTO_CORNERS });
             setLengthCm(null);

@@ -5,6 +5,7 @@ import { Keypad } from '@/components/editor/keypad/Keypad';
 import { KeypadReadout } from '@/components/editor/keypad/KeypadReadout';
 import { Card, spacing } from '@/components/ui';
 import { WALL_LENGTH_RANGE } from '@/domain/editor';
+import { getCloseUpRegion } from '@/domain/photo';
 import { useUnits } from '@/hooks/account';
 import { useKeypadField } from '@/hooks/editor';
 
@@ -19,6 +20,8 @@ export function WallLengthStep({ onSubmit, ...markedPhoto }: WallLengthStepProps
   const units = useUnits();
   const field = useKeypadField({ kind: 'wallLength', units });
   const lengthCm = field.input === null ? markedPhoto.lengthCm : field.typedValue;
+  // Shown with no label, which would cover the figure that is being copied.
+  const closeUpRegion = getCloseUpRegion(markedPhoto.line, markedPhoto.corners);
 
   function submitLength(): void {
     if (lengthCm === null) field.showError('Type the length of the wall that you marked.');
@@ -26,7 +29,7 @@ export function WallLengthStep({ onSubmit, ...markedPhoto }: WallLengthStepProps
   }
 
   return (
-    <PhotoStepLayout stage={<MarkedPhoto {...markedPhoto} lengthCm={lengthCm} />}>
+    <PhotoStepLayout stage={<MarkedPhoto {...markedPhoto} lengthCm={null} region={closeUpRegion} />}>
       <Card style={styles.card}>
         <KeypadReadout
           label="Length of the marked wall, inside"

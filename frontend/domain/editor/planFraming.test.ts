@@ -1,0 +1,13 @@
+import { liftPlan } from './planFraming';
+
+const AREA = { minX: 0, minY: 100, maxX: 400, maxY: 400 };
+
+test.each([
+  ['a plan in view stays', 150, 200, 150],
+  ['a short plan rises until all of it shows', 300, 200, 200],
+  ['a tall plan rises until its top reaches the area’s', 300, 900, 100],
+  ['a plan that overflows at both edges stays', -50, 900, -50],
+])('%s', (_name, offsetY, planHeightCm, expectedOffsetY) => {
+  const planBounds = { minX: 0, minY: 0, maxX: 300, maxY: planHeightCm };
+  expect(liftPlan({ scale: 1, offsetX: 0, offsetY }, planBounds, AREA).offsetY).toBe(expectedOffsetY);
+});
