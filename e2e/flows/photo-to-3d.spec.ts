@@ -16,7 +16,7 @@ test('a photographed sofa is placed, and stays in 3D for a viewer after its dele
 }) => {
   const account = await TestAccount.create({ tier: 'plus' });
   const planId = await account.createPlan('Maple Street', createRoomPlan());
-  const jpeg = await createFurniturePhoto(phone, account, 'arden-3-seat-sofa', '#2040A0');
+  const jpeg = await createFurniturePhoto(phone, account, 'arden-3-seat-sofa', '#2A6E72');
   await phone.signIn(account);
   await openObjects(phone);
   await prepareObject(phone, jpeg, 'Sofa');

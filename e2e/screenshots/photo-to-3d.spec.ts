@@ -15,7 +15,7 @@ const OBJECTS_URL = `${API_URL}/objects`;
 
 test('the steps of Photo to 3D', async ({ phone }) => {
   const account = await TestAccount.create({ tier: 'plus' });
-  const jpeg = await createFurniturePhoto(phone, account, 'arden-3-seat-sofa', '#2040A0');
+  const jpeg = await createFurniturePhoto(phone, account, 'arden-3-seat-sofa', '#2A6E72');
   await phone.signIn(account);
   await new Catalog(phone).openTab();
   await captureAllSizes(phone, 'objects-entry');
@@ -37,7 +37,7 @@ test('My objects', async ({ phone }) => {
   const { page } = phone;
   const account = await TestAccount.create({ tier: 'plus' });
   await account.createPlan('Maple Street', createRoomPlan());
-  const jpeg = await createFurniturePhoto(phone, account, 'arden-3-seat-sofa', '#2040A0');
+  const jpeg = await createFurniturePhoto(phone, account, 'arden-3-seat-sofa', '#2A6E72');
   const blankJpeg = await createBlankPhoto(phone);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await observeRenderers(page);
@@ -55,7 +55,7 @@ test('My objects', async ({ phone }) => {
   await captureAllSizes(phone, 'objects-ready');
   await phone.touch.drag({ x: 100, y: 300 }, { x: 300, y: 300 });
   await phone.getButton('Rename').tap();
-  await phone.getField('Object name').fill('The long blue sofa from Gran’s front room in Harrogate');
+  await phone.getField('Object name').fill('The long teal sofa from Gran’s front room in Harrogate');
   await captureScreenshot(phone, 'objects-rename');
   await phone.getButton('Save').tap();
   await captureScreenshot(phone, 'objects-turned');
@@ -82,7 +82,7 @@ test('My objects', async ({ phone }) => {
   await phone.getButton('Catalogue').tap();
   await captureAllSizes(phone, 'objects-picker');
   await phone.getButton('My objects').tap();
-  await phone.getButton(/^The long blue sofa/).tap();
+  await phone.getButton(/^The long teal sofa/).tap();
   await captureScreenshot(phone, 'objects-placed');
   await phone.getButton('Close').tap();
   await new SceneView(phone).open();

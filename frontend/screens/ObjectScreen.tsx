@@ -8,7 +8,9 @@ import { ObjectHeader } from '@/components/objects/ObjectHeader';
 import { ReadyObject } from '@/components/objects/ReadyObject';
 import { RunningObject } from '@/components/objects/RunningObject';
 import { Button, Screen, ScreenHeader, StateView, useTheme } from '@/components/ui';
+import { useJob } from '@/hooks/jobs';
 import { useObjects } from '@/hooks/objects';
+import { isJobRunning } from '@/store/jobs';
 import type { RootStackParamList } from '@/types/navigation';
 
 export function ObjectScreen(): ReactElement {
@@ -17,11 +19,14 @@ export function ObjectScreen(): ReactElement {
   const { colors } = useTheme();
   const { objects, isFetching, refresh } = useObjects();
   const object = objects?.find(({ id }) => id === objectId);
+  const job = useJob(objectId);
+  // A job that has just started is known before the list has its object.
+  const isLoading = isFetching || (job !== undefined && isJobRunning(job));
 
   if (!object) {
     return (
       <Screen header={<ScreenHeader title="My objects" onBack={navigation.goBack} />}>
-        {isFetching ? (
+        {isLoading ? (
           <ActivityIndicator aria-label="Loading the object" color={colors.ai} style={styles.spinner} />
         ) : (
           <StateView

@@ -27,7 +27,7 @@ export function MyObjects({ onSelect, onCreate, onClose }: MyObjectsProps): Reac
   const { objects, isFetching, refresh } = useObjects();
   const frame = {
     header: <ScreenHeader title="My objects" onBack={onClose} />,
-    footer: <CreditButton label="New object from a photo" onPress={onCreate} />,
+    footer: <CreditButton label="New object from a photo" paywallReason="photo_3d" onPress={onCreate} />,
   };
 
   if (!objects && !isFetching) {

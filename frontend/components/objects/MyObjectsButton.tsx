@@ -7,7 +7,7 @@ import type { ObjectRouteParams } from '@/types/objects';
 
 const LABEL = 'My objects';
 /** Below this width, in points at the user's text size, the header has room for the icon only. */
-const MIN_LABELED_WINDOW_WIDTH = 310;
+const MIN_LABELED_WINDOW_WIDTH = { tab: 310, picker: 360 };
 const MAX_FONT_SCALE = 1.2;
 
 /** Opens My objects from a header. */
@@ -17,7 +17,8 @@ export function MyObjectsButton({ originRouteName }: ObjectRouteParams): ReactEl
   const { width, fontScale } = useWindowDimensions();
   const openObjects = (): void => navigation.navigate('Objects', { originRouteName });
 
-  if (width / Math.min(fontScale, MAX_FONT_SCALE) < MIN_LABELED_WINDOW_WIDTH)
+  const minWidth = MIN_LABELED_WINDOW_WIDTH[originRouteName ? 'picker' : 'tab'];
+  if (width / Math.min(fontScale, MAX_FONT_SCALE) < minWidth)
     return <IconButton icon="cube-outline" label={LABEL} variant="floating" onPress={openObjects} />;
   return (
     <Touchable

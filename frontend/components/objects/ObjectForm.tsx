@@ -15,7 +15,7 @@ import { KindPicker } from './KindPicker';
 const MAX_PHOTO_HEIGHT = 300;
 const MIN_PHOTO_HEIGHT = 96;
 /** The part of the window that the header, the controls and the footer need. */
-const RESERVED_HEIGHT = 690;
+const RESERVED_HEIGHT = 640;
 
 export interface ObjectDraft {
   kind: ObjectKind | null;
@@ -59,14 +59,14 @@ export function ObjectForm({
   }
 
   const footer = (
-    <>
+    <View style={styles.section}>
       {footerError && <Notice icon="alert-circle" tone="danger" message={footerError} />}
       <CreditButton
         label={isSending ? 'Sending the photo' : 'Make it 3D'}
         isLoading={isSending}
         onPress={submitDraft}
       />
-    </>
+    </View>
   );
   return (
     <Screen header={header} footer={footer}>
@@ -98,7 +98,7 @@ export function ObjectForm({
           error={(hasSubmitted && widthError) || undefined}
           hint={
             widthCm === null
-              ? 'Side to side, facing it. Without one we use a usual size.'
+              ? 'Without one, we use a usual size.'
               : `${formatItemSize(widthCm, units)} wide. Depth and height follow the photo.`
           }
         />

@@ -35,7 +35,7 @@ export function ObjectHeader({ object, onClose }: { object: UserObject; onClose:
   const actions = (
     <View style={styles.actions}>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label="Rename"
         variant="floating"
         onPress={() => setIsRenaming(true)}

@@ -3,8 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlanChooser } from '@/components/catalog/PlanChooser';
-import { MediaImage } from '@/components/media';
-import { AppText, Button, Card, ModalSheet, radii, Screen, spacing } from '@/components/ui';
+import { AppText, Button, Card, ModalSheet, Screen, spacing } from '@/components/ui';
 import { createPiece } from '@/domain/ar';
 import { formatItemSize, ITEM_DIMENSION_LABELS, SIZE_DIMENSIONS } from '@/domain/catalog';
 import { useUnits } from '@/hooks/account';
@@ -13,6 +12,7 @@ import { useObjectPicker } from '@/hooks/objects';
 import type { Product, ProductChoice } from '@/types/catalog';
 import type { ObjectInput, ObjectRouteParams } from '@/types/objects';
 
+import { SourcePhoto } from './SourcePhoto';
 import { Turntable } from './Turntable';
 
 const MIN_TURNTABLE_HEIGHT = 200;
@@ -65,14 +65,9 @@ export function ReadyObject({ header, input, product, originRouteName }: ReadyOb
         height={Math.min(MAX_TURNTABLE_HEIGHT, Math.max(MIN_TURNTABLE_HEIGHT, spareHeight))}
       />
       <View style={styles.comparison}>
-        <Card style={styles.photoCard}>
-          <MediaImage
-            mediaKey={input.photoKey}
-            label="Your photo"
-            contentFit="contain"
-            style={styles.photo}
-          />
-        </Card>
+        <View style={styles.photo}>
+          <SourcePhoto photoKey={input.photoKey} />
+        </View>
         <Card style={styles.sizeCard}>
           {SIZE_DIMENSIONS.map((dimension) => (
             <View key={dimension} accessible style={styles.sizeRow}>
@@ -85,8 +80,7 @@ export function ReadyObject({ header, input, product, originRouteName }: ReadyOb
         </Card>
       </View>
       <AppText variant="caption" color="secondaryText" align="center">
-        {input.widthCm === null ? 'Sizes are estimates.' : 'Depth and height are estimates.'} You can resize
-        and recolour it in a plan.
+        {input.widthCm === null ? 'Sizes' : 'Depth and height'} are estimates. Adjust them in a plan.
       </AppText>
       {isChoosingPlan && (
         <ModalSheet
@@ -103,8 +97,7 @@ export function ReadyObject({ header, input, product, originRouteName }: ReadyOb
 
 const styles = StyleSheet.create({
   comparison: { flexDirection: 'row', gap: spacing.md, minHeight: 148 },
-  photoCard: { flex: 1, padding: 0, overflow: 'hidden' },
-  photo: { flex: 1, borderRadius: radii.lg },
+  photo: { flex: 1 },
   sizeCard: { flex: 1, justifyContent: 'space-evenly', paddingVertical: spacing.sm },
   sizeRow: {
     flexDirection: 'row',

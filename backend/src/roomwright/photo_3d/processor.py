@@ -8,6 +8,7 @@ from PIL import Image
 
 from roomwright import limits
 from roomwright.catalog.assets import builders, keys
+from roomwright.catalog.families import Size
 from roomwright.catalog.modeling.glb import export_glb
 from roomwright.jobs.handler import JobContext, JobError
 from roomwright.jobs.schemas import JobErrorCode, JobKind
@@ -48,10 +49,13 @@ def process_object(
     # No plan would accept the item.
     if max(piece.size) > limits.MAX_ITEM_SIZE_CM:
         raise JobError(JobErrorCode.IMPLAUSIBLE_SCALE)
-    return ObjectResult(kind=JobKind.PHOTO_3D, product_id=_store_product(context, piece))
+    # An estimate gets no decimals. A model is scaled to its product's size wherever it is drawn.
+    width_cm, depth_cm, height_cm = (max(1, round(side)) for side in piece.size)
+    size = Size(payload.width_cm or width_cm, depth_cm, height_cm)
+    return ObjectResult(kind=JobKind.PHOTO_3D, product_id=_store_product(context, piece, size))
 
 
-def _store_product(context: JobContext, piece: ReconstructedObject) -> str:
+def _store_product(context: JobContext, piece: ReconstructedObject, size: Size) -> str:
     product_id = get_product_id(context.job_id)
     glb = export_glb(piece.model, piece.color)
     symbol = builders.build_symbol(glb)
@@ -60,7 +64,7 @@ def _store_product(context: JobContext, piece: ReconstructedObject) -> str:
             session,
             product_id,
             context.user_id,
-            size=piece.size,
+            size=size,
             color=piece.color,
             category_id=piece.category,
         )

@@ -10,14 +10,16 @@ from roomwright.catalog.models import CatalogModel, CatalogProduct
 from roomwright.catalog.schemas import ProductMount, ProductRole
 from roomwright.catalog.taxonomy import CATEGORIES
 from roomwright.catalog.taxonomy.category import Category
+from roomwright.catalog.taxonomy.colors import get_colors
 
 # The app recognizes an object's product id and model key by it.
 PRODUCT_ID_PREFIX = "user-object-"
 # Shown where a catalogue product shows its brand.
 BRAND = "Made from a photo"
 ANONYMOUS_NAME = "Deleted object"
+# Offered after the colour from the photo.
+SWATCHES = get_colors("white", "sand", "charcoal", "terracotta", "navy")
 UNKNOWN_CATEGORY = Category("other", "Other", "Other", (), (), "floor", "other")
-MIN_SIZE_CM = 0.1
 
 
 def get_product_id(object_id: UUID) -> str:
@@ -36,7 +38,6 @@ def add_pending_product(
 ) -> None:
     """Add a product that counts as deleted until its job succeeds, so that no file is orphaned."""
     category = CATEGORIES[category_id] if category_id else UNKNOWN_CATEGORY
-    width_cm, depth_cm, height_cm = (max(MIN_SIZE_CM, round(float(side), 1)) for side in size)
     session.add(
         CatalogProduct(
             id=product_id,
@@ -50,11 +51,11 @@ def add_pending_product(
             category=category.id,
             category_name=category.name,
             room_tags=list(category.rooms),
-            width_cm=width_cm,
-            depth_cm=depth_cm,
-            height_cm=height_cm,
+            width_cm=size.width,
+            depth_cm=size.depth,
+            height_cm=size.height,
             resizable=True,
-            colors=[color],
+            colors=list(dict.fromkeys((color, *SWATCHES))),
             model_key=product_id,
             # A credit paid for it, so no tier locks it.
             free_tier=True,
