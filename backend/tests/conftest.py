@@ -6,8 +6,9 @@ from uuid import UUID, uuid4
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import make_url
 
-from dev.database import create_temporary_database, get_redis_url
+from dev.database import connect_to_server, create_temporary_database, get_redis_url
 from dev.media_directory import DirectoryMediaStorage
 from dev.outbox_mailer import OutboxMailer
 from roomwright.accounts import passwords
@@ -27,6 +28,8 @@ from roomwright.settings import Settings
 from roomwright.tables import metadata
 from tests.helpers import Account, create_test_user
 
+pytest_plugins = ["tests.billing.store_fixtures"]
+
 
 @pytest.fixture(autouse=True)
 def use_minimum_bcrypt_cost(monkeypatch):
@@ -43,6 +46,10 @@ def transcode_in_process(monkeypatch):
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database("roomwright_test") as url:
+        # A test's rows need not survive a crash, so no commit waits for the disk.
+        with connect_to_server(url) as connection:
+            name = make_url(url).database
+            connection.exec_driver_sql(f"ALTER DATABASE {name} SET synchronous_commit = off")
         yield url
 
 
@@ -53,12 +60,31 @@ def shared_engine(database_url):
     engine.dispose()
 
 
+@pytest.fixture(scope="session")
+def app_engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def reuse_app_engine(monkeypatch, database_url, app_engine):
+    """Keep connections and compiled statements, which cost more than most tests, between apps."""
+    # A view with listeners of its own, whose disposal leaves the shared pool alone.
+    view = app_engine.execution_options()
+    view.dispose = lambda: None
+    monkeypatch.setattr(
+        "roomwright.app.create_database_engine",
+        lambda url: view if url == database_url else create_database_engine(url),
+    )
+
+
 @pytest.fixture
 def engine(shared_engine):
     """An engine on empty tables."""
+    statements = "".join(f"DELETE FROM {table.name};" for table in metadata.sorted_tables[::-1])
     with shared_engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            connection.execute(table.delete())
+        connection.exec_driver_sql(f"DO $$ BEGIN {statements} END $$")
     return shared_engine
 
 
@@ -70,7 +96,7 @@ def session(engine):
 
 
 @pytest.fixture
-def settings(engine, database_url):
+def settings(engine, database_url, reuse_app_engine):
     settings = Settings(
         database_url=database_url,
         redis_url=get_redis_url(),

@@ -74,7 +74,7 @@ def complete_upload(
 @router.get(
     "/media/{key}",
     response_class=Response,
-    responses={HTTPStatus.OK.value: {"content": {"application/octet-stream": {}}}},
+    responses={HTTPStatus.OK.value: {"content": {"image/*": {}}}},
 )
 def get_media(
     key: KeyParameter,

@@ -12,6 +12,7 @@ from roomwright.catalog.assets.router import ThumbnailColor
 from roomwright.catalog.assets.service import CatalogAssets
 from roomwright.catalog.assets.sources import ModelSource, load_model_sources
 from roomwright.catalog.products import load_private_owner_ids, load_products
+from roomwright.catalog.rate_limits import CATALOG_ASSET_LIMIT
 from roomwright.catalog.schemas import Product, ProductLookupRequest
 from roomwright.dependencies import SHORT_SESSION_CONCURRENCY, open_short_session
 from roomwright.errors import ApiError, ErrorCode
@@ -23,7 +24,7 @@ from roomwright.sharing.object_access import find_visible_object_ids
 # Access can be revoked, so no cache may answer in the server's place.
 UNCACHED_HEADERS = {"Cache-Control": "no-store"}
 
-router = APIRouter()
+router = APIRouter(dependencies=[CATALOG_ASSET_LIMIT])
 
 
 @dataclass(frozen=True)
