@@ -7,9 +7,10 @@ import { AppText } from './AppText';
 import { useTheme } from './theme';
 import { contentColumn, radii, shadows, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const DEFAULT_DURATION_MS = 4000;
-/** Clears the tab bar with its offline banner, and the editor's tool dock. */
+/** Clears the tab bar with its offline banner, the editor's tool dock, and a footer above the keyboard. */
 const BOTTOM_OFFSET = 100;
 
 export interface ToastOptions {
@@ -31,6 +32,7 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return;
@@ -42,12 +44,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      {toast && <Toast {...toast} keyboardHeight={keyboardHeight} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
-function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () => void }): ReactElement {
+interface ToastProps extends ToastOptions {
+  keyboardHeight: number;
+  onDismiss: () => void;
+}
+
+function Toast({ message, action, keyboardHeight, onDismiss }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -55,7 +62,8 @@ function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () =>
       entering={FadeInDown.duration(180)}
       exiting={FadeOut.duration(180)}
       pointerEvents="box-none"
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      testID="toast"
+      style={[styles.container, { bottom: keyboardHeight + insets.bottom + BOTTOM_OFFSET }]}
     >
       <View
         role="status"

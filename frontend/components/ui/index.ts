@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmProvider, useConfirm, type ConfirmOptions } from './ConfirmProvider';
 export { Dialog } from './Dialog';
+export { FormScrollView } from './FormScrollView';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile, type Tone } from './IconTile';
