@@ -15,7 +15,11 @@ function disposeModel({ opaque, transparent }: ProductModel): void {
 export class ModelCache {
   private readonly entries = new Map<string, CacheEntry>();
 
-  constructor(private readonly loadBytes: (modelKey: string) => Promise<ArrayBuffer>) {}
+  /** `discardBytes` gets a key whose bytes are no model, so that the next load does not return them again. */
+  constructor(
+    private readonly loadBytes: (modelKey: string) => Promise<ArrayBuffer>,
+    private readonly discardBytes?: (modelKey: string) => Promise<void>,
+  ) {}
 
   /** Every call needs one `release`, also if it rejects. A model that failed is loaded again. */
   acquire(modelKey: string): Promise<ProductModel> {
@@ -33,9 +37,19 @@ export class ModelCache {
     entry.model.then(disposeModel, () => undefined);
   }
 
+  private async loadModel(modelKey: string): Promise<ProductModel> {
+    const bytes = await this.loadBytes(modelKey);
+    try {
+      return await parseProductModel(bytes);
+    } catch (error) {
+      await this.discardBytes?.(modelKey);
+      throw error;
+    }
+  }
+
   private loadEntry(modelKey: string): CacheEntry {
     const entry = {
-      model: this.loadBytes(modelKey).then(parseProductModel),
+      model: this.loadModel(modelKey),
       referenceCount: 0,
       hasFailed: false,
     };

@@ -257,3 +257,9 @@ describe('getErrorMessage', () => {
     );
   });
 });
+
+test('a file is requested past the system’s HTTP cache', async () => {
+  const { requests, startRequest } = await createClient();
+  await startRequest({ isBinary: true });
+  expect(requests[0].config.headers['Cache-Control']).toBe('no-cache, no-store');
+});

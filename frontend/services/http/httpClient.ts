@@ -19,7 +19,7 @@ export interface HttpRequest {
   isBackground?: boolean;
   /** Sent without a bearer token, whoever is signed in. */
   isPublic?: boolean;
-  /** The response body is an `ArrayBuffer`. */
+  /** The response body is an `ArrayBuffer`, and the system's HTTP cache is bypassed. */
   isBinary?: boolean;
   /** Gives the access of a share link, in addition to the account's. */
   linkToken?: string;
@@ -75,6 +75,8 @@ export function createHttpClient(
     const headers = {
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       ...(linkToken && { 'X-Link-Token': linkToken }),
+      // The app stores these files itself. A second copy would outlive its account, or bring back a corrupt file.
+      ...(request.isBinary && { 'Cache-Control': 'no-cache, no-store' }),
     };
     const response = await transport
       .request<Body>({ method, url, data, params, signal, headers, ...(request.isBinary && BINARY_OPTIONS) })
