@@ -1,6 +1,7 @@
 """Renders the templates' rooms for review, and the style cards: `python -m dev.render_samples`."""
 
 import json
+import math
 import re
 import subprocess
 from functools import cache
@@ -19,7 +20,7 @@ from roomwright.rendering.style import InteriorStyle, RenderStyle
 _FRONTEND_DIRECTORY = Path(__file__).parents[2] / "frontend"
 _SAMPLE_FLAT_PATH = Path(__file__).with_name("sample_flat.json")
 CARD_SCENE_NAME = "twoBedroomFlat.living-room"
-_CARD_SETTINGS = RenderSettings(480, 360, 8)
+_CARD_SETTINGS = RenderSettings(480, 360, 8, time_budget_seconds=math.inf)
 _CARD_CAMERA = {"x": 300, "y": 420, "z": 120, "yaw": 243, "pitch": -9, "vertical_fov_deg": 54}
 _CARD_SIZE = (384, 288)
 _CARD_QUALITY = 84

@@ -1,3 +1,6 @@
+import subprocess
+import sys
+
 import numpy as np
 import pytest
 
@@ -130,3 +133,13 @@ def test_spent_time_budget_ends_after_one_pass():
     events = record_events(RenderSettings(96, 54, sample_count=8, time_budget_seconds=0))
 
     assert events == [(96, 54), 0.15, 0.5, 1]
+
+
+def test_single_core_still_gets_two_threads():
+    script = (
+        "import drjit; drjit.set_thread_count(1)\n"
+        "import roomwright.catalog.modeling.tracing\n"
+        "print(drjit.thread_count())"
+    )
+
+    assert subprocess.check_output([sys.executable, "-c", script], text=True).strip() == "2"

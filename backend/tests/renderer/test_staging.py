@@ -5,7 +5,8 @@ import shapely
 from roomwright.catalog.taxonomy import CATEGORIES
 from roomwright.rendering.engine import furniture
 from roomwright.rendering.engine.camera import create_camera
-from roomwright.rendering.engine.decor import create_decor, get_footprint
+from roomwright.rendering.engine.decor import create_decor
+from roomwright.rendering.engine.free_floor import get_footprint
 from roomwright.rendering.engine.space import find_space
 from roomwright.rendering.palettes import STYLE_PRESETS, resolve_palette
 from roomwright.rendering.style import KINDS_BY_CATEGORY, Decor, InteriorStyle, Palette, RenderStyle
@@ -44,6 +45,14 @@ def test_added_plants_stand_on_free_floor_in_view(yaw):
         assert free_floor.contains(shapely.Point(plant.x, plant.y).buffer(plant.width_cm / 2 - 1))
         x, y, depth = create_camera(scene, 16 / 9).project_points(furniture.get_center(plant))
         assert max(abs(x), abs(y)) < 1 < depth
+
+
+def test_added_plants_keep_clear_of_the_front_of_a_cabinet():
+    cabinet = create_item(category="sideboards", y=20, widthCm=500, depthCm=40, heightCm=40)
+
+    plants = list_decor(create_scene(items=[cabinet]), Decor.PLANTS)
+
+    assert min(plant.y - plant.depth_cm / 2 for plant in plants) >= 100
 
 
 def test_no_plant_is_added_to_a_full_room():

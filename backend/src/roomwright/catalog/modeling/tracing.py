@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from typing import Any
 
+import drjit
 import mitsuba
 import numpy as np
 
@@ -11,9 +12,16 @@ from roomwright.catalog.modeling.mesh import FloatArray, Mesh
 # Mitsuba's classes exist only once a variant is set, so its stubs cannot describe them.
 mi: Any = mitsuba
 mi.set_variant("llvm_ad_rgb", "scalar_rgb")
+# With one thread, as on a machine of one core, a parallel `load_dict` never returns.
+drjit.set_thread_count(max(drjit.thread_count(), 2))
 
 # A plugin as `mitsuba.load_dict` takes it.
 Plugin = dict[str, Any]
+
+
+def load_plugin(plugin: Plugin) -> Any:
+    """Load on the calling thread, since Mitsuba's parallel loader can deadlock a small pool."""
+    return mi.load_dict(plugin, parallel=False, optimize=False)
 
 
 def create_tensor(values: FloatArray) -> Any:
@@ -34,7 +42,7 @@ def create_shape(
     """Create a shape whose values are vertex attributes, which keeps the kernel the same."""
     shape_properties = mi.Properties()
     for name, value in properties.items():
-        shape_properties[name] = mi.load_dict(value) if isinstance(value, dict) else value
+        shape_properties[name] = load_plugin(value) if isinstance(value, dict) else value
     shape = mi.Mesh(shape_properties)
     shape.from_fields(
         faces=mi.TensorXu(mesh.faces.astype(np.uint32, order="C")),

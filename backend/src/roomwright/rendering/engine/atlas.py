@@ -13,7 +13,12 @@ import cv2
 import numpy as np
 
 from roomwright.catalog.modeling import FloatArray
-from roomwright.catalog.modeling.tracing import Plugin, create_tensor, describe_attribute, mi
+from roomwright.catalog.modeling.tracing import (
+    Plugin,
+    create_tensor,
+    describe_attribute,
+    load_plugin,
+)
 from roomwright.rendering.engine.patterns.pattern import Pattern
 
 PatternFactory = Callable[[], Pattern]
@@ -99,4 +104,4 @@ def create_atlas(factories: Iterable[PatternFactory]) -> Atlas:
         "input_max": _TEXEL_COUNT - 1,
         "filter_type": "nearest",
     }
-    return Atlas(mi.load_dict(lookup), regions)
+    return Atlas(load_plugin(lookup), regions)

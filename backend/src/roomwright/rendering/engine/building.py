@@ -41,6 +41,8 @@ _FLOOR_MATERIALS: dict[FlooringMaterial, MaterialName] = {
 }
 # A ceiling glows by this much of the ambient light, as under a photographer's bounced flash.
 _CEILING_GLOW_RATIO = 1.9
+# Seen from a room, a sunlit terrace would otherwise burn out to white.
+_TERRACE_DARKENING = 0.25
 _MAX_METAL_LUMINANCE = 0.2
 _METAL_COLOR = "#3A3B3D"
 _SECTION_COLOR = "#E9E7E2"
@@ -70,13 +72,14 @@ def _create_floors(
     x, _, y = triangles.mean(axis=1).T / METERS_PER_CM
     is_indoor = shapely.contains_xy(space.indoor_floor, x, y)
     own_material = FlooringMaterial(source.material)
-    for selection, material, color in (
-        (is_indoor, palette.floor.material or own_material, palette.floor.color or source.color),
-        (~is_indoor, own_material, source.color),
-    ):
-        yield _create_surface(
-            triangles[selection], _FLOOR_MATERIALS[material], color, source.pattern_rotation_deg
-        )
+    indoor_material = _FLOOR_MATERIALS[palette.floor.material or own_material]
+    indoor_color, rotation_deg = palette.floor.color or source.color, source.pattern_rotation_deg
+    yield _create_surface(triangles[is_indoor], indoor_material, indoor_color, rotation_deg)
+    outdoor_material = _FLOOR_MATERIALS[own_material]
+    terrace = _create_surface(triangles[~is_indoor], outdoor_material, source.color, rotation_deg)
+    if space.is_camera_inside:
+        terrace = replace(terrace, color=_TERRACE_DARKENING * terrace.color)
+    yield terrace
 
 
 def _create_surfaces(

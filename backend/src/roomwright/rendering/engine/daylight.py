@@ -17,7 +17,7 @@ _SUN_RADIUS_DEG = 0.8
 # Beyond these glazing ratios, a room gets darker or brighter.
 _GLAZING_RATIO_RANGE = (0.07, 0.3)
 # With no roof in the way, this share of the sun matches a sky of the daylight's own radiance.
-_OPEN_AIR_SUN_RATIO = 0.2
+_OPEN_AIR_SUN_RATIO = 0.28
 # The ground is neutral, because a green lawn would tint the ceiling.
 _GROUND_RATIO = 0.42
 _OPEN_AIR_SUN_YAW_DEG = 55

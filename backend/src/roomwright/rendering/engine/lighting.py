@@ -38,7 +38,7 @@ LIGHTINGS = {
     TimeOfDay.MORNING: Lighting(
         sun_elevation_deg=21,
         sun_slant_deg=-38,
-        sun_irradiance=(9, 7.9, 6.2),
+        sun_irradiance=(8, 7.1, 5.7),
         daylight=(0.68, 0.75, 0.86),
         ambient_light=(0.06, 0.06, 0.059),
         lamp_level=0.13,
@@ -51,7 +51,7 @@ LIGHTINGS = {
     TimeOfDay.NOON: Lighting(
         sun_elevation_deg=52,
         sun_slant_deg=14,
-        sun_irradiance=(12, 11.4, 10.2),
+        sun_irradiance=(7.5, 7.2, 6.5),
         daylight=(0.8, 0.86, 0.96),
         ambient_light=(0.06, 0.06, 0.059),
         lamp_level=0.1,
@@ -64,7 +64,7 @@ LIGHTINGS = {
     TimeOfDay.AFTERNOON: Lighting(
         sun_elevation_deg=33,
         sun_slant_deg=30,
-        sun_irradiance=(11, 9.7, 7.6),
+        sun_irradiance=(8, 7.2, 5.9),
         daylight=(0.74, 0.8, 0.9),
         ambient_light=(0.06, 0.058, 0.054),
         lamp_level=0.15,

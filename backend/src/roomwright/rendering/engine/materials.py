@@ -38,7 +38,7 @@ MATERIALS: dict[MaterialName, TexturedMaterial] = {
     "planks": TexturedMaterial(wood.create_planks, 0.34),
     "herringbone": TexturedMaterial(wood.create_herringbone, 0.32, rotation_deg=45),
     "cladding": TexturedMaterial(wood.create_planks, 0.6),
-    "wood": TexturedMaterial(wood.create_veneer, 0.4),
+    "wood": TexturedMaterial(wood.create_veneer, 0.47),
     "fabric": TexturedMaterial(textiles.create_fabric),
     # A broad reflection in the cloth's own colour stands for the sheen of its pile.
     "velvet": TexturedMaterial(textiles.create_velvet, 0.62, metallic=0.55),

@@ -10,7 +10,7 @@ import pyoidn  # type: ignore[import-untyped]
 from PIL import Image
 
 from roomwright.catalog.modeling import FloatArray
-from roomwright.catalog.modeling.tracing import describe_integrator, mi
+from roomwright.catalog.modeling.tracing import describe_integrator, load_plugin, mi
 from roomwright.rendering.engine.backdrop import paint_backdrop
 from roomwright.rendering.engine.camera import Camera, create_camera, find_subject
 from roomwright.rendering.engine.furniture import GlbLoader
@@ -22,7 +22,7 @@ from roomwright.rendering.style import RenderStyle
 
 _SAMPLES_PER_PASS = 4
 # Direct light and one bounce. Each further bounce would add a third to the time.
-_PATH_OPTIONS = {"max_depth": 3, "clamp_indirect": 8}
+_PATH_OPTIONS = {"max_depth": 3, "clamp_indirect": 3}
 _PREVIEW_WIDTH = 426
 # The progress after the preview, and after the last pass.
 _PREVIEW_PROGRESS = 0.15
@@ -43,7 +43,7 @@ def _trace_pass(scene: Any, sensor: Any, index: int) -> FloatArray:
     plugin = (
         describe_integrator(**_PATH_OPTIONS) if index == 0 else {"type": "path", **_PATH_OPTIONS}
     )
-    image = mi.render(scene, sensor=sensor, integrator=mi.load_dict(plugin), seed=index)
+    image = mi.render(scene, sensor=sensor, integrator=load_plugin(plugin), seed=index)
     return np.nan_to_num(np.array(image), posinf=0, neginf=0)
 
 

@@ -5,7 +5,7 @@ from typing import Any
 
 import numpy as np
 
-from roomwright.catalog.modeling.tracing import describe_sensor, mi
+from roomwright.catalog.modeling.tracing import describe_sensor, load_plugin, mi
 from roomwright.rendering.engine.building import create_building
 from roomwright.rendering.engine.camera import Camera
 from roomwright.rendering.engine.daylight import backlight_cloth
@@ -60,7 +60,7 @@ def load_scene(scene: SceneInput, style: RenderStyle, camera: Camera, load_glb: 
         *describe_daylight(scene, space, lighting),
         *describe_lights(lights, downlights, space, camera),
     ]
-    return mi.load_dict(
+    return load_plugin(
         {
             "type": "scene",
             # The emitters' own weights are cheaper to sample by, and they know about walls.
@@ -68,16 +68,14 @@ def load_scene(scene: SceneInput, style: RenderStyle, camera: Camera, load_glb: 
             "compact_accel": False,
             **{f"emitter_{index}": emitter for index, emitter in enumerate(emitters)},
             **create_shapes(surfaces, np.array(lighting.ambient_light)),
-        },
-        optimize=False,
-        parallel=False,
+        }
     )
 
 
 def load_sensor(camera: Camera, width: int, height: int, sample_count: int) -> Any:
     _, up, forward = camera.axes
     to_world = mi.ScalarTransform4f().look_at(camera.origin, camera.origin + forward, up)
-    return mi.load_dict(
+    return load_plugin(
         describe_sensor(
             width,
             height,

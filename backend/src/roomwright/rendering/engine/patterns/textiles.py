@@ -14,7 +14,7 @@ def _create_creases(canvas: Canvas) -> FloatArray:
     u = canvas.u + 0.035 * canvas.create_noise(0.2)
     v = canvas.v + 0.035 * canvas.create_noise(0.2)
     folds = canvas.sample(canvas.create_noise(0.3, 0.07), u, v + u)
-    return 0.0016 * folds + 0.003 * canvas.create_noise(0.16)
+    return 0.0012 * folds + 0.003 * canvas.create_noise(0.16)
 
 
 def _create_weave(canvas: Canvas, pitch: float) -> FloatArray:
