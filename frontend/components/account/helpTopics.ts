@@ -56,7 +56,7 @@ export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic
         icon: 'bed-outline',
         title: 'Place and adjust furniture',
         answer:
-          'In a plan, tap Catalogue and choose a product. It lands in the middle of the view, ready to drag. Tap it to change its size, colour or shape: slide a size, or tap the number to type it. Lock keeps it from being dragged.',
+          'In a plan, tap Catalogue and choose a product. It lands in the middle of the view, ready to drag. Tap it to change its size, colour or shape: slide a size, or tap the number to type it. A piece that stands against a wall or hangs on it moves with the wall. Lock keeps it where it is.',
       },
       {
         icon: 'phone-portrait-outline',
@@ -153,7 +153,7 @@ export const HELP_SECTIONS: readonly { title: string; topics: readonly HelpTopic
       {
         icon: 'trash-outline',
         title: 'Get a deleted plan back',
-        answer: `Open Recently deleted from My Plans. A plan waits there for ${LIMITS.deletedPlanRetentionDays} days.`,
+        answer: `Open Recently deleted, at the end of My Plans. A plan waits there for ${LIMITS.deletedPlanRetentionDays} days.`,
       },
     ],
   },

@@ -1,5 +1,5 @@
 import { formatProductSize } from '@/domain/catalog';
-import { getCornerAngles, getFace } from '@/domain/edits';
+import { getCornerAngles, getFace, getLabeledFace } from '@/domain/edits';
 import { addPoints, scaleVector, type Point } from '@/domain/geometry';
 import { describeItemWarning, EMPTY_PRODUCT_INDEX, getItemName, getItemWarnings } from '@/domain/items';
 import {
@@ -16,7 +16,6 @@ import type { Opening, Plan, Room, Units } from '@/types/plan';
 
 import { OPENING_STYLE_LABELS, OPENING_TYPE_LABELS, ROOM_KIND_LABELS, WALL_KIND_LABELS } from './labels';
 import { getEndDirection, getScreenEdge } from './screenDirections';
-import { getLabeledFace } from './sheetSelection';
 
 export interface Description {
   title: string;

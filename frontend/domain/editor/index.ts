@@ -1,6 +1,7 @@
 export * from './commonSizes';
 export * from './descriptions';
 export * from './editorState';
+export * from './itemPlacement';
 export * from './itemSizes';
 export * from './labels';
 export * from './limitMessages';

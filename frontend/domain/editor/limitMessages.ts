@@ -16,6 +16,8 @@ export function getLimitMessage(reason: EditLimitReason, units: Units): string {
       return `A wall can be up to ${formatSize(LIMITS.maxWallLengthCm, units)} long.`;
     case 'walls_cannot_join':
       return 'Those walls are too short and thick to join there. Move them apart or make them thinner.';
+    case 'wall_would_tilt':
+      return 'Another corner is too close, so a wall would go out of square.';
     case 'outside_plan_bounds':
       return 'That is past the edge of the drawing area.';
     case 'too_many_walls':

@@ -1,15 +1,9 @@
-import { findSolidBlockOfWall, getWholeFace, type WholeFace } from '@/domain/edits';
-import { getMeasuredFaces, getPlanGeometry, type WallSideReference } from '@/domain/plan';
+import { findSolidBlockOfWall, getLabeledFace } from '@/domain/edits';
+import { getPlanGeometry, type WallSideReference } from '@/domain/plan';
 import type { Selection } from '@/domain/tools/types';
 import type { Plan } from '@/types/plan';
 
 import type { EditorSheet } from './sheets';
-
-/** The whole face whose length is shown for a wall side: that side if it has a label, else the one that has. */
-export function getLabeledFace(plan: Plan, reference: WallSideReference): WholeFace {
-  const faces = getMeasuredFaces(plan, reference.wallId);
-  return getWholeFace(plan, faces.find(({ side }) => side === reference.side) ?? faces[0] ?? reference);
-}
 
 /** What the canvas shows as selected while `sheet` is on top. */
 export function getSheetSelection(plan: Plan, sheet: EditorSheet): Selection | null {

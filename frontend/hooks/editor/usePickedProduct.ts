@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { findItemCenter } from '@/domain/editor';
 import { addItem, getDefaultItemCenter } from '@/domain/items';
 import type { PickedProduct } from '@/types/catalog';
 
@@ -16,7 +17,8 @@ export function usePickedProduct(editor: Editor): void {
   const placeProduct = useEffectEvent(({ position, ...choice }: PickedProduct) => {
     const { plan, products } = editor;
     navigation.dispatch(CommonActions.setParams({ pickedProduct: undefined }));
-    const center = position === 'viewCenter' ? editor.getViewCenter() : getDefaultItemCenter(plan);
+    const target = position === 'viewCenter' ? editor.getViewCenter() : getDefaultItemCenter(plan);
+    const center = findItemCenter(plan, choice, target, products);
     const result = addItem(plan, { ...choice, center }, products);
     if (!editor.applyEdit(result) || result.status !== 'applied') return;
     editor.selectTool('select');

@@ -50,7 +50,7 @@ export function DragOverlay(props: DragOverlayProps): ReactElement | null {
 
   const { focus, snap, hasLoupe, needsWall, limitReason } = preview;
   const { transform, size } = controller.getView();
-  const shapes = drawDragPreview(preview, transform.scale);
+  const shapes = drawDragPreview(preview, transform.scale, products);
   const pills = layoutLivePills(preview.dimensions, units, transform, size.width);
   const tapePill = tape && getTapePill(tape, units, transform);
   const loupe = getLoupePosition(

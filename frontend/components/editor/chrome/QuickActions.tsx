@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, radii, shadows, spacing } from '@/components/ui';
-import { getLabeledFace, isFreeEnd } from '@/domain/editor';
+import { isFreeEnd } from '@/domain/editor';
+import { getLabeledFace } from '@/domain/edits';
 import { useEditor } from '@/hooks/editor';
 
 /** The likely next step, above the dock: after drawing a wall or placing an opening, or on an empty plan. */

@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui';
-import { describeWallSide, getLabeledFace, WALL_KIND_LABELS, type SheetOfType } from '@/domain/editor';
-import { canUnsplitWall, deleteWall, getSideColor, paintWallSide, unsplitWall } from '@/domain/edits';
+import { describeWallSide, WALL_KIND_LABELS, type SheetOfType } from '@/domain/editor';
+import {
+  canUnsplitWall,
+  deleteWall,
+  getLabeledFace,
+  getSideColor,
+  paintWallSide,
+  unsplitWall,
+} from '@/domain/edits';
 import { getOppositeSide } from '@/domain/plan';
 import { formatLength, formatSize } from '@/domain/units';
 import { useEditor } from '@/hooks/editor';
