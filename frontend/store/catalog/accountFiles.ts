@@ -29,6 +29,7 @@ export interface AccountFiles {
   readJson<Value>(name: string): Promise<Value | null>;
   readBytes(name: string): Promise<ArrayBuffer | null>;
   writeFile(name: string, content: string | ArrayBuffer): Promise<void>;
+  deleteFile(name: string): Promise<void>;
   saveManifest(): Promise<void>;
   evictUnusedFiles(): Promise<void>;
 }
@@ -82,10 +83,16 @@ export function createAccountFiles(context: CatalogContext, fileCache: FileCache
     if (file) dispatch(fileWritten(file));
   }
 
+  async function deleteFile(name: string): Promise<void> {
+    dispatch(fileRemoved(name));
+    await runFileTask((directoryName) => fileCache.deleteFile(directoryName, name));
+  }
+
   return {
     restore,
     hasFile,
     writeFile,
+    deleteFile,
     readJson: <Value>(name: string) =>
       readFile(name, (directoryName) => parseFile<Value>(directoryName, name)),
     readBytes: (name) => readFile(name, (directoryName) => fileCache.readBytes(directoryName, name)),
@@ -97,10 +104,7 @@ export function createAccountFiles(context: CatalogContext, fileCache: FileCache
     async evictUnusedFiles() {
       const files = Object.values(getState().catalog.files).filter((file) => file !== undefined);
       const usedNames = new Set([MANIFEST_FILE_NAME, ...selectPlacedFileNames(getState())]);
-      for (const name of findEvictableFileNames(files, usedNames)) {
-        dispatch(fileRemoved(name));
-        await runFileTask((directoryName) => fileCache.deleteFile(directoryName, name));
-      }
+      for (const name of findEvictableFileNames(files, usedNames)) await deleteFile(name);
     },
   };
 }

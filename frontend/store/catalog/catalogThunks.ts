@@ -17,3 +17,8 @@ export function cacheThumbnail(modelKey: string, color: string): AppThunk<Promis
 export function loadModelBytes(modelKey: string): AppThunk<Promise<ArrayBuffer>> {
   return (dispatch) => dispatch(getProductCache()).loadAsset(getModelAsset(modelKey));
 }
+
+/** Removes a GLB that has proved corrupt from the device. Never rejects. */
+export function discardModelBytes(modelKey: string): AppThunk<Promise<void>> {
+  return (dispatch) => dispatch(getProductCache()).discardAsset(getModelAsset(modelKey));
+}

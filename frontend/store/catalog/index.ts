@@ -1,4 +1,4 @@
 export { useGetFacetsQuery, useGetProductsInfiniteQuery } from './catalogApi';
 export { productsSeen } from './catalogSlice';
-export { cacheThumbnail, loadModelBytes, loadProducts } from './catalogThunks';
+export { cacheThumbnail, discardModelBytes, loadModelBytes, loadProducts } from './catalogThunks';
 export { selectCachedFileUri, selectCachedProducts, selectProductEntry } from './selectors';

@@ -13,6 +13,7 @@ import { sessionEnded } from '../session';
 import { loadPlan, refreshPlans } from '../sync';
 import { getCatalogDirectoryName } from './accountFiles';
 import {
+  discardModelBytes,
   loadModelBytes,
   loadProducts,
   productsSeen,
@@ -127,6 +128,17 @@ describe('models', () => {
     await Promise.all([1, 2].map(() => store.dispatch(loadModelBytes(sofa.modelKey))));
 
     expect(countRequests(device, MODEL_ROUTE)).toBe(1);
+  });
+
+  test('a discarded model is downloaded again, also after a launch', async () => {
+    const device = createDevice();
+    const store = await launchApp(device);
+    await store.dispatch(loadModelBytes(sofa.modelKey));
+
+    await store.dispatch(discardModelBytes(sofa.modelKey));
+    await (await launchApp(device)).dispatch(loadModelBytes(sofa.modelKey));
+
+    expect(countRequests(device, MODEL_ROUTE)).toBe(2);
   });
 
   test('a refused download rejects with the code from its JSON body', async () => {

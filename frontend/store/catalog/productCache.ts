@@ -14,6 +14,8 @@ export interface ProductCache {
   loadEntries: LoadEntries;
   /** Reads the asset's file, or downloads and stores it. Rejects with `ApiError`. */
   loadAsset(asset: Asset): Promise<ArrayBuffer>;
+  /** Removes the asset's file, so that the next load downloads it. Never rejects. */
+  discardAsset(asset: Asset): Promise<void>;
   /** Stores the placed products' entries and, with offline access, their assets. Never rejects. */
   cachePlacedProducts(): Promise<void>;
   saveManifest(): Promise<void>;
@@ -44,6 +46,9 @@ function createProductCache(context: CatalogContext, { fileCache, http }: ThunkE
       return bytes;
     });
 
+  const discardAsset: ProductCache['discardAsset'] = ({ fileName }) =>
+    runExclusive(fileName, () => files.deleteFile(fileName));
+
   const cachePlacedProducts = coalesceCalls(async () => {
     await files.restore();
     await loadEntries(selectPlacedProductIds(getState()));
@@ -56,7 +61,7 @@ function createProductCache(context: CatalogContext, { fileCache, http }: ThunkE
     }
   });
 
-  return { loadEntries, loadAsset, cachePlacedProducts, saveManifest: files.saveManifest };
+  return { loadEntries, loadAsset, discardAsset, cachePlacedProducts, saveManifest: files.saveManifest };
 }
 
 /** Returns the current cache, which is created on its first use after a session starts or ends. */
