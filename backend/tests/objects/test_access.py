@@ -2,6 +2,7 @@ from types import SimpleNamespace
 
 import pytest
 
+from dev.canned_processors import process_canned_object
 from roomwright.billing.grants import grant_tier
 from roomwright.billing.tiers import Tier
 from roomwright.rendering.processor import load_glb
@@ -9,7 +10,7 @@ from tests.ar.helpers import request_links
 from tests.catalog.sample_products import PAID_SOFA, seed_samples
 from tests.helpers import get_error
 from tests.media.helpers import get_media
-from tests.objects.helpers import get_model_status, list_objects, look_up_object
+from tests.objects.helpers import get_model_status, list_objects, look_up_object, start_object
 from tests.plans.helpers import Device, create_item, create_plan, duplicate_plan
 from tests.sharing.helpers import create_link, join_plan, revoke_link, store_model
 
@@ -111,6 +112,15 @@ def test_link_loses_an_object_that_is_removed_from_the_plan(client, device, chai
 def test_ar_link_needs_access_to_the_object(account, other_account, chair):
     assert request_links(account, productId=chair.id).is_success
     assert get_error(request_links(other_account, productId=chair.id)) == (404, "not_found")
+
+
+def test_ar_link_serves_the_model_of_an_object(client, account, run_job):
+    chair = start_object(account)
+    run_job(chair.object_id, process_canned_object)
+
+    links = request_links(account, productId=chair.id).raise_for_status().json()
+
+    assert client.get(links["glbUrl"]).content.startswith(b"glTF")
 
 
 def test_revocation_ends_an_ar_link(client, device, edit_token, editor, chair):

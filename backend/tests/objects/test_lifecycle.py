@@ -125,6 +125,21 @@ def test_deleted_account_leaves_nothing(session, account, device, purge_after, c
     assert session.exec(select(CatalogProduct)).all() == []
 
 
+def test_undo_restores_a_purged_object_of_a_deleted_editor(
+    account, other_account, chair, purge_after
+):
+    owner = create_plan(other_account)
+    editor = join_plan(account, create_link(owner, "edit"))
+    editor.save(items=[create_item(chair)]).raise_for_status()
+    editor.save(deletedIds=["item"]).raise_for_status()
+    owner.base_version = editor.base_version
+    account.request("DELETE", "/account").raise_for_status()
+
+    purge_after(days=0)
+
+    assert owner.save(items=[create_item(chair)]).is_success
+
+
 def test_plan_keeps_the_object_of_a_deleted_editor(account, other_account, chair, purge_after):
     owner = create_plan(other_account)
     join_plan(account, create_link(owner, "edit")).save(items=[create_item(chair)])

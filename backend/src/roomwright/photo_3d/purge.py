@@ -1,6 +1,6 @@
 """Deletes the files of deleted objects that no plan places."""
 
-from sqlmodel import Session, any_, col, delete, exists, select
+from sqlmodel import Session, col, delete, exists, func, select
 
 from roomwright.catalog.assets.service import list_asset_keys
 from roomwright.catalog.assets.sources import require_model_source
@@ -29,5 +29,5 @@ def purge_objects(session: Session, storage: MediaStorage) -> None:
         product.name = ANONYMOUS_NAME
         session.commit()
 
-    was_placed = exists().where(col(CatalogProduct.id) == any_(col(Plan.unlocked_product_ids)))
+    was_placed = col(CatalogProduct.id).in_(select(func.unnest(Plan.unlocked_product_ids)))
     session.exec(delete(CatalogProduct).where(IS_PRIVATE, HAS_NO_OWNER, ~HAS_MODEL, ~was_placed))
