@@ -158,7 +158,7 @@ def draw_margins(canvas: Canvas, sampler: Sampler, layout: Layout, style: Style)
 
 
 def draw_technical_marks(canvas: Canvas, sampler: Sampler, layout: Layout, style: Style) -> None:
-    """Draw the grid axes, codes, leaders and pen notes that cross the walls of a working drawing."""
+    """Draw the grid axes, codes, leaders and pen notes of a working drawing."""
     if style.is_single_line or not sampler.is_chosen(0.65 * style.clutter):
         return
     left, top, right, bottom = shapely.bounds(layout.wall_shape)

@@ -26,7 +26,7 @@ def distort_geometry(
     source = cv2.perspectiveTransform(grid, cv2.getPerspectiveTransform(corners, moved))
     for period_px, amplitude_px in ((170, 4), (28, 0.8)) if is_sketch else ():
         fields = [sampler.sample_field(height, width, period_px) for _ in range(2)]
-        source += np.dstack(fields) * sampler.uniform(0.1, 1) * amplitude_px
+        source += np.dstack(fields) * sampler.sample_log_uniform(0.06, 1) * amplitude_px
     border = sampler.sample_color((0, 0.6), (0, 0.8)) if sampler.is_chosen(0.2) else WHITE
     source_x, source_y = cv2.split(source)
     warped = cv2.remap(image, source_x, source_y, cv2.INTER_CUBIC, borderValue=border)

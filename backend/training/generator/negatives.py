@@ -24,7 +24,7 @@ def draw_document(canvas: Canvas, sampler: Sampler, style: Style, size: float) -
     y = sampler.uniform(0.3, 1.5)
     while y < size:
         font = replace(style.font, height_m=sampler.sample_log_uniform(0.15, 0.6))
-        kind, column_count = sampler.randrange(6), sampler.randint(2, 6)
+        kind, column_count = sampler.randrange(4), sampler.randint(2, 6)
         for _ in range(sampler.randint(2, 9)):
             row_height = font.height_m * (2 if kind == 0 else 1.3)
             if kind == 0:

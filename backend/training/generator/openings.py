@@ -40,8 +40,8 @@ class DoorStyle:
 
 
 def sample_door_style(sampler: Sampler, style: Style) -> DoorStyle:
-    swing = sampler.choices(("arc", "chord", "leaf", "gap"), (72, 7, 14, 7))[0]
-    if style.is_single_line and sampler.is_chosen(0.3):
+    swing = sampler.choices(("arc", "chord", "leaf", "gap"), (74, 8, 17, 1))[0]
+    if style.is_single_line and sampler.is_chosen(0.4):
         swing = "gap"
     pen = style.symbol_pen
     is_outlined = style.interior_wall.fill == WHITE
@@ -102,7 +102,7 @@ def draw_door(
     hinge_y = half * sampler.choice((1, 1, 0))
     if width > 1.9 and sampler.is_chosen(0.5):
         # A garage door.
-        for offset in sampler.choice(((0,), (1,), (-1, 1), (0.6, 1))):
+        for offset in sampler.choice(((0,), (-1, 1), (0.6, 1))):
             local.draw_line([(0, offset * half), (width, offset * half)], pen)
     elif width > 1.9 or sampler.is_chosen(0.3 if is_wide else 0.03):
         # Sliding panels.
@@ -112,7 +112,7 @@ def draw_door(
         # Folding panels.
         for x, step in ((0, width * 0.2), (width, -width * 0.2)):
             local.draw_line([(x, 0), (x + step, 0.3), (x + 2 * step, 0)], pen)
-    elif is_wide or (door_style.swing != "gap" and sampler.is_chosen(0.95)):
+    elif door_style.swing != "gap":
         leaf_width = width / 2 if is_wide or sampler.is_chosen(0.07) else width
         draw_leaf(local.transform((0, hinge_y)), leaf_width, door_style, pen)
         if door.is_exterior and sampler.is_chosen(0.15):

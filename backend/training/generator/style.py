@@ -10,11 +10,11 @@ Family = Literal["solid", "colored", "outlined", "hatched", "sketch"]
 Pattern = Literal["none", "diagonal", "cross", "layers", "insulation", "stipple", "concrete"]
 
 FAMILY_WEIGHTS: dict[Family, int] = {
-    "solid": 21,
-    "colored": 20,
-    "outlined": 29,
-    "hatched": 20,
-    "sketch": 10,
+    "solid": 22,
+    "colored": 17,
+    "outlined": 27,
+    "hatched": 18,
+    "sketch": 16,
 }
 PATTERN_WEIGHTS: dict[Pattern, int] = {
     "diagonal": 3,
@@ -78,11 +78,11 @@ def sample_style(sampler: Sampler, family: Family | None = None) -> Style:
     scales = WORKING_SCALE_RANGE if sampler.is_chosen(0.62) else SURVEY_SCALE_RANGE
     pixels_per_meter = sampler.sample_log_uniform(*scales)
     width_px = round(sampler.choice((1, 1, 2, 2, 2, 3)) * max(pixels_per_meter / 45, 1))
-    is_single_line = family == "sketch" and sampler.is_chosen(0.75)
+    is_single_line = family == "sketch" and sampler.is_chosen(0.8)
     wall_family = family
     if family == "sketch":
         ink = sampler.choice((ink, ink, (30, 40, sampler.randint(110, 200))))
-        width_px = sampler.choice((2, 3, 3, 4))
+        width_px = sampler.choice((1, 2, 2, 3, 4))
         wall_family = sampler.choice(("outlined", "hatched", "solid"))
     elif family == "colored" and sampler.is_chosen(0.12):
         wall_family = "outlined"

@@ -22,6 +22,7 @@ from roomwright.photo_plan.schemas import (
     PhotoPlanStage,
     TracingImage,
 )
+from roomwright.photo_plan.squaring import square_plan
 
 # OpenCV's coordinates start at the centre of the first pixel.
 CENTER_TO_CORNER = np.array([[1, 0, 0.5], [0, 1, 0.5], [0, 0, 1]])
@@ -35,14 +36,15 @@ def process_photo_plan(
     context.report_stage(PhotoPlanStage.RECTIFYING, 0.1)
     photo = Image.open(BytesIO(context.read_photo(payload.photo_key)))
     rectification = compute_rectification(payload, photo.size)
-    picture = rectify_photo(np.asarray(photo), rectification)
 
     context.report_stage(PhotoPlanStage.DETECTING, 0.3)
-    plan = detect(picture)
+    plan = detect(rectify_photo(np.asarray(photo), rectification))
     if not plan.walls:
         raise JobError(JobErrorCode.NO_PLAN_FOUND)
 
     context.report_stage(PhotoPlanStage.SCALING, 0.85)
+    plan, rectification = square_plan(plan, rectification)
+    picture = rectify_photo(np.asarray(photo), rectification)
     walls, openings, cm_per_px = scale_plan(plan, rectification, payload.marked_wall.length_cm)
     tracing_key = context.store_file(
         MediaPurpose.TRACING,

@@ -1,11 +1,16 @@
-"""Removes the rotation and perspective that a crop left, so that square walls are exactly square."""
+"""Removes the rotation and perspective that a crop left, so that square walls are exact."""
 
 import numpy as np
 
 from roomwright.photo_plan.detection.rectification import create_translation, transform_points
-from roomwright.photo_plan.detection.schemas import DetectedPlan
+from roomwright.photo_plan.detection.schemas import DetectedPlan, DetectedWall
 from roomwright.photo_plan.detection.transformation import transform_plan
 from roomwright.photo_plan.perspective import Rectification
+
+
+def round_wall(wall: DetectedWall) -> DetectedWall:
+    """Remove floating-point noise, so that the ends of a square wall share a coordinate."""
+    return DetectedWall(**{name: round(value, 4) for name, value in wall})
 
 
 def square_plan(
@@ -22,7 +27,9 @@ def square_plan(
     scale = size.max() / extent.max()
     homography = np.diag([scale, scale, 1]) @ create_translation(*-corners.min(axis=0)) @ squaring
     width_px, height_px = np.round(extent * scale).astype(int).tolist()
-    return transform_plan(plan, homography), Rectification(
+    squared_plan = transform_plan(plan, homography)
+    walls = [round_wall(wall) for wall in squared_plan.walls]
+    return DetectedPlan(walls=walls, openings=squared_plan.openings), Rectification(
         homography=rectification.homography @ np.linalg.inv(homography),
         width_px=width_px,
         height_px=height_px,

@@ -21,6 +21,7 @@ MAX_DOORWAY_PX = 1.35 * DOOR_WIDTH_PX
 MAX_FAINT_GAP_PX = 5 * DOOR_WIDTH_PX
 MIN_FAINT_PROBABILITY = 0.15
 MIN_DOORWAY_PROBABILITY = 0.04
+MAX_BRIDGE_THICKNESS_PX = 8
 
 
 def find_gap(
@@ -54,7 +55,7 @@ def bridge_gaps(probabilities: Probabilities, walls: list[Segment]) -> Probabili
         if len(gap) > MAX_BREAK_PX and evidence < min_evidence:
             continue
         color = np.eye(3)[WALL_CHANNEL] + is_doorway * 0.3 * np.eye(3)[DOOR_CHANNEL]
-        side = normal * max(wall.thickness - 1, 2) / 2
+        side = normal * np.clip(wall.thickness - 1, 2, MAX_BRIDGE_THICKNESS_PX) / 2
         first, last = gap[0] - 3 * direction, gap[-1] + 3 * direction
         corners = np.array([first + side, last + side, last - side, first - side])
         cv2.fillConvexPoly(

@@ -13,6 +13,8 @@ MAX_SKEW_RADIANS = math.radians(10)
 EDGE_NOISE_PX = 1.5
 # Keeps the fit near a pure rotation when few edges constrain it.
 REGULARIZATION_WEIGHT = 8
+# A fit that moves no edge this far is noise: the drawing is square already.
+MIN_DISPLACEMENT_PX = 0.6
 
 Matrix = NDArray[np.float64]
 Points = NDArray[np.float64]
@@ -47,11 +49,11 @@ def measure_edges(edges: Points) -> tuple[NDArray[np.float64], NDArray[np.float6
 
 
 def measure_wobble(edges: Points) -> float:
-    """Return the median slope of the rectified square `edges`: 0 if ruled, near 0.02 if freehand."""
+    """Return the upper quartile of the rectified `edges`' slopes: 0 if ruled, 0.02 if freehand."""
     angles, lengths = measure_edges(edges)
     slopes = np.abs(get_axis_deviations(angles))
     weights = lengths * (slopes < MAX_SKEW_RADIANS) + np.finfo(float).eps
-    return float(np.quantile(slopes, 0.5, weights=weights, method="inverted_cdf"))
+    return float(np.quantile(slopes, 0.75, weights=weights, method="inverted_cdf"))
 
 
 def estimate_rectification(edges: Points, width: int, height: int) -> Matrix:
@@ -82,4 +84,6 @@ def estimate_rectification(edges: Points, width: int, height: int) -> Matrix:
         parameters = least_squares(
             get_residuals, parameters, loss="cauchy", f_scale=noise_px, bounds=(-0.3, 0.3)
         ).x
-    return create_translation(width / 2, height / 2) @ create_matrix(parameters) @ upright
+    homography = create_translation(width / 2, height / 2) @ create_matrix(parameters) @ upright
+    displacement = np.abs(transform_points(homography, edges) - edges).max()
+    return homography if displacement > MIN_DISPLACEMENT_PX else np.eye(3)

@@ -20,7 +20,11 @@ WORKING_PIXELS_PER_METER = 38
 DOOR_WIDTH_PX = 0.8 * WORKING_PIXELS_PER_METER
 # The image's long side in the first pass, which only estimates the scale.
 SURVEY_SIZE_PX = 544
-ZOOM_RANGE = (0.4, 2.5)
+# The estimate understates a large error, so the survey is repeated at the corrected scale.
+SURVEY_COUNT = 2
+MAX_SCALE_ERROR = 0.12
+ZOOM_RANGE = (0.5, 2)
+MAX_SOURCE_SIZE_PX = 2048
 MAX_WORKING_AREA_PX = 1_000_000
 # The (relative scale, quarter turns) of each view. Their errors differ, so their mean is better.
 VIEWS = ((1.0, 1), (1.25, 2), (0.8, 3), (1.1, 0))
@@ -62,13 +66,24 @@ def run_network(ink: NDArray[np.uint8]) -> tuple[Probabilities, float]:
     return padded[:height, :width], math.exp(-log_scale)
 
 
+def estimate_scale(image: NDArray[np.uint8]) -> float:
+    """Return the factor that brings the plan in `image` to the working scale."""
+    height, width = image.shape[:2]
+    scale = SURVEY_SIZE_PX / max(height, width)
+    max_scale = math.sqrt(MAX_WORKING_AREA_PX / (height * width))
+    for _ in range(SURVEY_COUNT):
+        _, zoom = run_network(normalize_image(resize_image(image, scale)))
+        scale = min(scale * float(np.clip(zoom, *ZOOM_RANGE)), max_scale)
+        if abs(math.log(zoom)) < MAX_SCALE_ERROR:
+            break
+    return scale
+
+
 def segment_image(image: NDArray[np.uint8]) -> Probabilities:
     """Return the probabilities for the whole of `image`, resized to the working scale."""
+    image = resize_image(image, min(MAX_SOURCE_SIZE_PX / max(image.shape), 1))
     height, width = image.shape[:2]
-    survey_scale = SURVEY_SIZE_PX / max(height, width)
-    _, zoom = run_network(normalize_image(resize_image(image, survey_scale)))
-    max_scale = math.sqrt(MAX_WORKING_AREA_PX / (height * width))
-    scale = min(survey_scale * float(np.clip(zoom, *ZOOM_RANGE)), max_scale)
+    scale = estimate_scale(image)
     size = max(round(width * scale), 1), max(round(height * scale), 1)
 
     views, total_area = [], 0.0

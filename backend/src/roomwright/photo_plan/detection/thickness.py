@@ -25,7 +25,7 @@ def limit_thickness(wall: Segment, probability: NDArray[np.float32]) -> Segment:
     overhangs = np.maximum(-distances, distances - wall.length)
     rings = np.maximum(overhangs[:, None], np.abs(offsets)).astype(int)
     gains = np.bincount(rings.ravel(), band.ravel() - 0.55).cumsum()
-    return replace(wall, thickness=2 * min(half, max(int(gains.argmax()) + 1.5, MIN_THICKNESS_PX)))
+    return replace(wall, thickness=2 * min(half, int(gains.argmax()) + 1.5))
 
 
 def unify_thicknesses(walls: list[Segment]) -> list[Segment]:

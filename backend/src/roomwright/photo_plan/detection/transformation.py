@@ -8,9 +8,6 @@ import shapely
 from roomwright.photo_plan.detection.rectification import Matrix, transform_points
 from roomwright.photo_plan.detection.schemas import DetectedOpening, DetectedPlan, DetectedWall
 
-# Removes floating-point noise, so that a square wall's ends have the same coordinate.
-DECIMAL_COUNT = 6
-
 
 def transform_wall(wall: DetectedWall, homography: Matrix) -> DetectedWall:
     ends = np.array([(wall.x1, wall.y1), (wall.x2, wall.y2)])
@@ -18,7 +15,7 @@ def transform_wall(wall: DetectedWall, homography: Matrix) -> DetectedWall:
     face_point = ends.mean(axis=0) + normal * wall.thickness_px / 2
     start, end, face = transform_points(homography, np.vstack([ends, face_point]))
     half_thickness = shapely.LineString([start, end]).distance(shapely.Point(face))
-    x1, y1, x2, y2 = np.round([*start, *end], DECIMAL_COUNT)
+    (x1, y1), (x2, y2) = start, end
     return DetectedWall(x1=x1, y1=y1, x2=x2, y2=y2, thickness_px=2 * half_thickness)
 
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
+from skimage.filters import apply_hysteresis_threshold
 from skimage.morphology import remove_small_holes
 
 from roomwright.photo_plan.detection.cleanup import clean_segments
@@ -15,6 +16,7 @@ from roomwright.photo_plan.detection.rectification import (
     create_translation,
     estimate_rectification,
     find_edges,
+    measure_edges,
     measure_wobble,
     transform_points,
 )
@@ -29,6 +31,11 @@ MAX_HOLE_AREA_PX = 150
 # Bounds the time spent on a texture that the network takes for walls. The longest paths stay.
 MAX_PATH_COUNT = 600
 WALL_THRESHOLD = 0.5
+# A thin wall's probability is diluted by its surroundings, so its ridge needs only this much.
+RIDGE_THRESHOLD = 0.35
+# In a drawing with thicker walls, a slant is more likely the building's than an unsteady hand's.
+MAX_PEN_WIDTH_PX = 6.5
+MAX_THICK_WALL_WOBBLE = 0.005
 
 
 @dataclass(frozen=True)
@@ -45,7 +52,7 @@ class VectorPlan:
 
 def trace_walls(probabilities: Probabilities, wobble: float) -> list[Segment]:
     probability = np.ascontiguousarray(probabilities[..., WALL_CHANNEL])
-    is_wall = probability > WALL_THRESHOLD
+    is_wall = apply_hysteresis_threshold(probability, RIDGE_THRESHOLD, WALL_THRESHOLD)
     mask = remove_small_holes(is_wall, max_size=MAX_HOLE_AREA_PX)
     probability = np.where(mask & ~is_wall, np.float32(1), probability)
     paths, radii = find_center_paths(mask)
@@ -67,6 +74,9 @@ def vectorize_plan(probabilities: Probabilities) -> VectorPlan:
     warped = cv2.warpPerspective(probabilities, homography, (width, height))
     rectified = np.asarray(warped, np.float32)
     wobble = measure_wobble(transform_points(homography, edges))
+    # Each wall has two edges.
+    if 2 * len(wall_pixels) / measure_edges(edges)[1].sum() > MAX_PEN_WIDTH_PX:
+        wobble = min(wobble, MAX_THICK_WALL_WOBBLE)
 
     bridged = bridge_gaps(rectified, trace_walls(rectified, wobble))
     walls = trace_walls(bridged, wobble)
