@@ -15,7 +15,9 @@ ProductGroup = Sequence[ProductDefinition]
 def sort_for_display(definitions: ProductGroup) -> list[ProductDefinition]:
     """Alternate between categories, and within each between constructions."""
     by_category = _group_products(definitions, lambda product: product.category)
-    return _interleave(_vary_category(by_category[key]) for key in CATEGORIES if key in by_category)
+    return _interleave_groups(
+        _vary_category(by_category[key]) for key in CATEGORIES if key in by_category
+    )
 
 
 def compute_size_percentiles(definitions: ProductGroup) -> dict[str, float]:
@@ -31,7 +33,9 @@ def compute_size_percentiles(definitions: ProductGroup) -> dict[str, float]:
 def _vary_category(products: ProductGroup) -> list[ProductDefinition]:
     # A checksum shuffles brands and sizes, and gives the same order on every run.
     shuffled = sorted(products, key=lambda product: zlib.crc32(product.id.encode()))
-    return _interleave(_group_products(shuffled, lambda product: product.construction).values())
+    return _interleave_groups(
+        _group_products(shuffled, lambda product: product.construction).values()
+    )
 
 
 def _group_products(
@@ -43,7 +47,7 @@ def _group_products(
     return groups
 
 
-def _interleave(groups: Iterable[ProductGroup]) -> list[ProductDefinition]:
+def _interleave_groups(groups: Iterable[ProductGroup]) -> list[ProductDefinition]:
     return [product for row in zip_longest(*groups) for product in row if product is not None]
 
 

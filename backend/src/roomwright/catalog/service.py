@@ -25,7 +25,7 @@ MAX_NEAREST_MATCH_COUNT = 48
 
 
 def list_products(session: Session, parameters: ProductQuery) -> ProductPage:
-    criteria, keywords = _understand_query(session, parameters)
+    criteria, keywords = _parse_product_query(session, parameters)
     ranking = create_ranking(criteria, keywords)
     total_count, ids = _load_page(session, ranking, parameters)
 
@@ -46,7 +46,7 @@ def list_products(session: Session, parameters: ProductQuery) -> ProductPage:
     )
 
 
-def _understand_query(
+def _parse_product_query(
     session: Session, parameters: ProductQuery
 ) -> tuple[SearchCriteria, list[str]]:
     """Return the criteria and the keywords. A word that no product has is left out."""

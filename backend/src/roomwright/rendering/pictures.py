@@ -10,7 +10,7 @@ CONTENT_TYPE = "image/jpeg"
 FOOTER_TEXT = "Made with Roomwright · Not for commercial use"
 FOOTER_HEIGHT_RATIO = 0.04
 MIN_FOOTER_HEIGHT_PX = 12
-FOOTER_GROUND = (15, 23, 42, 150)
+FOOTER_BACKGROUND_COLOR = (15, 23, 42, 150)
 THUMBNAIL_SIZE_PX = (640, 640)
 JPEG_QUALITY = 92
 
@@ -36,7 +36,9 @@ def _add_footer(image: Image.Image) -> Image.Image:
     picture = image.copy()
     height = max(MIN_FOOTER_HEIGHT_PX, round(image.height * FOOTER_HEIGHT_RATIO))
     draw = ImageDraw.Draw(picture, "RGBA")
-    draw.rectangle((0, image.height - height, image.width, image.height), fill=FOOTER_GROUND)
+    draw.rectangle(
+        (0, image.height - height, image.width, image.height), fill=FOOTER_BACKGROUND_COLOR
+    )
     draw.text(
         (image.width / 2, image.height - height / 2),
         FOOTER_TEXT,

@@ -60,7 +60,7 @@ def cluster_colors(
     return indices, np.array(palette)
 
 
-def _subdivide(triangles: FloatArray, max_edge_length: float) -> FloatArray:
+def _subdivide_triangles(triangles: FloatArray, max_edge_length: float) -> FloatArray:
     """Halve the longest edge of large triangles. Corners hold x, y, z, u and v."""
     while True:
         edges = np.linalg.norm(np.roll(triangles, -1, axis=1)[..., :3] - triangles[..., :3], axis=2)
@@ -116,7 +116,9 @@ def bake_mesh(mesh: trimesh.Trimesh, max_edge_length: float) -> list[Patch]:
     color, texture = _get_base_color(visual)
     if texture is None or visual.uv is None:
         return [Patch(triangles, color[:3], bool(color[3] < _OPAQUE_ALPHA))]
-    fine = _subdivide(np.concatenate([triangles, visual.uv[mesh.faces]], axis=2), max_edge_length)
+    fine = _subdivide_triangles(
+        np.concatenate([triangles, visual.uv[mesh.faces]], axis=2), max_edge_length
+    )
     texels = _sample_texture(texture, fine[..., 3:].mean(axis=1))
     # Cut-outs, such as the space around a leaf, become holes.
     is_solid = texels[:, 3] >= texels[:, 3].max() / 2

@@ -37,7 +37,7 @@ class Ranking:
 
     def relax(self) -> "Ranking":
         """Return the ranking of nearest matches, in which a requirement only scores."""
-        scores = [_score(condition, REQUIRED_WEIGHT) for condition in self.requirements]
+        scores = [_create_score_term(condition, REQUIRED_WEIGHT) for condition in self.requirements]
         return Ranking(self.scope, [], [*scores, *self.scores])
 
 
@@ -46,12 +46,15 @@ def create_ranking(criteria: SearchCriteria, keywords: Sequence[str]) -> Ranking
     requirements = list(_list_requirements(criteria))
     attributes = list(_list_attributes(criteria))
     scores = [
-        *(_score(_match_text(text), KEYWORD_WEIGHT) for text in (*criteria.phrases, *keywords)),
+        *(
+            _create_score_term(_match_text(text), KEYWORD_WEIGHT)
+            for text in (*criteria.phrases, *keywords)
+        ),
         *_list_preferences(criteria),
     ]
     if criteria.categories:
         categories = (*criteria.categories, *criteria.related_categories)
-        scores += [_score(condition, ATTRIBUTE_WEIGHT) for condition in attributes]
+        scores += [_create_score_term(condition, ATTRIBUTE_WEIGHT) for condition in attributes]
         return Ranking([PRODUCTS.c.category.in_(categories)], requirements, scores)
     # Without a category, the other words have to select the products.
     if keywords:
@@ -64,21 +67,23 @@ def list_request_scores(parameters: ProductQuery) -> Iterator[ColumnElement[int]
     name = parameters.query.strip()
     # PostgreSQL rejects NUL and lone surrogates, and no name has an unprintable character.
     if name and name.isprintable():
-        yield _score(func.lower(PRODUCTS.c.name) == name.lower(), EXACT_NAME_WEIGHT)
+        yield _create_score_term(func.lower(PRODUCTS.c.name) == name.lower(), EXACT_NAME_WEIGHT)
     if parameters.room:
         yield _score_usual_room([parameters.room])
 
 
 def _score_usual_room(rooms: Sequence[str]) -> ColumnElement[int]:
     # A product's first room is its usual one.
-    return _score(PRODUCTS.c.room_tags[1].in_(rooms), ATTRIBUTE_WEIGHT)
+    return _create_score_term(PRODUCTS.c.room_tags[1].in_(rooms), ATTRIBUTE_WEIGHT)
 
 
 def _list_requirements(criteria: SearchCriteria) -> Iterator[Condition]:
     for material in criteria.materials:
-        condition = _overlap("materials", [material, *MATERIAL_GROUPS.get(material, ())])
+        condition = _create_overlap_condition(
+            "materials", [material, *MATERIAL_GROUPS.get(material, ())]
+        )
         if material in COLORS:
-            condition |= _overlap("colors", [COLORS[material].hex])
+            condition |= _create_overlap_condition("colors", [COLORS[material].hex])
         yield condition
     for size in criteria.sizes:
         if size.min_cm is not None:
@@ -91,11 +96,11 @@ def _list_requirements(criteria: SearchCriteria) -> Iterator[Condition]:
 
 def _list_attributes(criteria: SearchCriteria) -> Iterator[Condition]:
     if criteria.rooms:
-        yield _overlap("room_tags", criteria.rooms)
+        yield _create_overlap_condition("room_tags", criteria.rooms)
     if criteria.brands:
         yield PRODUCTS.c.brand_id.in_(criteria.brands)
     for style in criteria.styles:
-        yield _overlap("styles", [style])
+        yield _create_overlap_condition("styles", [style])
     if criteria.relative_size == "small":
         yield PRODUCTS.c.size_percentile <= RELATIVE_SIZE_SHARE
     if criteria.relative_size == "large":
@@ -104,14 +109,14 @@ def _list_attributes(criteria: SearchCriteria) -> Iterator[Condition]:
 
 def _list_preferences(criteria: SearchCriteria) -> Iterator[ColumnElement[Any]]:
     if criteria.related_categories:
-        yield _score(PRODUCTS.c.category.in_(criteria.categories), CATEGORY_WEIGHT)
+        yield _create_score_term(PRODUCTS.c.category.in_(criteria.categories), CATEGORY_WEIGHT)
     if criteria.rooms:
         yield _score_usual_room(criteria.rooms)
     if criteria.color:
         # Any product can take any colour, so the swatches only rank.
         family = COLORS[criteria.color].family
         swatches = [color.hex for color in COLORS.values() if color.family == family]
-        yield _score(_overlap("colors", swatches), COLOR_WEIGHT)
+        yield _create_score_term(_create_overlap_condition("colors", swatches), COLOR_WEIGHT)
     yield from map(_score_size, criteria.sizes)
 
 
@@ -147,10 +152,10 @@ def _match_text(text: str) -> Condition:
     return PRODUCTS.c.search_vector.bool_op("@@")(query)
 
 
-def _overlap(column_name: str, values: list[str]) -> Condition:
+def _create_overlap_condition(column_name: str, values: list[str]) -> Condition:
     column = PRODUCTS.c[column_name]
     return column.bool_op("&&")(literal(values, column.type))
 
 
-def _score(condition: Condition, weight: int) -> ColumnElement[int]:
+def _create_score_term(condition: Condition, weight: int) -> ColumnElement[int]:
     return case((condition, weight), else_=0)
