@@ -1,6 +1,7 @@
 import { drawThumbnail, toScreenPoint } from '@/domain/drawing';
 import { EMPTY_PLAN, getPointOnWall } from '@/domain/plan';
 import { createTwoBedroomFlat } from '@/domain/templates';
+import { createHouse } from '@/domain/templates/house';
 import type { RenderThread } from '@/types/rendering';
 
 import { expect, test, TestAccount } from '../support/fixtures';
@@ -11,7 +12,9 @@ const PLAN_ROW = new RegExp(`^${PLAN_NAME}, `);
 
 test('choosing the view and the look', async ({ phone }) => {
   const plan = createTwoBedroomFlat();
-  const studio = await Studio.create(phone, 'starter', plan);
+  const studio = await Studio.create(phone, 'plus', plan);
+  await studio.account.createPlan('Lake house', createHouse());
+  await phone.page.reload();
   await studio.openGallery();
   await expect(phone.getText('See your room as a photo')).toBeVisible();
   await captureAllSizes(phone, 'gallery-empty');
@@ -38,7 +41,7 @@ test('choosing the view and the look', async ({ phone }) => {
 
   await phone.getButton('Next').tap();
   await studio.getChoice('Scandinavian').tap();
-  await captureAllSizes(phone, 'studio-look-no-credits');
+  await captureAllSizes(phone, 'studio-look');
   await phone.setAirplaneMode(true);
   await captureScreenshot(phone, 'studio-look-offline');
 });
@@ -48,7 +51,6 @@ test('a chat, the viewer and the gallery', async ({ phone }) => {
   const studio = await Studio.create(phone, 'plus', createTwoBedroomFlat());
   await studio.openGallery();
   await phone.getButton('New rendering').tap();
-  await phone.getButton(PLAN_ROW).tap();
   await studio.waitForViewfinder();
   await phone.getButton('Next').tap();
   await phone.getField('Describe the look').fill('Cosy Scandinavian evening, sage walls, oak floor');
@@ -110,8 +112,8 @@ test('nothing to render', async ({ phone }) => {
   await captureScreenshot(phone, 'studio-no-plans');
 
   await account.createPlan(PLAN_NAME, EMPTY_PLAN);
-  await phone.getButton('Back').tap();
-  await phone.getButton('New rendering').tap();
-  await phone.getButton(PLAN_ROW).tap();
+  await phone.page.goto('/');
+  await phone.openPlan(PLAN_NAME);
+  await phone.getButton('Render').tap();
   await captureScreenshot(phone, 'studio-empty-plan');
 });

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
-import { brandGradient, contentColumn, IconButton, spacing, useTheme } from '@/components/ui';
+import { brandGradient, contentColumn, FormScrollView, IconButton, spacing, useTheme } from '@/components/ui';
 
 const MIN_ILLUSTRATION_HEIGHT = 52;
 const MAX_ILLUSTRATION_HEIGHT = 420;
@@ -37,11 +37,7 @@ export function WelcomeLayout({ onBack, children }: WelcomeLayoutProps): ReactEl
         locations={[0, 0.48]}
         style={[styles.fill, { paddingTop: insets.top }]}
       >
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.hero} onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}>
             <View style={styles.illustration}>
               {illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
@@ -66,7 +62,7 @@ export function WelcomeLayout({ onBack, children }: WelcomeLayoutProps): ReactEl
           >
             <View style={styles.column}>{children}</View>
           </View>
-        </ScrollView>
+        </FormScrollView>
       </LinearGradient>
     </KeyboardAvoidingView>
   );

@@ -1,60 +1,22 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TierPill } from '@/components/billing';
-import {
-  Button,
-  radii,
-  Screen,
-  ScreenHeader,
-  shadows,
-  Skeleton,
-  spacing,
-  StateView,
-  useTheme,
-} from '@/components/ui';
+import { RenderingIllustration } from '@/components/illustrations/RenderingIllustration';
+import { Button, radii, Screen, ScreenHeader, Skeleton, spacing, StateView } from '@/components/ui';
 import { useGallery, useOpenStudio } from '@/hooks/rendering';
 
 import { GalleryList } from './GalleryList';
-import { STYLE_PICTURES } from './stylePictures';
 import { LoadFailure } from './ThreadPlaceholder';
 
-const SAMPLES = [
-  { style: 'industrial', rotate: '-9deg', shiftRatio: -0.26, scale: 0.78 },
-  { style: 'glam', rotate: '9deg', shiftRatio: 0.26, scale: 0.78 },
-  { style: 'scandinavian', rotate: '0deg', shiftRatio: 0, scale: 1 },
-] as const;
-
-function SamplePictures(): ReactElement {
-  const { colors } = useTheme();
-  const windowSize = useWindowDimensions();
-  const width = Math.min(300, windowSize.width * 0.62, windowSize.height * 0.28);
-  const size = { width, height: width * 0.75 };
-  return (
-    <View aria-hidden style={size}>
-      {SAMPLES.map(({ style, rotate, shiftRatio, scale }) => (
-        <View
-          key={style}
-          style={[
-            styles.sample,
-            {
-              backgroundColor: colors.card,
-              transform: [{ translateX: shiftRatio * width }, { rotate }, { scale }],
-            },
-          ]}
-        >
-          <Image source={STYLE_PICTURES[style]} style={styles.samplePicture} />
-        </View>
-      ))}
-    </View>
-  );
-}
+const MAX_ILLUSTRATION_HEIGHT = 225;
 
 /** The Gallery tab: every rendering, by plan. */
 export function Gallery(): ReactElement {
   const { plans, hasFailed, isRefreshing, refresh } = useGallery();
   const openStudio = useOpenStudio();
+  const { width, height } = useWindowDimensions();
+  const illustrationHeight = Math.min(MAX_ILLUSTRATION_HEIGHT, width * 0.46, height * 0.21);
   const newButton = <Button label="New rendering" icon="sparkles" onPress={() => openStudio()} />;
 
   function renderContent(): ReactElement {
@@ -63,7 +25,7 @@ export function Gallery(): ReactElement {
     if (plans) {
       return (
         <StateView
-          illustration={<SamplePictures />}
+          illustration={<RenderingIllustration height={illustrationHeight} />}
           title="See your room as a photo"
           message="Your own walls, windows and furniture, in any style and light. Then refine it by chat."
         >
@@ -92,13 +54,6 @@ export function Gallery(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sample: {
-    ...StyleSheet.absoluteFill,
-    ...shadows.floating,
-    padding: spacing.xs,
-    borderRadius: radii.md + spacing.xs,
-  },
-  samplePicture: { flex: 1, borderRadius: radii.md },
   skeleton: { gap: spacing.lg },
   skeletonButton: { height: 54, borderRadius: radii.md },
   skeletonPicture: { aspectRatio: 4 / 3, borderRadius: radii.md },

@@ -1,32 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { PagedList } from '@/components/editor/sheets/PagedList';
 import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
 import { PlanListError } from '@/components/plans/PlanListStates';
-import { StoredPlanThumbnail } from '@/components/plans/StoredPlanThumbnail';
-import {
-  Button,
-  Card,
-  ListRow,
-  radii,
-  Screen,
-  ScreenHeader,
-  Skeleton,
-  spacing,
-  StateView,
-} from '@/components/ui';
-import { formatEditDate } from '@/domain/planList';
-import { useCurrentTime } from '@/hooks/app/useCurrentTime';
-import { usePlanList } from '@/hooks/sync';
-
-const THUMBNAIL_SIZE = { width: 96, height: 72 };
+import { PlanRows, ROW_THUMBNAIL_SIZE } from '@/components/plans/PlanRows';
+import { Button, Card, radii, Screen, ScreenHeader, Skeleton, spacing, StateView } from '@/components/ui';
+import { usePlanList, useSharedPlans } from '@/hooks/sync';
 
 export function PlanStep({ onChoose }: { onChoose: (planId: string) => void }): ReactElement {
   const navigation = useNavigation();
-  const { status, plans, refresh } = usePlanList();
-  const nowMs = useCurrentTime();
+  const { status, plans: ownPlans, refresh } = usePlanList();
+  const plans = [...ownPlans, ...useSharedPlans()];
 
   function renderContent(): ReactElement {
     if (status === 'loading') return <Skeleton style={styles.skeleton} />;
@@ -48,22 +33,7 @@ export function PlanStep({ onChoose }: { onChoose: (planId: string) => void }): 
     }
     return (
       <Card style={styles.card}>
-        <PagedList
-          items={plans}
-          renderItem={({ id, name, updatedAt }) => (
-            <ListRow
-              key={id}
-              title={name}
-              subtitle={formatEditDate(updatedAt, nowMs)}
-              leading={
-                <View style={styles.thumbnail}>
-                  <StoredPlanThumbnail planId={id} {...THUMBNAIL_SIZE} />
-                </View>
-              }
-              onPress={() => onChoose(id)}
-            />
-          )}
-        />
+        <PlanRows plans={plans} onChoose={onChoose} />
       </Card>
     );
   }
@@ -76,7 +46,6 @@ export function PlanStep({ onChoose }: { onChoose: (planId: string) => void }): 
 }
 
 const styles = StyleSheet.create({
-  skeleton: { height: 3 * THUMBNAIL_SIZE.height, borderRadius: radii.lg },
+  skeleton: { height: 3 * ROW_THUMBNAIL_SIZE.height, borderRadius: radii.lg },
   card: { paddingVertical: spacing.sm },
-  thumbnail: { borderRadius: radii.sm, overflow: 'hidden' },
 });

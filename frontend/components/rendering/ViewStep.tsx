@@ -14,8 +14,9 @@ import {
   ScreenHeader,
   spacing,
 } from '@/components/ui';
-import { getRoomName } from '@/domain/editor/descriptions';
+import { getDistinctRoomName } from '@/domain/editor/descriptions';
 import { listViewableRooms, PICTURE_ASPECT_RATIO } from '@/domain/rendering';
+import { useUnits } from '@/hooks/account';
 import { useBackHandler } from '@/hooks/app/useBackHandler';
 import { usePlanProducts } from '@/hooks/catalog';
 import { useCameraPicker } from '@/hooks/rendering';
@@ -51,6 +52,7 @@ export function ViewStep({
   onBack,
 }: ViewStepProps): ReactElement {
   const windowSize = useWindowDimensions();
+  const units = useUnits();
   const products = usePlanProducts(plan);
   const width = Math.round(
     Math.min(windowSize.width, windowSize.height * MAX_VIEWFINDER_HEIGHT_RATIO * PICTURE_ASPECT_RATIO),
@@ -87,7 +89,7 @@ export function ViewStep({
           {rooms.map((room) => (
             <Chip
               key={room.id}
-              label={getRoomName(room)}
+              label={getDistinctRoomName(plan, room, units)}
               variant="card"
               isSelected={room.id === picker.roomId}
               onPress={() => picker.showRoom(room.id)}

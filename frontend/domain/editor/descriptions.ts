@@ -33,6 +33,12 @@ export function getRoomName(room: Room): string {
   return room.label ?? ROOM_KIND_LABELS[room.kind];
 }
 
+/** Tells unnamed rooms apart by their area, which the plan shows in place of a name. */
+export function getDistinctRoomName(plan: Plan, room: Room, units: Units): string {
+  const areaCm2 = getPlanGeometry(plan).rooms.get(room.id)?.floorAreaCm2 ?? 0;
+  return room.label ?? `${getRoomName(room)} · ${formatArea(areaCm2, units)}`;
+}
+
 /** `Kitchen side`, `Inside`, `Outside`, or `Top side` for a wall with no room on either side. */
 export function describeWallSide(plan: Plan, { wallId, side }: WallSideReference): string {
   const { roomId } = getFace(plan, { wallId, side });

@@ -1,4 +1,4 @@
-import { liftPlan } from './planFraming';
+import { fillEmptyCanvas } from './planFraming';
 
 const AREA = { minX: 0, minY: 100, maxX: 400, maxY: 400 };
 
@@ -6,8 +6,9 @@ test.each([
   ['a plan in view stays', 150, 200, 150],
   ['a short plan rises until all of it shows', 300, 200, 200],
   ['a tall plan rises until its top reaches the area’s', 300, 900, 100],
+  ['a plan that is cut off at the top comes down', 20, 200, 100],
   ['a plan that overflows at both edges stays', -50, 900, -50],
 ])('%s', (_name, offsetY, planHeightCm, expectedOffsetY) => {
   const planBounds = { minX: 0, minY: 0, maxX: 300, maxY: planHeightCm };
-  expect(liftPlan({ scale: 1, offsetX: 0, offsetY }, planBounds, AREA).offsetY).toBe(expectedOffsetY);
+  expect(fillEmptyCanvas({ scale: 1, offsetX: 0, offsetY }, planBounds, AREA).offsetY).toBe(expectedOffsetY);
 });

@@ -1,17 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useOpenPaywall } from '@/hooks/billing';
-import { selectCapabilities } from '@/store/billing';
+import { useCreditGuard } from '@/hooks/jobs';
+import type { RootState } from '@/store/createStore';
 import { useAppStore } from '@/store/hooks';
+import { selectPlanList, selectSharedPlans } from '@/store/plans';
 
-/** Opens the Rendering Studio, after the Paywall on a tier that can hold no credits. */
+function selectOnlyPlanId(state: RootState): string | undefined {
+  const plans = [...selectPlanList(state, 'live'), ...selectSharedPlans(state)];
+  return plans.length === 1 ? plans[0].id : undefined;
+}
+
+/** Opens the Rendering Studio, after the Paywall if there is no credit. It asks which plan only if there are several. */
 export function useOpenStudio(): (planId?: string) => void {
   const navigation = useNavigation();
   const store = useAppStore();
-  const openPaywall = useOpenPaywall();
-  return (planId) => {
-    const openStudio = (): void => navigation.navigate('Studio', { planId });
-    if (selectCapabilities(store.getState())?.canBuyCreditPacks) openStudio();
-    else openPaywall('render', openStudio);
-  };
+  const runWithCredit = useCreditGuard('render');
+  return (planId) =>
+    runWithCredit(() =>
+      navigation.navigate('Studio', { planId: planId ?? selectOnlyPlanId(store.getState()) }),
+    );
 }

@@ -2,9 +2,12 @@ import type { GalleryPlan, RenderThread, StyleCard } from '@/types/rendering';
 
 import { baseApi } from '../api';
 import type { AppThunk } from '../createStore';
+import { deleteStoredResponse, fetchOrReadStored } from './storedResponses';
 
 /** A thread's tag has the thread's id. */
 export const GALLERY_TAG_ID = 'gallery';
+
+const getThreadPath = (threadId: string): string => `/render-threads/${threadId}`;
 
 export const renderingApi = baseApi.enhanceEndpoints({ addTagTypes: ['Renderings'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -12,19 +15,24 @@ export const renderingApi = baseApi.enhanceEndpoints({ addTagTypes: ['Renderings
       query: () => '/render-styles',
       keepUnusedDataFor: Infinity,
     }),
-    // Both are kept for the session, so that what was opened also opens offline.
+    // Both are kept on the device, so that what was opened also opens offline.
     getGallery: build.query<GalleryPlan[], void>({
-      query: () => ({ url: '/renderings', isBackground: true }),
+      queryFn: (_argument, context) => fetchOrReadStored<GalleryPlan[]>('/renderings', context),
       providesTags: [{ type: 'Renderings', id: GALLERY_TAG_ID }],
       keepUnusedDataFor: Infinity,
     }),
     getRenderThread: build.query<RenderThread, string>({
-      query: (threadId) => ({ url: `/render-threads/${threadId}`, isBackground: true }),
+      queryFn: (threadId, context) => fetchOrReadStored<RenderThread>(getThreadPath(threadId), context),
       providesTags: (_thread, _error, threadId) => [{ type: 'Renderings', id: threadId }],
       keepUnusedDataFor: Infinity,
     }),
     deleteRenderThread: build.mutation<void, string>({
-      query: (threadId) => ({ method: 'DELETE', url: `/render-threads/${threadId}` }),
+      query: (threadId) => ({ method: 'DELETE', url: getThreadPath(threadId) }),
+      onQueryStarted: (threadId, context) =>
+        context.queryFulfilled.then(
+          () => deleteStoredResponse(getThreadPath(threadId), context),
+          () => undefined,
+        ),
       invalidatesTags: ['Renderings'],
     }),
     deleteRendering: build.mutation<void, string>({

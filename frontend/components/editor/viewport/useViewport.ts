@@ -14,7 +14,7 @@ import {
   type ViewSize,
   type ViewTransform,
 } from '@/domain/drawing';
-import { liftPlan } from '@/domain/editor';
+import { fillEmptyCanvas } from '@/domain/editor';
 import { getBoundsCenter, mergeBounds, type Bounds, type Point } from '@/domain/geometry';
 
 /** The view transform as shared values. Changing it moves the drawing on the UI thread, with no React render. */
@@ -36,7 +36,7 @@ export interface Viewport {
   setSize(size: ViewSize): void;
   /** `null` bounds, those of an empty plan, centre the origin at the default scale. */
   fitBounds(bounds: Bounds | null, options: { insets: ViewInsets; isAnimated?: boolean }): void;
-  /** Pans as little as possible, and zooms out only if `bounds` do not fit. With `planBounds` it also uses the empty canvas above the plan. */
+  /** Pans as little as possible, and zooms out only if `bounds` do not fit. With `planBounds` it also shows as much of the plan's height as fits. */
   revealBounds(bounds: Bounds, options: { insets: ViewInsets; planBounds?: Bounds | null }): void;
   /** The plan point in the middle of the area inside `insets`. */
   getViewCenter(insets: ViewInsets): Point;
@@ -124,7 +124,9 @@ function createViewport(): Viewport {
     revealBounds: (bounds, { insets, planBounds }) => {
       const area = getContentArea(currentSize, insets, REVEAL_MARGIN_PX);
       const transform = getRevealTransform(getTransform(), bounds, area);
-      animateTransform(planBounds ? liftPlan(transform, mergeBounds(planBounds, bounds), area) : transform);
+      animateTransform(
+        planBounds ? fillEmptyCanvas(transform, mergeBounds(planBounds, bounds), area) : transform,
+      );
     },
     getViewCenter: (insets) =>
       toPlanPoint(getTransform(), getBoundsCenter(getContentArea(currentSize, insets, 0))),
