@@ -29,6 +29,11 @@ export function formatItemSize(sizeCm: number, units: Units): string {
   return `${formatSizeNumber(sizeCm, units, Infinity)} ${getUnitSuffix(units)}`;
 }
 
+/** `201 cm` or `79 in`, since a decimal would claim a precision that an estimate lacks. */
+export function formatEstimatedSize(sizeCm: number, units: Units): string {
+  return `${formatSizeNumber(sizeCm, units, 2)} ${getUnitSuffix(units)}`;
+}
+
 /** `220 × 92 × 84 cm` or `87 × 36 × 33 in`. */
 export function formatProductSize({ widthCm, depthCm, heightCm }: ProductSize, units: Units): string {
   const numbers = [widthCm, depthCm, heightCm].map((sizeCm) => formatSizeNumber(sizeCm, units, 2));
