@@ -20,6 +20,7 @@ from roomwright.catalog.router import router as catalog_router
 from roomwright.database import create_database_engine
 from roomwright.error_handlers import add_error_handlers
 from roomwright.errors import ErrorResponse
+from roomwright.json_limit import JsonLimitMiddleware
 from roomwright.log_redaction import install_log_redaction
 from roomwright.media.router import router as media_router
 from roomwright.photo_3d.router import router as objects_router
@@ -75,6 +76,7 @@ def create_api() -> FastAPI:
         docs=None,
     )
     add_error_handlers(app)
+    app.add_middleware(JsonLimitMiddleware)
     for router in ROUTERS:
         app.include_router(router, max_body_size=limits.MAX_BODY_BYTES)
     return app
