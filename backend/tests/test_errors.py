@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from dev.plan_entities import create_changes, create_opening, create_room, create_wall
 from roomwright.billing.tiers import Tier
 from roomwright.errors import STATUS_BY_CODE, ErrorCode
+from roomwright.json_limit import MAX_JSON_VALUE_COUNT
 from roomwright.limits import MAX_BODY_BYTES
 from tests.helpers import get_error
 from tests.plans.helpers import Device
@@ -72,6 +73,16 @@ def test_oversized_body_is_refused_with_limit_named(account, is_chunked):
 
     assert get_error(response) == (413, "body_too_large")
     assert str(MAX_BODY_BYTES) in response.json()["message"]
+
+
+@pytest.mark.parametrize("value", [b"[]", b"{}", b"0"])
+def test_body_with_too_many_values_is_refused_with_limit_named(client, value):
+    content = b"[" + b",".join([value] * (MAX_JSON_VALUE_COUNT + 1)) + b"]"
+
+    response = client.post("/auth/login", content=content, headers=JSON_HEADERS)
+
+    assert get_error(response) == (422, "validation_failed")
+    assert str(MAX_JSON_VALUE_COUNT) in response.json()["message"]
 
 
 def test_no_extreme_value_in_save_causes_server_error(create_account):

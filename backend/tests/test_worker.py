@@ -1,11 +1,16 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
+from sqlalchemy.exc import OperationalError
 from sqlmodel import select
 
 from dev.plan_entities import create_opening, create_wall
 from roomwright.billing.ledger import sum_credit_balance
 from roomwright.billing.tiers import Tier
+from roomwright.jobs.broker import RUN_JOB_TASK
+from roomwright.jobs.runner import JobRunner
 from roomwright.plans.models import Plan
 from roomwright.worker import create_worker
 from tests.plans.helpers import create_plan, delete_plan
@@ -41,3 +46,12 @@ def test_settlement_expires_credits_without_request(create_account, session, wor
 
 def test_play_tasks_are_not_scheduled_without_play(worker):
     assert not {"verify_due_purchases", "revoke_voided_purchases"} & set(worker.conf.beat_schedule)
+
+
+def test_job_is_taken_again_after_a_database_failure(worker):
+    failure = OperationalError("SELECT 1", None, ConnectionError())
+
+    with patch.object(JobRunner, "run_job", side_effect=[failure, None]) as run_job:
+        result = worker.tasks[RUN_JOB_TASK].apply([str(uuid4())])
+
+    assert (run_job.call_count, result.state) == (2, "SUCCESS")

@@ -139,3 +139,13 @@ def test_reply_has_server_time(device):
     before_ms = int(time.time() * 1000)
 
     assert before_ms <= device.save().json()["serverTimeMs"] <= time.time() * 1000
+
+
+def test_reply_to_a_save_equals_the_stored_changes(account):
+    device = create_plan(account, walls=[create_wall("a"), create_wall("deleted")])
+    walls = [create_wall("z", x1=0.1), create_wall("a", thicknessCm=20)]
+
+    reply = device.save(walls=walls, rooms=[create_room()], deletedIds=["deleted"]).json()
+
+    stored = account.get_json(device.url, sinceVersion=1, deviceId=device.id)
+    assert (reply["plan"], reply["changes"]) == (stored["plan"], stored["changes"])

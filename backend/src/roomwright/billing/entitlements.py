@@ -19,7 +19,7 @@ IS_ACTIVE_FOR_USER = and_(
 ACTIVE_ENTITLEMENTS_QUERY = (
     select(Entitlement).where(IS_ACTIVE_FOR_USER).order_by(col(Entitlement.period_end))
 )
-ACTIVE_TIERS_QUERY = select(Entitlement.tier).where(IS_ACTIVE_FOR_USER)
+ACTIVE_TIERS_QUERY = select(col(Entitlement.tier)).where(IS_ACTIVE_FOR_USER)
 
 
 def list_active_entitlements(session: Session, user_id: UUID, at: datetime) -> list[Entitlement]:

@@ -36,12 +36,12 @@ def _purge_uploads(session: Session, storage: MediaStorage) -> None:
 
 def _purge_files(session: Session, storage: MediaStorage) -> None:
     # The age leaves time to create the plan of a job. A purged plan's files are all older.
-    has_lost_plan = (
+    is_plan_purged = (
         col(Media.plan_id).is_not(None)
         & (col(Media.created_at) <= get_retention_cutoff())
         & ~exists().where(col(Plan.id) == Media.plan_id)
     )
-    condition = col(Media.writable_until).is_(None) & (~is_live_media() | has_lost_plan)
+    condition = col(Media.writable_until).is_(None) & (~is_live_media() | is_plan_purged)
     while batch := _lock_batch(session, condition):
         for media in batch:
             storage.delete_object(media.object_key)

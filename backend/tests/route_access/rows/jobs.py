@@ -1,8 +1,8 @@
 from uuid import uuid4
 
 from tests.jobs.helpers import create_job, create_job_body
+from tests.rendering.helpers import create_scene
 from tests.route_access.table import Row, allow_account_owner, allow_plan_editors, allow_signed_in
-from tests.studio.helpers import create_scene
 
 
 def prepare_job(scenario):

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from roomwright.jobs.models import AiJob
 from roomwright.jobs.schemas import JobStatus
-from tests.objects.helpers import start_object, store_product
+from tests.photo_3d.helpers import start_object, store_product
 from tests.plans.helpers import create_item
 from tests.route_access.table import (
     Row,

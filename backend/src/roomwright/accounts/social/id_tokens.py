@@ -40,7 +40,7 @@ def verify_id_token(provider: SocialProvider, id_token: str, code_verifier: str)
         raise ApiError(ErrorCode.INVALID_SOCIAL_TOKEN, "idToken is invalid or expired.") from None
 
 
-def spend_nonce(redis: Redis, key_prefix: str, claims: IdentityClaims) -> None:
+def consume_nonce(redis: Redis, key_prefix: str, claims: IdentityClaims) -> None:
     """Refuse a token whose nonce was accepted before."""
     key = f"{key_prefix}:social-nonce:{claims.nonce}"
     if not redis.set(key, 1, nx=True, exat=claims.exp + CLOCK_LEEWAY_SECONDS):

@@ -14,7 +14,7 @@ from pydantic import BaseModel, Json
 from roomwright.accounts.schemas import SessionResponse, Token
 from roomwright.accounts.sessions import start_session
 from roomwright.accounts.social.apple_grants import record_apple_grant
-from roomwright.accounts.social.id_tokens import spend_nonce, verify_id_token
+from roomwright.accounts.social.id_tokens import consume_nonce, verify_id_token
 from roomwright.accounts.social.providers import SocialProvider, SocialProviderName
 from roomwright.accounts.social.schemas import (
     AppleUser,
@@ -113,7 +113,7 @@ def log_in_with_provider(
     limiter.count_attempt("sign-in", address, settings.sign_in_limit_per_address)
     provider = get_provider(services, body.provider)
     claims = verify_id_token(provider, body.id_token, body.code_verifier)
-    spend_nonce(redis, settings.redis_key_prefix, claims)
+    consume_nonce(redis, settings.redis_key_prefix, claims)
     user = find_or_create_user(session, body, claims)
     if provider.token_client is not None:
         if body.authorization_code is None:

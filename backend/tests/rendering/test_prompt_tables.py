@@ -1,6 +1,6 @@
 import pytest
 
-from tests.studio.prompt_table import load_cases, run_case
+from tests.rendering.prompt_table import load_cases, run_case
 
 CASES = load_cases("prompts.txt") + load_cases("prompts_second_set.txt")
 

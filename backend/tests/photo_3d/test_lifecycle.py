@@ -7,7 +7,7 @@ from roomwright.catalog.models import CatalogProduct
 from roomwright.worker import create_worker
 from tests.helpers import get_error
 from tests.media.helpers import get_media, upload_image
-from tests.objects.helpers import (
+from tests.photo_3d.helpers import (
     delete_object,
     get_model_status,
     list_objects,

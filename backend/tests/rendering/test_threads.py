@@ -6,8 +6,8 @@ from roomwright.billing.tiers import Tier
 from roomwright.limits import MAX_PROMPT_LENGTH
 from tests.helpers import get_error
 from tests.plans.helpers import delete_plan
+from tests.rendering.helpers import Chat, fail_render, get_balance, post_render
 from tests.sharing.helpers import create_link, join_plan, revoke_link
-from tests.studio.helpers import Chat, fail_render, get_balance, post_render
 
 SAGE = "#8FA88F"
 

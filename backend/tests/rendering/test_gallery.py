@@ -6,7 +6,7 @@ from roomwright.media.service import require_media
 from tests.helpers import get_error
 from tests.jobs.helpers import acknowledge_job, get_job
 from tests.plans.helpers import create_plan
-from tests.studio.helpers import Chat, fail_render
+from tests.rendering.helpers import Chat, fail_render
 
 
 def list_gallery_ids(account):

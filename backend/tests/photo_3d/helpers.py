@@ -1,13 +1,15 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
+from PIL import Image, ImageDraw
+
 from roomwright.catalog.assets import keys
 from roomwright.catalog.families import Size
 from roomwright.jobs.schemas import JobKind
 from roomwright.photo_3d.products import add_pending_product, get_product_id
 from roomwright.photo_3d.schemas import ObjectResult
 from tests.jobs.helpers import create_job
-from tests.media.helpers import upload_image
+from tests.media.helpers import encode_image, upload_image
 
 SIZE = Size(80, 70, 90)
 COLOR = "#AA5533"
@@ -79,3 +81,9 @@ def get_model_status(account, product):
 
 def delete_object(account, product):
     return account.request("DELETE", product.url)
+
+
+def upload_red_box(account, box):
+    image = Image.new("RGB", (400, 300), "white")
+    ImageDraw.Draw(image).rectangle(box, fill="#C02020")
+    return upload_image(account, encode_image(image))

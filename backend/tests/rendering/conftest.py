@@ -3,7 +3,7 @@ import pytest
 from dev.plan_entities import create_wall
 from roomwright.billing.tiers import Tier
 from tests.plans.helpers import create_plan
-from tests.studio.helpers import Chat
+from tests.rendering.helpers import Chat
 
 
 @pytest.fixture

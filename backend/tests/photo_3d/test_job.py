@@ -1,25 +1,19 @@
 import pytest
-from PIL import Image, ImageDraw
 
 from dev.canned_processors import process_canned_object
 from roomwright.catalog.modeling.glb import load_glb
 from tests.billing.helpers import get_history
 from tests.helpers import get_error
 from tests.jobs.helpers import get_outcome, post_job
-from tests.media.helpers import create_photo, encode_image, get_media, upload_image
-from tests.objects.helpers import (
+from tests.media.helpers import create_photo, get_media, upload_image
+from tests.photo_3d.helpers import (
     create_object_body,
     list_objects,
     look_up_object,
     process_without_reconstruction,
     start_object,
+    upload_red_box,
 )
-
-
-def upload_red_box(account, box):
-    image = Image.new("RGB", (400, 300), "white")
-    ImageDraw.Draw(image).rectangle(box, fill="#C02020")
-    return upload_image(account, encode_image(image))
 
 
 def list_charges(account):

@@ -10,7 +10,7 @@ from tests.ar.helpers import request_links
 from tests.catalog.sample_products import PAID_SOFA, seed_samples
 from tests.helpers import get_error
 from tests.media.helpers import get_media
-from tests.objects.helpers import get_model_status, list_objects, look_up_object, start_object
+from tests.photo_3d.helpers import get_model_status, list_objects, look_up_object, start_object
 from tests.plans.helpers import Device, create_item, create_plan, duplicate_plan
 from tests.sharing.helpers import create_link, join_plan, revoke_link, store_model
 

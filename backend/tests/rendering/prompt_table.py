@@ -20,7 +20,7 @@ from roomwright.rendering.prompts.terms import Surface
 from roomwright.rendering.prompts.vocabulary import get_prompt_vocabulary
 from roomwright.rendering.scene_input import SceneInput
 from roomwright.rendering.style import FurnitureKind
-from tests.studio.helpers import create_scene, interpret_chat
+from tests.rendering.helpers import create_scene, interpret_chat
 
 SCENE = SceneInput.model_validate(create_scene())
 

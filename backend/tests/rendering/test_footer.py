@@ -8,7 +8,7 @@ from roomwright.billing.tiers import Tier
 from roomwright.rendering import processor
 from tests.helpers import get_error
 from tests.jobs.helpers import get_job
-from tests.studio.helpers import has_footer
+from tests.rendering.helpers import has_footer
 
 
 def get_image(chat, job_id, **parameters):

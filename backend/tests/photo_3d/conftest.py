@@ -1,7 +1,7 @@
 import pytest
 
 from roomwright.billing.tiers import Tier
-from tests.objects.helpers import process_without_reconstruction, start_object
+from tests.photo_3d.helpers import process_without_reconstruction, start_object
 from tests.plans.helpers import create_item, create_plan
 
 

@@ -7,7 +7,7 @@ from roomwright.rendering.prompts.interpreter import PictureState
 from roomwright.rendering.prompts.suggestions import suggest_replies
 from roomwright.rendering.prompts.vocabulary import get_prompt_vocabulary
 from roomwright.rendering.scene_input import SceneInput
-from tests.studio.helpers import create_scene, interpret_chat
+from tests.rendering.helpers import create_scene, interpret_chat
 
 WORDS = st.sampled_from([*get_prompt_vocabulary().words, ",", ".", "9999", "0", "#a1b2c3"])
 PROMPTS = st.lists(WORDS, max_size=10).map(" ".join) | st.text(max_size=30)
