@@ -108,8 +108,6 @@ def _stand_designs(
         position = find_position(radius_cm, height_cm, free_floor, items, space, camera)
         if position is not None:
             pieces.append(_place_design(design, *position))
-            # One piece may stand anywhere. More of them would clutter the middle of the room.
-            free_floor &= space.floor.boundary.buffer(_WALL_ZONE_CM)
             free_floor -= shapely.Point(position).buffer(_DECOR_SPACING_CM)
     return pieces
 
@@ -142,10 +140,12 @@ def create_decor(
     free_floor = space.floor.difference(shapely.union_all(obstacles))
     if space.is_camera_inside:
         free_floor &= shapely.Point(scene.camera.x, scene.camera.y).buffer(_MAX_REACH_CM)
-    tidy_floor = free_floor - get_reserved_floor(low_items, scene)
+    wall_zone = space.floor.boundary.buffer(_WALL_ZONE_CM)
+    tidy_floor = (free_floor & wall_zone) - get_reserved_floor(low_items, scene)
     for kind, designs in _STANDING_DESIGNS.items():
         if kind in decor:
             pieces = _stand_designs(designs, tidy_floor, low_items, space, camera)
+            # Failing that, one piece may stand anywhere. More would clutter the room.
             pieces = pieces or _stand_designs(designs, free_floor, low_items, space, camera)[:1]
             taken = shapely.union_all([get_footprint(piece.item) for piece in pieces])
             tidy_floor, free_floor = tidy_floor - taken, free_floor - taken
