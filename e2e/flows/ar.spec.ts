@@ -1,6 +1,7 @@
 import { createItem, createPlanFromWalls } from '@/domain/plan';
 
 import { Ar } from '../support/ar';
+import { setPaymentOutcome } from '../support/billing';
 import { Catalog } from '../support/catalog';
 import { openEditor } from '../support/editor';
 import { expect, test, TestAccount } from '../support/fixtures';
@@ -89,7 +90,7 @@ test('on the free tier, a product opens in AR after subscribing', async ({ phone
   await catalog.getCard(SOFA_NAME).tap();
 
   await phone.getButton('View in AR').tap();
-  phone.page.once('dialog', (dialog) => void dialog.accept('success'));
+  setPaymentOutcome(phone, 'success');
   await phone.getButton('Continue with Starter').tap();
 
   await expect(phone.getText('See it through your camera')).toBeVisible();

@@ -1,5 +1,6 @@
 import { createPlanFromWalls } from '@/domain/plan';
 
+import { setPaymentOutcome } from '../support/billing';
 import { Catalog } from '../support/catalog';
 import { openEditor } from '../support/editor';
 import { EditorSheet } from '../support/editorSheet';
@@ -45,7 +46,7 @@ test('a sofa found from the editor lands at the centre, and is resized by keypad
   await expect.poll(getWidthCm).toBe(240);
 });
 
-test('a locked product opens the Paywall, and after subscribing is added to the chosen plan', async ({
+test('a locked product opens the Paywall, and after subscribing is added to the only plan', async ({
   phone,
 }) => {
   const account = await TestAccount.create();
@@ -54,7 +55,7 @@ test('a locked product opens the Paywall, and after subscribing is added to the 
   await phone.signIn(account);
   await catalog.openTab();
   await catalog.search('marble coffee table');
-  phone.page.once('dialog', (dialog) => void dialog.accept('success'));
+  setPaymentOutcome(phone, 'success');
 
   await phone
     .getButton(/needs a subscription$/)
@@ -62,8 +63,7 @@ test('a locked product opens the Paywall, and after subscribing is added to the 
     .tap();
   await expect(phone.getText('Unlock the whole catalogue')).toBeVisible();
   await phone.getButton('Continue with Starter').tap();
-  await phone.getButton('Add to a plan').tap();
-  await phone.getButton(/^Flat, /).tap();
+  await phone.getButton('Add to my plan').tap();
 
   await expect(new EditorSheet(phone).getControl('Duplicate')).toBeVisible();
   await expect

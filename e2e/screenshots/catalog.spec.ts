@@ -1,4 +1,5 @@
 import { createTwoBedroomFlat } from '@/domain/templates';
+import { createHouse } from '@/domain/templates/house';
 
 import { Catalog } from '../support/catalog';
 import { openEditor } from '../support/editor';
@@ -12,6 +13,7 @@ const SOFA_NAME = 'Arden 3-seat sofa';
 test('browsing and search', async ({ phone }) => {
   const account = await TestAccount.create({ tier: 'starter' });
   await account.createPlan('Maple Street', createTwoBedroomFlat());
+  await account.createPlan('Lake house', createHouse());
   const catalog = new Catalog(phone);
   await phone.signIn(account);
   await catalog.openTab();

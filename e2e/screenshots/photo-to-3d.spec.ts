@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { createRoomPlan } from '@/domain/sync/testing/fixtures';
 import type { Job } from '@/types/jobs';
 import type { UserObject } from '@/types/objects';
@@ -31,6 +33,20 @@ test('the steps of Photo to 3D', async ({ phone }) => {
   await phone.getField('Real width in cm (optional)').fill('2');
   await phone.getButton('Make it 3D').tap();
   await captureScreenshot(phone, 'objects-form-error');
+});
+
+test('My objects loading and failing to load', async ({ phone }) => {
+  await phone.signIn(await TestAccount.create());
+  const request = new Promise<Route>((resolve) => void phone.page.route(OBJECTS_URL, resolve, { times: 1 }));
+  await openObjects(phone);
+  await captureScreenshot(phone, 'objects-loading');
+  await phone.page.route(OBJECTS_URL, (route) => route.fulfill({ status: 500 }));
+  await (await request).fulfill({ status: 500 });
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreenshot(phone, 'objects-error');
+  await phone.getButton('New object from a photo').tap();
+  await expect(phone.getButton('Continue with Plus')).toBeVisible();
+  await captureScreenshot(phone, 'paywall-photo-3d');
 });
 
 test('My objects', async ({ phone }) => {

@@ -146,6 +146,7 @@ test('the chosen plan opens with the product in the colour that was searched for
   let planId = '';
   const { getCurrentRoute } = await renderCatalog({}, ({ api, user }) => {
     planId = api.addPlan(user.id, { name: 'Maple Street' });
+    api.addPlan(user.id, { name: 'Lake house' });
     api.catalog.searchResult = { color: '#35583F' };
   });
   typeQuery('sofa');

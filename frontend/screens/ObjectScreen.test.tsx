@@ -28,12 +28,11 @@ test('the progress gives way to the model when the job is done', async () => {
   expect(await screen.findByLabelText('3D model of My chair')).toBeOnTheScreen();
 });
 
-test('a ready object is added to the chosen plan', async () => {
+test('a ready object is added to the only plan', async () => {
   const testServices = createObjectServices([createUserObject()]);
   const planId = testServices.api.addPlan(testServices.user.id, { name: 'Maple Street' });
   const { getCurrentRoute } = await renderObject(testServices);
-  await pressControls('Add to a plan');
-  fireEvent.press(screen.getByRole('button', { name: /^Maple Street/ }));
+  await pressControls('Add to my plan');
   expect(getCurrentRoute()?.params).toMatchObject({ planId, pickedProduct: { product: OBJECT_PRODUCT } });
 });
 

@@ -33,7 +33,7 @@ export function DeleteAccountDialog({ email, onClose }: DeleteAccountDialogProps
   return (
     <Dialog
       title="Delete your account?"
-      message={`Every plan and credit of ${email} is erased from this phone and from our server. This can’t be undone.`}
+      message={`Every plan, picture, object and credit of ${email} is erased, and its links stop working. This can’t be undone.`}
       onDismiss={() => !isDeleting && onClose()}
     >
       {billingStatus?.willRenew && (

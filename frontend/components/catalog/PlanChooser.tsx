@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { PagedList } from '@/components/editor/sheets/PagedList';
 import { PlanListError } from '@/components/plans/PlanListStates';
-import { StoredPlanThumbnail } from '@/components/plans/StoredPlanThumbnail';
-import { Button, ListRow, radii, Skeleton, StateView } from '@/components/ui';
-import { isProductLocked } from '@/domain/catalog';
-import { formatEditDate } from '@/domain/planList';
-import { useCurrentTime } from '@/hooks/app/useCurrentTime';
-import { useIsOnline, usePlanList, useSharedPlans } from '@/hooks/sync';
+import { PlanRows, ROW_THUMBNAIL_SIZE } from '@/components/plans/PlanRows';
+import { Button, Skeleton, StateView } from '@/components/ui';
+import { useTargetPlans } from '@/hooks/catalog';
+import { usePlanList } from '@/hooks/sync';
 import type { Product } from '@/types/catalog';
-
-const THUMBNAIL_SIZE = { width: 68, height: 52 };
 
 interface PlanChooserProps {
   product: Product;
@@ -19,24 +13,14 @@ interface PlanChooserProps {
   onCreatePlan: () => void;
 }
 
-/** The plans that can take `product` now: the account's own, then the joined ones, the last edited first. */
 export function PlanChooser({ product, onChoose, onCreatePlan }: PlanChooserProps): ReactElement {
   const { status, plans: ownPlans, refresh } = usePlanList();
-  const sharedPlans = useSharedPlans();
-  const plans = [
-    ...ownPlans,
-    // The owner's tier decides what a joined plan can hold.
-    ...sharedPlans.filter(({ sharedBy }) => !isProductLocked(product, sharedBy?.hasFullCatalog ?? false)),
-  ];
-  const isOnline = useIsOnline();
-  const nowMs = useCurrentTime();
-  const editablePlans = plans.filter(
-    (plan) => !plan.readOnly && !plan.refusalReason && (isOnline || plan.isAvailableOffline),
-  );
+  const targetPlans = useTargetPlans(product);
 
-  if (status === 'loading') return <Skeleton style={styles.skeleton} />;
+  if (status === 'loading') return <Skeleton style={{ height: ROW_THUMBNAIL_SIZE.height }} />;
   if (status !== 'ready') return <PlanListError isOffline={status === 'offline'} onRetry={refresh} />;
-  if (plans.length === 0) {
+  if (targetPlans.length > 0) return <PlanRows plans={targetPlans} onChoose={onChoose} />;
+  if (ownPlans.length === 0) {
     return (
       <StateView
         icon="glyph-room"
@@ -47,37 +31,12 @@ export function PlanChooser({ product, onChoose, onCreatePlan }: PlanChooserProp
       </StateView>
     );
   }
-  if (editablePlans.length === 0) {
-    return (
-      <StateView
-        icon="lock-closed-outline"
-        tone="warning"
-        title="No plan can be edited now"
-        message="My Plans says what each one is waiting for."
-      />
-    );
-  }
   return (
-    <PagedList
-      items={editablePlans}
-      renderItem={({ id, name, updatedAt }) => (
-        <ListRow
-          key={id}
-          title={name}
-          subtitle={formatEditDate(updatedAt, nowMs)}
-          leading={
-            <View style={styles.thumbnail}>
-              <StoredPlanThumbnail planId={id} {...THUMBNAIL_SIZE} />
-            </View>
-          }
-          onPress={() => onChoose(id)}
-        />
-      )}
+    <StateView
+      icon="lock-closed-outline"
+      tone="warning"
+      title="No plan can be edited now"
+      message="My Plans says what each one is waiting for."
     />
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { height: THUMBNAIL_SIZE.height },
-  thumbnail: { borderRadius: radii.sm, overflow: 'hidden' },
-});

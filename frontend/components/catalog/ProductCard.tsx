@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, radii, shadows, spacing, Touchable, useTheme } from '@/components/ui';
+import { AppText, Icon, spacing, Touchable, useTheme } from '@/components/ui';
 import { formatProductSize, getProductSubtitle } from '@/domain/catalog';
 import { useUnits } from '@/hooks/account';
 import type { Product } from '@/types/catalog';
@@ -33,7 +33,7 @@ export function ProductCard({ product, color, width, isLocked, onPress }: Produc
         <ProductImage product={product} color={color} width={width} />
       </View>
       <View style={styles.details}>
-        <AppText variant="label" numberOfLines={2} style={styles.name}>
+        <AppText variant="label" numberOfLines={2} style={gridStyles.cardName}>
           {product.name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
@@ -44,7 +44,7 @@ export function ProductCard({ product, color, width, isLocked, onPress }: Produc
         </AppText>
       </View>
       {isLocked && (
-        <View style={[styles.lock, { backgroundColor: colors.card }]}>
+        <View style={[gridStyles.cardBadge, { backgroundColor: colors.card }]}>
           <Icon name="lock-closed" size={14} />
         </View>
       )}
@@ -55,16 +55,4 @@ export function ProductCard({ product, color, width, isLocked, onPress }: Produc
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', paddingVertical: spacing.xs },
   details: { padding: spacing.md, paddingTop: spacing.md - 2, paddingRight: spacing.sm },
-  name: { fontSize: 15, lineHeight: 19, marginBottom: 1 },
-  lock: {
-    ...shadows.raised,
-    position: 'absolute',
-    top: spacing.md - 2,
-    right: spacing.md - 2,
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
 });

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, Button, radii, spacing, useTheme } from '@/components/ui';
+import { AppText, radii, useTheme } from '@/components/ui';
 import { getVariantModel } from '@/domain/catalog';
 import type { ProductChoice } from '@/types/catalog';
 
@@ -17,11 +17,11 @@ const RESERVED_HEIGHT = 460;
 interface ProductDetailsProps {
   choice: ProductChoice;
   onChange: (choice: ProductChoice) => void;
-  onAdd: () => void;
-  onViewInAr: () => void;
+  /** The buttons. */
+  children: ReactNode;
 }
 
-export function ProductDetails({ choice, onChange, onAdd, onViewInAr }: ProductDetailsProps): ReactElement {
+export function ProductDetails({ choice, onChange, children }: ProductDetailsProps): ReactElement {
   const { colors } = useTheme();
   const { product, color, variant } = choice;
   const model = getVariantModel(product, variant);
@@ -50,10 +50,7 @@ export function ProductDetails({ choice, onChange, onAdd, onViewInAr }: ProductD
           onChange={(newVariant) => onChange({ ...choice, variant: newVariant })}
         />
       </View>
-      <View style={styles.actions}>
-        <Button label="View in AR" variant="tinted" onPress={onViewInAr} style={styles.action} />
-        <Button label="Add to a plan" onPress={onAdd} style={styles.action} />
-      </View>
+      {children}
       {product.credit && (
         <AppText variant="caption" color="secondaryText" align="center">
           Model by {product.credit.author} · {product.credit.license}
@@ -65,6 +62,4 @@ export function ProductDetails({ choice, onChange, onAdd, onViewInAr }: ProductD
 
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', borderRadius: radii.md, overflow: 'hidden' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

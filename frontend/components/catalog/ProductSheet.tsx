@@ -5,6 +5,7 @@ import { getProductSubtitle } from '@/domain/catalog';
 import type { ProductChoice } from '@/types/catalog';
 
 import { PlanChooser } from './PlanChooser';
+import { ProductActions } from './ProductActions';
 import { ProductDetails } from './ProductDetails';
 
 interface ProductSheetProps {
@@ -45,12 +46,14 @@ export function ProductSheet({
   }
   return (
     <ModalSheet title={product.name} subtitle={getProductSubtitle(product)} onClose={onClose}>
-      <ProductDetails
-        choice={choice}
-        onChange={setChoice}
-        onAdd={() => setIsChoosingPlan(true)}
-        onViewInAr={() => onViewInAr(choice)}
-      />
+      <ProductDetails choice={choice} onChange={setChoice}>
+        <ProductActions
+          product={product}
+          onViewInAr={() => onViewInAr(choice)}
+          onAdd={(planId) => onAdd(choice, planId)}
+          onChoosePlan={() => setIsChoosingPlan(true)}
+        />
+      </ProductDetails>
     </ModalSheet>
   );
 }

@@ -5,7 +5,7 @@ import { gridStyles } from '@/components/catalog/gridStyles';
 import { PRODUCT_IMAGE_ASPECT_RATIO, ProductImage } from '@/components/catalog/ProductImage';
 import { ProgressBar } from '@/components/jobs';
 import { MediaImage } from '@/components/media';
-import { AppText, Icon, radii, shadows, spacing, Touchable, useTheme } from '@/components/ui';
+import { AppText, Icon, spacing, Touchable, useTheme } from '@/components/ui';
 import { formatProductSize } from '@/domain/catalog';
 import { describeObjectFailure, OBJECT_STAGES } from '@/domain/objects';
 import { useUnits } from '@/hooks/account';
@@ -55,7 +55,7 @@ export function ObjectCard({ object, width, onPress }: ObjectCardProps): ReactEl
         )}
       </View>
       <View style={styles.details}>
-        <AppText variant="label" numberOfLines={2} style={styles.name}>
+        <AppText variant="label" numberOfLines={2} style={gridStyles.cardName}>
           {input.name}
         </AppText>
         <AppText variant="caption" color={status === 'failed' ? 'warning' : 'secondaryText'}>
@@ -68,7 +68,7 @@ export function ObjectCard({ object, width, onPress }: ObjectCardProps): ReactEl
         )}
       </View>
       {!product && (
-        <View style={[styles.badge, { backgroundColor: colors.card }]}>
+        <View style={[gridStyles.cardBadge, { backgroundColor: colors.card }]}>
           <Icon name={isRunning ? 'sparkles' : 'alert'} size={16} color={isRunning ? 'ai' : 'warning'} />
         </View>
       )}
@@ -79,17 +79,5 @@ export function ObjectCard({ object, width, onPress }: ObjectCardProps): ReactEl
 const styles = StyleSheet.create({
   picture: { alignItems: 'center', justifyContent: 'center' },
   details: { padding: spacing.md, paddingTop: spacing.md - 2 },
-  name: { fontSize: 15, lineHeight: 19, marginBottom: 1 },
   progress: { marginTop: spacing.sm },
-  badge: {
-    ...shadows.raised,
-    position: 'absolute',
-    top: spacing.md - 2,
-    right: spacing.md - 2,
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
 });

@@ -3,9 +3,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlanChooser } from '@/components/catalog/PlanChooser';
+import { ProductActions } from '@/components/catalog/ProductActions';
 import { AppText, Button, Card, ModalSheet, Screen, spacing } from '@/components/ui';
 import { createPiece } from '@/domain/ar';
-import { formatItemSize, ITEM_DIMENSION_LABELS, SIZE_DIMENSIONS } from '@/domain/catalog';
+import { formatEstimatedSize, ITEM_DIMENSION_LABELS, SIZE_DIMENSIONS } from '@/domain/catalog';
 import { useUnits } from '@/hooks/account';
 import { useOpenAr } from '@/hooks/ar';
 import { useObjectPicker } from '@/hooks/objects';
@@ -48,15 +49,12 @@ export function ReadyObject({ header, input, product, originRouteName }: ReadyOb
   const footer = pickObject ? (
     <Button label="Use this object" onPress={() => pickObject(choice)} />
   ) : (
-    <View style={styles.actions}>
-      <Button
-        label="View in AR"
-        variant="tinted"
-        onPress={() => openAr({ piece: createPiece(choice) })}
-        style={styles.action}
-      />
-      <Button label="Add to a plan" onPress={() => setIsChoosingPlan(true)} style={styles.action} />
-    </View>
+    <ProductActions
+      product={product}
+      onViewInAr={() => openAr({ piece: createPiece(choice) })}
+      onAdd={addToPlan}
+      onChoosePlan={() => setIsChoosingPlan(true)}
+    />
   );
   return (
     <Screen header={header} footer={footer}>
@@ -74,7 +72,7 @@ export function ReadyObject({ header, input, product, originRouteName }: ReadyOb
               <AppText variant="caption" color="secondaryText">
                 {ITEM_DIMENSION_LABELS[dimension]}
               </AppText>
-              <AppText variant="heading">{formatItemSize(product[dimension], units)}</AppText>
+              <AppText variant="heading">{formatEstimatedSize(product[dimension], units)}</AppText>
             </View>
           ))}
         </Card>
@@ -105,6 +103,4 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

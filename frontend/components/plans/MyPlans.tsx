@@ -16,7 +16,7 @@ import { NoPlans, PlanGridSkeleton, PlanListError } from './PlanListStates';
 import { PlanMenuSheet, type PlanMenuChoice } from './PlanMenuSheet';
 import { PlanStartTiles } from './PlanStartTiles';
 import { RecentlyDeletedButton } from './RecentlyDeletedButton';
-import { RenamePlanDialog } from './RenamePlanDialog';
+import { RenameDialog } from './RenameDialog';
 import { usePlanCommands } from './usePlanCommands';
 
 export function MyPlans(): ReactElement {
@@ -83,7 +83,8 @@ export function MyPlans(): ReactElement {
       )}
       {shareSheet.planId && <ShareSheet planId={shareSheet.planId} onClose={shareSheet.close} />}
       {renamedPlan && (
-        <RenamePlanDialog
+        <RenameDialog
+          subject="plan"
           name={renamedPlan.name}
           onRename={(name) => commands.renamePlan(renamedPlan.id, name)}
           onDismiss={() => setRenamedPlan(null)}

@@ -6,9 +6,12 @@ export function normalizePlanName(text: string): string {
 }
 
 /** The server counts code points, so an emoji counts once. */
-export function findPlanNameError(name: string): 'empty' | 'too_long' | null {
+export function findPlanNameError(
+  name: string,
+  maxLength: number = LIMITS.maxPlanNameLength,
+): 'empty' | 'too_long' | null {
   if (name === '') return 'empty';
-  return [...name].length > LIMITS.maxPlanNameLength ? 'too_long' : null;
+  return [...name].length > maxLength ? 'too_long' : null;
 }
 
 /** `baseName`, or `baseName` with the lowest number that no plan has. */

@@ -5,7 +5,7 @@ import { loadProducts, selectProductEntry } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 import { selectIsOnline } from '@/store/sync';
-import type { Product, ProductIndex } from '@/types/catalog';
+import type { ProductIndex } from '@/types/catalog';
 import type { Plan } from '@/types/plan';
 
 /** `idList` is product ids joined by spaces, so that an equal list is an equal dependency. */
@@ -33,9 +33,4 @@ export function usePlanProducts({ items }: Pick<Plan, 'items'>): ProductIndex {
     [items],
   );
   return useProductIndex(idList);
-}
-
-/** `null` while the product is loading, and when neither the device nor the API has it. */
-export function useProduct(productId: string | null): Product | null {
-  return useProductIndex(productId ?? '').get(productId ?? '')?.product ?? null;
 }

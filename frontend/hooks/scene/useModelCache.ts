@@ -1,5 +1,5 @@
 import { ModelCache } from '@/services/gl';
-import { loadModelBytes } from '@/store/catalog';
+import { discardModelBytes, loadModelBytes } from '@/store/catalog';
 import type { AppStore } from '@/store/createStore';
 import { useAppStore } from '@/store/hooks';
 
@@ -7,7 +7,11 @@ const cachesByStore = new WeakMap<AppStore, ModelCache>();
 
 function getModelCache(store: AppStore): ModelCache {
   const cache =
-    cachesByStore.get(store) ?? new ModelCache((modelKey) => store.dispatch(loadModelBytes(modelKey)));
+    cachesByStore.get(store) ??
+    new ModelCache(
+      (modelKey) => store.dispatch(loadModelBytes(modelKey)),
+      (modelKey) => store.dispatch(discardModelBytes(modelKey)),
+    );
   cachesByStore.set(store, cache);
   return cache;
 }

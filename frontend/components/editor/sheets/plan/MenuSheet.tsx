@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RenamePlanDialog } from '@/components/plans/RenamePlanDialog';
+import { RenameDialog } from '@/components/plans/RenameDialog';
 import { usePlanCommands } from '@/components/plans/usePlanCommands';
 import { Chip, ListRow, SegmentedControl } from '@/components/ui';
 import { describeWallSizes, findLongestFace } from '@/domain/editor';
@@ -70,7 +70,8 @@ export function MenuSheet(): ReactElement {
         )}
       </View>
       {isRenaming && (
-        <RenamePlanDialog
+        <RenameDialog
+          subject="plan"
           name={planName}
           onRename={(name) => renamePlan(planId, name)}
           onDismiss={() => setIsRenaming(false)}

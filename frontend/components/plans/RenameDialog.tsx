@@ -4,32 +4,38 @@ import { Button, Dialog, TextField } from '@/components/ui';
 import { findPlanNameError, normalizePlanName } from '@/domain/planList';
 import { LIMITS } from '@/types/limits.generated';
 
-const ERROR_MESSAGES = {
-  empty: 'Give the plan a name.',
-  too_long: `Use ${LIMITS.maxPlanNameLength} characters or fewer.`,
+const SUBJECTS = {
+  plan: { fieldLabel: 'Plan name', maxLength: LIMITS.maxPlanNameLength },
+  object: { fieldLabel: 'Object name', maxLength: LIMITS.maxObjectNameLength },
 };
 
-interface RenamePlanDialogProps {
+interface RenameDialogProps {
+  subject: keyof typeof SUBJECTS;
   name: string;
-  /** Resolves to whether the plan was renamed. If not, the dialog stays open with the typed name. */
+  /** Resolves to whether the name was saved. If not, the dialog stays open with the typed name. */
   onRename: (name: string) => Promise<boolean>;
   onDismiss: () => void;
 }
 
-export function RenamePlanDialog(props: RenamePlanDialogProps): ReactElement {
+export function RenameDialog(props: RenameDialogProps): ReactElement {
   return (
-    <Dialog title="Rename plan" onDismiss={props.onDismiss}>
+    <Dialog title={`Rename ${props.subject}`} onDismiss={props.onDismiss}>
       <RenameForm {...props} />
     </Dialog>
   );
 }
 
-function RenameForm({ name, onRename, onDismiss }: RenamePlanDialogProps): ReactElement {
+function RenameForm({ subject, name, onRename, onDismiss }: RenameDialogProps): ReactElement {
+  const { fieldLabel, maxLength } = SUBJECTS[subject];
   const [text, setText] = useState(name);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const newName = normalizePlanName(text);
-  const error = findPlanNameError(newName);
+  const error = findPlanNameError(newName, maxLength);
+  const errorMessages = {
+    empty: `Give the ${subject} a name.`,
+    too_long: `Use ${maxLength} characters or fewer.`,
+  };
 
   async function submitName(): Promise<void> {
     setHasSubmitted(true);
@@ -43,10 +49,10 @@ function RenameForm({ name, onRename, onDismiss }: RenamePlanDialogProps): React
   return (
     <>
       <TextField
-        label="Plan name"
+        label={fieldLabel}
         value={text}
         onChangeText={setText}
-        error={error && (hasSubmitted || error === 'too_long') ? ERROR_MESSAGES[error] : undefined}
+        error={error && (hasSubmitted || error === 'too_long') ? errorMessages[error] : undefined}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
