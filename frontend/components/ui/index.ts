@@ -2,6 +2,7 @@ export { AppText, type AppTextProps } from './AppText';
 export { BarItem } from './BarItem';
 export { Button, type ButtonProps, type ButtonVariant } from './Button';
 export { Card } from './Card';
+export { CardSkeleton } from './CardSkeleton';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmProvider, useConfirm, type ConfirmOptions } from './ConfirmProvider';
 export { Dialog } from './Dialog';
