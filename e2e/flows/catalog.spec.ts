@@ -63,7 +63,7 @@ test('a locked product opens the Paywall, and after subscribing is added to the 
     .tap();
   await expect(phone.getText('Unlock the whole catalogue')).toBeVisible();
   await phone.getButton('Continue with Starter').tap();
-  await phone.getButton('Add to my plan').tap();
+  await phone.getButton('Add to plan').tap();
 
   await expect(new EditorSheet(phone).getControl('Duplicate')).toBeVisible();
   await expect

@@ -22,7 +22,7 @@ test('a photographed sofa is placed, and stays in 3D for a viewer after its dele
   await prepareObject(phone, jpeg, 'Sofa');
   await phone.getField('Real width in cm (optional)').fill('1.9 m');
   await phone.getButton('Make it 3D').tap();
-  await phone.getButton('Add to my plan').tap(JOB_TIMEOUT);
+  await phone.getButton('Add to plan').tap(JOB_TIMEOUT);
   await expect(phone.getText('Made from a photo')).toBeVisible();
   await new Editor(phone).waitUntilSynced();
   const [item] = (await account.getPlanContent(planId)).items;

@@ -32,7 +32,7 @@ test('a ready object is added to the only plan', async () => {
   const testServices = createObjectServices([createUserObject()]);
   const planId = testServices.api.addPlan(testServices.user.id, { name: 'Maple Street' });
   const { getCurrentRoute } = await renderObject(testServices);
-  await pressControls('Add to my plan');
+  await pressControls('Add to plan');
   expect(getCurrentRoute()?.params).toMatchObject({ planId, pickedProduct: { product: OBJECT_PRODUCT } });
 });
 

@@ -1,12 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, GRID_GAP, Skeleton, spacing, StateView, useGridLayout } from '@/components/ui';
+import { Button, CardSkeleton, GRID_GAP, spacing, StateView, useGridLayout } from '@/components/ui';
 
-import { gridStyles } from './gridStyles';
 import { PRODUCT_IMAGE_ASPECT_RATIO } from './ProductImage';
-
-const CARD_DETAILS_HEIGHT = 86;
 
 interface GridSkeletonProps {
   rowCount: number;
@@ -15,11 +12,10 @@ interface GridSkeletonProps {
 
 export function GridSkeleton({ rowCount, label = 'Loading the catalogue' }: GridSkeletonProps): ReactElement {
   const { columnCount, cardWidth } = useGridLayout();
-  const size = { width: cardWidth, height: cardWidth / PRODUCT_IMAGE_ASPECT_RATIO + CARD_DETAILS_HEIGHT };
   return (
     <View accessible aria-label={label} style={styles.grid}>
       {Array.from({ length: rowCount * columnCount }, (_, index) => (
-        <Skeleton key={index} style={[gridStyles.card, size]} />
+        <CardSkeleton key={index} width={cardWidth} pictureAspectRatio={PRODUCT_IMAGE_ASPECT_RATIO} />
       ))}
     </View>
   );

@@ -25,7 +25,7 @@ export function ProductActions({
     <View style={styles.actions}>
       <Button label="View in AR" variant="tinted" onPress={onViewInAr} style={styles.action} />
       <Button
-        label={onlyPlan ? 'Add to my plan' : 'Add to a plan'}
+        label={onlyPlan ? 'Add to plan' : 'Add to a plan'}
         onPress={onlyPlan ? () => onAdd(onlyPlan.id) : onChoosePlan}
         style={styles.action}
       />

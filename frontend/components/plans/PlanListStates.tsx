@@ -5,19 +5,18 @@ import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
 import { PlanImportList } from '@/components/photo/plan/PlanImportList';
 import {
   Button,
+  CardSkeleton,
   GRID_GAP,
   radii,
   Skeleton,
   spacing,
   StateView,
   useGridLayout,
-  useTheme,
 } from '@/components/ui';
 
 import { THUMBNAIL_ASPECT_RATIO } from './PlanCard';
 
 export function PlanGridSkeleton(): ReactElement {
-  const { colors } = useTheme();
   const { columnCount, cardWidth } = useGridLayout();
   return (
     <View accessible aria-label="Loading plans" style={styles.skeletonGrid}>
@@ -26,13 +25,7 @@ export function PlanGridSkeleton(): ReactElement {
         <Skeleton style={styles.skeletonTile} />
       </View>
       {Array.from({ length: 2 * columnCount }, (_, index) => (
-        <View key={index} style={[styles.skeletonCard, { width: cardWidth, backgroundColor: colors.card }]}>
-          <Skeleton
-            style={{ height: cardWidth / THUMBNAIL_ASPECT_RATIO - spacing.md, borderRadius: radii.md }}
-          />
-          <Skeleton style={styles.skeletonName} />
-          <Skeleton style={styles.skeletonDate} />
-        </View>
+        <CardSkeleton key={index} width={cardWidth} pictureAspectRatio={THUMBNAIL_ASPECT_RATIO} />
       ))}
     </View>
   );
@@ -87,7 +80,4 @@ const styles = StyleSheet.create({
   },
   skeletonTiles: { width: '100%', flexDirection: 'row', gap: GRID_GAP },
   skeletonTile: { flex: 1, height: 110, borderRadius: radii.lg },
-  skeletonCard: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.lg - 2 },
-  skeletonName: { width: '65%', height: 16, marginTop: spacing.xs },
-  skeletonDate: { width: '40%', height: 12 },
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Dialog, radii, spacing, useTheme, useToast } from '@/components/ui';
-import { getRoomName } from '@/domain/editor/descriptions';
 import { isChangeSetEmpty } from '@/domain/plan';
 import { applyPictureColors, findViewRoom } from '@/domain/rendering';
 import { usePlanProducts } from '@/hooks/catalog';
@@ -58,7 +57,7 @@ export function ApplyColorsDialog({
           <View key={color} style={[styles.swatch, { backgroundColor: color }]} />
         ))}
       </View>
-      {room && <Button label={`${getRoomName(room)} only`} onPress={() => applyColors(room.id)} />}
+      {room && <Button label={`${room.label ?? 'This room'} only`} onPress={() => applyColors(room.id)} />}
       <Button
         label="The whole plan"
         variant={room ? 'tinted' : 'primary'}
