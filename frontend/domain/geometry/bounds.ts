@@ -53,10 +53,6 @@ export function doBoundsIntersect(a: Bounds, b: Bounds): boolean {
   return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
 }
 
-export function isPointInBounds(point: Point, bounds: Bounds): boolean {
-  return point.x >= bounds.minX && point.x <= bounds.maxX && point.y >= bounds.minY && point.y <= bounds.maxY;
-}
-
 /** The bounds of the segment from (x1, y1) to (x2, y2), expanded by `margin`. */
 export function getSegmentBounds(x1: number, y1: number, x2: number, y2: number, margin: number): Bounds {
   return {

@@ -17,15 +17,7 @@ import type { Point } from '@/domain/geometry';
 import { METERS_PER_CM } from '@/domain/scene/units';
 import type { ArPiece } from '@/types/ar';
 
-import {
-  ContactShadows,
-  createShadowGround,
-  Daylight,
-  GlStage,
-  ProductMesh,
-  type Frame,
-  type ProductModel,
-} from '../gl';
+import { Daylight, GlStage, GroundedPiece, type Frame, type ProductModel } from '../gl';
 import { createFootprintMarker, createReticle, DimensionMarker } from './markers';
 
 /** The centre of each dimension's label, if it is in view. */
@@ -38,8 +30,6 @@ export interface ArFrameReport {
 
 const LINE_RADIUS_POINTS = 0.9;
 const SHADOW_OPACITY = 0.24;
-/** Holds the shadow of the largest item. */
-const SHADOW_GROUND_SIZE_METERS = 30;
 
 /** Draws an `ArSession`: the reticle, then the piece with its shadow and dimension lines. */
 export class ArStage extends GlStage {
@@ -49,16 +39,14 @@ export class ArStage extends GlStage {
   private readonly anchor = new Group();
   private readonly reticle = createReticle();
   private readonly footprint = createFootprintMarker();
-  private readonly contactShadows = new ContactShadows();
+  private readonly piece = new GroundedPiece(SHADOW_OPACITY);
   private readonly dimensionMarkers = DIMENSIONS.map(() => new DimensionMarker());
-  private mesh: ProductMesh | null = null;
   /** The placement for which the shadow map was drawn. */
   private litPlacement: Placement | null = null;
 
   constructor(private readonly onFrame: (report: ArFrameReport) => void) {
     super();
-    const ground = createShadowGround(SHADOW_GROUND_SIZE_METERS, SHADOW_OPACITY);
-    this.anchor.add(ground, this.reticle, this.footprint, this.contactShadows);
+    this.anchor.add(this.piece, this.reticle, this.footprint);
     this.scene.add(this.daylight, this.anchor, ...this.dimensionMarkers);
   }
 
@@ -70,15 +58,8 @@ export class ArStage extends GlStage {
 
   /** Without a `model` the piece's footprint stands in for it. */
   setPiece(piece: ArPiece, model: ProductModel | null): void {
-    this.mesh?.removeFromParent().dispose();
-    this.mesh = model && new ProductMesh(model);
-    if (this.mesh) {
-      this.mesh.setSize(piece);
-      this.mesh.setColor(piece.color);
-      this.anchor.add(this.mesh);
-    }
+    this.piece.setModel(model, piece, piece.color);
     this.footprint.scale.set(piece.widthCm * METERS_PER_CM, 1, piece.depthCm * METERS_PER_CM);
-    this.contactShadows.setFootprints([{ ...piece, x: 0, y: 0, rotationDeg: 0, elevationCm: 0 }]);
     this.session.size = piece;
     this.litPlacement = null;
     this.requestFrame();
@@ -104,12 +85,11 @@ export class ArStage extends GlStage {
   private updateAnchor(): void {
     const isPlaced = this.session.placement !== null;
     const placement = this.session.placement ?? this.session.findAimedPlacement();
-    const showsModel = isPlaced && this.mesh !== null;
+    const showsModel = isPlaced && this.piece.hasModel;
     this.anchor.visible = placement !== null;
     this.reticle.visible = !isPlaced;
     this.footprint.visible = !showsModel;
-    this.contactShadows.visible = showsModel;
-    if (this.mesh) this.mesh.visible = isPlaced;
+    this.piece.visible = showsModel;
     if (!placement) return;
     this.anchor.position.set(placement.x, 0, placement.y).multiplyScalar(METERS_PER_CM);
     this.anchor.rotation.y = -MathUtils.degToRad(placement.rotationDeg);

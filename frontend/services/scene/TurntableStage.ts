@@ -1,51 +1,35 @@
-import { Group, MathUtils, Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 
 import { METERS_PER_CM } from '@/domain/scene/units';
 import type { Product } from '@/types/catalog';
 
-import {
-  ContactShadows,
-  createShadowGround,
-  Daylight,
-  GlStage,
-  ProductMesh,
-  type Frame,
-  type ProductModel,
-} from '../gl';
+import { Daylight, GlStage, GroundedPiece, type Frame, type ProductModel } from '../gl';
 
 const FOV_DEG = 26;
 const PITCH_DEG = 18;
 const INITIAL_ROTATION_DEG = -28;
 const SPIN_DEG_PER_SECOND = 36;
-const SHADOW_GROUND_SIZE_METERS = 30;
+const SHADOW_OPACITY = 0.1;
 /** The share of the view that the piece fills at its widest rotation. */
 const FILL_RATIO = 0.9;
 
 /** One piece that turns about its vertical axis under a fixed camera. */
 export class TurntableStage extends GlStage {
   private readonly daylight = new Daylight();
-  private readonly platter = new Group();
-  private readonly contactShadows = new ContactShadows();
-  private mesh: ProductMesh | null = null;
+  private readonly platter = new GroundedPiece(SHADOW_OPACITY);
   private radiusMeters = 1;
   private heightMeters = 1;
   private remainingSpinDeg = 0;
 
   constructor() {
     super();
-    this.platter.add(this.contactShadows);
     this.platter.rotation.y = MathUtils.degToRad(INITIAL_ROTATION_DEG);
-    this.scene.add(this.daylight, this.platter, createShadowGround(SHADOW_GROUND_SIZE_METERS, 0.1));
+    this.scene.add(this.daylight, this.platter);
     this.camera.fov = FOV_DEG;
   }
 
   setPiece(product: Product, model: ProductModel): void {
-    this.mesh?.removeFromParent().dispose();
-    this.mesh = new ProductMesh(model);
-    this.mesh.setSize(product);
-    this.mesh.setColor(product.colors[0]);
-    this.platter.add(this.mesh);
-    this.contactShadows.setFootprints([{ ...product, x: 0, y: 0, rotationDeg: 0, elevationCm: 0 }]);
+    this.platter.setModel(model, product, product.colors[0]);
     this.radiusMeters = (Math.hypot(product.widthCm, product.depthCm) / 2) * METERS_PER_CM;
     this.heightMeters = product.heightCm * METERS_PER_CM;
     const center = new Vector3(0, this.heightMeters / 2, 0);
