@@ -6,6 +6,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.plan_entities import create_wall
+from dev.server_processes import wait_until
 from roomwright.app import create_app
 from tests.plans.helpers import delete_plan, get_ids, rename_plan
 from tests.sharing.helpers import (
@@ -16,7 +17,6 @@ from tests.sharing.helpers import (
     receive_matching,
     receive_update,
     revoke_link,
-    wait_until,
 )
 
 
