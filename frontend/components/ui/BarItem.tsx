@@ -39,7 +39,13 @@ export function BarItem({
       <View style={[styles.indicator, isSelected && { backgroundColor: colors.accentTint }]}>
         <Icon name={icon} color={color} />
       </View>
-      <AppText variant="iconLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <AppText
+        variant="iconLabel"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -2,6 +2,8 @@ import type { Product, ProductIndex, ProductSymbol } from '@/types/catalog';
 import { LIMITS } from '@/types/limits.generated';
 import type { PlacedItem } from '@/types/plan';
 
+import { addLampGlow } from './lampSymbol';
+
 export type ItemDimension = 'widthCm' | 'depthCm' | 'heightCm';
 
 export const EMPTY_PRODUCT_INDEX: ProductIndex = new Map();
@@ -26,7 +28,8 @@ export function getItemModelKey(item: PlacedItem, product: Product): string {
 
 export function findItemSymbol(item: PlacedItem, products: ProductIndex): ProductSymbol | undefined {
   const entry = products.get(item.productId);
-  return entry?.symbols[getItemModelKey(item, entry.product)];
+  const symbol = entry?.symbols[getItemModelKey(item, entry.product)];
+  return entry && symbol && addLampGlow(symbol, entry.product);
 }
 
 export function getItemName(item: PlacedItem, products: ProductIndex): string {
