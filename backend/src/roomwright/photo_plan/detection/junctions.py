@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 from scipy.cluster.hierarchy import DisjointSet
 
 from roomwright.photo_plan.detection.skeleton import Pixel
-from roomwright.photo_plan.detection.strokes import HORIZONTAL, VERTICAL, Stroke, Vector
+from roomwright.photo_plan.detection.strokes import HORIZONTAL, VERTICAL, Stroke, Vector, get_normal
 
 # About 10 cm, the shortest wall of a plan. A smaller step between two walls is removed.
 MIN_WALL_LENGTH_PX = 4.0
@@ -34,7 +34,7 @@ class Segment:
 
     @property
     def normal(self) -> Vector:
-        return self.direction[::-1] * (-1, 1)
+        return get_normal(self.direction)
 
 
 def is_junction_artifact(stroke: Stroke, radii: NDArray[np.float32]) -> bool:
@@ -79,7 +79,7 @@ def locate_node(pixels: set[Pixel], strokes: list[Stroke]) -> Vector:
     normals, distances = list(0.15 * np.eye(2)), list(0.15 * origin)
     fixed: dict[int, float] = {}
     for stroke in sorted(strokes, key=lambda stroke: stroke.length * stroke.thickness):
-        normals.append(np.array([-stroke.direction[1], stroke.direction[0]]))
+        normals.append(get_normal(stroke.direction))
         distances.append(normals[-1] @ stroke.center)
         if stroke.axis is not None:
             fixed[1 - stroke.axis] = stroke.center[1 - stroke.axis]

@@ -35,7 +35,8 @@ def find_edges(wall_probability: NDArray[np.float32]) -> Points:
     image = (wall_probability * 255).astype(np.uint8)
     lines = cv2.createLineSegmentDetector().detect(image)[0]
     edges = np.zeros((0, 2, 2)) if lines is None else np.asarray(lines, float).reshape(-1, 2, 2)
-    return edges[np.hypot(*(edges[:, 1] - edges[:, 0]).T) >= MIN_EDGE_LENGTH_PX]
+    _, lengths = measure_edges(edges)
+    return edges[lengths >= MIN_EDGE_LENGTH_PX]
 
 
 def get_axis_deviations(angles: NDArray[np.float64]) -> NDArray[np.float64]:

@@ -69,7 +69,7 @@ def run_network(ink: NDArray[np.uint8]) -> tuple[Probabilities, float]:
 def estimate_scale(image: NDArray[np.uint8]) -> float:
     """Return the factor that brings the plan in `image` to the working scale."""
     height, width = image.shape[:2]
-    scale = SURVEY_SIZE_PX / max(height, width)
+    scale: float = SURVEY_SIZE_PX / max(height, width)
     max_scale = math.sqrt(MAX_WORKING_AREA_PX / (height * width))
     for _ in range(SURVEY_COUNT):
         _, zoom = run_network(normalize_image(resize_image(image, scale)))

@@ -39,7 +39,9 @@ def link_pixels(skeleton: NDArray[np.bool_]) -> NDArray[np.int64]:
 
 
 def merge_lines(lines: Iterable[shapely.LineString]) -> list[Path]:
-    merged = shapely.get_parts(shapely.line_merge(shapely.multilinestrings(list(lines))))
+    merged = shapely.get_parts(
+        shapely.line_merge(shapely.multilinestrings(np.fromiter(lines, object)))
+    )
     return [shapely.get_coordinates(line).astype(np.int64) for line in merged]
 
 
@@ -59,4 +61,4 @@ def find_center_paths(mask: NDArray[np.bool_]) -> tuple[list[Path], NDArray[np.f
     distances = cv2.distanceTransform(mask.astype(np.uint8), cv2.DIST_L2, cv2.DIST_MASK_5)
     radii = np.asarray(distances, np.float32)
     links = link_pixels(skeletonize(mask))  # type: ignore[no-untyped-call]
-    return remove_spurs(merge_lines(np.ravel(shapely.linestrings(links))), radii), radii
+    return remove_spurs(merge_lines(np.asarray(shapely.linestrings(links))), radii), radii

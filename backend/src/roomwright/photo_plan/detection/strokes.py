@@ -36,6 +36,10 @@ class Stroke:
         return math.dist(*self.ends)
 
 
+def get_normal(direction: Vector) -> Vector:
+    return direction[::-1] * (-1, 1)
+
+
 def sample_band(
     image: NDArray[np.float32], points: Vector, normal: Vector, offsets: Vector
 ) -> NDArray[np.float32]:
@@ -65,7 +69,7 @@ def fit_stroke(
     trim = min(round(radius), (len(path) - 2) // 3)
     points = np.array(path[trim : len(path) - trim], np.float64)
     direction = (points[-1] - points[0]) / max(math.dist(points[0], points[-1]), 1)
-    normal = np.array([-direction[1], direction[0]])
+    normal = get_normal(direction)
     middles, widths = measure_sections(probability, points, normal, 2 * radius + 4)
     thickness = float(np.median(widths))
     typical = middles[np.abs(widths - thickness) <= max(1.5, np.abs(widths - thickness).min())]

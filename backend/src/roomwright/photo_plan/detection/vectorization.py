@@ -4,7 +4,6 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
-from skimage.filters import apply_hysteresis_threshold
 from skimage.morphology import remove_small_holes
 
 from roomwright.photo_plan.detection.cleanup import clean_segments
@@ -16,7 +15,6 @@ from roomwright.photo_plan.detection.rectification import (
     create_translation,
     estimate_rectification,
     find_edges,
-    measure_edges,
     measure_wobble,
     transform_points,
 )
@@ -31,10 +29,9 @@ MAX_HOLE_AREA_PX = 150
 # Bounds the time spent on a texture that the network takes for walls. The longest paths stay.
 MAX_PATH_COUNT = 600
 WALL_THRESHOLD = 0.5
-# A thin wall's probability is diluted by its surroundings, so its ridge needs only this much.
-RIDGE_THRESHOLD = 0.35
-# In a drawing with thicker walls, a slant is more likely the building's than an unsteady hand's.
-MAX_PEN_WIDTH_PX = 6.5
+MAX_PEN_WIDTH_PX = 5
+MAX_THICK_AREA_FRACTION = 0.15
+# In a drawing with thick walls, a slant is more likely the building's than an unsteady hand's.
 MAX_THICK_WALL_WOBBLE = 0.005
 
 
@@ -52,13 +49,20 @@ class VectorPlan:
 
 def trace_walls(probabilities: Probabilities, wobble: float) -> list[Segment]:
     probability = np.ascontiguousarray(probabilities[..., WALL_CHANNEL])
-    is_wall = apply_hysteresis_threshold(probability, RIDGE_THRESHOLD, WALL_THRESHOLD)
+    is_wall = probability > WALL_THRESHOLD
     mask = remove_small_holes(is_wall, max_size=MAX_HOLE_AREA_PX)
     probability = np.where(mask & ~is_wall, np.float32(1), probability)
     paths, radii = find_center_paths(mask)
     paths = sorted(paths, key=len, reverse=True)[:MAX_PATH_COUNT]
     strokes = create_strokes(paths, radii, probability, wobble)
     return settle_thicknesses(clean_segments(join_strokes(strokes, radii, wobble)), probability)
+
+
+def has_single_line_walls(probabilities: Probabilities) -> bool:
+    mask = (probabilities[..., WALL_CHANNEL] > WALL_THRESHOLD).astype(np.uint8)
+    kernel = np.ones((MAX_PEN_WIDTH_PX + 1,) * 2, np.uint8)
+    thick_area = cv2.countNonZero(cv2.morphologyEx(mask, cv2.MORPH_OPEN, kernel))
+    return thick_area < MAX_THICK_AREA_FRACTION * cv2.countNonZero(mask)
 
 
 def vectorize_plan(probabilities: Probabilities) -> VectorPlan:
@@ -74,10 +78,10 @@ def vectorize_plan(probabilities: Probabilities) -> VectorPlan:
     warped = cv2.warpPerspective(probabilities, homography, (width, height))
     rectified = np.asarray(warped, np.float32)
     wobble = measure_wobble(transform_points(homography, edges))
-    # Each wall has two edges.
-    if 2 * len(wall_pixels) / measure_edges(edges)[1].sum() > MAX_PEN_WIDTH_PX:
+    is_sketch = has_single_line_walls(probabilities)
+    if not is_sketch:
         wobble = min(wobble, MAX_THICK_WALL_WOBBLE)
 
-    bridged = bridge_gaps(rectified, trace_walls(rectified, wobble))
+    bridged = bridge_gaps(rectified, trace_walls(rectified, wobble), is_sketch)
     walls = trace_walls(bridged, wobble)
     return VectorPlan(walls, find_openings(bridged, walls), homography, rectified)
