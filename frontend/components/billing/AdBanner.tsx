@@ -5,6 +5,9 @@ import { HomeIllustration } from '@/components/illustrations/HomeIllustration';
 import { AppText, Icon, radii, spacing, Touchable, useTheme } from '@/components/ui';
 import { useOpenPaywall } from '@/hooks/billing';
 
+/** With large text, a taller banner would cover the screen's own content. */
+const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 /** Roomwright's own promotion, for the tiers that show ads. */
 export function AdBanner(): ReactElement {
   const { colors } = useTheme();
@@ -19,8 +22,10 @@ export function AdBanner(): ReactElement {
     >
       <HomeIllustration height={52} />
       <View style={styles.text}>
-        <AppText variant="label">See it in 3D and share it</AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="label" {...SINGLE_LINE}>
+          See it in 3D and share it
+        </AppText>
+        <AppText variant="caption" color="secondaryText" {...SINGLE_LINE}>
           Ad · Do more with Starter
         </AppText>
       </View>

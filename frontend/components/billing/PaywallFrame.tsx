@@ -37,8 +37,8 @@ export function PaywallFrame({ reason, message, footer, children }: PaywallFrame
     <View style={styles.container}>
       <Screen footer={footer}>
         <View style={styles.hero}>
-          <Illustration height={Math.max(MIN_ILLUSTRATION_HEIGHT, (height - 480) * 0.3)} />
-          <AppText role="heading" variant="headline" align="center">
+          <Illustration height={Math.max(MIN_ILLUSTRATION_HEIGHT, (height - 480) * 0.28)} />
+          <AppText role="heading" variant="headline" align="center" style={styles.headline}>
             {PAYWALL_CONTENT[reason].headline}
           </AppText>
           {message && (
@@ -63,5 +63,6 @@ export function PaywallFrame({ reason, message, footer, children }: PaywallFrame
 const styles = StyleSheet.create({
   container: { flex: 1 },
   hero: { alignItems: 'center', gap: spacing.xs },
+  headline: { marginTop: spacing.sm },
   closeButton: { position: 'absolute', right: spacing.lg },
 });

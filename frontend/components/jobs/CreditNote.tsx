@@ -8,7 +8,7 @@ import { selectIsOnline } from '@/store/sync';
 
 function describeCost(balance: number | undefined): string {
   if (balance === undefined) return 'Uses 1 credit';
-  if (balance <= 0) return 'Needs 1 credit, and you have none left';
+  if (balance <= 0) return 'Needs 1 credit, and you have none';
   return balance === 1 ? 'Uses your last credit' : `Uses 1 of your ${balance} credits`;
 }
 
