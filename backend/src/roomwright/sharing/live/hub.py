@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager, contextmanager
 from typing import Annotated
 from uuid import UUID
 
+from anyio import create_task_group
 from pydantic import Field, TypeAdapter, ValidationError
 from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
@@ -37,16 +38,14 @@ class LiveHub:
 
     @asynccontextmanager
     async def run_tasks(self) -> AsyncIterator[None]:
-        async with asyncio.TaskGroup() as group:
-            tasks = [
-                group.create_task(self._dispatch_events()),
-                group.create_task(self._check_connections()),
-                group.create_task(self._presence.announce_changes()),
-                group.create_task(self._presence.refresh_announcements()),
-            ]
+        # AnyIO repeats a cancellation until the task ends. redis-py can drop a single one.
+        async with create_task_group() as group:
+            group.start_soon(self._dispatch_events)
+            group.start_soon(self._check_connections)
+            group.start_soon(self._presence.announce_changes)
+            group.start_soon(self._presence.refresh_announcements)
             yield
-            for task in tasks:
-                task.cancel()
+            group.cancel_scope.cancel()
 
     @contextmanager
     def connect_client(self, client: LiveClient) -> Iterator[Connection]:
