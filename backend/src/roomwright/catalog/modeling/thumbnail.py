@@ -90,7 +90,7 @@ def _trace_paths(shape: Any, camera: Camera, width: int, height: int) -> FloatAr
 def _compress_highlights(radiance: FloatArray) -> FloatArray:
     """Roll off bright values so that a white product stays distinct from a white page."""
     excess = np.maximum(radiance - _HIGHLIGHT_START, 0)
-    return radiance - excess + _HIGHLIGHT_RANGE * np.tanh(excess / _HIGHLIGHT_RANGE)
+    return np.asarray(radiance - excess + _HIGHLIGHT_RANGE * np.tanh(excess / _HIGHLIGHT_RANGE))
 
 
 def _render_parts(

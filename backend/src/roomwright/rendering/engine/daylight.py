@@ -44,7 +44,8 @@ def _get_sun_direction(scene: SceneInput, space: Space, lighting: Lighting) -> F
     else:
         ray_angle_deg = scene.camera.yaw + _OPEN_AIR_SUN_YAW_DEG
     angle = math.radians(ray_angle_deg)
-    return np.array([-math.cos(angle), math.tan(elevation), -math.sin(angle)]) * math.cos(elevation)
+    direction: FloatArray = np.array([-math.cos(angle), math.tan(elevation), -math.sin(angle)])
+    return direction * math.cos(elevation)
 
 
 def backlight_cloth(surface: Surface, lighting: Lighting) -> Surface:

@@ -34,7 +34,7 @@ def get_footprint(item: RenderItem) -> BaseGeometry:
 
 def list_door_areas(scene: SceneInput) -> list[BaseGeometry]:
     """Return the floor in front of outer doors, and around every door's frame and leaf."""
-    areas = [
+    areas: list[BaseGeometry] = [
         shapely.Point(window.x, window.y).buffer(window.width_cm / 2 + _DOOR_CLEARANCE_CM)
         for window in scene.windows
         if window.is_door

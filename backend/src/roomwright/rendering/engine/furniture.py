@@ -71,7 +71,8 @@ def get_kind(item: RenderItem) -> FurnitureKind | None:
 
 
 def get_center(item: RenderItem) -> FloatArray:
-    return np.array([item.x, item.elevation_cm + item.height_cm / 2, item.y]) * METERS_PER_CM
+    center_cm: FloatArray = np.array([item.x, item.elevation_cm + item.height_cm / 2, item.y])
+    return center_cm * METERS_PER_CM
 
 
 def load_models(items: Iterable[RenderItem], camera: Camera, load: GlbLoader) -> list[PlacedModel]:

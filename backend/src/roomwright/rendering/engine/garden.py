@@ -3,11 +3,11 @@
 from dataclasses import dataclass
 from functools import cache
 
-import cv2
 import numpy as np
 
 from roomwright.catalog.modeling import FloatArray
 from roomwright.catalog.modeling.materials import decode_color
+from roomwright.rendering.engine.filters import blur_image
 from roomwright.rendering.engine.patterns.pattern import Canvas, smooth_step
 
 # The strip is a cylinder's wall. Lengths are in metres on a cylinder of this radius.
@@ -132,5 +132,5 @@ def paint_garden() -> Garden:
         painter.paint_foliage(x, _LAWN_EDGE + radius, (0.65, radius), 0.03)
     painter.paint_lawn()
     # The lens is focused on the room.
-    pixels = np.asarray(cv2.GaussianBlur(painter.pixels, (0, 0), 1))
+    pixels = blur_image(painter.pixels, 1)
     return Garden(pixels[..., :3], pixels[..., 3:4], pixels[..., 4:])

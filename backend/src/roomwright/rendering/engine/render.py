@@ -44,7 +44,8 @@ def _trace_pass(scene: Any, sensor: Any, index: int) -> FloatArray:
         describe_integrator(**_PATH_OPTIONS) if index == 0 else {"type": "path", **_PATH_OPTIONS}
     )
     image = mi.render(scene, sensor=sensor, integrator=load_plugin(plugin), seed=index)
-    return np.nan_to_num(np.array(image), posinf=0, neginf=0)
+    channels: FloatArray = np.array(image)
+    return np.nan_to_num(channels, posinf=0, neginf=0)
 
 
 def _finish_image(

@@ -56,7 +56,8 @@ def _get_color(surface: Surface) -> FloatArray:
 def _get_uvs(surface: Surface) -> FloatArray:
     angle = np.radians(MATERIALS[surface.material].rotation_deg)
     cosine, sine = np.cos(angle), np.sin(angle)
-    return surface.uvs @ np.array([[cosine, -sine], [sine, cosine]])
+    rotation: FloatArray = np.array([[cosine, -sine], [sine, cosine]])
+    return surface.uvs @ rotation
 
 
 def _merge_surfaces(

@@ -7,6 +7,7 @@ from PIL import Image
 
 from roomwright.catalog.modeling import FloatArray
 from roomwright.catalog.modeling.materials import encode_srgb
+from roomwright.rendering.engine.filters import blur_image, resize_image
 from roomwright.rendering.engine.lighting import LIGHTINGS, get_luminance
 from roomwright.rendering.style import RenderStyle
 
@@ -37,16 +38,14 @@ _VIGNETTE_STRENGTH = 0.1
 _SHARPENING = 0.45
 
 
-def _resize(image: FloatArray, width: int, height: int, interpolation: int) -> FloatArray:
-    return np.asarray(cv2.resize(image, (width, height), interpolation=interpolation))
-
-
 def _blur(image: FloatArray, radius_ratio: float) -> FloatArray:
     """Blur by a share of the image's width, at a low resolution."""
     height, width = image.shape[:2]
-    small = _resize(image, _METERING_WIDTH, _METERING_WIDTH * height // width + 1, cv2.INTER_AREA)
-    blurred = np.asarray(cv2.GaussianBlur(small, (0, 0), radius_ratio * _METERING_WIDTH))
-    return _resize(blurred, width, height, cv2.INTER_LINEAR)
+    small = resize_image(
+        image, _METERING_WIDTH, _METERING_WIDTH * height // width + 1, cv2.INTER_AREA
+    )
+    blurred = blur_image(small, radius_ratio * _METERING_WIDTH)
+    return resize_image(blurred, width, height, cv2.INTER_LINEAR)
 
 
 def expose_radiance(
@@ -91,11 +90,11 @@ def _apply_filmic_curve(color: FloatArray) -> FloatArray:
 def develop_image(exposed: FloatArray) -> Image.Image:
     height, width = exposed.shape[:2]
     color = exposed + _BLOOM_STRENGTH * _blur((exposed - 1).clip(0, 6), 0.012)
-    y, x = np.ogrid[-1 : 1 : height * 1j, -1 : 1 : width * 1j]  # type: ignore[misc]
+    y, x = np.ogrid[-1 : 1 : height * 1j, -1 : 1 : width * 1j]
     color *= (1 - _VIGNETTE_STRENGTH * (0.7 * x * x + 0.3 * y * y))[..., None]
     pixels = encode_srgb(_apply_filmic_curve(color.clip(0, None)))
-    softened = np.asarray(cv2.GaussianBlur(pixels, (0, 0), 0.55))
-    pixels = softened + _SHARPENING * (softened - cv2.GaussianBlur(softened, (0, 0), 1.3))
+    softened = blur_image(pixels, 0.55)
+    pixels = softened + _SHARPENING * (softened - blur_image(softened, 1.3))
     # Dither keeps a plain wall's gradient from banding.
     dither = np.random.default_rng(0).random((height, width, 1), dtype=np.float32)
     return Image.fromarray((pixels * 255 + dither).clip(0, 255).astype(np.uint8))

@@ -73,11 +73,11 @@ class Canvas:
 def get_edge_distance(offset: FloatArray, size: float) -> FloatArray:
     """Return the distance to the nearest of the lines that lie `size` apart."""
     remainder = offset % size
-    return np.minimum(remainder, size - remainder)
+    return np.asarray(np.minimum(remainder, size - remainder))
 
 
 def smooth_step(values: FloatArray, start: float, end: float) -> FloatArray:
-    ratio = ((values - start) / (end - start)).clip(0, 1)
+    ratio: FloatArray = ((values - start) / (end - start)).clip(0, 1)
     return ratio * ratio * (3 - 2 * ratio)
 
 
