@@ -17,6 +17,8 @@ from roomwright.photo_plan.detection.strokes import Vector, get_normal, sample_b
 # No one passes through a gap below this width, so it is a break in the drawing.
 MAX_BREAK_PX = 0.55 * DOOR_WIDTH_PX
 MAX_DOORWAY_PX = 1.35 * DOOR_WIDTH_PX
+# A sketch is not to scale, and often shows a door as no more than a gap.
+MAX_SKETCH_DOORWAY_PX = 2 * DOOR_WIDTH_PX
 MAX_GAP_PX = 5 * DOOR_WIDTH_PX
 # The mean wall probability that a gap needs. Without it, the gap is an open passage.
 MIN_DOORWAY_PROBABILITY = 0.2
@@ -50,8 +52,7 @@ def find_bridge(
     is_sketch: bool,
 ) -> tuple[Vector, Vector] | None:
     """Return the points and the direction of the gap to close from the free end at `tip`."""
-    # A sketch often shows a door as no more than a gap.
-    max_plain_gap = MAX_DOORWAY_PX if is_sketch else MAX_BREAK_PX
+    max_plain_gap = MAX_SKETCH_DOORWAY_PX if is_sketch else MAX_BREAK_PX
     for angle in np.radians(TURN_DEGREES):
         direction = heading * np.cos(angle) + get_normal(heading) * np.sin(angle)
         gap, evidence = find_gap(probability, tip, direction, thickness)
@@ -77,7 +78,7 @@ def bridge_gaps(
             continue
         gap, direction = bridge
         values = np.eye(3)[WALL_CHANNEL]
-        if MAX_BREAK_PX < len(gap) <= MAX_DOORWAY_PX:
+        if MAX_BREAK_PX < len(gap) <= (MAX_SKETCH_DOORWAY_PX if is_sketch else MAX_DOORWAY_PX):
             values[DOOR_CHANNEL] = 1 if is_sketch else DOOR_PROBABILITY_BOOST
         side = get_normal(direction) * np.clip(wall.thickness - 1, 2, MAX_BRIDGE_THICKNESS_PX) / 2
         first, last = gap[0] - 3 * direction, gap[-1] + 3 * direction

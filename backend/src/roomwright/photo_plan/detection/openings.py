@@ -58,7 +58,10 @@ def find_openings(probabilities: Probabilities, walls: list[Segment]) -> list[Op
             door_margins = (door - window)[run]
             for part in split_by_type(door_margins):
                 samples = points[run][part]
-                center, width = samples.mean(axis=0), len(samples) * wall.length / count
+                # The probability fades across each jamb, so the width is its area over its peak.
+                strengths = np.minimum(door + window, 1)[run][part]
+                extent = max(strengths.sum() / strengths.max(), MIN_OPENING_WIDTH_PX - 1)
+                center, width = samples.mean(axis=0), float(extent) * wall.length / count
                 is_door = door_margins[part].sum() > 0
                 openings.append(Opening("door" if is_door else "window", center, width))
     return openings
