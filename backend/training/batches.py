@@ -25,12 +25,12 @@ class Batch:
 
 def sample_crop(random: np.random.Generator, page_path: Path) -> NDArray[np.uint8]:
     """Return 3 channels of ink density followed by 3 of labels."""
-    layers = [cv2.imread(page_path.with_suffix(suffix)) for suffix in (".jpg", ".png")]
+    layers = [np.asarray(cv2.imread(page_path.with_suffix(suffix))) for suffix in (".jpg", ".png")]
     slices = []
-    for size in np.shape(layers[0])[:2]:
+    for size in layers[0].shape[:2]:
         start = random.integers(max(size - CROP_SIZE_PX, 0) + 1)
         slices.append(slice(start, start + CROP_SIZE_PX))
-    image, labels = (np.asarray(layer)[tuple(slices)] for layer in layers)
+    image, labels = (layer[tuple(slices)] for layer in layers)
     crop = np.zeros((CROP_SIZE_PX, CROP_SIZE_PX, 6), np.uint8)
     crop[: len(image), : image.shape[1]] = np.dstack([image[..., random.permutation(3)], labels])
     return np.rot90(crop if random.integers(2) else crop[::-1], int(random.integers(4)))
@@ -44,4 +44,8 @@ def sample_batch(page_paths: list[Path], seed: int, step: int) -> Batch:
     scales = np.array([json.loads(path.read_text())["pixels_per_meter"] for path in paths])
     log_scales = np.log(scales / WORKING_PIXELS_PER_METER).astype(np.float32).reshape(-1, 1, 1, 1)
     gains = random.uniform(0.7, 1.15, (BATCH_SIZE, 1, 1, 1)).astype(np.float32)
-    return Batch(crops[..., :3] * (gains / 255), crops[..., 3:] * np.float32(1 / 255), log_scales)
+    return Batch(
+        np.asarray(crops[..., :3] * (gains / 255), np.float32),
+        crops[..., 3:] * np.float32(1 / 255),
+        log_scales,
+    )

@@ -68,7 +68,7 @@ def apply_lighting(sampler: Sampler, image: FloatImage) -> FloatImage:
     if sampler.is_chosen(0.1):
         glare = np.clip(sampler.sample_field(height, width, 150) - 0.8, 0, 1)[..., None]
         image += (255 - image) * glare * sampler.uniform(0.1, 0.5)
-    return image
+    return np.asarray(image, np.float32)
 
 
 def degrade_image(sampler: Sampler, page: Image, is_sketch: bool) -> Image:
@@ -76,7 +76,7 @@ def degrade_image(sampler: Sampler, page: Image, is_sketch: bool) -> Image:
     image = degrade_ink(sampler, page.astype(np.float32), is_sketch)
     if sampler.is_chosen(0.03):
         ground = np.array(sampler.choice(((20, 60, 140), (25, 28, 32))), np.float32)
-        image = ground + (255 - image) * (1 - ground / 255)
+        image = np.asarray(ground + (255 - image) * (1 - ground / 255), np.float32)
     is_photo = sampler.is_chosen(0.8 if is_sketch else 0.5)
     if is_photo:
         image = apply_lighting(sampler, image)
@@ -84,7 +84,8 @@ def degrade_image(sampler: Sampler, page: Image, is_sketch: bool) -> Image:
         image = np.asarray(cv2.GaussianBlur(image, (0, 0), sampler.uniform(0.35, 1)), np.float32)
     # Noise and compression act at the source's resolution, which may be below the network's.
     scale = sampler.uniform(0.55, 1) if sampler.is_chosen(0.35) else 1
-    source = cv2.resize(image, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    resized = cv2.resize(image, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    source = np.asarray(resized, np.float32)
     if is_photo:
         source += sampler.uniform(0.5, 5) * sampler.sample_noise(*source.shape[:2], 1)
     parameters = (cv2.IMWRITE_JPEG_QUALITY, sampler.randint(45, 98))

@@ -40,7 +40,7 @@ def get_arc_points(
     center: Point, radii: Point, start_degrees: float = 0, end_degrees: float = 360
 ) -> NDArray[np.float64]:
     angles = np.radians(np.linspace(start_degrees, end_degrees, 21))
-    return np.column_stack([np.cos(angles), np.sin(angles)]) * radii + center
+    return np.asarray(np.column_stack([np.cos(angles), np.sin(angles)]) * radii + center)
 
 
 def get_box_points(left: float, top: float, right: float, bottom: float) -> list[Point]:
@@ -62,7 +62,7 @@ class Canvas:
             [sine * scale[0], cosine * scale[1], origin[1]],
             [0, 0, 1],
         ]
-        return replace(self, matrix=self.matrix @ local)
+        return replace(self, matrix=self.matrix @ np.array(local))
 
     def project_points(self, points: ArrayLike) -> NDArray[np.int32]:
         """Return fixed-point pixel coordinates."""
@@ -123,7 +123,7 @@ class Canvas:
     def draw_hatching(
         self, shape: shapely.Geometry, spacing_m: float, degrees: float, pen: Pen
     ) -> None:
-        if shape.is_empty:
+        if shapely.is_empty(shape):
             return
         left, top, right, bottom = shapely.bounds(shape)
         radius = math.hypot(right - left, bottom - top) / 2

@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
+import shapely
 
 from training.generator import annotations, negatives
 from training.generator.camera import Image, degrade_image, distort_geometry
@@ -56,7 +57,9 @@ def draw_labels(canvas: Canvas, layout: Layout, style: Style) -> None:
     min_thickness = MIN_LABEL_THICKNESS_PX * SUPERSAMPLING / canvas.pixels_per_meter
     outline = style.exterior_wall.outline
     padding = (outline.width_px - 1) / 2 / canvas.pixels_per_meter if outline else 0
-    canvas.draw_shape(layout.wall_shape.buffer(padding, join_style="mitre"), None, WALL_LABEL)
+    canvas.draw_shape(
+        shapely.buffer(layout.wall_shape, padding, join_style="mitre"), None, WALL_LABEL
+    )
     for segments, label in (
         (layout.walls, WALL_LABEL),
         (layout.doors, DOOR_LABEL),

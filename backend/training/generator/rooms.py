@@ -61,10 +61,10 @@ def add_corner_room(sampler: Sampler, rooms: list[Polygon]) -> list[Polygon]:
     room = sampler.choice(rooms)
     x, y = sampler.choice(room.exterior.coords[:])
     width, depth = (round(sampler.uniform(0.7, 2), 1) for _ in range(2))
-    cutter = shapely.box(x - width, y - depth, x + width, y + depth)
+    cutter: shapely.Geometry = shapely.box(x - width, y - depth, x + width, y + depth)
     if sampler.is_chosen(0.4):
         diamond = shapely.Point(x, y).buffer(width + depth - sampler.uniform(0.6, 1), quad_segs=1)
-        cutter = cutter.intersection(diamond)
+        cutter = shapely.intersection(cutter, diamond)
     corner, rest = room.intersection(cutter), room.difference(cutter)
     if not (isinstance(corner, Polygon) and isinstance(rest, Polygon)):
         return rooms
