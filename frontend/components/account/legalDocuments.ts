@@ -74,7 +74,7 @@ export const LEGAL_DOCUMENTS: Record<RootStackParamList['Legal']['document'], Le
       },
       {
         heading: 'Who else is involved',
-        text: 'If you sign in with Apple or Google, they tell us your name, your e-mail address and an identifier. If you buy something, we check the receipt with the store. Password e-mails pass through a mail server. None of them gets your plans.',
+        text: 'If you sign in with Apple or Google, they tell us your name, your e-mail address and an identifier. For Apple we also keep a token, only to revoke that sign-in when you delete your account. If you buy something, we check the receipt with the store. Password e-mails pass through a mail server. None of them gets your plans.',
       },
       {
         heading: 'Camera and motion',

@@ -6,7 +6,7 @@ import pytest
 
 from roomwright.rendering.engine.render import RenderSettings, render_image
 from roomwright.rendering.style import RenderStyle
-from tests.renderer.scenes import CAMERA, create_item, create_scene, load_glb
+from tests.rendering.engine.scenes import CAMERA, create_item, create_scene, load_glb
 
 SETTINGS = RenderSettings(width=96, height=54, sample_count=4)
 # Rows and columns of the picture.

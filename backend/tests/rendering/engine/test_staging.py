@@ -10,7 +10,7 @@ from roomwright.rendering.engine.free_floor import get_footprint
 from roomwright.rendering.engine.space import find_space
 from roomwright.rendering.palettes import STYLE_PRESETS, resolve_palette
 from roomwright.rendering.style import KINDS_BY_CATEGORY, Decor, InteriorStyle, Palette, RenderStyle
-from tests.renderer.scenes import CAMERA, WINDOW, create_item, create_scene, load_glb
+from tests.rendering.engine.scenes import CAMERA, WINDOW, create_item, create_scene, load_glb
 
 
 def list_decor(scene, kind):

@@ -5,7 +5,7 @@ from pydantic import ValidationError
 
 from roomwright import limits
 from roomwright.rendering.scene_input import RenderMesh, SceneInput
-from tests.renderer.scenes import CAMERA, create_scene_body, encode_triangles
+from tests.rendering.engine.scenes import CAMERA, create_scene_body, encode_triangles
 
 TRIANGLE = [[0, 0, 0], [1, 0, 0], [0, 2.5, 0]]
 
