@@ -73,14 +73,14 @@ def test_export_openapi_needs_no_settings():
     assert json.loads(result.stdout)["info"]["x-limits"]["maxWallCount"] == 2000
 
 
-@pytest.mark.parametrize("command", ["serve", "run-worker"])
+@pytest.mark.parametrize("command", ["serve", "run-worker --queue photo"])
 @pytest.mark.parametrize("secret_key", ["", "too-short-secret"])
 def test_production_refuses_to_start_without_secret(
     production_environment, run_command, command, secret_key
 ):
     production_environment.setenv("SECRET_KEY", secret_key)
 
-    result = run_command(command)
+    result = run_command(*command.split())
 
     assert result.exit_code == 1
     assert "SECRET_KEY" in result.stderr
