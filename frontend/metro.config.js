@@ -6,4 +6,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is compiled into a cached module, which another build would otherwise reuse.
+config.cacheVersion = String(process.env.EXPO_PUBLIC_API_URL);
+
 module.exports = config;
