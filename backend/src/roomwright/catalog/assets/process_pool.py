@@ -13,6 +13,8 @@ from typing import TypeVar
 
 ResultT = TypeVar("ResultT")
 
+WORKER_NICENESS = 19
+
 
 class ProcessPool:
     """Starts its processes on first use. Callers queue on `slots`, where they can be cancelled."""
@@ -58,6 +60,8 @@ class ProcessPool:
 
 
 def _initialize_worker(shutdown_reader: Connection) -> None:
+    # The workers share the API's cores, where saving a plan must not wait for a build.
+    os.nice(WORKER_NICENESS)
     # The parent handles Ctrl+C.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     Thread(target=_exit_on_shutdown, args=(shutdown_reader,), daemon=True).start()
